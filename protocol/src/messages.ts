@@ -1,0 +1,75 @@
+import type { Envelope } from './envelope';
+import type { RefusalCode } from './errors';
+
+/** The join page opens `twofold://join/<token>?server=<encoded address>#<invite secret>`. */
+export const APP_SCHEME = 'twofold';
+
+export type Role = 'owner' | 'partner';
+export type InviteStatus = 'none' | 'pending' | 'accepted';
+
+/** Who is in the household now, the owner first. */
+export interface Roster {
+  members: { id: string; role: Role }[];
+  invite: InviteStatus;
+}
+
+export interface HealthReply {
+  status: 'ok';
+}
+
+/** Creates a household, or accepts an invite to one. */
+export interface MemberRequest {
+  memberId: string;
+}
+
+export interface HouseholdReply {
+  id: string;
+}
+
+export interface SealedBody {
+  sealed: string;
+}
+
+export interface InviteReply {
+  url: string;
+  token: string;
+  expiresAt: string;
+}
+
+export interface PullQuery {
+  since?: string;
+  head?: string;
+}
+
+export interface SyncPage {
+  records: Envelope[];
+  cursor: string;
+  more: boolean;
+  /** The household's latest commit. A change of the roster is a commit too. */
+  head: string;
+  household: Roster;
+}
+
+export interface PushRequest {
+  records: Envelope[];
+  head?: string;
+}
+
+export interface PushReply {
+  superseded: Envelope[];
+  refused: { id: string; code: RefusalCode }[];
+  head: string;
+}
+
+/** The phone's first frame on the socket. */
+export interface SocketHello {
+  key: string;
+}
+
+/**
+ * One whole commit as a page: `head` is that commit and `after` the one before it.
+ * Where `after` is null the frame carries no records and only says what the latest commit is; the server greets so.
+ */
+export interface SyncFrame extends SyncPage {
+  after: string | null;
+}
