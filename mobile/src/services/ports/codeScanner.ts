@@ -1,0 +1,34 @@
+import type { ComponentType } from 'react';
+
+export type Symbology =
+  | 'aztec'
+  | 'codabar'
+  | 'code39'
+  | 'code93'
+  | 'code128'
+  | 'datamatrix'
+  | 'ean8'
+  | 'ean13'
+  | 'itf14'
+  | 'pdf417'
+  | 'qr'
+  | 'upc_a'
+  | 'upc_e';
+
+export interface ScannedCode {
+  symbology: Symbology;
+  value: string;
+}
+
+export interface ViewfinderProps {
+  symbologies: readonly Symbology[];
+  /** Called again and again while a code is in view. */
+  onScan: (code: ScannedCode) => void;
+}
+
+export interface CodeScanner {
+  /** Asks for the camera if it has to, and says whether it may be used. */
+  requestAccess(): Promise<boolean>;
+  /** The live camera, filling its parent. */
+  Viewfinder: ComponentType<ViewfinderProps>;
+}

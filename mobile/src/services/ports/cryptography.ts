@@ -1,0 +1,13 @@
+/** AES-256-GCM under one key. Sealed bytes are a fresh 12-byte nonce, the ciphertext and a 16-byte tag. */
+export interface Cipher {
+  seal(plain: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
+  /** Rejects if the bytes or the additional data were changed. */
+  open(sealed: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
+}
+
+export interface Cryptography {
+  randomBytes(count: number): Uint8Array;
+  /** A lower-case UUID. */
+  randomId(): string;
+  cipherFor(key: Uint8Array): Promise<Cipher>;
+}

@@ -1,0 +1,40 @@
+import type { ConnectBackend } from './backend';
+import type { Clipboard } from './clipboard';
+import type { Clock } from './clock';
+import type { CodeScanner } from './codeScanner';
+import type { Cryptography } from './cryptography';
+import type { DatePicker } from './datePicker';
+import type { FileStorage } from './fileStorage';
+import type { Haptics } from './haptics';
+import type { Keychain } from './keychain';
+import type { Lifecycle } from './lifecycle';
+import type { Links } from './links';
+import type { Network } from './network';
+import type { Photos } from './photos';
+import type { Region } from './region';
+import type { Sharing } from './sharing';
+import type { KeyValueStorage } from './storage';
+import type { WakeLock } from './wakeLock';
+
+/** Everything the app needs from outside itself. An entry point hands it in. */
+export interface Ports {
+  /** The server that onboarding offers first; empty if the build names none. */
+  defaultServerUrl: string;
+  clipboard: Clipboard;
+  clock: Clock;
+  codeScanner: CodeScanner;
+  connectBackend: ConnectBackend;
+  cryptography: Cryptography;
+  DatePicker: DatePicker;
+  fileStorage: FileStorage;
+  haptics: Haptics;
+  keychain: Keychain;
+  lifecycle: Lifecycle;
+  links: Links;
+  network: Network;
+  photos: Photos;
+  region: Region;
+  sharing: Sharing;
+  storage: KeyValueStorage;
+  wakeLock: WakeLock;
+}

@@ -1,0 +1,4 @@
+/** The system's share sheet. */
+export interface Sharing {
+  shareText(text: string): Promise<void>;
+}
