@@ -1,0 +1,25 @@
+import type { Stamp } from '@twofold/protocol';
+import { z } from 'zod';
+
+/** What is sealed inside an envelope. Loose, so that what a newer app adds is carried along. */
+export const contentSchema = z.looseObject({
+  kind: z.string().regex(/^\w{1,60}$/),
+  version: z.int(),
+  author: z.string(),
+  createdAt: z.string(),
+  fields: z.record(z.string(), z.unknown()),
+});
+
+export type Content = z.infer<typeof contentSchema>;
+
+/** One version of a record, unsealed. */
+export interface Edit extends Stamp {
+  content: Content;
+}
+
+/** A record as this phone stores it. An edit and the fact that it is unsent are one value. */
+export interface Entry extends Edit {
+  unsent?: true;
+  /** This version of the app cannot make sense of it. It is kept, not shown, and checked again at each launch. */
+  held?: true;
+}

@@ -1,0 +1,41 @@
+import type { Stored } from './kind';
+
+type AnyRecord = Stored<object>;
+
+const NONE: readonly AnyRecord[] = [];
+
+/** Records by key. A group's array stays the same object until one of its records changes. */
+export class Grouping {
+  private readonly groups = new Map<string, Map<string, AnyRecord>>();
+  private readonly arrays = new Map<string, readonly AnyRecord[]>();
+
+  constructor(
+    private readonly keysOf: (record: AnyRecord) => readonly string[],
+    records: Iterable<AnyRecord>,
+  ) {
+    for (const record of records) this.add(record);
+  }
+
+  get(key: string): readonly AnyRecord[] {
+    const group = this.groups.get(key);
+    if (!group?.size) return NONE;
+    const array = this.arrays.get(key) ?? [...group.values()];
+    this.arrays.set(key, array);
+    return array;
+  }
+
+  add(record: AnyRecord): void {
+    for (const key of this.keysOf(record)) {
+      const group = this.groups.get(key) ?? new Map<string, AnyRecord>();
+      this.groups.set(key, group.set(record.id, record));
+      this.arrays.delete(key);
+    }
+  }
+
+  remove(record: AnyRecord): void {
+    for (const key of this.keysOf(record)) {
+      this.groups.get(key)?.delete(record.id);
+      this.arrays.delete(key);
+    }
+  }
+}

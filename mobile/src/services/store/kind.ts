@@ -1,0 +1,49 @@
+import type { z } from 'zod';
+
+/** One kind of record. Forms, imports and incoming records all pass its schema. */
+export interface Kind<Fields extends object = object, Draft = unknown> {
+  /** Sealed into every record, so it never changes. */
+  name: string;
+  /** Raise it only for a change that an older app would misread: that app then holds such records unseen. */
+  version: number;
+  schema: z.ZodType<Fields, Draft>;
+  /** Only its author's phone gets it. */
+  isPrivate?: boolean;
+  /** The files that a record refers to. The file queue uploads, fetches and deletes by this. */
+  files?(fields: Fields): readonly (string | null)[];
+}
+
+export function defineKind<Fields extends object, Draft>(kind: Kind<Fields, Draft>): Kind<Fields, Draft> {
+  return kind;
+}
+
+export interface RecordInfo {
+  id: string;
+  createdAt: string;
+  updatedAt: string;
+  /** The member who made the latest edit. */
+  author: string;
+}
+
+export type Stored<Fields> = Readonly<Fields & RecordInfo>;
+export type RecordOf<K extends Kind> = Stored<z.output<K['schema']>>;
+
+/** Groups a kind's records by key, so that a screen reads one group and an edit touches no other. */
+export interface RecordIndex<Fields extends object = object> {
+  kind: Kind<Fields>;
+  keysOf(record: Stored<Fields>): readonly string[];
+}
+
+export function defineIndex<Fields extends object>(
+  kind: Kind<Fields>,
+  keysOf: (record: Stored<Fields>) => readonly string[],
+): RecordIndex<Fields> {
+  return { kind, keysOf };
+}
+
+/** What the app creates by itself carries this date, so that any real edit wins over it. */
+export const SEEDED_AT = new Date(0).toISOString();
+
+export function isSeeded(record: Pick<RecordInfo, 'updatedAt'>): boolean {
+  return record.updatedAt === SEEDED_AT;
+}

@@ -1,0 +1,131 @@
+import { LIMITS, SEAL_OVERHEAD_BYTES } from '@twofold/protocol';
+import type { Clock } from '../ports/clock';
+import type { Cryptography } from '../ports/cryptography';
+import type { Unsubscribe } from '../ports/subscription';
+import type { Content, Entry } from './entry';
+import { SEEDED_AT, type Kind, type RecordIndex, type Stored } from './kind';
+import type { Replica } from './replica';
+
+interface Revision {
+  fields: object;
+  deleted?: boolean;
+  updatedAt?: string;
+  createdAt?: string;
+}
+
+/**
+ * How screens and rules read and edit the household. Every call answers at once; saving and syncing follow.
+ * Arrays come in no particular order, and stay the same object until one of their records changes.
+ * An edit that fails its kind's schema throws and changes nothing.
+ */
+export class Records {
+  constructor(
+    private readonly replica: Replica,
+    /** The member who holds this phone. */
+    readonly memberId: string,
+    private readonly ports: { clock: Clock; cryptography: Cryptography },
+  ) {}
+
+  get<Fields extends object>(kind: Kind<Fields>, id: string): Stored<Fields> | undefined {
+    return this.replica.table(kind.name).get(id) as Stored<Fields> | undefined;
+  }
+
+  all<Fields extends object>(kind: Kind<Fields>): readonly Stored<Fields>[] {
+    return this.replica.table(kind.name).all() as readonly Stored<Fields>[];
+  }
+
+  where<Fields extends object>(index: RecordIndex<Fields>, key: string): readonly Stored<Fields>[] {
+    return this.replica.table(index.kind.name).where(index, key) as readonly Stored<Fields>[];
+  }
+
+  isDeleted(kind: Kind, id: string): boolean {
+    return this.entry(kind, id)?.deleted ?? false;
+  }
+
+  subscribe(kind: Kind, listener: () => void): Unsubscribe {
+    return this.replica.onChange(({ kindNames }) => kindNames.has(kind.name) && listener());
+  }
+
+  /** Gives the new record's id. */
+  create<Draft>(kind: Kind<object, Draft>, draft: NoInfer<Draft>): string {
+    const id = this.ports.cryptography.randomId();
+    this.put(kind, id, draft);
+    return id;
+  }
+
+  /** Creates or overwrites a record whose id is known beforehand. A tombstone is final, so it stays. */
+  put<Draft>(kind: Kind<object, Draft>, id: string, draft: NoInfer<Draft>): void {
+    const entry = this.entry(kind, id);
+    if (!entry?.deleted) this.revise(kind, id, { fields: { ...entry?.content.fields, ...kind.schema.parse(draft) } });
+  }
+
+  /** Creates what the app makes by itself, unless that id has ever been used. */
+  seed<Draft>(kind: Kind<object, Draft>, id: string, draft: NoInfer<Draft>): void {
+    if (!this.entry(kind, id)) this.revise(kind, id, { fields: kind.schema.parse(draft), updatedAt: SEEDED_AT });
+  }
+
+  /** Saves `changes` onto the newest version. False if the record is gone. */
+  update<Fields extends object>(kind: Kind<Fields>, id: string, changes: NoInfer<Partial<Fields>>): boolean {
+    if (!this.get(kind, id)) return false;
+    const before = this.entry(kind, id)?.content.fields ?? {};
+    const changed = Object.entries(kind.schema.parse({ ...before, ...changes })).filter(
+      ([name, value]) => name in changes && JSON.stringify(value) !== JSON.stringify(before[name]),
+    );
+    if (changed.length > 0) this.revise(kind, id, { fields: { ...before, ...Object.fromEntries(changed) } });
+    return true;
+  }
+
+  remove(kind: Kind, id: string): void {
+    if (!this.isDeleted(kind, id)) this.revise(kind, id, { fields: {}, deleted: true });
+  }
+
+  /** Undoes a removal by saving a copy, and gives the copy's id. */
+  restore<Fields extends object>(kind: Kind<Fields>, record: NoInfer<Stored<Fields>>): string {
+    const { id, updatedAt, author, createdAt, ...fields } = record;
+    const copyId = this.ports.cryptography.randomId();
+    this.revise(kind, copyId, { fields: { ...kind.schema.parse(fields), ...fields }, createdAt });
+    return copyId;
+  }
+
+  /** Makes several edits show, save and sync as one change. */
+  batch<Result>(work: () => Result): Result {
+    return this.replica.batch(work);
+  }
+
+  private entry(kind: Kind, id: string): Entry | undefined {
+    return this.replica.table(kind.name).shelf.get(id);
+  }
+
+  private revise(kind: Kind, id: string, revision: Revision): void {
+    const previous = this.entry(kind, id);
+    const updatedAt = revision.updatedAt ?? this.timeAfter(previous);
+    const content: Content = {
+      ...previous?.content,
+      kind: kind.name,
+      version: kind.version,
+      author: this.memberId,
+      createdAt: revision.createdAt ?? previous?.content.createdAt ?? updatedAt,
+      fields: { ...revision.fields },
+    };
+    assertSealable(content);
+    this.replica.write({
+      id,
+      updatedAt,
+      rev: this.ports.cryptography.randomId(),
+      deleted: revision.deleted ?? false,
+      privateTo: kind.isPrivate ? this.memberId : null,
+      content,
+    });
+  }
+
+  // However wrong the clock, an edit wins over the version that it was made on.
+  private timeAfter(previous: Entry | undefined): string {
+    const earliest = Date.parse(previous?.updatedAt ?? SEEDED_AT) + 1;
+    return new Date(Math.max(this.ports.clock.now(), earliest)).toISOString();
+  }
+}
+
+function assertSealable(content: Content): void {
+  const bytes = new TextEncoder().encode(JSON.stringify(content)).length + SEAL_OVERHEAD_BYTES;
+  if (bytes > LIMITS.sealedRecordBytes) throw new Error('This is too long to save. Shorten it and try again.');
+}

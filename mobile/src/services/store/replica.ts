@@ -1,0 +1,147 @@
+import { beats } from '@twofold/protocol';
+import { createStore } from 'zustand/vanilla';
+import type { KeyValueStorage } from '../ports/storage';
+import type { Unsubscribe } from '../ports/subscription';
+import type { Edit, Entry } from './entry';
+import { migrateStorage } from './format';
+import type { Kind } from './kind';
+import { PageWriter, readPages } from './pageWriter';
+import { isSettled, type PageText } from './shelf';
+import { Table } from './table';
+
+export interface ReplicaStatus {
+  /** Edits that the server has not acknowledged. */
+  unsent: number;
+  /** Records that need a newer app. */
+  held: number;
+  /** The last write failed. The edits are still in memory, and the next save tries them again. */
+  isSaveFailing: boolean;
+}
+
+export interface Change {
+  kindNames: ReadonlySet<string>;
+  origin: 'local' | 'remote';
+}
+
+/** This phone's copy of the household. Screens use it through `Records`; sync uses it directly. */
+export class Replica {
+  readonly status = createStore<ReplicaStatus>(() => ({ unsent: 0, held: 0, isSaveFailing: false }));
+  private readonly tables = new Map<string, Table>();
+  private readonly listeners = new Set<(change: Change) => void>();
+  private readonly editedKinds = new Set<string>();
+  private batchDepth = 0;
+
+  private constructor(
+    readonly kinds: readonly Kind[],
+    private readonly unparsed: Map<string, PageText[]>,
+    private readonly writer: PageWriter,
+  ) {
+    for (const [kindName, pages] of unparsed) if (!pages.every(isSettled)) this.table(kindName);
+    this.count();
+  }
+
+  static async open(storage: KeyValueStorage, kinds: readonly Kind[]): Promise<Replica> {
+    await migrateStorage(storage);
+    return new Replica(kinds, await readPages(storage), new PageWriter(storage));
+  }
+
+  /** A kind is parsed when first read, so launch pays only for what the first screen shows. */
+  table(kindName: string): Table {
+    const known = this.tables.get(kindName);
+    if (known) return known;
+    const kind = this.kinds.find(({ name }) => name === kindName);
+    const table = new Table(kind, this.unparsed.get(kindName) ?? []);
+    this.tables.set(kindName, table);
+    this.unparsed.delete(kindName);
+    return table;
+  }
+
+  onChange(listener: (change: Change) => void): Unsubscribe {
+    this.listeners.add(listener);
+    return () => this.listeners.delete(listener);
+  }
+
+  /** Takes an edit made on this phone. */
+  write(edit: Edit): void {
+    this.batch(() => {
+      this.changeTable(edit).put({ ...edit, unsent: true });
+      this.editedKinds.add(edit.content.kind);
+    });
+  }
+
+  /** Announces and saves all the edits of `work` as one change. */
+  batch<Result>(work: () => Result): Result {
+    this.batchDepth++;
+    try {
+      return work();
+    } finally {
+      if (--this.batchDepth === 0 && this.editedKinds.size > 0) {
+        const kindNames = new Set(this.editedKinds);
+        this.editedKinds.clear();
+        this.publish({ kindNames, origin: 'local' });
+      }
+    }
+  }
+
+  /** Merges edits that the server holds. One that this phone has queued is thereby acknowledged. */
+  merge(edits: readonly Edit[]): void {
+    const kindNames = new Set<string>();
+    for (const edit of edits) {
+      const table = this.table(edit.content.kind);
+      const mine = table.shelf.get(edit.id);
+      if (!mine || beats(edit, mine)) {
+        this.changeTable(edit).put(table.check(edit));
+        kindNames.add(edit.content.kind);
+      } else if (mine.unsent && mine.rev === edit.rev) {
+        this.changeTable(edit).setUnsent(mine, false);
+      }
+    }
+    if (edits.length > 0) this.publish({ kindNames, origin: 'remote' });
+  }
+
+  *unsent(): Iterable<Edit> {
+    for (const table of this.tables.values()) for (const { unsent, held, ...edit } of table.unsent.values()) yield edit;
+  }
+
+  /** Queues every record and tombstone again, whoever wrote it. */
+  async markAllUnsent(): Promise<void> {
+    for (const kindName of [...this.tables.keys(), ...this.unparsed.keys()]) {
+      const entries: Entry[] = [...this.table(kindName).shelf.entries()];
+      for (const entry of entries) this.changeTable(entry).setUnsent(entry, true);
+    }
+    this.count();
+    await this.save();
+  }
+
+  /** Resolves once every edit so far is in storage. */
+  async save(): Promise<void> {
+    try {
+      await this.writer.flush();
+      if (this.status.getState().isSaveFailing) this.status.setState({ isSaveFailing: false });
+    } catch (error) {
+      this.status.setState({ isSaveFailing: true });
+      throw error;
+    }
+  }
+
+  private changeTable({ content }: Edit): Table {
+    const table = this.table(content.kind);
+    this.writer.markChanged(content.kind, table.shelf);
+    return table;
+  }
+
+  private publish(change: Change): void {
+    // The status shows a failure.
+    this.save().catch(() => undefined);
+    this.count();
+    if (change.kindNames.size > 0) for (const listener of [...this.listeners]) listener(change);
+  }
+
+  private count(): void {
+    const tables = [...this.tables.values()];
+    this.status.setState({
+      unsent: tables.reduce((sum, table) => sum + table.unsent.size, 0),
+      held: tables.reduce((sum, table) => sum + table.held.size, 0),
+    });
+  }
+}

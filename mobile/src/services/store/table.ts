@@ -1,0 +1,94 @@
+import type { Edit, Entry } from './entry';
+import { Grouping } from './grouping';
+import type { Kind, RecordIndex, Stored } from './kind';
+import { Shelf, type PageText } from './shelf';
+
+/** Everything of one kind: the stored entries, and the live records that screens read. */
+export class Table {
+  readonly shelf: Shelf;
+  readonly unsent = new Map<string, Entry>();
+  readonly held = new Set<string>();
+  private readonly live = new Map<string, Stored<object>>();
+  private readonly groupings = new Map<RecordIndex, Grouping>();
+  private everyRecord: readonly Stored<object>[] | null = null;
+
+  /** `kind` is undefined for a kind that only a newer app knows. */
+  constructor(
+    private readonly kind: Kind | undefined,
+    pages: readonly PageText[],
+  ) {
+    this.shelf = new Shelf(pages);
+    for (const entry of this.shelf.entries()) this.track(entry);
+    for (const id of [...this.held]) this.checkAgain(id);
+  }
+
+  get(id: string): Stored<object> | undefined {
+    return this.live.get(id);
+  }
+
+  all(): readonly Stored<object>[] {
+    return (this.everyRecord ??= [...this.live.values()]);
+  }
+
+  where(index: RecordIndex, key: string): readonly Stored<object>[] {
+    const grouping = this.groupings.get(index) ?? new Grouping((record) => index.keysOf(record), this.live.values());
+    this.groupings.set(index, grouping);
+    return grouping.get(key);
+  }
+
+  put(entry: Entry): void {
+    this.shelf.put(entry);
+    this.track(entry);
+  }
+
+  /** Leaves the live record the same object, so nothing renders for it. */
+  setUnsent(entry: Entry, isUnsent: boolean): void {
+    const marked: Entry = { ...entry, unsent: isUnsent || undefined };
+    this.shelf.put(marked);
+    this.trackQueue(marked);
+  }
+
+  /** Passes an edit from outside through the kind's schema, keeping the fields that the schema does not know. */
+  check(edit: Edit): Entry {
+    if (edit.deleted) return edit;
+    const { content } = edit;
+    const parsed =
+      this.kind && content.version <= this.kind.version ? this.kind.schema.safeParse(content.fields) : null;
+    if (!parsed?.success) return { ...edit, held: true };
+    return { ...edit, content: { ...content, fields: { ...parsed.data, ...content.fields } } };
+  }
+
+  private checkAgain(id: string): void {
+    const entry = this.shelf.get(id);
+    if (!entry) return;
+    const { held, ...rest } = entry;
+    const checked = this.check(rest);
+    if (!checked.held) this.put(checked);
+  }
+
+  private trackQueue(entry: Entry): void {
+    if (entry.unsent) this.unsent.set(entry.id, entry);
+    else this.unsent.delete(entry.id);
+  }
+
+  private track(entry: Entry): void {
+    this.trackQueue(entry);
+    if (entry.held) this.held.add(entry.id);
+    else this.held.delete(entry.id);
+
+    const before = this.live.get(entry.id);
+    const after = entry.deleted || entry.held ? undefined : toRecord(entry);
+    if (!before && !after) return;
+    if (after) this.live.set(entry.id, after);
+    else this.live.delete(entry.id);
+    this.everyRecord = null;
+    for (const grouping of this.groupings.values()) {
+      if (before) grouping.remove(before);
+      if (after) grouping.add(after);
+    }
+  }
+}
+
+function toRecord({ id, updatedAt, content: { fields, author, createdAt } }: Entry): Stored<object> {
+  return { ...fields, id, createdAt, updatedAt, author };
+}
