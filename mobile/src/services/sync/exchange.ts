@@ -1,0 +1,118 @@
+import type { RefusalCode, SyncFrame, SyncPage } from '@twofold/protocol';
+import { createStore } from 'zustand/vanilla';
+import { isRejected, type Backend } from '../ports/backend';
+import type { Clock } from '../ports/clock';
+import type { Cipher } from '../ports/cryptography';
+import type { Edit } from '../store/entry';
+import type { Replica } from '../store/replica';
+import { sealBatch } from './batch';
+import type { Bookmark } from './bookmark';
+import type { Intake } from './intake';
+
+export interface ExchangeParts {
+  backend: Backend;
+  bookmark: Bookmark;
+  cipher: Cipher;
+  clock: Clock;
+  intake: Intake;
+  replica: Replica;
+}
+
+export interface ExchangeStatus {
+  /** The household's quota on the server is used up. */
+  isStorageFull: boolean;
+  /** Edits that the server would not take, by `rev`. They stay queued and are offered again at the next launch. */
+  refused: ReadonlyMap<string, RefusalCode>;
+  /** Records pulled since launch, for the first sync's progress. */
+  received: number;
+}
+
+/** The steps of the sync protocol. They must run one at a time, which `Syncer` sees to. */
+export class Exchange {
+  readonly status = createStore<ExchangeStatus>(() => ({ isStorageFull: false, refused: new Map(), received: 0 }));
+
+  constructor(private readonly parts: ExchangeParts) {}
+
+  async push(): Promise<void> {
+    this.forgetOutdatedRefusals();
+    let fits = await this.pushIfRoom();
+    // Deleting is how a couple makes room, so tombstones go through on their own.
+    if (!fits && (await this.pushAll((edit) => edit.deleted)) > 0) fits = await this.pushIfRoom();
+    this.status.setState({ isStorageFull: !fits });
+  }
+
+  async pull(): Promise<void> {
+    const { backend, bookmark, clock } = this.parts;
+    let page: SyncPage;
+    do {
+      const { cursor, head } = bookmark.current;
+      page = await backend.pull({ since: cursor ?? undefined, head: head ?? undefined });
+      await this.takePage(page, page.head);
+    } while (page.more);
+    await bookmark.markSynced(clock.now());
+  }
+
+  async takeFrame(frame: SyncFrame): Promise<void> {
+    const { head, cursorCommit } = this.parts.bookmark.current;
+    if (frame.head === cursorCommit) return;
+    if (frame.after === null || frame.after !== cursorCommit) return this.pull();
+    // A push may have told of a later commit than this frame's, and `head` must never go back.
+    await this.takePage(frame, head === cursorCommit ? frame.head : head);
+  }
+
+  /** For a server that lost some of what it had acknowledged. The order makes it safe to kill at any point. */
+  async startOver(): Promise<void> {
+    await this.parts.replica.markAllUnsent();
+    await this.parts.bookmark.move({ cursor: null, head: null, cursorCommit: null });
+  }
+
+  private async takePage(page: SyncPage, head: string | null): Promise<void> {
+    const { bookmark, intake } = this.parts;
+    await bookmark.move({ head });
+    await intake.receive(page.records);
+    await bookmark.move({ cursor: page.cursor, cursorCommit: page.more ? null : page.head, roster: page.household });
+    this.status.setState(({ received }) => ({ received: received + page.records.length }));
+  }
+
+  private async pushIfRoom(): Promise<boolean> {
+    try {
+      await this.pushAll(() => true);
+      return true;
+    } catch (error) {
+      if (isRejected(error, 'storage_full')) return false;
+      throw error;
+    }
+  }
+
+  /** Gives how many edits it sent. */
+  private async pushAll(isWanted: (edit: Edit) => boolean): Promise<number> {
+    const { backend, bookmark, cipher, intake, replica } = this.parts;
+    const isDue = (edit: Edit): boolean => isWanted(edit) && !this.status.getState().refused.has(edit.rev);
+
+    for (let sent = 0; ;) {
+      const { edits, envelopes } = await sealBatch(cipher, replica.unsent(), isDue);
+      if (edits.length === 0) return sent;
+      const reply = await backend.push({ records: envelopes, head: bookmark.current.head ?? undefined });
+      await bookmark.move({ head: reply.head });
+      for (const { id, code } of reply.refused)
+        this.flagRefused(
+          edits.find((edit) => edit.id === id),
+          code,
+        );
+      replica.merge(edits.filter(isDue));
+      await intake.receive(reply.superseded);
+      sent += edits.length;
+    }
+  }
+
+  private flagRefused(edit: Edit | undefined, code: RefusalCode): void {
+    if (edit) this.status.setState(({ refused }) => ({ refused: new Map(refused).set(edit.rev, code) }));
+  }
+
+  private forgetOutdatedRefusals(): void {
+    const { refused } = this.status.getState();
+    if (refused.size === 0) return;
+    const queued = new Set(Array.from(this.parts.replica.unsent(), (edit) => edit.rev));
+    this.status.setState({ refused: new Map([...refused].filter(([rev]) => queued.has(rev))) });
+  }
+}

@@ -1,0 +1,54 @@
+import type { Envelope } from '@twofold/protocol';
+import { createStore } from 'zustand/vanilla';
+import type { Cipher } from '../ports/cryptography';
+import type { KeyValueStorage } from '../ports/storage';
+import type { Replica } from '../store/replica';
+import { openRecord } from './sealing';
+
+const KEY_PREFIX = 'sync.unopened/';
+
+/**
+ * Opens incoming envelopes into the replica. One that does not open could be forged, so it replaces nothing:
+ * it is kept aside until a later launch opens it or a good version of that record arrives.
+ */
+export class Intake {
+  readonly status = createStore(() => ({ unopened: 0 }));
+  private readonly unopenedIds = new Set<string>();
+
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly cipher: Cipher,
+    private readonly replica: Replica,
+  ) {}
+
+  async retryUnopened(): Promise<void> {
+    const keys = (await this.storage.keys()).filter((key) => key.startsWith(KEY_PREFIX));
+    const envelopes = (await this.storage.readMany(keys)).flatMap((text) =>
+      text ? [JSON.parse(text) as Envelope] : [],
+    );
+    for (const { id } of envelopes) this.unopenedIds.add(id);
+    await this.mergeWhatOpens(envelopes);
+    this.status.setState({ unopened: this.unopenedIds.size });
+  }
+
+  /** Resolves once all of them are in storage. */
+  async receive(envelopes: readonly Envelope[]): Promise<void> {
+    for (const envelope of await this.mergeWhatOpens(envelopes)) {
+      await this.storage.write(KEY_PREFIX + envelope.id, JSON.stringify(envelope));
+      this.unopenedIds.add(envelope.id);
+    }
+    this.status.setState({ unopened: this.unopenedIds.size });
+  }
+
+  /** Gives the rest. */
+  private async mergeWhatOpens(envelopes: readonly Envelope[]): Promise<Envelope[]> {
+    const opened = await Promise.all(envelopes.map((envelope) => openRecord(this.cipher, envelope).catch(() => null)));
+    const edits = opened.filter((edit) => edit !== null);
+    this.replica.merge(edits);
+    await this.replica.save();
+
+    const mendedKeys = edits.filter(({ id }) => this.unopenedIds.delete(id)).map(({ id }) => KEY_PREFIX + id);
+    if (mendedKeys.length > 0) await this.storage.remove(mendedKeys);
+    return envelopes.filter((_, position) => !opened[position]);
+  }
+}

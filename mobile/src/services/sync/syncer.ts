@@ -1,0 +1,151 @@
+import type { Roster, SyncFrame } from '@twofold/protocol';
+import { createStore, type StoreApi } from 'zustand/vanilla';
+import { isRejected, Rejected, Unreachable, type Backend } from '../ports/backend';
+import type { Clock } from '../ports/clock';
+import type { Cipher } from '../ports/cryptography';
+import type { KeyValueStorage } from '../ports/storage';
+import type { Replica } from '../store/replica';
+import { Bookmark } from './bookmark';
+import { Exchange } from './exchange';
+import { Intake } from './intake';
+
+/** How the latest sync call ended. `cannotSave` is the phone's own storage failing. */
+export type Outcome = 'synced' | 'offline' | 'unauthorized' | 'removed' | 'cannotSave';
+
+export interface SyncStatus {
+  /** Null until the first call of this launch has ended. */
+  outcome: Outcome | null;
+  /** The household's quota for records on the server is used up. */
+  isStorageFull: boolean;
+  /** This phone cannot write to its own storage. */
+  isSaveFailing: boolean;
+  roster: Roster | null;
+  /** Null until everything has been pulled once. */
+  syncedAt: number | null;
+  /** Edits waiting for the server, refused ones included. */
+  unsent: number;
+  refused: number;
+  /** Records that are kept but not shown: damaged, or from a newer app. */
+  unreadable: number;
+  /** Records pulled since launch. */
+  received: number;
+}
+
+export interface SyncerParts {
+  backend: Backend;
+  cipher: Cipher;
+  clock: Clock;
+  replica: Replica;
+  storage: KeyValueStorage;
+  /** Runs before every call. It registers a household that was made with no signal. */
+  prepare: () => Promise<void>;
+  /** Queues everything else again that the server may have lost. Records follow once it resolves. */
+  onStartOver: () => Promise<void>;
+}
+
+/** Runs sync calls one at a time and sums up where things stand. Its calls never reject. */
+export class Syncer {
+  readonly status: StoreApi<SyncStatus>;
+  private readonly exchange: Exchange;
+  private outcome: Outcome | null = null;
+  private queue: Promise<unknown> = Promise.resolve();
+  private isClosed = false;
+
+  private constructor(
+    private readonly parts: SyncerParts,
+    private readonly bookmark: Bookmark,
+    private readonly intake: Intake,
+  ) {
+    this.exchange = new Exchange({ ...parts, bookmark, intake });
+    this.status = createStore(() => this.summary());
+    for (const source of [parts.replica.status, bookmark.position, intake.status, this.exchange.status]) {
+      source.subscribe(() => this.status.setState(this.summary()));
+    }
+  }
+
+  static async open(parts: SyncerParts): Promise<Syncer> {
+    const intake = new Intake(parts.storage, parts.cipher, parts.replica);
+    await intake.retryUnopened();
+    return new Syncer(parts, await Bookmark.open(parts.storage), intake);
+  }
+
+  push(): Promise<Outcome> {
+    return this.run(() => this.exchange.push());
+  }
+
+  /** Pushes, then pulls. */
+  sync(): Promise<Outcome> {
+    return this.run(() => this.pushAndPull());
+  }
+
+  takeFrame(frame: SyncFrame): Promise<Outcome> {
+    return this.run(() => this.exchange.takeFrame(frame));
+  }
+
+  /** Stores when it last synced, which idle polls keep only in memory. */
+  rest(): Promise<void> {
+    return this.enqueue(() => (this.isClosed ? Promise.resolve() : this.bookmark.store().catch(() => undefined)));
+  }
+
+  /** Resolves once the call under way has ended. Nothing is written after that. */
+  async close(): Promise<void> {
+    this.isClosed = true;
+    await this.queue;
+  }
+
+  private enqueue<Result>(work: () => Promise<Result>): Promise<Result> {
+    const result = this.queue.then(work);
+    this.queue = result;
+    return result;
+  }
+
+  private run(step: () => Promise<void>): Promise<Outcome> {
+    return this.enqueue(async () => {
+      if (this.isClosed) return 'offline';
+      const outcome = await this.attempt(step).then((): Outcome => 'synced', outcomeOf);
+      this.outcome = outcome;
+      this.status.setState(this.summary());
+      return outcome;
+    });
+  }
+
+  private async attempt(step: () => Promise<void>): Promise<void> {
+    await this.parts.prepare();
+    try {
+      await step();
+    } catch (error) {
+      if (!isRejected(error, 'restored')) throw error;
+      await this.parts.onStartOver();
+      await this.exchange.startOver();
+      await this.pushAndPull();
+    }
+  }
+
+  private async pushAndPull(): Promise<void> {
+    await this.exchange.push();
+    await this.exchange.pull();
+  }
+
+  private summary(): SyncStatus {
+    const { unsent, held, isSaveFailing } = this.parts.replica.status.getState();
+    const { isStorageFull, refused, received } = this.exchange.status.getState();
+    const { roster, syncedAt } = this.bookmark.current;
+    return {
+      outcome: this.outcome,
+      isStorageFull,
+      isSaveFailing: isSaveFailing || this.outcome === 'cannotSave',
+      roster,
+      syncedAt,
+      unsent,
+      refused: refused.size,
+      unreadable: held + this.intake.status.getState().unopened,
+      received,
+    };
+  }
+}
+
+function outcomeOf(error: unknown): Outcome {
+  if (isRejected(error, 'removed')) return 'removed';
+  if (isRejected(error, 'unauthorized', 'forbidden')) return 'unauthorized';
+  return error instanceof Unreachable || error instanceof Rejected ? 'offline' : 'cannotSave';
+}
