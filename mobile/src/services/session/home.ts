@@ -1,0 +1,46 @@
+import { householdKind, memberKind } from '../household/kinds';
+import type { Ports } from '../ports';
+import type { Backend } from '../ports/backend';
+import type { Kind } from '../store/kind';
+import { Records } from '../store/records';
+import { Replica } from '../store/replica';
+import { Syncer } from '../sync/syncer';
+
+export type HomePorts = Pick<Ports, 'clock' | 'cryptography' | 'storage'>;
+
+export interface HomeAccess {
+  backend: Backend;
+  householdKey: Uint8Array;
+  memberId: string;
+  /** Runs before every sync call. It registers a household that was made with no signal. */
+  prepare: () => Promise<void>;
+}
+
+/** A household that is open on this phone. */
+export interface Home {
+  records: Records;
+  replica: Replica;
+  syncer: Syncer;
+  /** Resolves once nothing more will be written. */
+  close(): Promise<void>;
+}
+
+/** Opens what the phone has stored, without touching the network. */
+export async function openHome(ports: HomePorts, kinds: readonly Kind[], access: HomeAccess): Promise<Home> {
+  const { clock, cryptography, storage } = ports;
+  const { backend, memberId, prepare } = access;
+  const cipher = await cryptography.cipherFor(access.householdKey);
+  const replica = await Replica.open(storage, [householdKind, memberKind, ...kinds]);
+  const onStartOver = (): Promise<void> => replica.save();
+  const syncer = await Syncer.open({ backend, cipher, clock, replica, storage, prepare, onStartOver });
+
+  return {
+    records: new Records(replica, memberId, ports),
+    replica,
+    syncer,
+    async close() {
+      await syncer.close();
+      await Promise.allSettled([replica.save()]);
+    },
+  };
+}
