@@ -1,0 +1,29 @@
+import type { Cryptography } from '@twofold/mobile/src/services/ports/cryptography';
+
+const NONCE_BYTES = 12;
+
+const randomBytes = (count: number): Uint8Array<ArrayBuffer> => crypto.getRandomValues(new Uint8Array(count));
+
+/** The same sealing as the phone's, on the Web Crypto that Node and browsers have. */
+export const webCryptography: Cryptography = {
+  randomBytes,
+  randomId: () => crypto.randomUUID(),
+  async cipherFor(keyBytes) {
+    const key = await crypto.subtle.importKey('raw', keyBytes.slice(), 'AES-GCM', false, ['encrypt', 'decrypt']);
+    return {
+      async seal(plain, additionalData) {
+        const iv = randomBytes(NONCE_BYTES);
+        const algorithm = { name: 'AES-GCM', iv, additionalData: additionalData.slice() };
+        const ciphertext = await crypto.subtle.encrypt(algorithm, key, plain.slice());
+        const sealed = new Uint8Array(NONCE_BYTES + ciphertext.byteLength);
+        sealed.set(iv);
+        sealed.set(new Uint8Array(ciphertext), NONCE_BYTES);
+        return sealed;
+      },
+      async open(sealed, additionalData) {
+        const algorithm = { name: 'AES-GCM', iv: sealed.slice(0, NONCE_BYTES), additionalData: additionalData.slice() };
+        return new Uint8Array(await crypto.subtle.decrypt(algorithm, key, sealed.slice(NONCE_BYTES)));
+      },
+    };
+  },
+};

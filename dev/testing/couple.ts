@@ -1,0 +1,37 @@
+import { householdKind, memberKind } from '@twofold/mobile/src/services/household/kinds';
+import type { Kind } from '@twofold/mobile/src/services/store/kind';
+import { Records } from '@twofold/mobile/src/services/store/records';
+import { Replica } from '@twofold/mobile/src/services/store/replica';
+import { ManualClock } from '../stand-ins/manualClock';
+import { MemoryStorage } from '../stand-ins/memoryStorage';
+import { webCryptography as cryptography } from '../stand-ins/webCryptography';
+
+export interface Couple {
+  owner: Records;
+  partner: Records;
+  clock: ManualClock;
+  /** Hands each phone the other's edits, as a sync would. */
+  meet: () => void;
+}
+
+/** Two real stores of one household with no server between them, for testing an area's rules. */
+export async function openCouple(kinds: readonly Kind[]): Promise<Couple> {
+  const clock = new ManualClock();
+  const openReplica = (): Promise<Replica> => Replica.open(new MemoryStorage(), [householdKind, memberKind, ...kinds]);
+  const [first, second] = [await openReplica(), await openReplica()];
+  const owner = new Records(first, cryptography.randomId(), { clock, cryptography });
+  const partner = new Records(second, cryptography.randomId(), { clock, cryptography });
+
+  function meet(): void {
+    const edits = [...first.unsent(), ...second.unsent()];
+    first.merge(edits);
+    second.merge(edits);
+  }
+
+  const idNamespace = cryptography.randomId();
+  owner.create(householdKind, { name: 'Home', ownerMemberId: owner.memberId, currency: 'EUR', idNamespace });
+  owner.put(memberKind, owner.memberId, { displayName: 'Ada', color: '#2F6F73', role: 'owner' });
+  partner.put(memberKind, partner.memberId, { displayName: 'Ben', color: '#7A4E9E', role: 'partner' });
+  meet();
+  return { owner, partner, clock, meet };
+}
