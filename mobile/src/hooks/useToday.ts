@@ -1,0 +1,43 @@
+import { useCallback, useSyncExternalStore } from 'react';
+import { usePorts } from '../context/PortsContext';
+import type { Clock } from '../services/ports/clock';
+import { MINUTE_MS, type PlainDate } from '../utils/dates';
+import { wallClockAt } from '../utils/zones';
+
+/** Reads the clock again at each full minute and on return to the foreground. `read` must give a plain value. */
+export function useClockValue<Value extends string | number | boolean>(read: (clock: Clock) => Value): Value {
+  const { clock, lifecycle } = usePorts();
+
+  const subscribe = useCallback(
+    (readAgain: () => void) => {
+      let timer: ReturnType<typeof setTimeout>;
+      const waitForNextMinute = (): void => {
+        timer = setTimeout(
+          () => {
+            readAgain();
+            waitForNextMinute();
+          },
+          MINUTE_MS - (clock.now() % MINUTE_MS),
+        );
+      };
+      waitForNextMinute();
+      const unsubscribe = lifecycle.onChange(readAgain);
+      return () => {
+        clearTimeout(timer);
+        unsubscribe();
+      };
+    },
+    [clock, lifecycle],
+  );
+
+  return useSyncExternalStore(subscribe, () => read(clock));
+}
+
+/** The phone's date. It rolls over at midnight. */
+export function useToday(): PlainDate {
+  return useClockValue((clock) => wallClockAt(clock.now(), clock.timeZone()).date);
+}
+
+export function useTimeZone(): string {
+  return useClockValue((clock) => clock.timeZone());
+}

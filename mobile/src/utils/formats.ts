@@ -1,0 +1,47 @@
+import { daysBetween, type PlainDate, type PlainMonth, type PlainTime } from './dates';
+
+/** Dates and times as the phone's region writes them. */
+export interface Formats {
+  /** "10 Mar 2027" */
+  date: (date: PlainDate) => string;
+  /** "Wednesday 10 March" */
+  longDay: (date: PlainDate) => string;
+  /** "Today", "Tomorrow", "Yesterday", "Wed 10 Mar", or with the year if it is another. */
+  day: (date: PlainDate, today: PlainDate) => string;
+  /** "March 2027" */
+  month: (month: PlainMonth) => string;
+  time: (time: PlainTime) => string;
+}
+
+const NEARBY_DAYS: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
+
+const byLocale = new Map<string, Formats>();
+
+export function formatsFor(locale: string): Formats {
+  const formats = byLocale.get(locale) ?? createFormats(locale);
+  byLocale.set(locale, formats);
+  return formats;
+}
+
+function createFormats(locale: string): Formats {
+  // Plain values are read and written as UTC, so the phone's zone cannot shift them.
+  function writer(options: Intl.DateTimeFormatOptions): (plain: string) => string {
+    let formatter: Intl.DateTimeFormat | undefined;
+    return (plain) =>
+      (formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })).format(Date.parse(plain));
+  }
+
+  const date = writer({ day: 'numeric', month: 'short', year: 'numeric' });
+  const shortDay = writer({ weekday: 'short', day: 'numeric', month: 'short' });
+  const month = writer({ month: 'long', year: 'numeric' });
+  const time = writer({ timeStyle: 'short' });
+
+  return {
+    date,
+    longDay: writer({ weekday: 'long', day: 'numeric', month: 'long' }),
+    day: (day, today) =>
+      NEARBY_DAYS[daysBetween(today, day)] ?? (day.slice(0, 4) === today.slice(0, 4) ? shortDay(day) : date(day)),
+    month: (plain) => month(`${plain}-01`),
+    time: (plain) => time(`2000-01-01T${plain}:00Z`),
+  };
+}
