@@ -1,0 +1,3 @@
+export { createDatabaseIfMissing, createThrowawayDatabase, runSql, type ThrowawayDatabase } from './databases';
+export { developmentDatabaseUrl } from './databaseUrl';
+export { DatabaseSetupError } from './failures';

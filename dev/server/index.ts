@@ -1,0 +1,2 @@
+export { findFreePort, LOOPBACK } from './ports';
+export { type RunningServer, type ServerOptions, startServer } from './startServer';
