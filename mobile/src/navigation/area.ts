@@ -1,7 +1,23 @@
+import type { ComponentType } from 'react';
+import type { People } from '../services/household/people';
 import type { Kind } from '../services/store/kind';
 import type { Records } from '../services/store/records';
 import type { IconName } from '../theme/icons';
-import type { RouteName, Screens } from './routes';
+import type { Destination, RouteName, Screens } from './routes';
+
+/** A way from Today straight to one of an area's screens. */
+export interface Shortcut {
+  label: string;
+  icon: IconName;
+  destination: (records: Records) => Destination;
+}
+
+export interface SetupStep extends Shortcut {
+  /** One line on why it is worth doing. */
+  hint: string;
+  /** Asked after every edit while Today is in front, so it must be cheap. */
+  isDone: (records: Records, people: People) => boolean;
+}
 
 /** All that one module adds to the app. */
 export interface Area {
@@ -20,4 +36,10 @@ export interface Area {
   kinds: readonly Kind[];
   /** Creates its defaults with `records.seed`. Runs each time the household opens. */
   seed?: (records: Records) => void;
+  /** A button under Today's heading. */
+  quickAction?: Shortcut;
+  /** Its rows in the checklist that Today shows a new household. */
+  setupSteps?: readonly SetupStep[];
+  /** Its card on Today. */
+  DashboardCard?: ComponentType;
 }
