@@ -1,0 +1,147 @@
+import { ManualClock } from '@twofold/dev/stand-ins/manualClock';
+import { MemoryStorage } from '@twofold/dev/stand-ins/memoryStorage';
+import { webCryptography as cryptography } from '@twofold/dev/stand-ins/webCryptography';
+import { describe, expect, it, vi } from 'vitest';
+import { z } from 'zod';
+import { migrateStorage } from './format';
+import { defineKind } from './kind';
+import { Records } from './records';
+import { Replica } from './replica';
+
+const noteKind = defineKind({ name: 'note', version: 1, schema: z.object({ text: z.string() }) });
+
+async function launch(storage = new MemoryStorage(), kinds = [noteKind]) {
+  const replica = await Replica.open(storage, kinds);
+  const records = new Records(replica, cryptography.randomId(), { clock: new ManualClock(), cryptography });
+  return { storage, replica, records };
+}
+
+async function withNotes(count) {
+  const phone = await launch();
+  const ids = phone.records.batch(() =>
+    Array.from({ length: count }, (_, number) => phone.records.create(noteKind, { text: `Note ${number}` })),
+  );
+  phone.replica.merge([...phone.replica.unsent()]);
+  await phone.replica.save();
+  return { ...phone, ids };
+}
+
+function failAfter(storage, writes) {
+  storage.beforeWrite = () => {
+    if (writes-- <= 0) throw new Error('Disk full');
+  };
+}
+
+describe('saving', () => {
+  it('finds an edit and its place in the queue again after a restart', async () => {
+    const { storage, replica, records, ids } = await withNotes(300);
+    records.update(noteKind, ids[7], { text: 'Changed' });
+    await replica.save();
+    const again = await launch(storage);
+    expect([...again.replica.unsent()]).toMatchObject([{ id: ids[7], content: { fields: { text: 'Changed' } } }]);
+    expect(again.records.all(noteKind)).toHaveLength(300);
+  });
+
+  it('keeps an edit queued when an earlier version of it is acknowledged', async () => {
+    const { replica, records } = await launch();
+    const id = records.create(noteKind, { text: 'First' });
+    const sent = [...replica.unsent()];
+    records.update(noteKind, id, { text: 'Second' });
+    replica.merge(sent);
+    expect([...replica.unsent()]).toMatchObject([{ content: { fields: { text: 'Second' } } }]);
+  });
+
+  it('writes one small page for an edit among thousands of records', async () => {
+    const { storage, replica, records, ids } = await withNotes(5000);
+    storage.beforeWrite = vi.fn();
+    records.update(noteKind, ids[2500], { text: 'Changed' });
+    await replica.save();
+    expect(storage.beforeWrite).toHaveBeenCalledOnce();
+    expect(storage.beforeWrite.mock.calls[0][1].length).toBeLessThan(25_000);
+  });
+
+  it('keeps pages small when every record grows', async () => {
+    const { storage, replica, records, ids } = await withNotes(200);
+    for (const id of ids) records.update(noteKind, id, { text: 'x'.repeat(5000) });
+    await replica.save();
+    expect(Math.max(...[...storage.values.values()].map((value) => value.length))).toBeLessThan(25_000);
+    expect((await launch(storage)).records.all(noteKind)).toHaveLength(200);
+  });
+
+  it.each([0, 1, 2])('loses no record when killed after %i writes of a move to another page', async (writes) => {
+    const { storage, replica, records, ids } = await withNotes(200);
+    const long = 'x'.repeat(20_000);
+    failAfter(storage, writes);
+    records.update(noteKind, ids[0], { text: long });
+    await Promise.allSettled([replica.save()]);
+    const again = await launch(new MemoryStorage(storage.values));
+    expect(again.records.all(noteKind)).toHaveLength(200);
+    expect(again.records.get(noteKind, ids[0]).text).toBe(writes === 0 ? 'Note 0' : long);
+  });
+
+  it('shows a failed write, and makes it good with the next save', async () => {
+    const { storage, replica, records } = await launch();
+    failAfter(storage, 0);
+    records.create(noteKind, { text: 'Kept' });
+    await expect(replica.save()).rejects.toThrow('Disk full');
+    expect(replica.status.getState().isSaveFailing).toBe(true);
+    failAfter(storage, Infinity);
+    await replica.save();
+    expect(replica.status.getState().isSaveFailing).toBe(false);
+    expect((await launch(storage)).records.all(noteKind)).toMatchObject([{ text: 'Kept' }]);
+  });
+
+  it('does not take a page that fails to read for an empty one', async () => {
+    const { storage } = await withNotes(3);
+    storage.readMany = async (keys) => keys.map(() => null);
+    await expect(launch(storage)).rejects.toThrow('could not be read');
+  });
+});
+
+describe('a partner with a newer app', () => {
+  async function receiveFromNewer(kind, draft) {
+    const [older, newer] = [await launch(), await launch(undefined, [kind])];
+    const id = newer.records.create(kind, draft);
+    older.replica.merge([...newer.replica.unsent()]);
+    await older.replica.save();
+    return { older, newer, id };
+  }
+
+  it('gets its new fields back through an edit on the older app', async () => {
+    const richer = { ...noteKind, schema: noteKind.schema.extend({ pinned: z.boolean() }) };
+    const { older, newer, id } = await receiveFromNewer(richer, { text: 'Hello', pinned: true });
+    older.records.update(noteKind, id, { text: 'Edited' });
+    newer.replica.merge([...older.replica.unsent()]);
+    expect(newer.records.get(richer, id)).toMatchObject({ text: 'Edited', pinned: true });
+  });
+
+  it.each([
+    ['an unknown kind', { ...noteKind, name: 'pet' }, { text: 'Cat' }],
+    ['a newer version', { ...noteKind, version: 2 }, { text: 'Hello' }],
+    ['fields that do not validate', { ...noteKind, schema: z.object({ text: z.number() }) }, { text: 5 }],
+  ])('has %s held unseen until this app is updated', async (_, kind, draft) => {
+    const { older, id } = await receiveFromNewer(kind, draft);
+    expect(older.records.all(noteKind)).toEqual([]);
+    expect((await launch(older.storage)).replica.status.getState().held).toBe(1);
+    const updated = await launch(older.storage, [kind]);
+    expect(updated.records.get(kind, id)).toMatchObject(draft);
+    expect(updated.replica.status.getState()).toMatchObject({ held: 0, unsent: 0 });
+  });
+});
+
+describe('the stored format', () => {
+  it('resumes at the migration that a kill cut short', async () => {
+    const { storage } = await launch();
+    const migrations = [vi.fn(), vi.fn().mockRejectedValueOnce(new Error('Killed'))];
+    await expect(migrateStorage(storage, migrations)).rejects.toThrow('Killed');
+    await migrateStorage(storage, migrations);
+    await migrateStorage(storage, migrations);
+    expect(migrations.map(({ mock }) => mock.calls.length)).toEqual([1, 2]);
+  });
+
+  it('is left alone if a newer app wrote it', async () => {
+    const storage = new MemoryStorage();
+    await migrateStorage(storage, [vi.fn()]);
+    await expect(launch(storage)).rejects.toThrow('Update the app');
+  });
+});
