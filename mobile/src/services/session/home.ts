@@ -4,9 +4,10 @@ import type { Backend } from '../ports/backend';
 import type { Kind } from '../store/kind';
 import { Records } from '../store/records';
 import { Replica } from '../store/replica';
+import { LiveSync } from '../sync/liveSync';
 import { Syncer } from '../sync/syncer';
 
-export type HomePorts = Pick<Ports, 'clock' | 'cryptography' | 'storage'>;
+export type HomePorts = Pick<Ports, 'clock' | 'cryptography' | 'fileStorage' | 'lifecycle' | 'network' | 'storage'>;
 
 export interface HomeAccess {
   backend: Backend;
@@ -21,24 +22,31 @@ export interface Home {
   records: Records;
   replica: Replica;
   syncer: Syncer;
+  /** Syncs by itself from now until `close()`. Calling it again changes nothing. */
+  keepInSync(): void;
   /** Resolves once nothing more will be written. */
   close(): Promise<void>;
 }
 
 /** Opens what the phone has stored, without touching the network. */
 export async function openHome(ports: HomePorts, kinds: readonly Kind[], access: HomeAccess): Promise<Home> {
-  const { clock, cryptography, storage } = ports;
+  const { clock, cryptography, lifecycle, network, storage } = ports;
   const { backend, memberId, prepare } = access;
   const cipher = await cryptography.cipherFor(access.householdKey);
   const replica = await Replica.open(storage, [householdKind, memberKind, ...kinds]);
   const onStartOver = (): Promise<void> => replica.save();
   const syncer = await Syncer.open({ backend, cipher, clock, replica, storage, prepare, onStartOver });
+  let liveSync: LiveSync | undefined;
 
   return {
     records: new Records(replica, memberId, ports),
     replica,
     syncer,
+    keepInSync() {
+      liveSync ??= new LiveSync({ backend, lifecycle, network, replica, syncer });
+    },
     async close() {
+      liveSync?.stop();
       await syncer.close();
       await Promise.allSettled([replica.save()]);
     },
