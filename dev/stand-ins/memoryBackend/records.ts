@@ -1,0 +1,86 @@
+import {
+  beats,
+  LIMITS,
+  type Envelope,
+  type PullQuery,
+  type PushReply,
+  type PushRequest,
+  type RefusalCode,
+  type SyncPage,
+} from '@twofold/protocol';
+import { asMember, decodedLength, reject, rosterOf, type Household, type Member, type World } from './state';
+
+export function isVisibleTo(member: Member, { privateTo }: Envelope): boolean {
+  return privateTo === null || privateTo === member.id;
+}
+
+export function pull(world: World, key: string, { since = '0', head }: PullQuery): SyncPage {
+  const { household, member } = asMember(world, key);
+  assertKnown(household, head);
+
+  const page = { head: household.head, household: rosterOf(world, household) };
+  const records: Envelope[] = [];
+  let [cursor, bytes] = [Number(since), 0];
+  for (const { position, envelope } of household.records.values()) {
+    if (position <= cursor || !isVisibleTo(member, envelope)) continue;
+    bytes += sizeOf(envelope);
+    if (records.length === LIMITS.recordsPerPage || bytes > LIMITS.pageBytes) {
+      return { ...page, records, cursor: String(cursor), more: true };
+    }
+    records.push(envelope);
+    cursor = position;
+  }
+  return { ...page, records, cursor: String(household.position), more: false };
+}
+
+export function push(world: World, key: string, request: PushRequest): PushReply {
+  const { household, member } = asMember(world, key);
+  if (JSON.stringify(request).length > LIMITS.pushBytes) reject('too_large');
+  if (request.records.length > LIMITS.recordsPerPush) reject('malformed');
+  assertKnown(household, request.head);
+
+  const winners = new Map<string, Envelope>();
+  const superseded = new Map<string, Envelope>();
+  const refused: PushReply['refused'] = [];
+  for (const envelope of request.records) {
+    const { id } = envelope;
+    const stored = household.records.get(id)?.envelope;
+    const holder = winners.get(id) ?? stored;
+    const code = refusalOf(member, envelope, stored);
+    if (code) refused.push({ id, code });
+    else if (!holder || beats(envelope, holder)) winners.set(id, { ...envelope });
+    else if (stored && beats(stored, envelope)) superseded.set(id, stored);
+  }
+
+  store(world, household, [...winners.values()]);
+  return { superseded: [...superseded.values()].filter(({ id }) => !winners.has(id)), refused, head: household.head };
+}
+
+function store(world: World, household: Household, winners: Envelope[]): void {
+  if (winners.length === 0) return;
+  const { records, files } = household;
+  const growth = winners.reduce((sum, winner) => sum + sizeOf(winner) - sizeOf(records.get(winner.id)?.envelope), 0);
+  const isOverQuota = household.recordBytes + growth > world.quotas.recordQuotaBytes;
+  if (isOverQuota && !winners.every(({ deleted }) => deleted)) reject('storage_full');
+
+  household.recordBytes += growth;
+  for (const envelope of winners) {
+    records.delete(envelope.id);
+    records.set(envelope.id, { position: ++household.position, envelope });
+  }
+  for (const [fileId, { recordId }] of files) if (records.get(recordId)?.envelope.deleted) files.delete(fileId);
+  world.commit(household, winners);
+}
+
+function refusalOf(member: Member, envelope: Envelope, stored: Envelope | undefined): RefusalCode | null {
+  if (!isVisibleTo(member, envelope) || (stored && stored.privateTo !== envelope.privateTo)) return 'forbidden';
+  return sizeOf(envelope) > LIMITS.sealedRecordBytes ? 'too_large' : null;
+}
+
+function assertKnown({ commits }: Household, head: string | undefined): void {
+  if (head !== undefined && !commits.has(head)) reject('restored');
+}
+
+function sizeOf(envelope: Envelope | undefined): number {
+  return envelope ? decodedLength(envelope.sealed) : 0;
+}

@@ -1,0 +1,41 @@
+import type { Ports } from '@twofold/mobile/src/services/ports';
+import { ManualClock } from '../stand-ins/manualClock';
+import { ManualLifecycle } from '../stand-ins/manualLifecycle';
+import { ManualNetwork } from '../stand-ins/manualNetwork';
+import { Faults, MEMORY_SERVER_URL, type MemoryServer } from '../stand-ins/memoryBackend';
+import { MemoryFileStorage } from '../stand-ins/memoryFileStorage';
+import { MemoryKeychain } from '../stand-ins/memoryKeychain';
+import { MemoryStorage } from '../stand-ins/memoryStorage';
+import { webCryptography } from '../stand-ins/webCryptography';
+
+export interface MemoryPorts extends Pick<Ports, 'connectBackend' | 'cryptography' | 'defaultServerUrl'> {
+  clock: ManualClock;
+  /** These hit only this phone. */
+  faults: Faults;
+  fileStorage: MemoryFileStorage;
+  keychain: MemoryKeychain;
+  lifecycle: ManualLifecycle;
+  /** `setConnected` is airplane mode: it sets `faults` too. */
+  network: ManualNetwork;
+  storage: MemoryStorage;
+}
+
+/** One phone without a screen. Opening the app on the same ports again is a relaunch. */
+export function memoryPorts(server: MemoryServer): MemoryPorts {
+  const faults = new Faults();
+  const network = new ManualNetwork();
+  network.onChange((isConnected) => faults.set(isConnected ? {} : { error: 'unreachable' }));
+
+  return {
+    clock: new ManualClock(),
+    connectBackend: (_serverUrl, deviceKey) => server.connect(deviceKey, faults),
+    cryptography: webCryptography,
+    defaultServerUrl: MEMORY_SERVER_URL,
+    faults,
+    fileStorage: new MemoryFileStorage(),
+    keychain: new MemoryKeychain(),
+    lifecycle: new ManualLifecycle(),
+    network,
+    storage: new MemoryStorage(),
+  };
+}
