@@ -1,0 +1,24 @@
+import { createRequire } from 'node:module';
+
+const require = createRequire(import.meta.url);
+
+function project(platform) {
+  const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
+  const [transformer, babelOptions] = preset.transform['\\.[jt]sx?$'];
+  return {
+    ...preset,
+    roots: ['<rootDir>/test'],
+    resolver: '<rootDir>/test/setup/resolver.cjs',
+    setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
+    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts', '<rootDir>/test/setup/nativeViews.ts'],
+    // The presets for one platform expect a Babel config file, which the app does not need.
+    transform: {
+      ...preset.transform,
+      '\\.[jt]sx?$': [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }],
+    },
+    // These come as ES modules only.
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(.pnpm|', '(uuid|')),
+  };
+}
+
+export default { projects: [project('ios'), project('android')], testTimeout: 180_000 };

@@ -1,0 +1,17 @@
+// jest-expo gives most native modules functions that do nothing. These are the ones that have to behave.
+
+jest.mock('@react-native-async-storage/async-storage', () =>
+  jest.requireActual('@react-native-async-storage/async-storage/jest/async-storage-mock'),
+);
+
+jest.mock('expo-secure-store', () => {
+  const secrets = new Map();
+  return {
+    AFTER_FIRST_UNLOCK: 'after first unlock',
+    getItemAsync: jest.fn(async (name) => secrets.get(name) ?? null),
+    setItemAsync: jest.fn(async (name, secret) => void secrets.set(name, secret)),
+    deleteItemAsync: jest.fn(async (name) => void secrets.delete(name)),
+  };
+});
+
+jest.mock('expo-crypto', () => jest.requireActual('./expoCrypto'));
