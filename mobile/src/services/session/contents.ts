@@ -1,0 +1,19 @@
+import { householdKind, memberKind } from '../household/kinds';
+import type { KeyValueStorage } from '../ports/storage';
+import { isSeeded } from '../store/kind';
+import { readPages } from '../store/pageWriter';
+import type { Home } from './home';
+
+export async function holdsRecords(storage: KeyValueStorage): Promise<boolean> {
+  return (await readPages(storage)).size > 0;
+}
+
+/** Nothing would be missed: the household holds only its names, a personal layout and what the app made by itself. */
+export function holdsOnlyDefaults({ records, replica, syncer }: Home): boolean {
+  const content = replica.kinds.filter((kind) => kind !== householdKind && kind !== memberKind && !kind.isPrivate);
+  return syncer.status.getState().unreadable === 0 && content.every((kind) => records.all(kind).every(isSeeded));
+}
+
+export function hasPartner({ syncer }: Home): boolean {
+  return (syncer.status.getState().roster?.members.length ?? 0) > 1;
+}

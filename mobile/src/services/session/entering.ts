@@ -1,0 +1,83 @@
+import { Rejected, Unreachable } from '../ports/backend';
+import { withAbandoned } from './abandoned';
+import { dropFirstRecords, keepFirstRecords, type Profile } from './firstRecords';
+import { inviteProblemOf, type Invitation, type InviteProblem } from './invitation';
+import { newKey, newSeat, type Keyring, type PendingJoin } from './keyring';
+import type { SessionPorts } from './state';
+
+const FALLBACK_CURRENCY = 'EUR';
+
+export interface NewHousehold extends Profile {
+  householdName: string;
+  serverUrl: string;
+}
+
+/** Needs no signal: the first sync registers the household. */
+export async function saveNewHousehold(ports: SessionPorts, keyring: Keyring, details: NewHousehold): Promise<void> {
+  const { cryptography, region, storage } = ports;
+  const { householdName, serverUrl, ...profile } = details;
+  const seat = newSeat(cryptography, serverUrl);
+  const fields = {
+    name: householdName,
+    ownerMemberId: seat.memberId,
+    currency: region.currency ?? FALLBACK_CURRENCY,
+    idNamespace: cryptography.randomId(),
+  };
+  await keepFirstRecords(storage, {
+    memberId: seat.memberId,
+    member: { ...profile, role: 'owner' },
+    household: { id: cryptography.randomId(), fields },
+  });
+  await keyring.update(() => ({
+    membership: { ...seat, householdKey: newKey(cryptography), householdId: null, invite: null, parting: null },
+    farewell: null,
+  }));
+}
+
+/** The keys are stored before the server hears of them, so that no kill or lost reply can strand a seat. */
+export async function savePendingJoin(
+  { cryptography, storage }: SessionPorts,
+  keyring: Keyring,
+  { serverUrl, householdKey, token }: Invitation,
+  profile: Profile,
+): Promise<void> {
+  const seat = newSeat(cryptography, serverUrl);
+  await keepFirstRecords(storage, {
+    memberId: seat.memberId,
+    member: { ...profile, role: 'partner' },
+    household: null,
+  });
+  await keyring.update(() => ({ joining: { ...seat, householdKey, token } }));
+}
+
+/** Gives what stopped it, if anything did. Only the server's yes gives up the household that was here before. */
+export async function sendPendingJoin(
+  { connectBackend, storage }: SessionPorts,
+  keyring: Keyring,
+  { token, ...seat }: PendingJoin,
+): Promise<InviteProblem | 'offline' | null> {
+  try {
+    const householdId = await connectBackend(seat.serverUrl, seat.deviceKey).acceptInvite(token, seat.memberId);
+    await keyring.update((keys) => ({
+      membership: { ...seat, householdId, invite: null, parting: null },
+      joining: null,
+      abandoned: withAbandoned(keys, keys.membership && { ...keys.membership, token: null }),
+      isWiping: true,
+      farewell: null,
+    }));
+    return null;
+  } catch (error) {
+    if (!(error instanceof Rejected || error instanceof Unreachable)) throw error;
+    const problem = inviteProblemOf(error);
+    if (!problem) return 'offline';
+    await keyring.update(() => ({ joining: null }));
+    await dropFirstRecords(storage);
+    return problem;
+  }
+}
+
+export async function cancelPendingJoin({ storage }: SessionPorts, keyring: Keyring): Promise<void> {
+  if (!(await keyring.read()).joining) return;
+  await keyring.update((keys) => ({ joining: null, abandoned: withAbandoned(keys, keys.joining) }));
+  await dropFirstRecords(storage);
+}

@@ -1,0 +1,211 @@
+import { createStore } from 'zustand/vanilla';
+import type { Unsubscribe } from '../ports/subscription';
+import type { Outcome } from '../sync/syncer';
+import { releaseAbandoned } from './abandoned';
+import { furnish, hasArrived, isVoid, wasMadeHere } from './arrival';
+import { hasPartner, holdsRecords } from './contents';
+import { cancelPendingJoin, saveNewHousehold, savePendingJoin, sendPendingJoin, type NewHousehold } from './entering';
+import type { Profile } from './firstRecords';
+import { fetchInvitation, type Invitation, type InviteProblem } from './invitation';
+import type { InviteLink } from './inviteLink';
+import { Keyring, type Farewell, type Membership } from './keyring';
+import { oneAtATime } from './oneAtATime';
+import { Residence, type ConfirmLoss } from './residence';
+import type { Module, SessionPorts, SessionState } from './state';
+import { wipePhone } from './wipe';
+
+/**
+ * Which household this phone belongs to. Every change is first written to the keyring, and `resume` then does
+ * whatever the keyring calls for, so a launch after a kill takes the same path as the change itself.
+ */
+export class Session {
+  readonly state = createStore<SessionState>(() => ({ stage: 'starting' }));
+  private readonly keyring: Keyring;
+  private readonly inTurn = oneAtATime();
+  private residence: Residence | null = null;
+  private stopWatching: Unsubscribe | null = null;
+
+  constructor(
+    private readonly ports: SessionPorts,
+    private readonly modules: readonly Module[],
+  ) {
+    this.keyring = new Keyring(ports.keychain);
+  }
+
+  /** Opens what the phone holds, or tries again after a failure or an unanswered join. Never rejects. */
+  start(): Promise<void> {
+    return this.inTurn(async () => {
+      const state = this.state.getState();
+      const isUnderWay = state.stage === 'joining' ? state.problem !== 'offline' : state.stage === 'onboarding';
+      if (state.stage === 'failed' || !(isUnderWay || this.residence)) await this.resume();
+    });
+  }
+
+  /** One sync with or without a screen, for the background task. Null if there is no household to sync. */
+  async syncOnce(): Promise<Outcome | null> {
+    await this.start();
+    const outcome = (await this.residence?.home.syncer.sync()) ?? null;
+    // A wipe that this sync set off ends before the task does.
+    return this.inTurn(() => Promise.resolve(outcome));
+  }
+
+  create(details: NewHousehold): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.state.getState().stage !== 'onboarding') throw new Error('This phone already has a household.');
+      await saveNewHousehold(this.ports, this.keyring, details);
+      await this.resume();
+    });
+  }
+
+  /** Rejects only if the link's server gives no answer. */
+  async readInvite(link: InviteLink): Promise<Invitation | InviteProblem> {
+    const membership = this.residence?.membership;
+    if (membership?.invite?.link.endsWith(`#${link.secret}`)) return 'own';
+    const found = await fetchInvitation(this.ports, link);
+    return typeof found === 'object' && found.householdKey === membership?.householdKey ? 'own' : found;
+  }
+
+  /** Replaces whatever the phone holds, so ask first. Once the join is saved, `state` tells how it goes. */
+  join(invitation: Invitation, profile: Profile): Promise<void> {
+    return this.inTurn(async () => {
+      if ((await this.keyring.read()).joining) throw new Error('This phone is already joining a household.');
+      const home = this.residence?.home;
+      // Someone may have accepted this phone's own invite a moment ago.
+      if (home?.syncer.status.getState().roster?.invite === 'pending') await home.syncer.sync();
+      if (home && hasPartner(home)) throw new Error('Leave your household or stop sharing it first.');
+      await savePendingJoin(this.ports, this.keyring, invitation, profile);
+      await this.resume();
+    });
+  }
+
+  /** Goes back to what the phone held before a join that did not go through. */
+  cancelJoin(): Promise<void> {
+    return this.inTurn(async () => {
+      if (this.state.getState().stage !== 'joining') return;
+      await cancelPendingJoin(this.ports, this.keyring);
+      await this.resume();
+    });
+  }
+
+  /** Replaces any earlier invite. The link is in `state`. */
+  invite(): Promise<void> {
+    return this.atHome((residence) => residence.invite());
+  }
+
+  withdrawInvite(): Promise<void> {
+    return this.atHome((residence) => residence.withdrawInvite());
+  }
+
+  /** The owner removes the partner and keeps everything. */
+  stopSharing(): Promise<void> {
+    return this.atHome((residence) => residence.stopSharing());
+  }
+
+  /** The partner leaves. What is waiting is sent first; `confirmLoss` is asked only if some of it would not go. */
+  leave(confirmLoss: ConfirmLoss): Promise<void> {
+    return this.atHome(async (residence) => {
+      if (await residence.handOver(confirmLoss)) await this.part(residence, 'left');
+    });
+  }
+
+  /** An owner who is alone erases the household, on the server and then here. */
+  erase(): Promise<void> {
+    return this.atHome((residence) => this.part(residence, 'erased'));
+  }
+
+  /** Clears a phone whose household cannot be opened, and tells no server. Ask first. */
+  startAfresh(): Promise<void> {
+    return this.inTurn(async () => {
+      const { stage } = this.state.getState();
+      if (stage === 'keysMissing' || stage === 'firstSync') await this.wipe(null);
+    });
+  }
+
+  private atHome(work: (residence: Residence) => Promise<void>): Promise<void> {
+    const { residence } = this;
+    return this.inTurn(async () => {
+      if (!residence || residence !== this.residence) throw new Error('This household is no longer on this phone.');
+      await work(residence).finally(() => residence === this.residence && this.showOpen(residence));
+    });
+  }
+
+  private async part(residence: Residence, farewell: Farewell): Promise<void> {
+    await residence.part(farewell);
+    await this.wipe(farewell);
+  }
+
+  private async wipe(farewell: Farewell | null): Promise<void> {
+    await this.keyring.update(() => ({ membership: null, isWiping: true, farewell }));
+    await this.resume();
+  }
+
+  private resume(): Promise<void> {
+    return this.followKeyring().catch((error: unknown) => this.show({ stage: 'failed', error }));
+  }
+
+  private async followKeyring(): Promise<void> {
+    const { membership, joining, isWiping, farewell } = await this.keyring.read();
+    if (joining) this.show({ stage: 'joining', problem: null });
+    else if (this.residence) this.show({ stage: 'starting' });
+    await this.closeHome();
+
+    if (isWiping) {
+      await wipePhone(this.ports);
+      await this.keyring.update(() => ({ isWiping: false }));
+    }
+    if (joining) {
+      const problem = await sendPendingJoin(this.ports, this.keyring, joining);
+      return problem ? this.show({ stage: 'joining', problem }) : this.followKeyring();
+    }
+
+    releaseAbandoned(this.keyring, this.ports.connectBackend).catch(() => undefined);
+    if (membership) return this.openHome(membership);
+    this.show((await holdsRecords(this.ports.storage)) ? { stage: 'keysMissing' } : { stage: 'onboarding', farewell });
+  }
+
+  private async openHome(membership: Membership): Promise<void> {
+    const kinds = this.modules.flatMap((module) => module.kinds);
+    const residence = (this.residence = await Residence.open(this.ports, kinds, this.keyring, membership));
+    const { home } = residence;
+    if (wasMadeHere(home) || hasArrived(home)) this.moveIn(residence);
+    else this.show({ stage: 'firstSync', home });
+
+    this.stopWatching = home.syncer.status.subscribe((status, before) => {
+      if (status.outcome === before.outcome && status.syncedAt === before.syncedAt) return;
+      this.inTurn(() => this.afterSync(residence)).catch((error: unknown) => this.show({ stage: 'failed', error }));
+    });
+    home.keepInSync();
+  }
+
+  private async afterSync(residence: Residence): Promise<void> {
+    if (residence !== this.residence) return;
+    const { home, membership } = residence;
+    const { outcome } = home.syncer.status.getState();
+    if (outcome === 'removed') return this.wipe(membership.parting ?? 'removed');
+    if (outcome !== 'synced') return;
+    await residence.stay();
+    if (this.state.getState().stage !== 'firstSync') return;
+    if (hasArrived(home)) this.moveIn(residence);
+    else if (isVoid(home)) await this.wipe(null);
+  }
+
+  private async closeHome(): Promise<void> {
+    const { residence } = this;
+    this.residence = null;
+    this.stopWatching?.();
+    await residence?.home.close();
+  }
+
+  private moveIn(residence: Residence): void {
+    furnish(residence.home, this.modules);
+    this.showOpen(residence);
+  }
+
+  private showOpen({ home, membership: { serverUrl, invite } }: Residence): void {
+    this.show({ stage: 'open', home, serverUrl, invite });
+  }
+
+  private show(state: SessionState): void {
+    this.state.setState(state, true);
+  }
+}

@@ -1,0 +1,27 @@
+import type { Ports } from '../ports';
+import type { Kind } from '../store/kind';
+import type { Records } from '../store/records';
+import type { Home, HomePorts } from './home';
+import type { InviteProblem } from './invitation';
+import type { Farewell, SentInvite } from './keyring';
+
+export type SessionPorts = HomePorts & Pick<Ports, 'connectBackend' | 'fileStorage' | 'keychain' | 'region'>;
+
+/** What the session needs of an area. */
+export interface Module {
+  kinds: readonly Kind[];
+  seed?: (records: Records) => void;
+}
+
+export type SessionState =
+  | { stage: 'starting' }
+  /** The keys or the data could not be read or written. Nothing is assumed about them; `start` tries again. */
+  | { stage: 'failed'; error: unknown }
+  | { stage: 'onboarding'; farewell: Farewell | null }
+  /** The phone holds a household's data but no keys. */
+  | { stage: 'keysMissing' }
+  /** An accepted invite is on its way to the server, unless `problem` says what stopped it. */
+  | { stage: 'joining'; problem: InviteProblem | 'offline' | null }
+  | { stage: 'firstSync'; home: Home }
+  /** The household's record and this member's are in `home`. */
+  | { stage: 'open'; home: Home; serverUrl: string; invite: SentInvite | null };
