@@ -6,7 +6,7 @@ export default defineConfig({
       {
         test: {
           name: 'unit',
-          include: ['{protocol,mobile}/src/**/*.test.ts', 'dev/**/*.test.ts'],
+          include: ['{protocol,mobile}/src/**/*.test.ts', 'dev/**/*.test.ts', 'test/simulation/*.test.ts'],
           testTimeout: 60_000,
         },
       },
