@@ -1,0 +1,59 @@
+import type { Records } from '../../../services/store/records';
+import { listItemKind, type ListItem } from '../kinds';
+import { inOrder, orderAfter } from '../rules/contents';
+import type { Entry } from '../rules/entry';
+import { keyOf } from '../rules/names';
+import { findReuse, type Addition } from '../rules/reuse';
+import { forgetUse, rememberUse } from './history';
+import { readItems, shoppingListId } from './lists';
+
+/** Puts entries on a list, merged with each other and with the items of the same name that are there. */
+export function addEntries(records: Records, listId: string, entries: readonly Entry[]): Addition[] {
+  const items = inOrder(readItems(records, listId));
+  const firstOrder = orderAfter(items);
+  const byName = new Map<string, Map<string, ListItem>>(
+    entries.map((entry) => [keyOf(entry), new Map<string, ListItem>()]),
+  );
+  const note = (item: ListItem): unknown => byName.get(keyOf(item))?.set(item.id, item);
+  items.forEach(note);
+
+  return records.batch(() =>
+    entries.flatMap((entry, index): Addition[] => {
+      const reuse = findReuse([...(byName.get(keyOf(entry))?.values() ?? [])], entry);
+      const id = reuse?.item.id ?? records.create(listItemKind, { ...entry, listId, order: firstOrder + index });
+      if (reuse) records.update(listItemKind, id, reuse.changes);
+      const after = records.get(listItemKind, id);
+      if (!after) return [];
+      note(after);
+      rememberUse(records, after.text, listId);
+      return [{ before: reuse?.item ?? null, after }];
+    }),
+  );
+}
+
+export function undoAdditions(records: Records, additions: readonly Addition[]): void {
+  records.batch(() => {
+    for (const { before, after } of [...additions].reverse()) {
+      forgetUse(records, after.text);
+      if (!before) {
+        records.remove(listItemKind, after.id);
+        continue;
+      }
+      const { quantity, checked, checkedBy } = before;
+      records.update(listItemKind, after.id, checked ? { quantity, checked, checkedBy } : { quantity });
+    }
+  });
+}
+
+/**
+ * Adds to Shopping what may already have been sent under `id` from outside the app. It appears once, and it is
+ * seeded, so that whatever the partner has done to it meanwhile wins.
+ */
+export function addToShoppingOnce(records: Records, id: string, entry: Entry): void {
+  if (records.get(listItemKind, id) || records.isDeleted(listItemKind, id)) return;
+  const listId = shoppingListId(records);
+  records.batch(() => {
+    records.seed(listItemKind, id, { ...entry, listId, order: orderAfter(readItems(records, listId)) });
+    rememberUse(records, entry.text, listId);
+  });
+}

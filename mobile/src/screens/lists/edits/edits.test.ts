@@ -1,0 +1,177 @@
+import { beforeEach, describe, expect, test } from 'vitest';
+import { openCouple } from '../../../../../dev/testing/couple';
+import { aisleChoiceKind, listItemKind, listKind, listsKinds } from '../kinds';
+import { aisleFinder } from '../rules/aisles';
+import { inOrder } from '../rules/contents';
+import { readEntries } from '../rules/entry';
+import { describeAdditions } from '../rules/reuse';
+import { pastItemsIndex, pastItemsKey, suggest } from '../rules/suggestions';
+import { addEntries, addToShoppingOnce, undoAdditions } from './adding';
+import { clearTicked, editItem, restoreItems, setTicked } from './items';
+import { createList, deleteList, readItems, seedShoppingList, shoppingListId } from './lists';
+
+let owner, partner, clock, meet, shopping;
+
+beforeEach(async () => {
+  ({ owner, partner, clock, meet } = await openCouple(listsKinds));
+  [owner, partner].forEach(seedShoppingList);
+  shopping = shoppingListId(owner);
+});
+
+const add = (records, input, listId = shopping) => addEntries(records, listId, readEntries(input).entries);
+const addOne = (...args) => add(...args)[0].after.id;
+const shown = (records, listId = shopping) =>
+  inOrder(readItems(records, listId)).map(({ text, quantity, checked }) =>
+    [checked && '✓', quantity, text].filter(Boolean).join(' '),
+  );
+const suggested = (records, typed, listId = shopping) =>
+  suggest(records.where(pastItemsIndex, pastItemsKey(typed, listId)), {
+    typed,
+    listId,
+    items: readItems(records, listId),
+  });
+
+function buy(records, input, listId = shopping) {
+  clock.advance(1000);
+  for (const { after } of add(records, input, listId)) setTicked(records, after.id, true);
+  return clearTicked(records, listId);
+}
+
+describe('lists', () => {
+  test('both phones seed one Shopping list, which keeps a new name and cannot be deleted', () => {
+    owner.update(listKind, shopping, { name: 'Groceries' });
+    deleteList(partner, shopping);
+    meet();
+    expect(partner.all(listKind)).toMatchObject([{ name: 'Groceries', isDefault: true }]);
+  });
+
+  test('a deleted list takes its items along, and one added meanwhile shows under Shopping', () => {
+    const hardware = createList(owner, 'Hardware');
+    add(owner, 'Nails', hardware);
+    meet();
+    deleteList(owner, hardware);
+    add(partner, 'Glue', hardware);
+    meet();
+    expect([shown(owner), shown(partner)]).toEqual([['Glue'], ['Glue']]);
+  });
+});
+
+describe('adding', () => {
+  test.each([
+    ['Milk', 'milk', ['Milk'], 'Milk is already on the list'],
+    ['Milk', 'coconut milk', ['Milk', 'coconut milk'], null],
+    ['Milk', '2 l milk', ['2 l Milk'], 'Milk is now 2 l'],
+    ['1 l Milk', 'milk', ['1 l Milk'], 'Milk is already on the list'],
+    ['1 l Milk', 'milk 500ml', ['1.5 l Milk'], 'Milk is now 1.5 l'],
+    ['1 l Milk', '2 milk', ['1 l Milk', '2 milk'], null],
+    ['[x] 1 l Milk', 'milk', ['1 l Milk'], 'Milk is back on the list'],
+    ['[x] 1 l Milk', '2 l milk', ['2 l Milk'], 'Milk is back on the list'],
+    ['1 l Milk', '[x] 2 l milk', ['1 l Milk'], 'Milk is already on the list'],
+    ['Basil · a handful', '20 g basil', ['a handful Basil', '20 g basil'], null],
+    ['2 onions', '1 onion\n1 red onion', ['3 onions', '1 red onion'], 'Added 1 item, 1 already on the list'],
+    ['Tea\nJam', 'jam\ntea', ['Tea', 'Jam'], '2 items were already on the list'],
+  ])('%j and then %j', (first, second, result, message) => {
+    add(owner, first);
+    const before = shown(owner);
+    const additions = add(owner, second);
+    expect([shown(owner), describeAdditions(additions)]).toEqual([result, message]);
+    undoAdditions(owner, additions);
+    expect(shown(owner)).toEqual(before);
+  });
+
+  test('lines merge with each other where their units add up', () => {
+    add(owner, '500 g flour\n1 cup flour\n1 kg flour');
+    expect(shown(owner)).toEqual(['1.5 kg flour', '1 cup flour']);
+  });
+
+  test('a namesake on another list is left alone', () => {
+    const party = createList(owner, 'Party');
+    add(owner, '1 l Milk', party);
+    add(owner, '2 l milk');
+    expect([shown(owner, party), shown(owner)]).toEqual([['1 l Milk'], ['2 l milk']]);
+  });
+
+  test('an item under a given id appears once and keeps what the partner did to it', () => {
+    const [id, eggs] = [crypto.randomUUID(), { text: 'eggs', quantity: null, checked: false }];
+    partner.put(listItemKind, id, { ...eggs, listId: shopping });
+    setTicked(partner, id, true);
+    clock.advance(60_000);
+    addToShoppingOnce(owner, id, eggs);
+    addToShoppingOnce(owner, id, eggs);
+    expect(shown(owner)).toEqual(['eggs']);
+    meet();
+    expect(shown(owner)).toEqual(['✓ eggs']);
+  });
+});
+
+describe('items', () => {
+  test('a tick says who made it, until it is taken back', () => {
+    const id = addOne(owner, 'Milk');
+    meet();
+    setTicked(partner, id, true);
+    meet();
+    expect(owner.get(listItemKind, id).checkedBy).toBe(partner.memberId);
+    setTicked(owner, id, false);
+    expect(owner.get(listItemKind, id)).toMatchObject({ checked: false, checkedBy: null });
+  });
+
+  test('cleared items come back in their places, on both phones', () => {
+    add(owner, '[x] Tea\nJam\n[x] 2 Lemons');
+    const cleared = clearTicked(owner, shopping);
+    meet();
+    expect(shown(partner)).toEqual(['Jam']);
+    restoreItems(owner, cleared);
+    meet();
+    expect(shown(partner)).toEqual(['✓ Tea', 'Jam', '✓ 2 Lemons']);
+  });
+
+  test('a moved item goes to the end of its new list', () => {
+    const party = createList(owner, 'Party');
+    const id = addOne(owner, 'Ice');
+    add(owner, 'Cups\nStraws', party);
+    editItem(owner, id, { listId: party });
+    expect([shown(owner), shown(owner, party)]).toEqual([[], ['Cups', 'Straws', 'Ice']]);
+  });
+
+  test('editing an item that is gone says so', () => {
+    const [{ id }] = buy(owner, 'Milk');
+    expect(editItem(owner, id, { text: 'Oat milk' })).toBe(false);
+  });
+
+  test('an aisle correction outlasts a later use of the name on the other phone', () => {
+    editItem(owner, addOne(owner, 'Eggs'), { aisle: 'baking' });
+    buy(partner, 'eggs');
+    meet();
+    expect(aisleFinder(partner.all(aisleChoiceKind))({ text: 'egg' })).toBe('baking');
+  });
+});
+
+describe('suggestions', () => {
+  test('offer the four most used matches, on both phones, after clearing', () => {
+    for (const input of ['Mango', 'Mint', 'Oat milk', 'Müsli', 'Melon\nHam', 'Oat milk']) buy(owner, input);
+    meet();
+    expect(suggested(partner, 'M')).toEqual(['Oat milk', 'Melon', 'Müsli', 'Mint']);
+    expect(suggested(partner, 'mus')).toEqual(['Müsli']);
+    expect(suggested(partner, 'oat m')).toEqual(['Oat milk']);
+  });
+
+  test('leave out what is open on the list', () => {
+    buy(owner, 'Milk\nMint');
+    add(owner, 'milk');
+    expect(suggested(owner, 'mi')).toEqual(['Mint']);
+  });
+
+  test("offer only this list's own past before anything is typed, and that first afterwards", () => {
+    const packing = createList(owner, 'Packing');
+    buy(owner, 'Passport', packing);
+    buy(owner, 'Pasta');
+    expect(suggested(owner, '', packing)).toEqual(['Passport']);
+    expect(suggested(owner, 'pas', packing)).toEqual(['Passport', 'Pasta']);
+  });
+
+  test('forget a corrected typo and an undone paste', () => {
+    editItem(owner, addOne(owner, '[x] Mlik'), { text: 'Milk' });
+    undoAdditions(owner, add(owner, 'Meeting notes\nMonday'));
+    expect(suggested(owner, 'm')).toEqual(['Milk']);
+  });
+});

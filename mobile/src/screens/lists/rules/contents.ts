@@ -1,0 +1,26 @@
+import type { List, ListItem } from '../kinds';
+
+type Ordered = Pick<ListItem, 'id' | 'order'>;
+
+/** The same on both phones, also where both added something at once. */
+export function inOrder<Entry extends Ordered>(entries: readonly Entry[]): Entry[] {
+  return [...entries].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+}
+
+/**
+ * An item whose list is gone shows under Shopping, which is why no index serves here.
+ * Cleared items are tombstones, so `items` does not grow with the years.
+ */
+export function itemsOn(listId: string, lists: readonly List[], items: readonly ListItem[]): ListItem[] {
+  const listIds = new Set(lists.map(({ id }) => id));
+  const shoppingId = lists.find(({ isDefault }) => isDefault)?.id;
+  return items.filter((item) => (listIds.has(item.listId) ? item.listId : shoppingId) === listId);
+}
+
+export function countTicked(items: readonly ListItem[]): number {
+  return items.filter(({ checked }) => checked).length;
+}
+
+export function orderAfter(entries: readonly Ordered[]): number {
+  return entries.reduce((last, { order }) => Math.max(last, order), 0) + 1;
+}

@@ -1,0 +1,45 @@
+import { expect, test } from 'vitest';
+import { aisleFinder } from './aisles';
+import { holdTicks, rowsOf, sectionsOf } from './rows';
+
+const [milk, onions, nails, lemons] = ['Milk', 'Onions', 'Nails', 'Lemons'].map((text, order) => ({
+  id: text,
+  text,
+  order,
+  checked: false,
+}));
+const ticked = (item) => ({ ...item, checked: true });
+const outline = (items, aisleOf) =>
+  rowsOf(sectionsOf(items, aisleOf)).map((row) => (row.type === 'item' ? row.id : `${row.title} ${row.count}`));
+
+test('Shopping goes by aisle, then as added, with ticked items last', () => {
+  expect(outline([lemons, nails, ticked(milk), onions], aisleFinder([]))).toEqual([
+    'Fruit and vegetables 2',
+    'Onions',
+    'Lemons',
+    'Other 1',
+    'Nails',
+    'Ticked 1',
+    'Milk',
+  ]);
+});
+
+test('another list keeps the order of adding', () => {
+  expect(outline([lemons, nails, ticked(milk), onions], null)).toEqual([
+    'Onions',
+    'Nails',
+    'Lemons',
+    'Ticked 1',
+    'Milk',
+  ]);
+});
+
+test('ticks alone leave the layout the same object', () => {
+  const placed = [milk, ticked(onions)];
+  expect(holdTicks(placed, [onions, ticked(milk)])).toBe(placed);
+});
+
+test('additions, removals and new names show at once, while a ticked row stays put', () => {
+  const renamed = { ...nails, text: 'Screws' };
+  expect(holdTicks([milk, onions, nails], [ticked(milk), renamed, lemons])).toEqual([milk, renamed, lemons]);
+});
