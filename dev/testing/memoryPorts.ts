@@ -8,7 +8,7 @@ import { MemoryKeychain } from '../stand-ins/memoryKeychain';
 import { MemoryStorage } from '../stand-ins/memoryStorage';
 import { webCryptography } from '../stand-ins/webCryptography';
 
-export interface MemoryPorts extends Pick<Ports, 'connectBackend' | 'cryptography' | 'defaultServerUrl'> {
+export interface MemoryPorts extends Pick<Ports, 'connectBackend' | 'cryptography' | 'defaultServerUrl' | 'region'> {
   clock: ManualClock;
   /** These hit only this phone. */
   faults: Faults;
@@ -36,6 +36,7 @@ export function memoryPorts(server: MemoryServer): MemoryPorts {
     keychain: new MemoryKeychain(),
     lifecycle: new ManualLifecycle(),
     network,
+    region: { locale: 'en-GB', country: 'DE', currency: 'EUR' },
     storage: new MemoryStorage(),
   };
 }

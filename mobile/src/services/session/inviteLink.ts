@@ -16,16 +16,14 @@ export interface InviteLink {
 /** Finds an invite in what was pasted, scanned or opened. `damaged` is one with a part missing; null is none at all. */
 export function findInviteLink(pasted: string): InviteLink | 'damaged' | null {
   const text = pasted.slice(0, MAX_PASTED_LENGTH).replace(INVISIBLE, '');
-  // Mail breaks long links across lines. Only a scheme says where one starts once the spaces are gone.
-  const unwrapped = text.replace(/\s/g, '');
+  const words = text.split(/\s+/);
   const found = [
-    ...text.split(/\s+/).flatMap((word) => linksIn(word, (start) => withScheme(start) ?? start.replace(/^\W+/, ''))),
-    ...linksIn(unwrapped, (start) => withScheme(start) ?? ''),
+    // Mail breaks long links across lines, so the words are also tried as one.
+    ...[...words, words.join('')].flatMap((word) => linksIn(word, (start) => FROM_LAST_SCHEME.exec(start)?.[1] ?? '')),
+    ...words.flatMap((word) => linksIn(word, (start) => start.replace(/^\W+/, ''))),
   ];
   return found.find((link) => link !== 'damaged') ?? found[0] ?? null;
 }
-
-const withScheme = (start: string): string | undefined => FROM_LAST_SCHEME.exec(start)?.[1];
 
 function linksIn(text: string, addressIn: (start: string) => string): (InviteLink | 'damaged')[] {
   return Array.from(text.matchAll(FROM_JOIN), (match) => {

@@ -93,7 +93,9 @@ export class Residence {
     try {
       await this.backend.leave(householdId);
     } catch (error) {
-      if (!isRejected(error, 'removed') && (await this.home.syncer.sync()) !== 'removed') throw error;
+      const outcome = isRejected(error, 'removed') ? 'removed' : await this.home.syncer.sync();
+      if (outcome === 'synced') await this.stay();
+      if (outcome !== 'removed') throw error;
     }
   }
 
