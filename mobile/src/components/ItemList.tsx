@@ -1,0 +1,96 @@
+import { FlashList, type FlashListRef } from '@shopify/flash-list';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../theme';
+import { listEntries, type ListEntry, type Section } from './listEntries';
+import { SectionHeading } from './SectionHeading';
+
+export type { Section };
+
+type Contents<Item> =
+  { items: readonly Item[]; sections?: undefined } | { sections: readonly Section<Item>[]; items?: undefined };
+
+type ItemListProps<Item> = Contents<Item> & {
+  keyOf: (item: Item) => string;
+  /** Views are recycled, so a row keeps no state of its own. Pass `highlighted` on to its `Row`. */
+  renderItem: (item: Item, highlighted: boolean) => ReactElement;
+  /** Whether headings say how many items they have. */
+  counted?: boolean;
+  header?: ReactElement | null;
+  footer?: ReactElement | null;
+  empty?: ReactElement;
+  /** Scrolls to this item and highlights it for two seconds. */
+  highlightKey?: string | null;
+};
+
+const HIGHLIGHT_MS = 2000;
+// Following a row that moves, such as one just ticked, would scroll the list away under the thumb.
+const STAY_PUT = { disabled: true };
+
+/** The one virtualised list. It fills its parent and brings the page's gutters. */
+export function ItemList<Item>({
+  items,
+  sections,
+  keyOf,
+  renderItem,
+  counted = true,
+  header,
+  footer,
+  empty,
+  highlightKey,
+}: ItemListProps<Item>): ReactElement {
+  const styles = useStyles();
+  const list = useRef<FlashListRef<ListEntry<Item>>>(null);
+  const entries = useMemo(() => listEntries(sections ?? [{ items }], keyOf), [items, sections, keyOf]);
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const [tintedKey, setTintedKey] = useState<string | null>(null);
+
+  const targetKey = isLaidOut && highlightKey && entries.some(({ key }) => key === highlightKey) ? highlightKey : null;
+  const scrollToTarget = useEffectEvent(() => {
+    const index = entries.findIndex(({ key }) => key === targetKey);
+    void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
+  });
+
+  useEffect(() => {
+    setTintedKey(targetKey);
+    if (!targetKey) return;
+    scrollToTarget();
+    const timer = setTimeout(() => setTintedKey(null), HIGHLIGHT_MS);
+    return () => clearTimeout(timer);
+  }, [targetKey]);
+
+  function renderEntry({ item: entry }: { item: ListEntry<Item> }): ReactElement {
+    if (entry.type === 'item')
+      return <View style={styles.item}>{renderItem(entry.item, entry.key === tintedKey)}</View>;
+    return (
+      <View style={!entry.action && styles.heading}>
+        <SectionHeading title={entry.title} count={counted ? entry.count : undefined} action={entry.action} />
+      </View>
+    );
+  }
+
+  return (
+    <FlashList
+      ref={list}
+      data={entries}
+      renderItem={renderEntry}
+      keyExtractor={({ key }) => key}
+      getItemType={({ type }) => type}
+      ListHeaderComponent={header}
+      ListHeaderComponentStyle={styles.header}
+      ListFooterComponent={footer}
+      ListEmptyComponent={empty}
+      onLoad={() => setIsLaidOut(true)}
+      maintainVisibleContentPosition={STAY_PUT}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+    />
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+  header: { gap: spacing.md, paddingBottom: spacing.sm },
+  heading: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
+  item: { paddingBottom: spacing.sm },
+}));

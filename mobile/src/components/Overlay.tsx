@@ -1,0 +1,55 @@
+import { useLayoutEffect, useState, type ReactElement, type ReactNode } from 'react';
+import { Keyboard, Modal, Platform, Pressable, StyleSheet } from 'react-native';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import Animated from 'react-native-reanimated';
+import { FullWindowOverlay } from 'react-native-screens';
+import { useFadeIn } from '../hooks/useFadeIn';
+import { themedStyles } from '../theme';
+
+interface OverlayProps {
+  /** What a screen reader calls the dialog. */
+  label: string;
+  /** A tap outside, Android's Back or VoiceOver's escape. */
+  onDismiss: () => void;
+  children: ReactNode;
+}
+
+/**
+ * Dims the whole window and shows its children above it for as long as it is mounted.
+ *
+ * On iOS a `Modal` is presented by its nearest view controller, and UIKit refuses while that one is presenting a form
+ * or still dismissing another modal. A view added straight to the window has neither limit.
+ */
+export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement | null {
+  const styles = useStyles();
+  const fadeIn = useFadeIn();
+
+  // The keyboard goes first, so that a field among the children can take the focus and keep it.
+  const [isReady, setIsReady] = useState(false);
+  useLayoutEffect(() => {
+    Keyboard.dismiss();
+    setIsReady(true);
+  }, []);
+  if (!isReady) return null;
+
+  const layer = (
+    <GestureHandlerRootView onAccessibilityEscape={onDismiss} style={styles.fill}>
+      <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, fadeIn]}>
+        <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.fill} />
+      </Animated.View>
+      {children}
+    </GestureHandlerRootView>
+  );
+
+  if (Platform.OS === 'ios') return <FullWindowOverlay>{layer}</FullWindowOverlay>;
+  return (
+    <Modal aria-label={label} transparent statusBarTranslucent navigationBarTranslucent onRequestClose={onDismiss}>
+      {layer}
+    </Modal>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({
+  fill: { flex: 1 },
+  scrim: { backgroundColor: colors.scrim },
+}));

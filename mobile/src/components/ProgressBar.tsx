@@ -1,0 +1,38 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import Svg, { Rect } from 'react-native-svg';
+import { useTheme } from '../theme';
+
+interface ProgressBarProps {
+  /** What a screen reader says. */
+  label: string;
+  /** From 0 to 1. */
+  value: number;
+  tone?: 'accent' | 'done' | 'danger' | 'water';
+}
+
+const HEIGHT = 8;
+const WARNING_PERCENT = 2;
+
+export function ProgressBar({ label, value, tone = 'accent' }: ProgressBarProps): ReactElement {
+  const { colors } = useTheme();
+  const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
+  // A warning must show even when nothing is left.
+  const drawn = tone === 'danger' ? Math.max(percent, WARNING_PERCENT) : percent;
+
+  return (
+    <View
+      accessible
+      role="progressbar"
+      aria-label={label}
+      aria-valuemin={0}
+      aria-valuemax={100}
+      aria-valuenow={percent}
+    >
+      <Svg width="100%" height={HEIGHT}>
+        <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={colors.line} />
+        <Rect width={`${drawn}%`} height={HEIGHT} rx={HEIGHT / 2} fill={colors[tone]} />
+      </Svg>
+    </View>
+  );
+}

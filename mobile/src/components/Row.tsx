@@ -1,0 +1,109 @@
+import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { Pressable, StyleSheet, View } from 'react-native';
+import { themedStyles, type IconName, type Tone } from '../theme';
+import { RowSetting } from './Card';
+import { Icon } from './Icon';
+import { Text } from './Text';
+
+interface RowProps {
+  title: string;
+  subtitle?: string | null;
+  /** Short, quiet text at the end, such as a quantity. */
+  value?: string | null;
+  icon?: IconName;
+  leading?: ReactNode;
+  trailing?: ReactNode;
+  onPress?: () => void;
+  tone?: Tone;
+  strong?: boolean;
+  /** Done with: muted and struck through. */
+  struck?: boolean;
+  highlighted?: boolean;
+  /** Names the pressable part, in place of its text. */
+  'aria-label'?: string;
+}
+
+/** A card of its own, or a line inside a `Card`. */
+export function Row({
+  leading,
+  trailing,
+  onPress,
+  highlighted,
+  'aria-label': label,
+  ...words
+}: RowProps): ReactElement {
+  const styles = useStyles();
+  const setting = use(RowSetting);
+  const [isPressed, setIsPressed] = useState(false);
+  const press = { onPress, onPressIn: () => setIsPressed(true), onPressOut: () => setIsPressed(false) };
+
+  return (
+    <View style={[styles.row, styles[setting]]}>
+      {(highlighted || isPressed) && <View style={[styles.tint, setting === 'alone' ? styles.rounded : styles.bled]} />}
+      {/* Takes the taps that land around the text, so that the controls beside it need not sit inside a button. */}
+      {onPress && <Pressable aria-hidden accessible={false} tabIndex={-1} {...press} style={StyleSheet.absoluteFill} />}
+      {leading ? <View style={styles.side}>{leading}</View> : null}
+      {onPress ? (
+        <Pressable role="button" aria-label={label} {...press} style={styles.main}>
+          <RowWords {...words} />
+        </Pressable>
+      ) : (
+        <View style={styles.main}>
+          <RowWords {...words} />
+        </View>
+      )}
+      {trailing ? <View style={styles.side}>{trailing}</View> : null}
+    </View>
+  );
+}
+
+function RowWords({ icon, title, subtitle, value, tone, strong, struck }: RowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <>
+      {icon && <Icon name={icon} tone={tone ?? 'accent'} />}
+      <View style={styles.titles}>
+        <Text
+          variant={strong ? 'strong' : 'body'}
+          tone={struck ? 'muted' : tone}
+          numberOfLines={3}
+          style={struck && styles.struck}
+        >
+          {title}
+        </Text>
+        {subtitle ? (
+          <Text variant="caption" tone="muted" numberOfLines={3}>
+            {subtitle}
+          </Text>
+        ) : null}
+      </View>
+      {value ? (
+        <Text variant="caption" tone="muted" numberOfLines={2} style={styles.value}>
+          {value}
+        </Text>
+      ) : null}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ colors, spacing, radii, sizes }) => ({
+  row: { flexDirection: 'row', gap: spacing.md, borderColor: colors.line },
+  alone: {
+    minHeight: sizes.row,
+    paddingHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderRadius: radii.card,
+    backgroundColor: colors.card,
+  },
+  bare: { minHeight: sizes.target },
+  divided: { minHeight: sizes.control, borderTopWidth: 1 },
+  dividedTightly: { minHeight: sizes.target + 1, borderTopWidth: 1 },
+  tint: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.tint, pointerEvents: 'none' },
+  rounded: { left: 0, right: 0, borderRadius: radii.card - 1 },
+  bled: { left: -spacing.lg, right: -spacing.lg },
+  side: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  titles: { flex: 1 },
+  struck: { textDecorationLine: 'line-through' },
+  value: { maxWidth: '45%', textAlign: 'right' },
+}));

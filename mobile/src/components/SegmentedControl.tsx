@@ -1,0 +1,51 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { themedStyles } from '../theme';
+import type { Option, OptionValue } from './option';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+interface SegmentedControlProps<Value extends OptionValue> {
+  /** What a screen reader calls the group. */
+  label: string;
+  options: readonly Option<Value>[];
+  value: Value;
+  onChange: (value: NoInfer<Value>) => void;
+}
+
+export function SegmentedControl<Value extends OptionValue>({
+  label,
+  options,
+  value,
+  onChange,
+}: SegmentedControlProps<Value>): ReactElement {
+  const styles = useStyles();
+  return (
+    <View role="radiogroup" aria-label={label} style={styles.track}>
+      {options.map((option) => (
+        <Touchable
+          key={String(option.value)}
+          role="radio"
+          aria-checked={option.value === value}
+          onPress={() => onChange(option.value)}
+          style={styles.target}
+        >
+          <View style={[styles.segment, option.value === value && styles.selected]}>
+            <Text variant="label" centered numberOfLines={2}>
+              {option.label}
+            </Text>
+          </View>
+        </Touchable>
+      ))}
+    </View>
+  );
+}
+
+const INSET = 3;
+
+const useStyles = themedStyles(({ colors, radii, sizes, spacing, isDark }) => ({
+  track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.line },
+  target: { flex: 1, minHeight: sizes.target, padding: INSET },
+  segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.card - INSET },
+  selected: { borderWidth: 1, borderColor: isDark ? colors.outline : colors.card, backgroundColor: colors.card },
+}));

@@ -1,0 +1,26 @@
+import { useEffect, type ReactElement } from 'react';
+import { View } from 'react-native';
+import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import { themedStyles } from '../theme';
+import { sizes } from '../theme/measures';
+
+/** Pulsing blocks in the shape of the rows that are on their way. */
+export function Skeleton({ rows = 3, height = sizes.row }: { rows?: number; height?: number }): ReactElement {
+  const styles = useStyles();
+  const opacity = useSharedValue(1);
+  const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
+  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: 800 }), -1, true)), [opacity]);
+
+  return (
+    <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.rows, pulse]}>
+      {Array.from({ length: rows }, (_, row) => (
+        <View key={row} style={[styles.block, { height }]} />
+      ))}
+    </Animated.View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radii, spacing }) => ({
+  rows: { alignSelf: 'stretch', gap: spacing.sm },
+  block: { borderRadius: radii.card, backgroundColor: colors.line },
+}));

@@ -1,0 +1,74 @@
+import { useCallback, useLayoutEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
+import { themedStyles } from '../theme';
+import { Icon } from './Icon';
+
+interface SwipeToDeleteProps {
+  /** It should offer Undo, and a button elsewhere should do the same. */
+  onDelete: () => void;
+  children: ReactNode;
+}
+
+const SLOP = 12;
+const DELETE_DISTANCE = 110;
+
+/** Deletes when its row is let go far enough to the left. It never rests open, so a list can recycle it. */
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const styles = useStyles();
+  const offset = useSharedValue(0);
+
+  // A partner's edit can hand this view to another item in mid-swipe, so the target is fixed as the swipe starts.
+  const handlers = useRef({ latest: onDelete, aimedAt: onDelete });
+  useLayoutEffect(() => {
+    handlers.current.latest = onDelete;
+  });
+  const aim = useCallback(() => {
+    handlers.current.aimedAt = handlers.current.latest;
+  }, []);
+  const remove = useCallback(() => {
+    handlers.current.aimedAt();
+    offset.set(0);
+  }, [offset]);
+
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX(-SLOP)
+        .failOffsetX(SLOP)
+        .failOffsetY([-SLOP, SLOP])
+        .onStart(() => scheduleOnRN(aim))
+        .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
+        .onEnd(({ translationX }, isReleased) => {
+          if (isReleased && translationX < -DELETE_DISTANCE) scheduleOnRN(remove);
+          else offset.set(withTiming(0, { duration: 160 }));
+        }),
+    [aim, offset, remove],
+  );
+
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
+  const reveal = useAnimatedStyle(() => ({ opacity: Math.min(-offset.get() / DELETE_DISTANCE, 1) }));
+
+  return (
+    <View>
+      <Animated.View style={[StyleSheet.absoluteFill, styles.behind, reveal]}>
+        <Icon name="trash-2" tone="onAccent" />
+      </Animated.View>
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={slide}>{children}</Animated.View>
+      </GestureDetector>
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ colors, radii, spacing }) => ({
+  behind: {
+    alignItems: 'flex-end',
+    justifyContent: 'center',
+    paddingRight: spacing.xl,
+    borderRadius: radii.card,
+    backgroundColor: colors.danger,
+  },
+}));
