@@ -1,3 +1,4 @@
+import { Files } from '../files/files';
 import { householdKind, memberKind } from '../household/kinds';
 import type { Ports } from '../ports';
 import type { Backend } from '../ports/backend';
@@ -19,6 +20,7 @@ export interface HomeAccess {
 
 /** A household that is open on this phone. */
 export interface Home {
+  files: Files;
   records: Records;
   replica: Replica;
   syncer: Syncer;
@@ -34,20 +36,23 @@ export async function openHome(ports: HomePorts, kinds: readonly Kind[], access:
   const { backend, memberId, prepare } = access;
   const cipher = await cryptography.cipherFor(access.householdKey);
   const replica = await Replica.open(storage, [householdKind, memberKind, ...kinds]);
-  const onStartOver = (): Promise<void> => replica.save();
+  const onStartOver = (): Promise<void> => files.startOver();
   const syncer = await Syncer.open({ backend, cipher, clock, replica, storage, prepare, onStartOver });
+  const files: Files = new Files({ ...ports, backend, cipher, replica, syncer });
   let liveSync: LiveSync | undefined;
 
   return {
+    files,
     records: new Records(replica, memberId, ports),
     replica,
     syncer,
     keepInSync() {
       liveSync ??= new LiveSync({ backend, lifecycle, network, replica, syncer });
+      files.keepInSync();
     },
     async close() {
       liveSync?.stop();
-      await syncer.close();
+      await Promise.all([syncer.close(), files.close()]);
       await Promise.allSettled([replica.save()]);
     },
   };

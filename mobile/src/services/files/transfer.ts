@@ -1,0 +1,59 @@
+import { LIMITS } from '@twofold/protocol';
+import { isRejected, Rejected, Unreachable, type Backend, type Transfer } from '../ports/backend';
+import type { Cipher } from '../ports/cryptography';
+import { openFile, sealFile } from '../sync/sealing';
+import type { Inventory, Job } from './jobs';
+import type { FileProblem } from './problems';
+
+export interface TransferParts extends Inventory {
+  backend: Backend;
+  cipher: Cipher;
+}
+
+/** Moves one file and gives what went wrong, if anything. */
+export async function runJob(parts: TransferParts, job: Job, transfer: Transfer): Promise<FileProblem | null> {
+  const { ledger, references } = parts;
+  // Taken beforehand, so that a tombstone made during the transfer voids the note.
+  const formerHolders = ledger.get(job.fileId).backedUpFor?.filter((recordId) => !references.isDeleted(recordId));
+  const backedUpFor = [...new Set([...(formerHolders ?? []), ...job.holders])];
+  const isProof = !references.hasUnsentTombstone();
+
+  try {
+    const problem = await (job.direction === 'up' ? upload : download)(parts, job, transfer);
+    if (!problem && isProof && !transfer.signal.aborted) await ledger.set(job.fileId, { backedUpFor });
+    return problem;
+  } catch (error) {
+    return problemOf(error);
+  }
+}
+
+async function upload(parts: TransferParts, { fileId, holders }: Job, transfer: Transfer): Promise<FileProblem | null> {
+  if (await parts.backend.hasFile(fileId)) return null;
+  const [recordId = ''] = holders;
+  const sealed = await readSealed(parts, fileId);
+  if (!sealed) return 'tooLarge';
+  await parts.backend.uploadFile(fileId, recordId, sealed, transfer);
+  return null;
+}
+
+// A function of its own, so that the plain bytes are let go before the upload. A picker may have misstated the size.
+async function readSealed({ cipher, local }: TransferParts, fileId: string): Promise<Uint8Array | null> {
+  const bytes = await local.read(fileId);
+  return bytes.length > LIMITS.fileBytes ? null : sealFile(cipher, fileId, bytes);
+}
+
+async function download(parts: TransferParts, { fileId }: Job, transfer: Transfer): Promise<FileProblem | null> {
+  const { backend, cipher, local } = parts;
+  const bytes = await openFile(cipher, fileId, await backend.downloadFile(fileId, transfer)).catch(() => null);
+  if (!bytes) return 'damaged';
+  await local.put(fileId, bytes);
+  return null;
+}
+
+function problemOf(error: unknown): FileProblem {
+  if (isRejected(error, 'not_found')) return 'notUploadedYet';
+  if (isRejected(error, 'too_large')) return 'tooLarge';
+  if (isRejected(error, 'storage_full')) return 'storageFull';
+  // The record sync meets any other refusal too, and is the one to explain it.
+  return error instanceof Unreachable || error instanceof Rejected ? 'offline' : 'phoneStorage';
+}
