@@ -1,7 +1,8 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import { useHome } from '../context/HomeContext';
 import type { Kind, RecordIndex, Stored } from '../services/store/kind';
 import type { Records } from '../services/store/records';
+import { useValueInFront } from './useValueInFront';
 
 /** For editing. To show records, use the hooks below: they render again when what they return changes. */
 export function useRecords(): Records {
@@ -12,7 +13,7 @@ export function useRecords(): Records {
 export function useRecordValue<Value>(kind: Kind, read: (records: Records) => Value): Value {
   const records = useRecords();
   const subscribe = useCallback((listener: () => void) => records.subscribe(kind, listener), [records, kind]);
-  return useSyncExternalStore(subscribe, () => read(records));
+  return useValueInFront(subscribe, () => read(records));
 }
 
 export function useRecord<Fields extends object>(

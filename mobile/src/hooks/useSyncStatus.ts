@@ -1,8 +1,9 @@
-import { useStore } from 'zustand';
 import { useHome } from '../context/HomeContext';
 import type { SyncStatus } from '../services/sync/syncer';
+import { useValueInFront } from './useValueInFront';
 
 /** Select only what is shown, so that a poll with no news renders nothing. */
 export function useSyncStatus<Value>(select: (status: SyncStatus) => Value): Value {
-  return useStore(useHome().syncer.status, select);
+  const { status } = useHome().syncer;
+  return useValueInFront(status.subscribe, () => select(status.getState()));
 }
