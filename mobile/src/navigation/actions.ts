@@ -5,17 +5,12 @@ import type { Destination } from './routes';
 /** The root stack's first route. Modals open above it. */
 export const TABS = 'Tabs';
 
-/** Undefined for a modal. */
-export function areaOfPage(areas: readonly Area[], name: string): Area | undefined {
-  return areas.find(({ pages }) => name in pages);
-}
-
 /**
  * A page opens in its area's stack with the area's home beneath it, and closes any modal. A page that is already in
  * that stack is returned to and given the new parameters.
  */
 export function openAction(areas: readonly Area[], { name, params }: Destination): NavigationAction {
-  const area = areaOfPage(areas, name);
+  const area = areas.find(({ pages }) => name in pages);
   if (!area) return { type: 'NAVIGATE', payload: { name, params, pop: true } };
   const page = { screen: name, params, pop: true, initial: false };
   return { type: 'NAVIGATE', payload: { name: TABS, params: { screen: area.id, params: page }, pop: true } };

@@ -3,7 +3,7 @@ import type { People } from '../services/household/people';
 import type { Kind } from '../services/store/kind';
 import type { Records } from '../services/store/records';
 import type { IconName } from '../theme/icons';
-import type { Destination, RouteName, Screens } from './routes';
+import type { Destination, PlainRouteName, Screens } from './routes';
 
 /** A way from Today straight to one of an area's screens. */
 export interface Shortcut {
@@ -28,7 +28,7 @@ export interface Area {
   /** It cannot be hidden. */
   isEssential?: boolean;
   /** The page that its tab and its menu row open. */
-  home: RouteName;
+  home: PlainRouteName;
   /** Its own stack, above the tab bar. */
   pages: Screens;
   /** Forms and viewers. They cover the tabs and open from anywhere. */

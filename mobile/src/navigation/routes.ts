@@ -7,6 +7,9 @@ export interface Routes {
 
 export type RouteName = keyof Routes;
 
+/** The screens that open without parameters. */
+export type PlainRouteName = { [Name in RouteName]: undefined extends Routes[Name] ? Name : never }[RouteName];
+
 /** A screen and its parameters as plain data, so that it can ride in a notification or a search result. */
 export type Destination = {
   [Name in RouteName]: undefined extends Routes[Name]

@@ -23,7 +23,9 @@ export function useNavigate(): Navigate {
 
     // A screen that has already gone does nothing, so a double tap closes only one.
     function back(): void {
-      if (navigation.isFocused() && navigation.canGoBack()) navigation.goBack();
+      if (!navigation.isFocused()) return;
+      if (navigation.canGoBack()) navigation.goBack();
+      else open({ name: 'Today' });
     }
 
     function replace(destination: Destination): void {

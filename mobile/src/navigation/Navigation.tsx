@@ -1,0 +1,25 @@
+import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
+import { useMemo, type ReactElement } from 'react';
+import { useTheme, type Theme } from '../theme';
+import { RootFlow } from './flows/RootFlow';
+
+/** Every screen of an open household. */
+export function Navigation(): ReactElement {
+  const theme = useTheme();
+  const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
+
+  return (
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+      <RootFlow />
+    </NavigationContainer>
+  );
+}
+
+function navigationThemeOf({ isDark, colors }: Theme): NavigationTheme {
+  const { accent, page, card, text, line, danger } = colors;
+  return {
+    ...DefaultTheme,
+    dark: isDark,
+    colors: { primary: accent, background: page, card, text, border: line, notification: danger },
+  };
+}
