@@ -1,0 +1,8 @@
+import type { Area } from './navigation/area';
+import { todayArea } from './screens/today/area';
+
+/** In the menu's order. */
+export const areas: readonly Area[] = [
+  // The first five that are visible get a tab.
+  todayArea,
+];
