@@ -1,0 +1,4 @@
+import { CreateTables1799350000000 } from './1799350000000-create-tables';
+import { CreatePush1799350000001 } from './1799350000001-create-push';
+
+export const MIGRATIONS = [CreateTables1799350000000, CreatePush1799350000001];

@@ -1,0 +1,75 @@
+import { Injectable } from '@nestjs/common';
+import { IsNull, Not } from 'typeorm';
+import { AccessService } from '../access/access.service';
+import { Device } from '../access/device.entity';
+import type { Member } from '../access/member';
+import { CommitsService } from '../commits/commits.service';
+import type { Turn } from '../commits/turn';
+import { codeOf, UNIQUE_VIOLATION } from '../database/failures';
+import { ApiError } from '../errors/api-error';
+import { Invite } from '../invites/invite.entity';
+import { SealedRecord } from '../sync/sealed-record.entity';
+
+@Injectable()
+export class RosterService {
+  constructor(
+    private readonly access: AccessService,
+    private readonly commits: CommitsService,
+  ) {}
+
+  /** Gives the household's id, the same one each time for one key. */
+  async register(keyHash: string, memberId: string): Promise<string> {
+    try {
+      return await this.commits.inFirstTurn(memberId, async ({ household, manager }) => {
+        await manager.insert(Device, { keyHash, memberId, householdId: household.id });
+        return household.id;
+      });
+    } catch (error) {
+      if (codeOf(error) !== UNIQUE_VIOLATION) throw error;
+      const standing = await this.access.standingOf(keyHash);
+      if (typeof standing === 'string') throw new ApiError(standing);
+      if (standing.id !== memberId || standing.household.ownerId !== memberId) throw new ApiError('already_member');
+      return standing.household.id;
+    }
+  }
+
+  stopSharing(owner: Member): Promise<void> {
+    return this.commits.inTurnOf(owner, async (turn) => {
+      await this.dropInvite(turn);
+      await this.removePartner(turn);
+    });
+  }
+
+  leave(member: Member): Promise<void> {
+    return this.commits.inTurnOf(member, async (turn) => {
+      const { partnerId } = turn.household;
+      if (partnerId === member.id) return this.removePartner(turn);
+      if (partnerId) throw new ApiError('has_partner');
+      await turn.erase();
+    });
+  }
+
+  async dropInvite(turn: Turn): Promise<void> {
+    const { household, manager } = turn;
+    if (!household.inviteExpiresAt) return;
+    await manager.delete(Invite, { householdId: household.id, sealed: Not(IsNull()) });
+    await turn.commit({ inviteExpiresAt: null });
+  }
+
+  private async removePartner(turn: Turn): Promise<void> {
+    const { id: householdId, partnerId, recordBytes } = turn.household;
+    if (!partnerId) return;
+    await turn.manager.update(Device, { householdId, memberId: partnerId }, { householdId: null });
+
+    // Nobody else could ever read or delete the partner's private records.
+    const erased = await turn.manager
+      .createQueryBuilder()
+      .delete()
+      .from(SealedRecord)
+      .where({ householdId, privateTo: partnerId })
+      .returning('length(sealed) AS bytes')
+      .execute();
+    const freedBytes = (erased.raw as { bytes: number }[]).reduce((sum, { bytes }) => sum + bytes, 0);
+    await turn.commit({ partnerId: null, recordBytes: recordBytes - freedBytes });
+  }
+}

@@ -1,0 +1,72 @@
+import { Injectable } from '@nestjs/common';
+import { beats, LIMITS, type Envelope, type PushReply, type PushRequest } from '@twofold/protocol';
+import { randomUUID } from 'node:crypto';
+import { DataSource } from 'typeorm';
+import type { Member } from '../access/member';
+import { CommitsService } from '../commits/commits.service';
+import { frameOf, type HouseholdState } from '../commits/news';
+import { ApiError } from '../errors/api-error';
+import { Settings } from '../settings/settings';
+
+/** What the database's `push_records` gives back. */
+interface Merge {
+  before: Omit<HouseholdState, 'inviteExpiresAt'> & { inviteExpiresAt: string | null };
+  takenIds: string[];
+  forbiddenIds: string[];
+  superseded: Envelope[];
+}
+type MergeOutcome = Merge | { error: 'removed' | 'storage_full' };
+
+@Injectable()
+export class PushService {
+  constructor(
+    private readonly commits: CommitsService,
+    private readonly database: DataSource,
+    private readonly settings: Settings,
+  ) {}
+
+  async push(member: Member, { records, head }: PushRequest): Promise<PushReply> {
+    await this.commits.assertKnown(member.household, head);
+
+    const commitId = randomUUID();
+    const offered = bestOfEach(records.filter(fits));
+    const { before, takenIds, forbiddenIds, superseded } = await this.merge(member, offered, commitId);
+
+    const taken = new Set(takenIds);
+    if (taken.size > 0) {
+      const inviteExpiresAt = before.inviteExpiresAt ? new Date(before.inviteExpiresAt) : null;
+      const state = { ...before, inviteExpiresAt, head: commitId, position: before.position + taken.size };
+      const written = offered.filter(({ id }) => taken.has(id));
+      this.commits.news.next({ householdId: member.household.id, frame: frameOf(state, before.head, written) });
+    }
+
+    const refused = [
+      ...records.filter((record) => !fits(record)).map(({ id }) => ({ id, code: 'too_large' as const })),
+      ...forbiddenIds.map((id) => ({ id, code: 'forbidden' as const })),
+    ];
+    return { superseded, refused, head: taken.size > 0 ? commitId : before.head };
+  }
+
+  private async merge({ id, household }: Member, envelopes: Envelope[], commitId: string): Promise<Merge> {
+    const [{ outcome }] = await this.database.query<[{ outcome: MergeOutcome }]>(
+      'SELECT push_records($1, $2, $3, $4, $5, $6) AS outcome',
+      [household.id, id, JSON.stringify(envelopes), commitId, this.settings.RECORD_QUOTA_BYTES, LIMITS.pageBytes],
+    );
+    if ('error' in outcome) throw new ApiError(outcome.error);
+    return outcome;
+  }
+}
+
+function fits({ sealed }: Envelope): boolean {
+  return Buffer.byteLength(sealed, 'base64') <= LIMITS.sealedRecordBytes;
+}
+
+// One statement cannot write a row twice.
+function bestOfEach(envelopes: Envelope[]): Envelope[] {
+  const best = new Map<string, Envelope>();
+  for (const envelope of envelopes) {
+    const rival = best.get(envelope.id);
+    if (!rival || beats(envelope, rival)) best.set(envelope.id, envelope);
+  }
+  return [...best.values()];
+}
