@@ -1,0 +1,42 @@
+import { useState, type ReactElement } from 'react';
+import type { FieldValues } from 'react-hook-form';
+import { usePeople } from '../../hooks/usePeople';
+import { BOTH, type Who } from '../../services/household/people';
+import { Avatar } from '../Avatar';
+import { Chip } from '../Chip';
+import { ChoiceGroup } from '../ChoiceGroup';
+import { Field } from './Field';
+import { useField, type FieldProps } from './useField';
+
+interface PersonFieldProps<Values extends FieldValues> extends FieldProps<Values, Who> {
+  allowBoth?: boolean;
+}
+
+/** Holds a member's id, or `BOTH`. */
+export function PersonField<Values extends FieldValues>({
+  allowBoth,
+  ...field
+}: PersonFieldProps<Values>): ReactElement {
+  const { value, onChange, caption } = useField<Values, Who>(field);
+  const { current, byId } = usePeople();
+  // A former partner stays a choice on what was theirs.
+  const [original] = useState(value ? byId.get(value) : undefined);
+  const members = original && !current.some(({ id }) => id === original.id) ? [...current, original] : current;
+
+  return (
+    <Field {...caption}>
+      <ChoiceGroup label={field.label}>
+        {members.map((member) => (
+          <Chip
+            key={member.id}
+            label={member.displayName}
+            leading={<Avatar member={member} />}
+            selected={value === member.id}
+            onPress={() => onChange(member.id)}
+          />
+        ))}
+        {allowBoth && <Chip label="Both" icon="users" selected={value === BOTH} onPress={() => onChange(BOTH)} />}
+      </ChoiceGroup>
+    </Field>
+  );
+}
