@@ -1,0 +1,58 @@
+import { useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { usePorts } from '../context/PortsContext';
+import type { Photo, PhotoSource } from '../services/ports/photos';
+import { themedStyles } from '../theme';
+import { Button } from './Button';
+import { Columns } from './Columns';
+import { failureMessage } from './form/failureMessage';
+import { Notice } from './Notice';
+
+interface PhotoButtonsProps {
+  /** In pixels. */
+  longestSide?: number;
+  /** What it throws is shown under the buttons. */
+  onPick: (photo: Photo) => unknown;
+}
+
+const DENIED: Record<PhotoSource, string> = {
+  camera: 'Twofold is not allowed to use the camera. You can choose a photo instead.',
+  library: 'Twofold is not allowed to see your photos.',
+};
+
+export function PhotoButtons({ longestSide = 1600, onPick }: PhotoButtonsProps): ReactElement {
+  const styles = useStyles();
+  const { photos, links } = usePorts();
+  const [problem, setProblem] = useState<{ denied: PhotoSource } | { failure: string } | null>(null);
+
+  async function pick(source: PhotoSource): Promise<void> {
+    setProblem(null);
+    try {
+      const photo = await photos.pick(source, longestSide);
+      if (photo === 'denied') setProblem({ denied: source });
+      else if (photo !== 'cancelled') await onPick(photo);
+    } catch (error) {
+      setProblem({ failure: failureMessage(error) });
+    }
+  }
+
+  return (
+    <View style={styles.stack}>
+      <Columns>
+        {photos.hasCamera() && (
+          <Button variant="tinted" icon="camera" label="Take photo" onPress={() => pick('camera')} />
+        )}
+        <Button variant="tinted" icon="image" label="Choose photo" onPress={() => pick('library')} />
+      </Columns>
+      {problem && 'denied' in problem && (
+        <Notice
+          message={DENIED[problem.denied]}
+          action={{ label: 'Open Settings', onPress: () => links.openSettings() }}
+        />
+      )}
+      {problem && 'failure' in problem && <Notice variant="error" message={problem.failure} />}
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({ stack: { gap: spacing.sm } }));
