@@ -10,8 +10,6 @@ import { z } from 'zod';
 import { MEMORY_SERVER_URL, type MemoryServer } from '../stand-ins/memoryBackend';
 import { memoryPorts, type MemoryPorts } from './memoryPorts';
 
-type Stage = SessionState['stage'];
-
 const HARMLESS_CALLS = new Set(['read', 'readMany', 'keys', 'ids', 'listen']);
 
 export const noteKind = defineKind({ name: 'note', version: 1, schema: z.object({ text: z.string() }) });
@@ -39,7 +37,9 @@ export class SessionPhone {
   }
 
   get home(): Home {
-    return this.at('open').home;
+    const { state } = this;
+    if (state.stage !== 'open') throw new Error(`No household is open: the phone is at "${state.stage}".`);
+    return state.home;
   }
 
   get notes(): string[] {
@@ -78,8 +78,7 @@ export class SessionPhone {
   }
 
   async invite(): Promise<InviteLink> {
-    await this.session.invite();
-    const link = findInviteLink(this.at('open').invite?.link ?? '');
+    const link = findInviteLink((await this.session.invite()).link);
     if (link === null || link === 'damaged') throw new Error('The invite has no link.');
     return link;
   }
@@ -95,11 +94,6 @@ export class SessionPhone {
     await this.session.join(await this.read(link), { displayName, color: '#7A4E9E' });
     await this.session.syncOnce();
     return this;
-  }
-
-  private at<Name extends Stage>(stage: Name): Extract<SessionState, { stage: Name }> {
-    if (this.state.stage !== stage) throw new Error(`The phone is at "${this.state.stage}", not "${stage}".`);
-    return this.state as Extract<SessionState, { stage: Name }>;
   }
 
   private newSession(): Session {

@@ -24,9 +24,9 @@ async function release(backend: Backend, { memberId, token }: Abandoned): Promis
     // This fails for a key that the server never took. For any other, repeating its first call only gives the id.
     await backend.pull({});
     const householdId = await (token ? backend.acceptInvite(token, memberId) : backend.registerHousehold(memberId));
-    if (!token) await backend.stopSharing(householdId);
     await backend.leave(householdId);
   } catch (error) {
-    if (!isRejected(error, 'unauthorized', 'removed')) throw error;
+    // A household that turns out to have someone else in it is left to them.
+    if (!isRejected(error, 'unauthorized', 'removed', 'has_partner', 'already_member')) throw error;
   }
 }

@@ -135,6 +135,18 @@ describe('joining', () => {
     expect([...endings]).toEqual(['Default,Old', 'Default,Milk']);
   });
 
+  it('never erases an old household that someone joined unheard', async () => {
+    await giveBenAHousehold();
+    const cy = await new SessionPhone(server).join(await ben.invite(), 'Cy');
+    ben.ports.faults.set({ only: ['pull'], error: 'unreachable' });
+    await ben.join(link);
+    ben.ports.faults.clear();
+    await ben.launch();
+
+    await vi.waitFor(() => expect(ben.ports.keychain.secrets.get('session')).toContain('"abandoned":[]'));
+    expect(await cy.session.syncOnce()).toBe('synced');
+  });
+
   it('is refused to someone whose own invite was just accepted', async () => {
     await giveBenAHousehold();
     await new SessionPhone(server).join(await ben.invite(), 'Cy');

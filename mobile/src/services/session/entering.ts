@@ -34,6 +34,18 @@ export async function saveNewHousehold(ports: SessionPorts, keyring: Keyring, de
   }));
 }
 
+/** A device key goes to one server only, so the new address gets a new one. */
+export function saveOtherServer({ cryptography }: SessionPorts, keyring: Keyring, serverUrl: string): Promise<void> {
+  return keyring.update((keys) => {
+    const { membership } = keys;
+    if (membership?.householdId !== null) throw new Error('This household has reached its server, so it stays there.');
+    return {
+      membership: { ...membership, serverUrl, deviceKey: newKey(cryptography) },
+      abandoned: withAbandoned(keys, { ...membership, token: null }),
+    };
+  });
+}
+
 /** The keys are stored before the server hears of them, so that no kill or lost reply can strand a seat. */
 export async function savePendingJoin(
   { cryptography, storage }: SessionPorts,

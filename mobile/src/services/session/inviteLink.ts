@@ -1,7 +1,7 @@
 import { APP_SCHEME } from '@twofold/protocol';
 import { parseServerAddress } from './serverAddress';
 
-export const MAX_PASTED_LENGTH = 5000;
+const MAX_PASTED_LENGTH = 5000;
 
 const FROM_JOIN = /\/join\/([\w-]{8,128})\/?(?:\?([^#\s]*))?(?:(?:#|%23)([\w-]{43}))?/gi;
 const FROM_LAST_SCHEME = new RegExp(`^.*((?:https?|${APP_SCHEME}):/.*)$`, 'i');

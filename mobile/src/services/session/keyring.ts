@@ -2,6 +2,7 @@ import { fromUint8Array } from 'js-base64';
 import { z } from 'zod';
 import type { Cryptography } from '../ports/cryptography';
 import type { Keychain } from '../ports/keychain';
+import { SavedByNewerApp } from '../store/format';
 import { oneAtATime } from './oneAtATime';
 
 const ITEM_NAME = 'session';
@@ -85,7 +86,7 @@ export class Keyring {
     const text = await this.keychain.read(ITEM_NAME);
     if (text === null) return FIRST_RUN;
     const item = z.looseObject({ version: z.int() }).parse(JSON.parse(text));
-    if (item.version > VERSION) throw new Error('A newer version of Twofold saved these keys. Update the app.');
+    if (item.version > VERSION) throw new SavedByNewerApp();
     return keysSchema.parse(item);
   }
 }

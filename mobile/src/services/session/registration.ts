@@ -17,11 +17,12 @@ export class Registration {
     return householdId;
   }
 
-  /** A late reply never touches the membership that has replaced this one. */
+  /** Rejects once this membership has been replaced, so that a late reply leads to nothing. */
   async amend(changes: Partial<Membership>): Promise<void> {
-    await this.keyring.update(({ membership }) =>
-      membership?.deviceKey === this.membership.deviceKey ? { membership: { ...membership, ...changes } } : {},
-    );
+    await this.keyring.update(({ membership }) => {
+      if (membership?.deviceKey !== this.membership.deviceKey) throw new Error('These keys are no longer in use.');
+      return { membership: { ...membership, ...changes } };
+    });
     this.membership = { ...this.membership, ...changes };
   }
 }

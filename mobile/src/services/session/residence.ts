@@ -9,7 +9,7 @@ import { hasPartner } from './contents';
 import { writeFirstRecords } from './firstRecords';
 import { openHome, type Home } from './home';
 import { sendInvite } from './invitation';
-import type { Farewell, Keyring, Membership } from './keyring';
+import type { Farewell, Keyring, Membership, SentInvite } from './keyring';
 import { Registration } from './registration';
 import type { SessionPorts } from './state';
 
@@ -53,7 +53,7 @@ export class Residence {
   }
 
   /** Syncs first, so that whoever accepts finds the household there. */
-  async invite(): Promise<void> {
+  async invite(): Promise<SentInvite> {
     const { records, syncer } = this.home;
     assertSynced(await syncer.sync());
     // If the reply is lost, the server has still replaced the earlier link.
@@ -65,6 +65,7 @@ export class Residence {
     });
     await this.registration.amend({ invite });
     await syncer.sync();
+    return invite;
   }
 
   withdrawInvite(): Promise<void> {
@@ -79,11 +80,11 @@ export class Residence {
 
   /** Sends what is waiting, and says whether leaving may go ahead. */
   async handOver(confirmLoss: ConfirmLoss): Promise<boolean> {
-    const outcome = await this.home.syncer.sync();
+    const { toUpload } = await this.home.files.sendAll();
+    const { outcome, unsent } = this.home.syncer.status.getState();
     if (outcome === 'removed') return true;
-    if (outcome !== 'cannotSave') assertSynced(outcome);
-    const { unsent } = this.home.syncer.status.getState();
-    return unsent === 0 || confirmLoss(unsent);
+    if (outcome !== 'cannotSave') assertSynced(outcome ?? 'offline');
+    return unsent + toUpload === 0 || confirmLoss(unsent + toUpload);
   }
 
   /** Resolves once the server no longer counts this phone as a member. */

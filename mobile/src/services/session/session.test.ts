@@ -57,6 +57,20 @@ describe('creating a household', () => {
     expect([...stages]).toEqual(['onboarding', 'open']);
   });
 
+  it('can move to another address, with a new key, until it has registered', async () => {
+    const deviceKey = () => JSON.parse(phone.ports.keychain.secrets.get('session') ?? '').membership.deviceKey;
+    phone.ports.faults.set({ error: 'unreachable' });
+    await (await phone.create()).note('Milk');
+    const firstKey = deviceKey();
+    phone.ports.faults.clear();
+    await phone.session.changeServer('https://other.test');
+
+    expect(phone.state).toMatchObject({ serverUrl: 'https://other.test' });
+    expect(deviceKey()).not.toBe(firstKey);
+    expect((await new SessionPhone(server).join(await phone.invite())).notes).toEqual(['Default', 'Milk']);
+    await expect(phone.session.changeServer('https://third.test')).rejects.toThrow('stays there');
+  });
+
   it('never replaces the one that is open', async () => {
     await phone.create();
     await expect(phone.create('Another')).rejects.toThrow('already has a household');

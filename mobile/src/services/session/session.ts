@@ -4,11 +4,18 @@ import type { Outcome } from '../sync/syncer';
 import { releaseAbandoned } from './abandoned';
 import { furnish, hasArrived, isVoid, wasMadeHere } from './arrival';
 import { hasPartner, holdsRecords } from './contents';
-import { cancelPendingJoin, saveNewHousehold, savePendingJoin, sendPendingJoin, type NewHousehold } from './entering';
+import {
+  cancelPendingJoin,
+  saveNewHousehold,
+  saveOtherServer,
+  savePendingJoin,
+  sendPendingJoin,
+  type NewHousehold,
+} from './entering';
 import type { Profile } from './firstRecords';
 import { fetchInvitation, type Invitation, type InviteProblem } from './invitation';
 import type { InviteLink } from './inviteLink';
-import { Keyring, type Farewell, type Membership } from './keyring';
+import { Keyring, type Farewell, type Membership, type SentInvite } from './keyring';
 import { oneAtATime } from './oneAtATime';
 import { Residence, type ConfirmLoss } from './residence';
 import type { Module, SessionPorts, SessionState } from './state';
@@ -57,6 +64,14 @@ export class Session {
     });
   }
 
+  /** Mends the address of a household that has never reached its server. */
+  changeServer(serverUrl: string): Promise<void> {
+    return this.atHome(async () => {
+      await saveOtherServer(this.ports, this.keyring, serverUrl);
+      await this.resume();
+    });
+  }
+
   /** Rejects only if the link's server gives no answer. */
   async readInvite(link: InviteLink): Promise<Invitation | InviteProblem> {
     const membership = this.residence?.membership;
@@ -71,7 +86,7 @@ export class Session {
       if ((await this.keyring.read()).joining) throw new Error('This phone is already joining a household.');
       const home = this.residence?.home;
       // Someone may have accepted this phone's own invite a moment ago.
-      if (home?.syncer.status.getState().roster?.invite === 'pending') await home.syncer.sync();
+      if (home && home.syncer.status.getState().roster?.invite !== 'none') await home.syncer.sync();
       if (home && hasPartner(home)) throw new Error('Leave your household or stop sharing it first.');
       await savePendingJoin(this.ports, this.keyring, invitation, profile);
       await this.resume();
@@ -87,8 +102,8 @@ export class Session {
     });
   }
 
-  /** Replaces any earlier invite. The link is in `state`. */
-  invite(): Promise<void> {
+  /** Replaces any earlier invite. It stays in `state`, to be shown again. */
+  invite(): Promise<SentInvite> {
     return this.atHome((residence) => residence.invite());
   }
 
@@ -121,11 +136,11 @@ export class Session {
     });
   }
 
-  private atHome(work: (residence: Residence) => Promise<void>): Promise<void> {
+  private atHome<Result>(work: (residence: Residence) => Promise<Result>): Promise<Result> {
     const { residence } = this;
     return this.inTurn(async () => {
       if (!residence || residence !== this.residence) throw new Error('This household is no longer on this phone.');
-      await work(residence).finally(() => residence === this.residence && this.showOpen(residence));
+      return work(residence).finally(() => residence === this.residence && this.showOpen(residence));
     });
   }
 
