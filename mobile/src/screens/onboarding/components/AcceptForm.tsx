@@ -1,0 +1,84 @@
+import type { ReactElement } from 'react';
+import { Avatar } from '../../../components/Avatar';
+import { Button } from '../../../components/Button';
+import { Card } from '../../../components/Card';
+import { ColorField } from '../../../components/form/ColorField';
+import { TextField } from '../../../components/form/TextField';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { Notice } from '../../../components/Notice';
+import { Row } from '../../../components/Row';
+import { useConfirm, type Question } from '../../../context/ConfirmContext';
+import { useSession, useSessionState } from '../../../context/SessionContext';
+import { memberKind } from '../../../services/household/kinds';
+import type { Invitation } from '../../../services/session/invitation';
+import { serverLabel } from '../../../services/session/serverAddress';
+import { memberColors } from '../../../theme';
+import { profileSchema } from '../schemas';
+import { StepPage } from './StepPage';
+
+interface AcceptFormProps {
+  invitation: Invitation;
+  /** The phone holds a household with something in it. */
+  isReplacing: boolean;
+  onClose: () => void;
+}
+
+const REPLACE: Question = {
+  title: 'Replace your household?',
+  message: 'The household on this phone and everything in it will be erased for good. Nothing is carried over.',
+  confirmLabel: 'Replace and join',
+  destructive: true,
+};
+
+export function AcceptForm({ invitation, isReplacing, onClose }: AcceptFormProps): ReactElement {
+  const { householdName, inviter, serverUrl } = invitation;
+  const session = useSession();
+  const state = useSessionState();
+  const confirm = useConfirm();
+  const me = state.stage === 'open' ? state.home.records.get(memberKind, state.home.records.memberId) : undefined;
+
+  const { control, failure, submit } = useSchemaForm({
+    schema: profileSchema,
+    defaults: {
+      displayName: me?.displayName ?? '',
+      color: [me?.color, ...memberColors.map(({ value }) => value)].find((color) => color && color !== inviter.color),
+    },
+    async onSubmit(profile) {
+      if (!isReplacing || (await confirm(REPLACE))) await session.join(invitation, profile);
+    },
+  });
+
+  return (
+    <StepPage
+      title={`Join ${householdName}`}
+      lead="You will both see and change everything in it."
+      onBack={onClose}
+      footer={
+        <>
+          {failure ? <Notice variant="error" message={failure} /> : null}
+          <Button label="Accept invite" onPress={submit} />
+        </>
+      }
+    >
+      <Card variant="gradient">
+        <Row
+          strong
+          leading={<Avatar member={inviter} size="large" />}
+          title={`${inviter.displayName} invited you`}
+          subtitle={`On the server ${serverLabel(serverUrl)}`}
+        />
+      </Card>
+      <TextField
+        control={control}
+        name="displayName"
+        label="Your name"
+        autoCapitalize="words"
+        autoComplete="given-name"
+      />
+      <ColorField control={control} name="color" label="Your colour" taken={inviter.color} />
+      {isReplacing && (
+        <Notice icon="alert-triangle" message="Accepting replaces the household that is on this phone now." />
+      )}
+    </StepPage>
+  );
+}

@@ -1,0 +1,43 @@
+import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { TextField } from '../../../components/form/TextField';
+import { useSchemaForm } from '../../../components/form/useSchemaForm';
+import { Notice } from '../../../components/Notice';
+import { Sheet } from '../../../components/Sheet';
+import { serverSchema } from '../schemas';
+
+interface ServerSheetProps {
+  serverUrl: string;
+  onChange: (serverUrl: string) => unknown;
+  onClose: () => void;
+}
+
+export function ServerSheet({ serverUrl, onChange, onClose }: ServerSheetProps): ReactElement {
+  const { control, failure, submit } = useSchemaForm({
+    schema: serverSchema,
+    defaults: { address: serverUrl },
+    async onSubmit({ address }) {
+      if (address !== serverUrl) await onChange(address);
+      onClose();
+    },
+  });
+
+  return (
+    <Sheet title="Your server" onClose={onClose} footer={<Button label="Use this server" onPress={submit} />}>
+      <TextField
+        control={control}
+        name="address"
+        label="Server address"
+        hint="Whoever hosts your Twofold server can tell you. Your partner gets it with the invite."
+        placeholder="twofold.example.com"
+        inputMode="url"
+        autoCapitalize="none"
+        autoCorrect={false}
+        autoFocus
+        selectTextOnFocus
+        onSubmitEditing={() => void submit()}
+      />
+      {failure ? <Notice variant="error" message={failure} /> : null}
+    </Sheet>
+  );
+}

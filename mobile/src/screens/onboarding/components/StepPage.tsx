@@ -1,0 +1,44 @@
+import type { ReactElement, ReactNode } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Frame } from '../../../components/Frame';
+import { IconButton } from '../../../components/IconButton';
+import { Text } from '../../../components/Text';
+import { themedStyles } from '../../../theme';
+import { useSystemBack } from '../hooks/useSystemBack';
+
+interface StepPageProps {
+  title: string;
+  lead: string;
+  onBack: () => void;
+  footer: ReactNode;
+  children: ReactNode;
+}
+
+/** A step of onboarding that asks for something. */
+export function StepPage({ title, lead, onBack, footer, children }: StepPageProps): ReactElement {
+  const styles = useStyles();
+  useSystemBack(onBack);
+
+  return (
+    <Frame footer={footer}>
+      <View style={styles.header}>
+        <IconButton icon="chevron-left" label="Back" onPress={onBack} />
+      </View>
+      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+        <View style={styles.words}>
+          <Text role="heading" variant="title" numberOfLines={4}>
+            {title}
+          </Text>
+          <Text tone="muted">{lead}</Text>
+        </View>
+        {children}
+      </ScrollView>
+    </Frame>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  header: { padding: spacing.xs },
+  content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  words: { gap: spacing.xs },
+}));

@@ -1,0 +1,2 @@
+export { ServerCheck } from './components/ServerCheck';
+export { SessionGate } from './SessionGate';
