@@ -1,7 +1,6 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { useHome } from '../../context/HomeContext';
-import { useSession } from '../../context/SessionContext';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { hasArrived } from '../../services/session/arrival';
 import type { Outcome } from '../../services/sync/syncer';
@@ -33,7 +32,6 @@ const HOLD_UPS: Partial<Record<Outcome, Message>> = {
 };
 
 export function FirstSyncScreen(): ReactElement {
-  const session = useSession();
   const home = useHome();
   const received = useSyncStatus((status) => status.received);
   const outcome = useSyncStatus((status) => status.outcome);
@@ -45,7 +43,7 @@ export function FirstSyncScreen(): ReactElement {
   }
   return (
     <MessagePage {...holdUp}>
-      <Button label="Try again" onPress={() => session.syncOnce()} />
+      <Button label="Try again" onPress={() => home.syncer.sync()} />
       <StartAfreshButton loss="This phone will forget the household’s keys. Unless your partner can invite you again, you lose it for good." />
     </MessagePage>
   );

@@ -48,10 +48,12 @@ export class Session {
     });
   }
 
-  /** One sync with or without a screen, for the background task. Null if there is no household to sync. */
+  /** Syncs records and files once, for the background task. Null if there is no household to sync. */
   async syncOnce(): Promise<Outcome | null> {
     await this.start();
-    const outcome = (await this.residence?.home.syncer.sync()) ?? null;
+    const home = this.residence?.home;
+    await home?.files.drain();
+    const outcome = home?.syncer.status.getState().outcome ?? null;
     // A wipe that this sync set off ends before the task does.
     return this.inTurn(() => Promise.resolve(outcome));
   }
