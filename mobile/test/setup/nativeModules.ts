@@ -15,3 +15,10 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('expo-crypto', () => jest.requireActual('./expoCrypto'));
+
+jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
+
+jest.mock('expo-background-task', () => ({
+  ...jest.requireActual('expo-background-task'),
+  registerTaskAsync: jest.fn(async () => undefined),
+}));
