@@ -1,8 +1,10 @@
 import type { Area } from './navigation/area';
+import { settingsArea } from './screens/settings/area';
 import { todayArea } from './screens/today/area';
 
 /** In the menu's order. */
 export const areas: readonly Area[] = [
   // The first five that are visible get a tab.
   todayArea,
+  settingsArea,
 ];

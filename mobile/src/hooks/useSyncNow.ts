@@ -1,16 +1,18 @@
 import { useHome } from '../context/HomeContext';
 import { useToast } from '../context/ToastContext';
 import type { SyncStatus } from '../services/sync/syncer';
+import { useSinglePress } from './useSinglePress';
 
 /** Saves and syncs at once, then says how it went. */
-export function useSyncNow(): () => Promise<void> {
+export function useSyncNow(): { syncNow: () => void; isSyncing: boolean } {
   const { replica, syncer } = useHome();
   const toast = useToast();
 
-  return async () => {
+  const { press, isRunning } = useSinglePress(async () => {
     await Promise.allSettled([replica.save()]);
     if ((await syncer.sync()) !== 'removed') toast(resultOf(syncer.status.getState()));
-  };
+  });
+  return { syncNow: press, isSyncing: isRunning };
 }
 
 function resultOf({ outcome, isSaveFailing, isStorageFull, refused }: SyncStatus): string {

@@ -10,12 +10,16 @@ import { syncProblem } from './syncProblem';
 export function SyncError(): ReactElement | null {
   const styles = useStyles();
   const problem = useSyncStatus(syncProblem);
-  const syncNow = useSyncNow();
+  const { syncNow, isSyncing } = useSyncNow();
   if (!problem) return null;
 
   return (
     <View style={styles.error}>
-      <Notice variant="error" message={problem.message} action={{ label: problem.actionLabel, onPress: syncNow }} />
+      <Notice
+        variant="error"
+        message={problem.message}
+        action={{ label: isSyncing ? 'Trying…' : problem.actionLabel, onPress: syncNow }}
+      />
     </View>
   );
 }

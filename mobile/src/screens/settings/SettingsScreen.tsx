@@ -1,0 +1,17 @@
+import type { ReactElement } from 'react';
+import { Screen } from '../../components/Screen';
+import { HouseholdCard } from './components/HouseholdCard';
+import { PartingButton } from './components/PartingButton';
+import { PeopleCard } from './components/PeopleCard';
+import { SyncCard } from './components/SyncCard';
+
+export function SettingsScreen(): ReactElement {
+  return (
+    <Screen title="Settings">
+      <HouseholdCard />
+      <PeopleCard />
+      <SyncCard />
+      <PartingButton />
+    </Screen>
+  );
+}

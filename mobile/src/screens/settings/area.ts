@@ -1,0 +1,39 @@
+import type { Area } from '../../navigation/area';
+import { InviteScreen } from '../invite/exports';
+import { CurrencyScreen } from './CurrencyScreen';
+import { HouseholdNameForm } from './HouseholdNameForm';
+import { MemberForm } from './MemberForm';
+import { ModulesScreen } from './ModulesScreen';
+import { SettingsScreen } from './SettingsScreen';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    Settings: undefined;
+    Currency: undefined;
+    Modules: undefined;
+    Invite: undefined;
+    HouseholdNameForm: undefined;
+    MemberForm: { memberId: string };
+  }
+}
+
+export const settingsArea: Area = {
+  id: 'settings',
+  title: 'Settings',
+  icon: 'settings',
+  isEssential: true,
+  home: 'Settings',
+  pages: { Settings: SettingsScreen, Currency: CurrencyScreen, Modules: ModulesScreen, Invite: InviteScreen },
+  modals: { HouseholdNameForm, MemberForm },
+  kinds: [],
+  setupSteps: [
+    {
+      label: 'Invite your partner',
+      hint: 'Everything stays current on both phones',
+      icon: 'user-plus',
+      destination: () => ({ name: 'Invite' }),
+      // A former partner counts, so that nobody is prompted again after parting.
+      isDone: (_records, people) => people.byId.size > 1,
+    },
+  ],
+};

@@ -1,0 +1,48 @@
+import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { Card } from '../../../components/Card';
+import { Row } from '../../../components/Row';
+import { useSessionState } from '../../../context/SessionContext';
+import { useFormats } from '../../../hooks/useFormats';
+import { useSyncNow } from '../../../hooks/useSyncNow';
+import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useTimeZone, useToday } from '../../../hooks/useToday';
+import { MINUTE_MS } from '../../../utils/dates';
+import { wallClockAt } from '../../../utils/zones';
+import { backlogLines } from '../backlog';
+
+export function SyncCard(): ReactElement {
+  const session = useSessionState();
+  const { syncNow, isSyncing } = useSyncNow();
+  const backlog = useSyncStatus(useShallow(({ unsent, refused, unreadable }) => ({ unsent, refused, unreadable })));
+
+  return (
+    <Card
+      icon="refresh-cw"
+      title="Sync"
+      link={{ label: isSyncing ? 'Syncing…' : 'Sync now', onPress: syncNow }}
+      divided
+    >
+      {session.stage === 'open' && <Row title="Server" subtitle={session.serverUrl} />}
+      <LastSyncedRow />
+      {backlogLines(backlog).map((line) => (
+        <Row key={line.title} {...line} />
+      ))}
+    </Card>
+  );
+}
+
+function LastSyncedRow(): ReactElement {
+  const formats = useFormats();
+  const today = useToday();
+  const zone = useTimeZone();
+  const minute = useSyncStatus(({ syncedAt }) => syncedAt && syncedAt - (syncedAt % MINUTE_MS));
+  const when = minute === null ? null : wallClockAt(minute, zone);
+
+  return (
+    <Row
+      title="Last synced"
+      value={when ? `${formats.day(when.date, today)}, ${formats.time(when.time)}` : 'Not yet'}
+    />
+  );
+}
