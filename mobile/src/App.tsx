@@ -1,0 +1,60 @@
+import { QueryClient, QueryClientProvider } from '@tanstack/react-query';
+import { useFonts } from 'expo-font';
+import { StatusBar } from 'expo-status-bar';
+import { useState, type ReactElement } from 'react';
+import { GestureHandlerRootView } from 'react-native-gesture-handler';
+import { SafeAreaProvider } from 'react-native-safe-area-context';
+import { areas } from './areas';
+import { ErrorBoundary } from './components/ErrorBoundary';
+import { OverlayProvider } from './components/OverlayProvider';
+import { PortsProvider } from './context/PortsContext';
+import { SessionProvider } from './context/SessionContext';
+import { AreasProvider } from './navigation/AreasContext';
+import { Navigation } from './navigation/Navigation';
+import { SessionGate } from './screens/onboarding/exports';
+import type { Ports } from './services/ports';
+import { sessionFor } from './services/session/sessionFor';
+import { themedStyles } from './theme';
+import { fonts } from './theme/fonts';
+
+// Only a call's own answer says whether its server can be reached, and a failure is shown at once.
+const REMOTE_CALLS = { networkMode: 'always', retry: false } as const;
+
+export function App({ ports }: { ports: Ports }): ReactElement {
+  const styles = useStyles();
+  const [areFontsLoaded, fontError] = useFonts(fonts);
+  const [queryClient] = useState(
+    () => new QueryClient({ defaultOptions: { queries: REMOTE_CALLS, mutations: REMOTE_CALLS } }),
+  );
+
+  return (
+    <GestureHandlerRootView style={styles.root}>
+      <StatusBar style="auto" />
+      <SafeAreaProvider>
+        <PortsProvider value={ports}>
+          <AreasProvider value={areas}>
+            <SessionProvider value={sessionFor(ports, areas)}>
+              <QueryClientProvider client={queryClient}>
+                {(areFontsLoaded || fontError) && <Screens />}
+              </QueryClientProvider>
+            </SessionProvider>
+          </AreasProvider>
+        </PortsProvider>
+      </SafeAreaProvider>
+    </GestureHandlerRootView>
+  );
+}
+
+function Screens(): ReactElement {
+  return (
+    <OverlayProvider>
+      <ErrorBoundary>
+        <SessionGate>
+          <Navigation />
+        </SessionGate>
+      </ErrorBoundary>
+    </OverlayProvider>
+  );
+}
+
+const useStyles = themedStyles(({ colors }) => ({ root: { flex: 1, backgroundColor: colors.page } }));
