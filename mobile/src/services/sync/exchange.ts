@@ -47,7 +47,7 @@ export class Exchange {
     do {
       const { cursor, head } = bookmark.current;
       page = await backend.pull({ since: cursor ?? undefined, head: head ?? undefined });
-      await this.takePage(page, page.head);
+      await this.takePage(page);
     } while (page.more);
     await bookmark.markSynced(clock.now());
   }
@@ -55,9 +55,10 @@ export class Exchange {
   async takeFrame(frame: SyncFrame): Promise<void> {
     const { head, cursorCommit } = this.parts.bookmark.current;
     if (frame.head === cursorCommit) return;
-    if (frame.after === null || frame.after !== cursorCommit) return this.pull();
-    // A push may have told of a later commit than this frame's, and `head` must never go back.
-    await this.takePage(frame, head === cursorCommit ? frame.head : head);
+    // Once a push has told of some third commit, only the server knows whether this frame leads up to it.
+    const followsOn =
+      frame.after !== null && frame.after === cursorCommit && (head === frame.after || head === frame.head);
+    await (followsOn ? this.takePage(frame) : this.pull());
   }
 
   /** For a server that lost some of what it had acknowledged. The order makes it safe to kill at any point. */
@@ -66,9 +67,9 @@ export class Exchange {
     await this.parts.bookmark.move({ cursor: null, head: null, cursorCommit: null });
   }
 
-  private async takePage(page: SyncPage, head: string | null): Promise<void> {
+  private async takePage(page: SyncPage): Promise<void> {
     const { bookmark, intake } = this.parts;
-    await bookmark.move({ head });
+    await bookmark.move({ head: page.head });
     await intake.receive(page.records);
     await bookmark.move({ cursor: page.cursor, cursorCommit: page.more ? null : page.head, roster: page.household });
     this.status.setState(({ received }) => ({ received: received + page.records.length }));

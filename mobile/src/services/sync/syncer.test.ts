@@ -162,4 +162,20 @@ describe('pulling', () => {
     await syncInTurn(ada, ben);
     expect(textsOn(ben)).toEqual(['Eggs', 'Milk']);
   });
+
+  it('skips nothing when a frame from before a restore arrives after it', async () => {
+    const { server, ada, ben } = await sharing();
+    const [frames, backup] = [[], server.backUp()];
+    ben.backend.listen({ onFrame: (frame) => frames.push(frame), onClose: vi.fn() });
+    const id = ada.records.create(itemKind, { text: 'Milk' });
+    await syncInTurn(ada);
+    server.restore(backup);
+    ada.records.remove(itemKind, id);
+    await syncInTurn(ada);
+    ben.records.create(itemKind, { text: 'Eggs' });
+    await ben.syncer.push();
+    await ben.syncer.takeFrame(frames[1]);
+    await syncInTurn(ben);
+    expect(textsOn(ben)).toEqual(['Eggs']);
+  });
 });
