@@ -1,21 +1,32 @@
 import { LIMITS, SEAL_OVERHEAD_BYTES } from '@twofold/protocol';
+import { isVisibleTo } from './records';
 import { asMember, reject, type World } from './state';
 
 export function hasFile(world: World, key: string, fileId: string): boolean {
-  return asMember(world, key).household.files.has(fileId);
-}
-
-export function storeFile(world: World, key: string, fileId: string, recordId: string, sealed: Uint8Array): void {
-  const { files, records } = asMember(world, key).household;
-  if (sealed.length > LIMITS.fileBytes + SEAL_OVERHEAD_BYTES) reject('too_large');
-  if (records.get(recordId)?.envelope.deleted) reject('record_deleted');
-  if (files.has(fileId)) return;
-
-  const used = [...files.values()].reduce((sum, file) => sum + file.sealed.length, 0);
-  if (used + sealed.length > world.quotas.fileQuotaBytes) reject('storage_full');
-  files.set(fileId, { recordId, sealed: new Uint8Array(sealed) });
+  return findFile(world, key, fileId) !== undefined;
 }
 
 export function readFile(world: World, key: string, fileId: string): Uint8Array {
-  return asMember(world, key).household.files.get(fileId)?.sealed.slice() ?? reject('not_found');
+  return findFile(world, key, fileId)?.slice() ?? reject('not_found');
+}
+
+export function storeFile(world: World, key: string, fileId: string, recordId: string, sealed: Uint8Array): void {
+  const { household, member } = asMember(world, key);
+  const record = household.records.get(recordId)?.envelope;
+  if (sealed.length > LIMITS.fileBytes + SEAL_OVERHEAD_BYTES) reject('too_large');
+  if (record && !isVisibleTo(member, record)) reject('forbidden');
+  if (record?.deleted) reject('record_deleted');
+  if (household.files.has(fileId)) return;
+
+  const used = [...household.files.values()].reduce((sum, file) => sum + file.sealed.length, 0);
+  if (used + sealed.length > world.quotas.fileQuotaBytes) reject('storage_full');
+  household.files.set(fileId, { recordId, sealed: new Uint8Array(sealed) });
+  world.commit(household);
+}
+
+function findFile(world: World, key: string, fileId: string): Uint8Array | undefined {
+  const { household, member } = asMember(world, key);
+  const file = household.files.get(fileId);
+  const record = file && household.records.get(file.recordId)?.envelope;
+  return !record || isVisibleTo(member, record) ? file?.sealed : undefined;
 }

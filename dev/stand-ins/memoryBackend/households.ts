@@ -1,3 +1,5 @@
+import { withdrawInvite } from './invites';
+import { erasePrivateRecords } from './records';
 import { asMember, asOwner, findMembership, reject, type Household, type Member, type World } from './state';
 
 export function registerHousehold(world: World, key: string, memberId: string): string {
@@ -12,6 +14,7 @@ export function registerHousehold(world: World, key: string, memberId: string): 
     id,
     members: [{ id: memberId, key, role: 'owner' }],
     invite: null,
+    usedTokens: new Set(),
     head,
     commits: new Set([head]),
     position: 0,
@@ -23,22 +26,24 @@ export function registerHousehold(world: World, key: string, memberId: string): 
 }
 
 export function stopSharing(world: World, key: string, householdId: string): void {
-  const { household, member } = asOwner(world, key);
+  const { household } = asOwner(world, key);
   if (household.id !== householdId) reject('forbidden');
-  removeMembers(world, household, (other) => other !== member);
+  withdrawInvite(world, key);
+  const [, partner] = household.members;
+  if (partner) removeMember(world, household, partner);
 }
 
 export function leave(world: World, key: string, householdId: string): void {
   const { household, member } = asMember(world, key);
   if (household.id !== householdId) reject('forbidden');
   if (member.role === 'owner' && household.members.length > 1) reject('has_partner');
-  removeMembers(world, household, (other) => other === member);
-  if (household.members.length === 0) world.database.households.delete(household.id);
+  removeMember(world, household, member);
+  if (member.role === 'owner') world.database.households.delete(household.id);
 }
 
-function removeMembers(world: World, household: Household, isLeaving: (member: Member) => boolean): void {
-  for (const { key } of household.members.filter(isLeaving)) world.database.removedKeys.add(key);
-  household.members = household.members.filter((member) => !isLeaving(member));
-  household.invite = null;
+function removeMember(world: World, household: Household, member: Member): void {
+  world.database.removedKeys.add(member.key);
+  household.members = household.members.filter((other) => other !== member);
+  erasePrivateRecords(household, member);
   world.commit(household);
 }

@@ -1,6 +1,6 @@
 import { LIMITS, type InviteReply } from '@twofold/protocol';
 import { fromUint8Array } from 'js-base64';
-import { asOwner, decodedLength, findMembership, reject, type Household, type Invite, type World } from './state';
+import { asOwner, decodedLength, findMembership, reject, type Household, type World } from './state';
 
 export const MEMORY_SERVER_URL = 'https://twofold.test';
 
@@ -20,38 +20,39 @@ export function createInvite(world: World, key: string, sealed: string): InviteR
 
 export function withdrawInvite(world: World, key: string): void {
   const { household } = asOwner(world, key);
-  if (household.invite?.sealed == null) return;
+  if (!household.invite) return;
   household.invite = null;
   world.commit(household);
 }
 
 export function readInvite(world: World, key: string, token: string): string {
   if (world.database.removedKeys.has(key)) reject('removed');
-  return findInvite(world, token).invite.sealed ?? reject('invite_used');
+  return findInvite(world, token).sealed ?? reject('invite_used');
 }
 
 export function acceptInvite(world: World, key: string, token: string, memberId: string): string {
   const known = findMembership(world, key);
-  const { household, invite } = findInvite(world, token);
+  const { household, sealed } = findInvite(world, token);
   if (known?.household === household && known.member.id === memberId && known.member.role === 'partner') {
     return household.id;
   }
   if (known) reject('already_member');
-  if (invite.sealed === null) reject('invite_used');
+  if (sealed === null) reject('invite_used');
   if (household.members.some(({ id }) => id === memberId)) reject('already_member');
 
   household.members.push({ id: memberId, key, role: 'partner' });
-  invite.sealed = null;
+  household.invite = null;
+  household.usedTokens.add(token);
   world.commit(household);
   return household.id;
 }
 
-function findInvite({ clock, database }: World, token: string): { household: Household; invite: Invite } {
+/** `sealed` is null for an invite that has been used. */
+function findInvite({ clock, database }: World, token: string): { household: Household; sealed: string | null } {
   for (const household of database.households.values()) {
-    const { invite } = household;
-    if (invite?.token === token && (invite.sealed === null || invite.expiresAt > clock.now())) {
-      return { household, invite };
-    }
+    const { invite, usedTokens } = household;
+    if (usedTokens.has(token)) return { household, sealed: null };
+    if (invite?.token === token && invite.expiresAt > clock.now()) return { household, sealed: invite.sealed };
   }
   return reject('not_found');
 }

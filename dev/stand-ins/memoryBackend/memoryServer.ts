@@ -10,7 +10,7 @@ import { pull, push } from './records';
 import { Sockets } from './sockets';
 import type { Database, Household, Quotas, World } from './state';
 
-/** The whole server in memory. The contract tests hold it to what the real one does. */
+/** The server in memory, less its rate limits and format checks. The contract tests hold it to what the real one does. */
 export class MemoryServer implements World {
   /** These hit every phone. */
   readonly faults = new Faults();

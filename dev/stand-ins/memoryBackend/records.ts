@@ -17,6 +17,7 @@ export function isVisibleTo(member: Member, { privateTo }: Envelope): boolean {
 export function pull(world: World, key: string, { since = '0', head }: PullQuery): SyncPage {
   const { household, member } = asMember(world, key);
   assertKnown(household, head);
+  if (Number(since) > household.position) reject('restored');
 
   const page = { head: household.head, household: rosterOf(world, household) };
   const records: Envelope[] = [];
@@ -56,11 +57,19 @@ export function push(world: World, key: string, request: PushRequest): PushReply
   return { superseded: [...superseded.values()].filter(({ id }) => !winners.has(id)), refused, head: household.head };
 }
 
+export function erasePrivateRecords(household: Household, member: Member): void {
+  for (const { envelope } of household.records.values()) {
+    if (envelope.privateTo !== member.id) continue;
+    household.records.delete(envelope.id);
+    household.recordBytes -= sizeOf(envelope);
+  }
+}
+
 function store(world: World, household: Household, winners: Envelope[]): void {
   if (winners.length === 0) return;
   const { records, files } = household;
   const growth = winners.reduce((sum, winner) => sum + sizeOf(winner) - sizeOf(records.get(winner.id)?.envelope), 0);
-  const isOverQuota = household.recordBytes + growth > world.quotas.recordQuotaBytes;
+  const isOverQuota = growth > 0 && household.recordBytes + growth > world.quotas.recordQuotaBytes;
   if (isOverQuota && !winners.every(({ deleted }) => deleted)) reject('storage_full');
 
   household.recordBytes += growth;

@@ -10,8 +10,7 @@ export interface Member {
 
 export interface Invite {
   token: string;
-  /** Null once it is used. */
-  sealed: string | null;
+  sealed: string;
   expiresAt: number;
 }
 
@@ -19,6 +18,7 @@ export interface Household {
   id: string;
   members: Member[];
   invite: Invite | null;
+  usedTokens: Set<string>;
   head: string;
   commits: Set<string>;
   /** Counts every record ever written. A cursor is one of its values. */
@@ -77,7 +77,7 @@ export function asOwner(world: World, key: string): Membership {
 }
 
 export function rosterOf({ clock }: World, { members, invite }: Household): Roster {
-  const isPending = invite?.sealed != null && invite.expiresAt > clock.now();
+  const isPending = invite !== null && invite.expiresAt > clock.now();
   return {
     members: members.map(({ id, role }) => ({ id, role })),
     invite: members.length > 1 ? 'accepted' : isPending ? 'pending' : 'none',

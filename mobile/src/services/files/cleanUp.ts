@@ -5,7 +5,12 @@ import type { Inventory } from './jobs';
 export const GRACE_MS = 7 * 24 * 60 * 60 * 1000;
 
 /** Removes files that no record has held for a week of syncing. `drafts` may still be in an open form. */
-export async function cleanUp(inventory: Inventory, sync: SyncStatus, drafts: ReadonlySet<string>): Promise<void> {
+export async function cleanUp(
+  inventory: Inventory,
+  sync: SyncStatus,
+  drafts: ReadonlySet<string>,
+  now: number,
+): Promise<void> {
   const { ledger, local, references } = inventory;
   const { syncedAt } = sync;
   // A record that this app cannot read may hold any file.
@@ -15,11 +20,11 @@ export async function cleanUp(inventory: Inventory, sync: SyncStatus, drafts: Re
     const { unusedSince, ...note } = ledger.get(fileId);
     if (references.all().has(fileId) || drafts.has(fileId)) {
       if (unusedSince !== undefined) await ledger.set(fileId, note);
-    } else if (unusedSince === undefined || unusedSince > syncedAt) {
-      await ledger.set(fileId, { ...note, unusedSince: syncedAt });
+    } else if (unusedSince === undefined || unusedSince > now) {
+      await ledger.set(fileId, { ...note, unusedSince: now });
     } else if (syncedAt - unusedSince >= GRACE_MS) {
-      await ledger.set(fileId, undefined);
       await local.remove(fileId);
+      await ledger.set(fileId, undefined);
     }
   }
 }

@@ -54,7 +54,10 @@ export class FileQueue {
 
   holdUntil(moment: Promise<unknown>): void {
     this.interrupt();
-    this.hold = moment.finally(() => (this.hold = null));
+    const hold: Promise<unknown> = moment.finally(() => {
+      if (this.hold === hold) this.hold = null;
+    });
+    this.hold = hold;
   }
 
   close(): Promise<void> {

@@ -18,7 +18,10 @@ import { References } from './references';
 import { summarise, type FilesStatus, type FileState } from './status';
 import { Watchers } from './watchers';
 
-export interface FilesParts extends Pick<Ports, 'cryptography' | 'fileStorage' | 'lifecycle' | 'network' | 'storage'> {
+export interface FilesParts extends Pick<
+  Ports,
+  'clock' | 'cryptography' | 'fileStorage' | 'lifecycle' | 'network' | 'storage'
+> {
   backend: Backend;
   cipher: Cipher;
   replica: Replica;
@@ -36,13 +39,13 @@ export class Files {
   private live: LiveTransfers | undefined;
 
   constructor(private readonly parts: FilesParts) {
-    const { backend, cipher, fileStorage, replica, storage } = parts;
+    const { backend, cipher, fileStorage, replica, storage, syncer } = parts;
     this.inventory = {
       ledger: new Ledger(storage),
       local: new LocalFiles(fileStorage),
       references: new References(replica),
     };
-    this.queue = new FileQueue({ ...this.inventory, backend, cipher });
+    this.queue = new FileQueue({ ...this.inventory, backend, cipher, syncer });
     this.watchers = new Watchers(this.inventory, this.queue);
     this.status = createStore(() => summarise(this.queue.state.getState()));
     this.queue.state.subscribe((state) => this.status.setState(summarise(state)));
@@ -97,13 +100,16 @@ export class Files {
       queue,
       references: inventory.references,
       isOnScreen: (fileId) => this.watchers.has(fileId),
-      onIdle: () => queue.turns.take(() => cleanUp(inventory, parts.syncer.status.getState(), this.addedSinceLaunch)),
+      onIdle: () =>
+        queue.turns.take(() =>
+          cleanUp(inventory, parts.syncer.status.getState(), this.addedSinceLaunch, parts.clock.now()),
+        ),
     });
   }
 
   /** Forgets what the server was known to have. The syncer calls it on meeting a restored server. */
   async startOver(): Promise<void> {
-    // Tombstones that the server lost are about to erase files again, so nothing is checked until that call has ended.
+    // Tombstones that the server lost are about to erase files again. `rest` waits behind the call that sends them.
     this.queue.holdUntil(this.parts.syncer.rest());
     await this.inventory.ledger.clear();
     this.live?.reconnect();
@@ -137,7 +143,11 @@ export class Files {
       .run((ready) => ready.find((job) => job.fileId === fileId && job.direction === 'down'))
       .finally(() => this.awaited.delete(fileId));
     if (local.ids.has(fileId)) return;
-    throw new Error(attempt?.problem ? FILE_PROBLEMS[attempt.problem] : 'This file has been deleted.');
+    throw new Error(
+      attempt?.problem
+        ? `This file is not on this phone yet. ${FILE_PROBLEMS[attempt.problem]}.`
+        : 'This file has been deleted.',
+    );
   }
 
   private async tryEach(choose: Choose): Promise<FilesStatus> {

@@ -1,6 +1,6 @@
 import type { Ledger } from './ledger';
 import type { LocalFiles } from './localFiles';
-import type { References } from './references';
+import type { RecordIds, References } from './references';
 
 export interface Inventory {
   ledger: Ledger;
@@ -12,7 +12,7 @@ export interface Job {
   direction: 'up' | 'down';
   fileId: string;
   /** The live records that hold the file. */
-  holders: readonly string[];
+  holders: RecordIds;
 }
 
 /** The queue is worked out rather than stored, so there is no moment at which a kill could lose an entry. */

@@ -15,8 +15,8 @@ import { Retries } from './retries';
 const AFTER_LAUNCH_MS = 1500;
 const AFTER_CHANGE_MS = 300;
 
-// A transfer takes up to three calls. Half of the key's allowance is left to records.
-const TRANSFERS_PER_MINUTE = DEFAULT_ALLOWANCES.callsPerKeyPerMinute / 2 / 3;
+// A transfer takes up to four calls. Half of the key's allowance is left to records.
+const TRANSFERS_PER_MINUTE = DEFAULT_ALLOWANCES.callsPerKeyPerMinute / 2 / 4;
 
 type Timer = ReturnType<typeof setTimeout>;
 

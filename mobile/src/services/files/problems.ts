@@ -8,8 +8,8 @@ export const FILE_PROBLEMS = {
   notUploadedYet: 'Waiting for the other phone to send it',
   tooLarge: `Not backed up: over ${LIMIT}`,
   storageFull: 'Not backed up: storage is full',
-  damaged: 'This file arrived damaged',
-  phoneStorage: 'This phone could not read or save it. Free up some space.',
+  damaged: 'It arrived damaged',
+  phoneStorage: 'This phone could not read or save it. Free up some space',
 } as const;
 
 export type FileProblem = keyof typeof FILE_PROBLEMS;

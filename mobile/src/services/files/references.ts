@@ -8,7 +8,8 @@ export function isFileId(value: string | null | undefined): value is string {
   return FILE_ID.test(value ?? '');
 }
 
-type Holders = ReadonlyMap<string, readonly string[]>;
+export type RecordIds = readonly [string, ...string[]];
+type Holders = ReadonlyMap<string, RecordIds>;
 
 /** Which live records hold which files. Reading it parses every kind that has files. */
 export class References {
@@ -25,11 +26,11 @@ export class References {
     const sources = this.kinds.map(({ name }) => this.replica.table(name).all());
     if (sources.every((records, position) => records === this.sources[position])) return this.holders;
 
-    const holders = new Map<string, string[]>();
+    const holders = new Map<string, RecordIds>();
     for (const kind of this.kinds) {
       for (const record of this.replica.table(kind.name).all()) {
         for (const fileId of kind.files?.(record).filter(isFileId) ?? []) {
-          holders.set(fileId, [...(holders.get(fileId) ?? []), record.id]);
+          holders.set(fileId, [record.id, ...(holders.get(fileId) ?? [])]);
         }
       }
     }

@@ -2,12 +2,14 @@ import { LIMITS } from '@twofold/protocol';
 import { isRejected, Rejected, Unreachable, type Backend, type Transfer } from '../ports/backend';
 import type { Cipher } from '../ports/cryptography';
 import { openFile, sealFile } from '../sync/sealing';
+import type { Syncer } from '../sync/syncer';
 import type { Inventory, Job } from './jobs';
 import type { FileProblem } from './problems';
 
 export interface TransferParts extends Inventory {
   backend: Backend;
   cipher: Cipher;
+  syncer: Syncer;
 }
 
 /** Moves one file and gives what went wrong, if anything. */
@@ -28,12 +30,14 @@ export async function runJob(parts: TransferParts, job: Job, transfer: Transfer)
 }
 
 async function upload(parts: TransferParts, { fileId, holders }: Job, transfer: Transfer): Promise<FileProblem | null> {
-  if (await parts.backend.hasFile(fileId)) return null;
-  const [recordId = ''] = holders;
-  const sealed = await readSealed(parts, fileId);
-  if (!sealed) return 'tooLarge';
-  await parts.backend.uploadFile(fileId, recordId, sealed, transfer);
-  return null;
+  const { backend, syncer } = parts;
+  if (!(await backend.hasFile(fileId))) {
+    const sealed = await readSealed(parts, fileId);
+    if (!sealed) return 'tooLarge';
+    await backend.uploadFile(fileId, holders[0], sealed, transfer);
+  }
+  // Storing a file is a commit. Until the phone has heard of it, a restore could lose the file unnoticed.
+  return (await syncer.sync()) === 'synced' ? null : 'offline';
 }
 
 // A function of its own, so that the plain bytes are let go before the upload. A picker may have misstated the size.
