@@ -45,7 +45,7 @@ export interface SyncPage {
   records: Envelope[];
   cursor: string;
   more: boolean;
-  /** The household's latest commit. A change of the roster is a commit too. */
+  /** The household's latest commit. A change of the roster is a commit too, and so is a new file. */
   head: string;
   household: Roster;
 }

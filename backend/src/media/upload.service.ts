@@ -88,10 +88,13 @@ export class UploadService {
   }
 
   private finish(member: Member, upload: Upload, bytes: number): Promise<void> {
-    return this.commits.inTurnOf(member, async ({ manager }) => {
+    return this.commits.inTurnOf(member, async (turn) => {
+      const { manager } = turn;
       if (!(await this.isWanted(manager, member, { ...upload, bytes }))) return;
       const { affected } = await manager.update(Upload, upload.id, { bytes, unfinishedSince: null });
       if (affected === 0) throw new ApiError('unavailable', 'The file took too long to arrive. Send it again.');
+      // So that phones notice a restore from a backup that lacks only this file.
+      await turn.commit({});
     });
   }
 
