@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useFilesStatus } from '../../hooks/useFile';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
 import { themedStyles } from '../../theme';
@@ -9,7 +10,8 @@ import { syncProblem } from './syncProblem';
 /** Stays on every page until its cause has gone. */
 export function SyncError(): ReactElement | null {
   const styles = useStyles();
-  const problem = useSyncStatus(syncProblem);
+  const isFileStorageFull = useFilesStatus(({ isStorageFull }) => isStorageFull);
+  const problem = useSyncStatus((status) => syncProblem(status, isFileStorageFull));
   const { syncNow, isSyncing } = useSyncNow();
   if (!problem) return null;
 

@@ -21,8 +21,8 @@ const STORAGE_FULL: SyncProblem = {
 };
 
 /** The gravest of the faults that waiting will not cure. */
-export function syncProblem(status: SyncStatus): SyncProblem | null {
+export function syncProblem(status: SyncStatus, isFileStorageFull: boolean): SyncProblem | null {
   if (status.isSaveFailing) return CANNOT_SAVE;
   if (status.outcome === 'unauthorized') return UNAUTHORIZED;
-  return status.isStorageFull ? STORAGE_FULL : null;
+  return status.isStorageFull || isFileStorageFull ? STORAGE_FULL : null;
 }

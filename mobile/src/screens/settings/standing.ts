@@ -36,7 +36,7 @@ export function partingQuestion(standing: Standing, householdName: string, partn
 export function lossQuestion(unsent: number): Question {
   return {
     title: 'Leave with unsent work?',
-    message: `${counted(unsent, 'change')} on this phone could not be sent, and will be lost for good if you leave now.`,
+    message: `${counted(unsent, 'change or file', 'changes or files')} on this phone could not be sent, and will be lost for good if you leave now.`,
     confirmLabel: 'Leave anyway',
     cancelLabel: 'Stay',
     destructive: true,

@@ -3,6 +3,7 @@ import { useShallow } from 'zustand/react/shallow';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { useSessionState } from '../../../context/SessionContext';
+import { useFilesStatus } from '../../../hooks/useFile';
 import { useFormats } from '../../../hooks/useFormats';
 import { useSyncNow } from '../../../hooks/useSyncNow';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
@@ -14,7 +15,8 @@ import { backlogLines } from '../backlog';
 export function SyncCard(): ReactElement {
   const session = useSessionState();
   const { syncNow, isSyncing } = useSyncNow();
-  const backlog = useSyncStatus(useShallow(({ unsent, refused, unreadable }) => ({ unsent, refused, unreadable })));
+  const files = useFilesStatus(useShallow((status) => status));
+  const edits = useSyncStatus(useShallow(({ unsent, refused, unreadable }) => ({ unsent, refused, unreadable })));
 
   return (
     <Card
@@ -25,7 +27,7 @@ export function SyncCard(): ReactElement {
     >
       {session.stage === 'open' && <Row title="Server" subtitle={session.serverUrl} />}
       <LastSyncedRow />
-      {backlogLines(backlog).map((line) => (
+      {backlogLines(edits, files).map((line) => (
         <Row key={line.title} {...line} />
       ))}
     </Card>
