@@ -21,7 +21,7 @@ export interface MemoryPorts extends Pick<Ports, 'connectBackend' | 'cryptograph
 }
 
 /** One phone without a screen. Opening the app on the same ports again is a relaunch. */
-export function memoryPorts(server: MemoryServer): MemoryPorts {
+export function memoryPorts(server: Pick<MemoryServer, 'connect'>): MemoryPorts {
   const faults = new Faults();
   const network = new ManualNetwork();
   network.onChange((isConnected) => faults.set(isConnected ? {} : { error: 'unreachable' }));

@@ -1,0 +1,50 @@
+import { instantOf } from '@twofold/mobile/src/utils/zones';
+import { type ReactElement, useState } from 'react';
+import { useSetting } from '../../device/useSetting';
+import { clockOffset, timeZone } from '../../stand-ins/browser/clock';
+import { Button } from '../../ui/Button';
+import { Form } from '../../ui/Form';
+import { useWallClock } from '../useWallClock';
+import type { PanelProps } from './panel';
+
+const ZONE_OPTIONS = [...new Set([timeZone.initial, ...Intl.supportedValuesOf('timeZone')])].map((zone) => (
+  <option key={zone}>{zone}</option>
+));
+
+export function ClockPanel({ device }: PanelProps): ReactElement {
+  const [offset, setOffset] = useSetting(device, clockOffset);
+  const [zone, setZone] = useSetting(device, timeZone);
+  const [typed, setTyped] = useState<string | null>(null);
+  const now = useWallClock(device);
+  const shown = typed ?? `${now.date}T${now.time}`;
+
+  function moveTo(milliseconds: number): void {
+    setOffset(milliseconds);
+    setTyped(null);
+  }
+
+  function setClock(): void {
+    const [date = '', time = ''] = shown.split('T');
+    moveTo(instantOf({ date, time }, zone) - Date.now());
+  }
+
+  return (
+    <Form className="stack" onSubmit={setClock}>
+      <select aria-label="Time zone" value={zone} onChange={(event) => setZone(event.target.value)}>
+        {ZONE_OPTIONS}
+      </select>
+      <input
+        type="datetime-local"
+        aria-label="Date and time"
+        required
+        max="9999-12-31T23:59"
+        value={shown}
+        onChange={(event) => setTyped(event.target.value)}
+      />
+      <div className="row">
+        <Button label="Set clock" />
+        <Button label="Real time" isDisabled={offset === 0} onPress={() => moveTo(0)} />
+      </div>
+    </Form>
+  );
+}

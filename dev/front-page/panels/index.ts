@@ -1,0 +1,12 @@
+import { ClockPanel } from './ClockPanel';
+import { LinksPanel } from './LinksPanel';
+import type { Panel } from './panel';
+import { PermissionsPanel } from './PermissionsPanel';
+import { SystemPanel } from './SystemPanel';
+
+export const panels: readonly Panel[] = [
+  { title: 'System', icon: 'smartphone', startsOpen: true, Controls: SystemPanel },
+  { title: 'Open a link', icon: 'link', startsOpen: true, Controls: LinksPanel },
+  { title: 'Clock', icon: 'clock', Controls: ClockPanel },
+  { title: 'Permissions', icon: 'shield', Controls: PermissionsPanel },
+];

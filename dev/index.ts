@@ -1,0 +1,57 @@
+import { clipboard } from '@twofold/mobile/adapters/clipboard';
+import { haptics } from '@twofold/mobile/adapters/haptics';
+import { readRegion } from '@twofold/mobile/adapters/region';
+import { App } from '@twofold/mobile/src/App';
+import type { Ports } from '@twofold/mobile/src/services/ports';
+import { registerRootComponent } from 'expo';
+import { type ComponentType, createElement } from 'react';
+import { readAddress } from './device/address';
+import { Device } from './device/device';
+import { handset } from './device/handset';
+import { frontPage } from './front-page/frontPage';
+import { browserBackend } from './stand-ins/browser/backend';
+import { BrowserDatePicker } from './stand-ins/browser/BrowserDatePicker';
+import { browserClock } from './stand-ins/browser/clock';
+import { browserCodeScanner } from './stand-ins/browser/codeScanner';
+import { browserFileStorage } from './stand-ins/browser/fileStorage';
+import { browserKeychain } from './stand-ins/browser/keychain';
+import { browserLifecycle } from './stand-ins/browser/lifecycle';
+import { browserLinks } from './stand-ins/browser/links';
+import { browserNetwork } from './stand-ins/browser/network';
+import { browserPhotos } from './stand-ins/browser/photos';
+import { openSettingsApp } from './stand-ins/browser/settingsApp';
+import { browserSharing } from './stand-ins/browser/sharing';
+import { browserStorage } from './stand-ins/browser/storage';
+import { browserWakeLock } from './stand-ins/browser/wakeLock';
+import { webCryptography } from './stand-ins/webCryptography';
+
+const { phone, server = String(process.env.EXPO_PUBLIC_SERVER_URL ?? '') } = readAddress(location.search);
+
+function standInsFor(device: Device): Ports {
+  return {
+    defaultServerUrl: server,
+    clipboard,
+    clock: browserClock(device),
+    codeScanner: browserCodeScanner(device),
+    connectBackend: browserBackend(device),
+    cryptography: webCryptography,
+    DatePicker: BrowserDatePicker,
+    fileStorage: browserFileStorage(device),
+    haptics,
+    keychain: browserKeychain(device),
+    lifecycle: browserLifecycle(device),
+    links: browserLinks(device, openSettingsApp),
+    network: browserNetwork(device),
+    photos: browserPhotos(device),
+    region: readRegion(),
+    sharing: browserSharing(device),
+    storage: browserStorage(device),
+    wakeLock: browserWakeLock(device),
+  };
+}
+
+function phonePage(device: Device): ComponentType {
+  return handset(device, createElement(App, { ports: standInsFor(device) }));
+}
+
+registerRootComponent(phone ? phonePage(new Device(phone)) : frontPage(server));

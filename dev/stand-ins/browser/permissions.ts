@@ -1,0 +1,9 @@
+import type { Setting } from '../../device/device';
+
+export const PERMISSIONS = ['Camera', 'Photos'] as const;
+
+export type Permission = (typeof PERMISSIONS)[number];
+
+export function isAllowed(permission: Permission): Setting<boolean> {
+  return { name: `isAllowed.${permission}`, initial: true };
+}
