@@ -56,6 +56,8 @@ export default defineConfig(
     plugins: { 'react-hooks': reactHooks },
     rules: { 'react-hooks/rules-of-hooks': 'error', 'react-hooks/exhaustive-deps': 'error' },
   },
+  // Playwright reads what a fixture needs from its first parameter's pattern, even an empty one.
+  { files: ['test/**'], rules: { 'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }] } },
   forbid('mobile/src/**'),
   forbid('mobile/src/services/**', userInterface),
   areas.map((area) => forbid(`mobile/src/screens/${area}/**`, areaInternals(areas.filter((other) => other !== area)))),
