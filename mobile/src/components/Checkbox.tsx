@@ -28,13 +28,15 @@ export function Checkbox({ label, checked, onChange }: CheckboxProps): ReactElem
   );
 }
 
-const useStyles = themedStyles(({ colors, radii, sizes }) => ({
+const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
   target: {
-    width: sizes.target,
-    height: sizes.target,
-    // The circle lines up with the text around it, and the target reaches past it.
-    marginHorizontal: (sizes.mark - sizes.target) / 2,
-    alignItems: 'center',
+    minHeight: sizes.target,
+    // The circle lines up with the text around it, and the target fills its row from the edge up to the title.
+    alignSelf: 'stretch',
+    marginLeft: -spacing.lg,
+    paddingLeft: spacing.lg,
+    marginRight: -spacing.md,
+    paddingRight: spacing.md,
     justifyContent: 'center',
   },
   circle: {

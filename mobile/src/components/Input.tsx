@@ -41,7 +41,7 @@ export function Input({ label, icon, trailing, invalid, onFocus, onBlur, ...rest
           setIsFocused(false);
           onBlur?.(event);
         }}
-        style={[styles.input, rest.multiline && styles.multiline]}
+        style={[styles.input, rest.multiline && (rest.numberOfLines ? styles.fitted : styles.multiline)]}
       />
       {trailing}
     </InputBox>
@@ -65,5 +65,6 @@ const useStyles = themedStyles(({ colors, spacing, typography }) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  fitted: { alignSelf: 'center', maxHeight: 116, paddingTop: spacing.md },
   multiline: { minHeight: 116, maxHeight: 220, textAlignVertical: 'top' },
 }));

@@ -1,13 +1,13 @@
-import { useNavigation, usePreventRemove } from '@react-navigation/native';
+import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
 import { ScrollView } from 'react-native';
-import { useConfirm, type Question } from '../../context/ConfirmContext';
 import { themedStyles } from '../../theme';
 import { Button } from '../Button';
 import { Frame } from '../Frame';
 import { ModalHeader } from '../ModalHeader';
 import { Notice } from '../Notice';
+import { useDiscardGuard } from './useDiscardGuard';
 import type { SchemaForm } from './useSchemaForm';
 
 interface FormScreenProps<Values extends FieldValues, Output> {
@@ -20,14 +20,6 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   children: ReactNode;
 }
 
-const DISCARD: Question = {
-  title: 'Discard your changes?',
-  message: 'What you have entered here has not been saved.',
-  confirmLabel: 'Discard',
-  cancelLabel: 'Keep editing',
-  destructive: true,
-};
-
 /** A form as a modal screen. It closes by itself once it has saved. */
 export function FormScreen<Values extends FieldValues, Output>({
   form,
@@ -39,7 +31,6 @@ export function FormScreen<Values extends FieldValues, Output>({
 }: FormScreenProps<Values, Output>): ReactElement {
   const styles = useStyles();
   const navigation = useNavigation();
-  const confirm = useConfirm();
   const { control, failure, latch, submit } = form;
   const { isDirty, isSubmitting, errors } = useFormState({ control });
   const isDeleting = useRef(false);
@@ -53,10 +44,7 @@ export function FormScreen<Values extends FieldValues, Output>({
     latch.current.close = close;
   }, [close, latch]);
 
-  usePreventRemove(isDirty, ({ data: { action } }) => {
-    if (latch.current.isLocked || isDeleting.current) navigation.dispatch(action);
-    else void confirm(DISCARD).then((isConfirmed) => isConfirmed && navigation.dispatch(action));
-  });
+  useDiscardGuard(isDirty, () => latch.current.isLocked || isDeleting.current);
 
   async function remove(): Promise<void> {
     if (isDeleting.current) return;
