@@ -1,4 +1,5 @@
 import type { Area } from './navigation/area';
+import { listsArea } from './screens/lists/area';
 import { settingsArea } from './screens/settings/area';
 import { todayArea } from './screens/today/area';
 
@@ -6,5 +7,6 @@ import { todayArea } from './screens/today/area';
 export const areas: readonly Area[] = [
   // The first five that are visible get a tab.
   todayArea,
+  listsArea,
   settingsArea,
 ];

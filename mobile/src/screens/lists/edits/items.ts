@@ -1,3 +1,4 @@
+import { saveDraft } from '../../../components/form/saveDraft';
 import type { Records } from '../../../services/store/records';
 import { listItemKind, type ListItem } from '../kinds';
 import type { AisleId } from '../rules/aisles';
@@ -5,30 +6,28 @@ import { orderAfter } from '../rules/contents';
 import { chooseAisle, forgetUse, rememberUse } from './history';
 import { readItems } from './lists';
 
-export type ItemChanges = Partial<Pick<ListItem, 'text' | 'quantity' | 'listId'> & { aisle: AisleId }>;
+export interface ItemDraft extends Pick<ListItem, 'text' | 'quantity' | 'listId'> {
+  /** Null unless one was chosen. */
+  aisle: AisleId | null;
+}
 
 export function setTicked(records: Records, itemId: string, checked: boolean): void {
   records.update(listItemKind, itemId, { checked, checkedBy: checked ? records.memberId : null });
 }
 
-/** False if the item is gone. */
-export function editItem(records: Records, itemId: string, { aisle, ...changes }: ItemChanges): boolean {
-  const before = records.get(listItemKind, itemId);
-  if (!before) return false;
-  const { text, listId } = { ...before, ...changes };
-  const order = listId === before.listId ? before.order : orderAfter(readItems(records, listId));
+/** Saves the item's form. `opened` is the item as the form first showed it. */
+export function saveItem(records: Records, opened: ListItem, { aisle, ...fields }: ItemDraft): void {
+  const { text, listId } = fields;
+  const isMoved = listId !== opened.listId;
+  const order = isMoved ? orderAfter(readItems(records, listId)) : opened.order;
   records.batch(() => {
-    records.update(listItemKind, itemId, { ...changes, order });
+    saveDraft(records, listItemKind, opened, { ...fields, order });
     if (aisle) chooseAisle(records, text, aisle);
-    if (text === before.text && listId === before.listId) return;
-    forgetUse(records, before.text);
-    rememberUse(records, text, listId);
+    if (isMoved || text !== opened.text) {
+      forgetUse(records, opened.text);
+      rememberUse(records, text, listId);
+    }
   });
-  return true;
-}
-
-export function removeItems(records: Records, items: readonly ListItem[]): void {
-  records.batch(() => items.forEach(({ id }) => records.remove(listItemKind, id)));
 }
 
 export function restoreItems(records: Records, items: readonly ListItem[]): void {
@@ -38,6 +37,6 @@ export function restoreItems(records: Records, items: readonly ListItem[]): void
 /** Gives what it removed, for Undo. */
 export function clearTicked(records: Records, listId: string): ListItem[] {
   const ticked = readItems(records, listId).filter(({ checked }) => checked);
-  removeItems(records, ticked);
+  records.batch(() => ticked.forEach(({ id }) => records.remove(listItemKind, id)));
   return ticked;
 }

@@ -1,7 +1,9 @@
 import { derivedId } from '../../../services/household/household';
 import type { Records } from '../../../services/store/records';
-import { listItemKind, listKind, type ListItem } from '../kinds';
+import { aisleChoiceKind, listItemKind, listKind, type ListItem } from '../kinds';
+import { aisleFinder } from '../rules/aisles';
 import { itemsOn, orderAfter } from '../rules/contents';
+import { inShownOrder } from '../rules/sections';
 
 export function shoppingListId(records: Records): string {
   return derivedId(records, listKind.name, 'shopping');
@@ -13,6 +15,12 @@ export function seedShoppingList(records: Records): void {
 
 export function readItems(records: Records, listId: string): ListItem[] {
   return itemsOn(listId, records.all(listKind), records.all(listItemKind));
+}
+
+/** What is still to buy, aisle by aisle. */
+export function readOpenShopping(records: Records): ListItem[] {
+  const open = readItems(records, shoppingListId(records)).filter(({ checked }) => !checked);
+  return inShownOrder(open, aisleFinder(records.all(aisleChoiceKind)));
 }
 
 export function createList(records: Records, name: string): string {

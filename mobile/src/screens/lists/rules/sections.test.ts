@@ -1,6 +1,6 @@
 import { expect, test } from 'vitest';
 import { aisleFinder } from './aisles';
-import { holdTicks, rowsOf, sectionsOf } from './rows';
+import { holdTicks, sectionsOf } from './sections';
 
 const [milk, onions, nails, lemons] = ['Milk', 'Onions', 'Nails', 'Lemons'].map((text, order) => ({
   id: text,
@@ -10,28 +10,22 @@ const [milk, onions, nails, lemons] = ['Milk', 'Onions', 'Nails', 'Lemons'].map(
 }));
 const ticked = (item) => ({ ...item, checked: true });
 const outline = (items, aisleOf) =>
-  rowsOf(sectionsOf(items, aisleOf)).map((row) => (row.type === 'item' ? row.id : `${row.title} ${row.count}`));
+  sectionsOf(items, aisleOf).flatMap(({ title, items }) => [title, ...items.map(({ text }) => text)].filter(Boolean));
 
 test('Shopping goes by aisle, then as added, with ticked items last', () => {
   expect(outline([lemons, nails, ticked(milk), onions], aisleFinder([]))).toEqual([
-    'Fruit and vegetables 2',
+    'Fruit and vegetables',
     'Onions',
     'Lemons',
-    'Other 1',
+    'Other',
     'Nails',
-    'Ticked 1',
+    'Ticked',
     'Milk',
   ]);
 });
 
 test('another list keeps the order of adding', () => {
-  expect(outline([lemons, nails, ticked(milk), onions], null)).toEqual([
-    'Onions',
-    'Nails',
-    'Lemons',
-    'Ticked 1',
-    'Milk',
-  ]);
+  expect(outline([lemons, nails, ticked(milk), onions], null)).toEqual(['Onions', 'Nails', 'Lemons', 'Ticked', 'Milk']);
 });
 
 test('ticks alone leave the layout the same object', () => {

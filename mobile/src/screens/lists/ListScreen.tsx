@@ -1,0 +1,71 @@
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import type { TextInput } from 'react-native';
+import { EmptyState } from '../../components/EmptyState';
+import { Screen } from '../../components/Screen';
+import { useKeepAwake } from '../../hooks/useKeepAwake';
+import { useRecord } from '../../hooks/useRecords';
+import type { Routes, ScreenProps } from '../../navigation/routes';
+import { useNavigate } from '../../navigation/useNavigate';
+import { ItemSections } from './components/ItemSections';
+import { ListMenu } from './components/ListMenu';
+import { ListProgress } from './components/ListProgress';
+import { QuickAdd } from './components/QuickAdd';
+import { useItemsOn } from './hooks/useItemsOn';
+import { useSettledItems } from './hooks/useSettledItems';
+import { listKind, type List } from './kinds';
+
+export function ListScreen({ route: { params } }: ScreenProps<'List'>): ReactElement {
+  const list = useRecord(listKind, params.listId);
+  const { back } = useNavigate();
+  if (list) return <OpenList key={list.id} list={list} params={params} />;
+
+  return (
+    <Screen title="Lists">
+      <EmptyState
+        icon="trash-2"
+        message="This list has been deleted."
+        action={{ label: 'See all lists', onPress: back }}
+      />
+    </Screen>
+  );
+}
+
+function OpenList({ list, params }: { list: List; params: Routes['List'] }): ReactElement {
+  const items = useItemsOn(list.id);
+  const { settled, settleNow } = useSettledItems(items);
+  const [addedId, setAddedId] = useState<string | null>(null);
+  const field = useRef<TextInput>(null);
+  useKeepAwake();
+
+  // Every visit brings new parameters, also one that returns to this screen.
+  useEffect(() => {
+    if (params.startTyping) field.current?.focus();
+  }, [params]);
+
+  function showAdded(itemId: string): void {
+    settleNow();
+    setAddedId(itemId);
+  }
+
+  return (
+    <Screen
+      title={list.name}
+      scroll={false}
+      actions={<ListMenu list={list} items={items} />}
+      footer={<QuickAdd listId={list.id} field={field} onAdded={showAdded} />}
+    >
+      {items.length > 0 ? (
+        <>
+          <ListProgress list={list} items={items} />
+          <ItemSections list={list} items={settled} highlightId={addedId} />
+        </>
+      ) : (
+        <EmptyState
+          icon={list.isDefault ? 'shopping-cart' : 'list'}
+          message={list.isDefault ? 'Nothing to buy. Try “2 l milk”.' : 'Nothing on this list yet.'}
+          action={{ label: 'Add an item', icon: 'plus', onPress: () => field.current?.focus() }}
+        />
+      )}
+    </Screen>
+  );
+}

@@ -1,0 +1,42 @@
+import type { Area, Shortcut } from '../../navigation/area';
+import { seedShoppingList, shoppingListId } from './edits/lists';
+import { listItemKind, listsKinds, pastItemKind } from './kinds';
+import { ListForm } from './ListForm';
+import { ListItemForm } from './ListItemForm';
+import { ListScreen } from './ListScreen';
+import { ListsScreen } from './ListsScreen';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    Lists: undefined;
+    List: { listId: string; startTyping?: boolean };
+    ListForm: { listId: string } | undefined;
+    ListItemForm: { itemId: string };
+  }
+}
+
+const addToShopping: Shortcut['destination'] = (records) => ({
+  name: 'List',
+  params: { listId: shoppingListId(records), startTyping: true },
+});
+
+export const listsArea: Area = {
+  id: 'lists',
+  title: 'Lists',
+  icon: 'shopping-cart',
+  home: 'Lists',
+  pages: { Lists: ListsScreen, List: ListScreen },
+  modals: { ListForm, ListItemForm },
+  kinds: listsKinds,
+  seed: seedShoppingList,
+  quickAction: { label: 'Add to list', icon: 'plus', destination: addToShopping },
+  setupSteps: [
+    {
+      label: 'Start your shopping list',
+      hint: 'Tick it off together in the shop',
+      icon: 'shopping-cart',
+      destination: addToShopping,
+      isDone: (records) => records.all(listItemKind).length > 0 || records.all(pastItemKind).length > 0,
+    },
+  ],
+};

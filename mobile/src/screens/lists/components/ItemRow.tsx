@@ -1,0 +1,50 @@
+import { memo, type ReactElement } from 'react';
+import { Avatar } from '../../../components/Avatar';
+import { Checkbox } from '../../../components/Checkbox';
+import { Row } from '../../../components/Row';
+import { SwipeToDelete } from '../../../components/SwipeToDelete';
+import { usePorts } from '../../../context/PortsContext';
+import { usePeople } from '../../../hooks/usePeople';
+import { useRecord, useRecords } from '../../../hooks/useRecords';
+import { useNavigate } from '../../../navigation/useNavigate';
+import { setTicked } from '../edits/items';
+import { useItemRemoval } from '../hooks/useItemRemoval';
+import { listItemKind } from '../kinds';
+
+interface ItemRowProps {
+  itemId: string;
+  highlighted: boolean;
+}
+
+/** Reads its own record, so that a tick renders this row and no other. */
+export const ItemRow = memo(function ItemRow({ itemId, highlighted }: ItemRowProps): ReactElement | null {
+  const records = useRecords();
+  const item = useRecord(listItemKind, itemId);
+  const people = usePeople();
+  const { haptics } = usePorts();
+  const { open } = useNavigate();
+  const { deleteItem } = useItemRemoval();
+  if (!item) return null;
+
+  const tickedBy = item.checkedBy ? people.byId.get(item.checkedBy) : undefined;
+
+  function tick(checked: boolean): void {
+    setTicked(records, itemId, checked);
+    haptics.tick();
+  }
+
+  return (
+    <SwipeToDelete onDelete={() => deleteItem(itemId)}>
+      <Row
+        title={item.text}
+        value={item.quantity}
+        struck={item.checked}
+        highlighted={highlighted}
+        aria-label={item.quantity ? `Edit ${item.text}, ${item.quantity}` : `Edit ${item.text}`}
+        leading={<Checkbox label={item.text} checked={item.checked} onChange={tick} />}
+        trailing={tickedBy && <Avatar member={tickedBy} />}
+        onPress={() => open({ name: 'ListItemForm', params: { itemId } })}
+      />
+    </SwipeToDelete>
+  );
+});

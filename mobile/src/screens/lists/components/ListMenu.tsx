@@ -1,0 +1,68 @@
+import { useState, type ReactElement } from 'react';
+import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
+import { IconButton } from '../../../components/IconButton';
+import { useConfirm } from '../../../context/ConfirmContext';
+import { usePorts } from '../../../context/PortsContext';
+import { useToast } from '../../../context/ToastContext';
+import { useRecords } from '../../../hooks/useRecords';
+import { useNavigate } from '../../../navigation/useNavigate';
+import { counted } from '../../../utils/text';
+import { deleteList } from '../edits/lists';
+import { useAisleFinder } from '../hooks/useAisleFinder';
+import { useItemRemoval } from '../hooks/useItemRemoval';
+import type { List, ListItem } from '../kinds';
+import { inShownOrder } from '../rules/sections';
+import { shareText } from '../rules/shareText';
+
+export function ListMenu({ list, items }: { list: List; items: readonly ListItem[] }): ReactElement {
+  const records = useRecords();
+  const aisleOf = useAisleFinder(list);
+  const confirm = useConfirm();
+  const toast = useToast();
+  const { sharing } = usePorts();
+  const { open, back } = useNavigate();
+  const { clearTickedOn } = useItemRemoval();
+  const [isOpen, setIsOpen] = useState(false);
+
+  function share(): void {
+    const text = shareText(list.name, inShownOrder(items, aisleOf));
+    sharing.shareText(text).catch(() => toast('The list could not be shared. Try again.'));
+  }
+
+  async function askToDelete(): Promise<void> {
+    const what = items.length > 0 ? `The list and its ${counted(items.length, 'item')}` : 'The list';
+    const isConfirmed = await confirm({
+      title: `Delete ${list.name}?`,
+      message: `${what} will be gone for both of you. This cannot be undone.`,
+      confirmLabel: 'Delete list',
+      destructive: true,
+    });
+    if (!isConfirmed) return;
+    back();
+    deleteList(records, list.id);
+  }
+
+  const actions: (SheetAction | false)[] = [
+    items.length > 0 && { label: 'Share as text', icon: 'share', onPress: share },
+    items.some(({ checked }) => checked) && {
+      label: 'Clear ticked',
+      icon: 'check-circle',
+      onPress: () => clearTickedOn(list.id),
+    },
+    { label: 'Rename list', icon: 'edit-2', onPress: () => open({ name: 'ListForm', params: { listId: list.id } }) },
+    !list.isDefault && { label: 'Delete list', icon: 'trash-2', destructive: true, onPress: askToDelete },
+  ];
+
+  return (
+    <>
+      <IconButton icon="more-horizontal" label="List options" onPress={() => setIsOpen(true)} />
+      {isOpen && (
+        <ActionSheet
+          title={list.name}
+          actions={actions.filter((action) => action !== false)}
+          onClose={() => setIsOpen(false)}
+        />
+      )}
+    </>
+  );
+}

@@ -1,0 +1,27 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import { themedStyles } from '../../../theme';
+import type { List, ListItem } from '../kinds';
+
+export function ListProgress({ list, items }: { list: List; items: readonly ListItem[] }): ReactElement {
+  const styles = useStyles();
+  const ticked = items.filter(({ checked }) => checked).length;
+
+  return (
+    <View style={styles.progress}>
+      <Text variant="title">
+        {ticked} of {items.length}
+        <Text variant="caption" tone="muted">
+          {list.isDefault ? ' in the basket' : ' ticked'}
+        </Text>
+      </Text>
+      <ProgressBar label="Ticked so far" tone="done" value={ticked / items.length} />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  progress: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.md },
+}));

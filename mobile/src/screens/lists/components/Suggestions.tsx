@@ -1,0 +1,49 @@
+import { useMemo, type ReactElement } from 'react';
+import { ScrollView, View } from 'react-native';
+import { Chip } from '../../../components/Chip';
+import { useRecordsWhere } from '../../../hooks/useRecords';
+import { themedStyles } from '../../../theme';
+import { useItemsOn } from '../hooks/useItemsOn';
+import type { Entry } from '../rules/entry';
+import { bestMatches, entryUnderWay, pastItemsIndex, pastItemsKey, suggest } from '../rules/suggestions';
+
+interface SuggestionsProps {
+  listId: string;
+  /** What is in the field. Its quantity goes with the chosen name. */
+  text: string;
+  onChoose: (entry: Entry) => void;
+}
+
+export function Suggestions({ listId, text, onChoose }: SuggestionsProps): ReactElement | null {
+  const styles = useStyles();
+  const entry = entryUnderWay(text);
+  const typed = entry?.text ?? '';
+  const pastItems = useRecordsWhere(pastItemsIndex, pastItemsKey(typed, listId));
+  const matches = useMemo(() => bestMatches(pastItems, typed, listId), [pastItems, typed, listId]);
+  const names = suggest(matches, useItemsOn(listId));
+  if (!entry || names.length === 0) return null;
+
+  return (
+    <ScrollView
+      horizontal
+      role="group"
+      aria-label="Suggestions"
+      keyboardShouldPersistTaps="always"
+      showsHorizontalScrollIndicator={false}
+      style={styles.strip}
+      contentContainerStyle={styles.chips}
+    >
+      {names.map((name) => (
+        <View key={name} style={styles.chip}>
+          <Chip label={name} onPress={() => onChoose({ ...entry, text: name })} />
+        </View>
+      ))}
+    </ScrollView>
+  );
+}
+
+const useStyles = themedStyles(({ sizes, spacing }) => ({
+  strip: { marginHorizontal: -spacing.gutter },
+  chips: { gap: spacing.sm, paddingHorizontal: spacing.gutter },
+  chip: { maxWidth: sizes.target * 5 },
+}));
