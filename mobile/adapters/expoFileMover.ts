@@ -1,5 +1,6 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import type { FileMover } from './httpBackend';
+import { writeWhole } from './writeWhole';
 
 let transferCount = 0;
 
@@ -21,8 +22,7 @@ async function withScratchFile<Result>(work: (file: File) => Promise<Result>): P
 export const expoFileMover: FileMover = {
   upload: (sealed, { url, headers, signal, onProgress }) =>
     withScratchFile((file) => {
-      file.create();
-      file.write(sealed);
+      writeWhole(file, sealed);
       return file.upload(url, {
         httpMethod: 'PUT',
         headers,

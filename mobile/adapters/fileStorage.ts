@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { FileStorage } from '../src/services/ports/fileStorage';
+import { writeWhole } from './writeWhole';
 
 // Ids also come from the partner's phone, and must never read as a path.
 const FILE_ID = /^[\w-]+$/;
@@ -46,12 +47,6 @@ export function openFileStorage(): FileStorage {
 function fileOf(fileId: string): File {
   if (!FILE_ID.test(fileId)) throw new Error('That is not the id of a file.');
   return new File(kept, fileId);
-}
-
-function writeWhole(file: File, bytes: Uint8Array): void {
-  file.write(bytes);
-  // Android writes once and does not check how much went through, which on a full disk is only a part.
-  if (file.size !== bytes.length) throw new Error('There is not enough room on this phone.');
 }
 
 function discard(entry: File | Directory): void {
