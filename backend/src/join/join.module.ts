@@ -1,5 +1,6 @@
 import { Module } from '@nestjs/common';
 import { AppLinksController } from './app-links.controller';
+import { JoinController } from './join.controller';
 
-@Module({ controllers: [AppLinksController] })
+@Module({ controllers: [JoinController, AppLinksController] })
 export class JoinModule {}
