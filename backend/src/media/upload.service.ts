@@ -28,6 +28,9 @@ export interface IncomingFile {
 const UPLOADS_AT_ONCE = 32;
 const ABANDONED_AFTER_MS = 2 * LONGEST_REQUEST_MS;
 
+const droppedMeanwhile = (): ApiError =>
+  new ApiError('unavailable', 'The file took too long to arrive. Send it again.');
+
 @Injectable()
 export class UploadService {
   constructor(
@@ -46,6 +49,10 @@ export class UploadService {
 
     try {
       await this.finish(member, upload, await this.store(upload.id, body));
+    } catch (error) {
+      if (codeOf(error) !== FOREIGN_KEY_VIOLATION) throw error;
+      // The upload's row has gone. If that is because the member has, taking a turn says so.
+      await this.commits.inTurnOf(member, () => Promise.reject(droppedMeanwhile()));
     } finally {
       await this.uploads.delete({ id: upload.id, unfinishedSince: Not(IsNull()) });
     }
@@ -77,10 +84,7 @@ export class UploadService {
     let start = 0;
     for await (const sealed of inChunks(body)) {
       assertFits(start + sealed.length);
-      await this.chunks.insert({ uploadId, start, sealed }).catch((error: unknown) => {
-        // The upload went with its household.
-        throw codeOf(error) === FOREIGN_KEY_VIOLATION ? new ApiError('removed') : error;
-      });
+      await this.chunks.insert({ uploadId, start, sealed });
       start += sealed.length;
     }
     if (start === 0) throw new ApiError('malformed', 'The file is empty.');
@@ -92,7 +96,7 @@ export class UploadService {
       const { manager } = turn;
       if (!(await this.isWanted(manager, member, { ...upload, bytes }))) return;
       const { affected } = await manager.update(Upload, upload.id, { bytes, unfinishedSince: null });
-      if (affected === 0) throw new ApiError('unavailable', 'The file took too long to arrive. Send it again.');
+      if (affected === 0) throw droppedMeanwhile();
       // So that phones notice a restore from a backup that lacks only this file.
       await turn.commit({});
     });

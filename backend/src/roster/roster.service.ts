@@ -1,5 +1,5 @@
 import { Injectable } from '@nestjs/common';
-import { IsNull, Not } from 'typeorm';
+import { Any, IsNull, Not } from 'typeorm';
 import { AccessService } from '../access/access.service';
 import { Device } from '../access/device.entity';
 import type { Member } from '../access/member';
@@ -8,6 +8,7 @@ import type { Turn } from '../commits/turn';
 import { codeOf, UNIQUE_VIOLATION } from '../database/failures';
 import { ApiError } from '../errors/api-error';
 import { Invite } from '../invites/invite.entity';
+import { Upload } from '../media/upload.entity';
 import { SealedRecord } from '../sync/sealed-record.entity';
 
 @Injectable()
@@ -60,16 +61,21 @@ export class RosterService {
     const { id: householdId, partnerId, recordBytes } = turn.household;
     if (!partnerId) return;
     await turn.manager.update(Device, { householdId, memberId: partnerId }, { householdId: null });
-
-    // Nobody else could ever read or delete the partner's private records.
-    const erased = await turn.manager
-      .createQueryBuilder()
-      .delete()
-      .from(SealedRecord)
-      .where({ householdId, privateTo: partnerId })
-      .returning('length(sealed) AS bytes')
-      .execute();
-    const freedBytes = (erased.raw as { bytes: number }[]).reduce((sum, { bytes }) => sum + bytes, 0);
+    const freedBytes = await erasePrivateRecords(turn, partnerId);
     await turn.commit({ partnerId: null, recordBytes: recordBytes - freedBytes });
   }
+}
+
+/** Nobody else could ever read or delete them. Gives how many bytes they took. */
+async function erasePrivateRecords({ household, manager }: Turn, memberId: string): Promise<number> {
+  const result = await manager
+    .createQueryBuilder()
+    .delete()
+    .from(SealedRecord)
+    .where({ householdId: household.id, privateTo: memberId })
+    .returning('id, length(sealed) AS bytes')
+    .execute();
+  const erased = result.raw as { id: string; bytes: number }[];
+  await manager.delete(Upload, { householdId: household.id, recordId: Any(erased.map(({ id }) => id)) });
+  return erased.reduce((sum, { bytes }) => sum + bytes, 0);
 }
