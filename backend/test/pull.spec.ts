@@ -1,0 +1,80 @@
+import { LIMITS } from '@twofold/protocol';
+import { randomUUID } from 'node:crypto';
+import { coupleOn, day, envelope, error, ownerOn, sealedOf, several, type Phone } from './support/phone';
+import { useServer } from './support/server';
+
+const server = useServer();
+
+async function allPages(phone: Phone) {
+  const pages = [await phone.page()];
+  while (pages.at(-1).more) pages.push(await phone.page({ since: pages.at(-1).cursor }));
+  return pages.map(({ records }) => records);
+}
+
+it("follows commit order, so last week's offline edit still arrives", async () => {
+  const { owner, partner } = await coupleOn(server);
+  await owner.push([envelope({ updatedAt: day(20) })]).expect(200);
+  const { cursor, head } = await partner.page();
+  const late = envelope({ updatedAt: day(13) });
+  await owner.push([late]).expect(200);
+  expect((await partner.page({ since: cursor, head })).records).toEqual([late]);
+});
+
+it('gives an idle poll nothing new, and takes blank parameters as absent', async () => {
+  const owner = await ownerOn(server);
+  await owner.push([envelope()]).expect(200);
+  const page = await owner.page();
+  expect(await owner.page({ since: page.cursor, head: page.head })).toEqual({ ...page, records: [] });
+  expect(await owner.page({ since: '', head: '' })).toEqual(page);
+});
+
+it('bounds a page in records', async () => {
+  const owner = await ownerOn(server);
+  const batches = [500, 500, 500, 500, 1].map((count) => several(count, () => envelope()));
+  for (const batch of batches) await owner.push(batch).expect(200);
+
+  const pages = await allPages(owner);
+  expect(pages.map(({ length }) => length)).toEqual([1000, 1000, 1]);
+  expect(pages.flat()).toEqual(batches.flat());
+});
+
+it('bounds a page in bytes', async () => {
+  const owner = await ownerOn(server);
+  const records = several(17, () => envelope({ sealed: sealedOf(LIMITS.sealedRecordBytes) }));
+  for (const record of records) await owner.push([record]).expect(200);
+
+  const pages = await allPages(owner);
+  expect(pages.map(({ length }) => length)).toEqual([8, 8, 1]);
+  expect(pages.flat()).toEqual(records);
+});
+
+describe('head', () => {
+  it('changes with every change of records or roster, and all earlier ones stay known', async () => {
+    const { owner, partner } = await coupleOn(server);
+    const heads = [(await owner.page()).head];
+    for (const change of [
+      partner.push([envelope()]),
+      partner.leave(),
+      owner.invite(),
+      owner.call('delete', '/invites'),
+    ]) {
+      await change;
+      heads.push((await owner.page()).head);
+    }
+    expect(new Set(heads).size).toBe(5);
+    for (const head of heads) await owner.pull({ head }).expect(200);
+  });
+
+  it('gets "restored" when the household has no such commit, and nothing is written', async () => {
+    const [owner, neighbour] = [await ownerOn(server), await ownerOn(server)];
+    for (const head of [randomUUID(), (await neighbour.page()).head, 'anything else']) {
+      await owner.pull({ head }).expect(error('restored'));
+      await owner.push([envelope()], head).expect(error('restored'));
+    }
+    expect((await owner.page()).records).toEqual([]);
+  });
+
+  it('is not needed to notice a cursor from the future', async () => {
+    await (await ownerOn(server)).pull({ since: '5' }).expect(error('restored'));
+  });
+});
