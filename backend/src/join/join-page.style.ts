@@ -22,7 +22,7 @@ header { display: flex; align-items: center; gap: 12px; margin-bottom: 28px; fon
 h1 { margin-bottom: 10px; font-size: 2rem; font-weight: 800; line-height: 1.15; }
 h2 { margin-bottom: 8px; font-size: 1.0625rem; font-weight: 800; }
 p, ol { color: var(--muted); }
-ol { display: grid; gap: 6px; padding-left: 1.25rem; }
+ol { display: grid; gap: 6px; padding-left: 1.5rem; }
 li::marker { color: var(--accent); font-weight: 800; }
 .actions { display: grid; gap: 10px; margin-top: 24px; }
 .button, input { width: 100%; min-height: 52px; padding: 12px 16px; border: 0; border-radius: 16px; font: inherit; }

@@ -38,8 +38,8 @@ export const JOIN_PAGE = `<!doctype html>
       <h2>If the app doesn’t open</h2>
       <ol>
         <li>Install Twofold on your phone.</li>
-        <li>Tap Copy link above.</li>
-        <li>Open Twofold, choose to join a household and paste the link.</li>
+        <li>Tap “Copy link” above.</li>
+        <li>Open Twofold, tap “Join with an invite” and paste the link.</li>
       </ol>
     </div>
   </section>
@@ -51,7 +51,7 @@ export const JOIN_PAGE = `<!doctype html>
       <h2>What to do</h2>
       <ol>
         <li>Go back to the message and copy the whole link, with everything after the #.</li>
-        <li>Open Twofold, choose to join a household and paste it.</li>
+        <li>Open Twofold, tap “Join with an invite” and paste it.</li>
         <li>If that doesn’t work, scan the QR code on your partner’s phone instead.</li>
       </ol>
     </div>
@@ -59,7 +59,7 @@ export const JOIN_PAGE = `<!doctype html>
 
   <noscript>
     <h1>You’re invited to share a home</h1>
-    <p>Copy this page’s whole address. Then open Twofold, choose to join a household and paste it.</p>
+    <p>Copy this page’s whole address. Then open Twofold, tap “Join with an invite” and paste it.</p>
   </noscript>
 
   <footer>An invite works once and lasts ${LIMITS.inviteDays} days.</footer>
