@@ -49,11 +49,12 @@ it('bounds a page in bytes', async () => {
 });
 
 describe('head', () => {
-  it('changes with every change of records or roster, and all earlier ones stay known', async () => {
+  it('changes with every change of records, files or roster, and all earlier ones stay known', async () => {
     const { owner, partner } = await coupleOn(server);
     const heads = [(await owner.page()).head];
     for (const change of [
       partner.push([envelope()]),
+      partner.upload(randomUUID(), randomUUID()),
       partner.leave(),
       owner.invite(),
       owner.call('delete', '/invites'),
@@ -61,7 +62,7 @@ describe('head', () => {
       await change;
       heads.push((await owner.page()).head);
     }
-    expect(new Set(heads).size).toBe(5);
+    expect(new Set(heads).size).toBe(6);
     for (const head of heads) await owner.pull({ head }).expect(200);
   });
 
