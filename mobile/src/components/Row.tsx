@@ -3,6 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { themedStyles, type IconName, type Tone } from '../theme';
 import { RowSetting } from './Card';
 import { Icon } from './Icon';
+import { useUnlessSwiped } from './swipeGuard';
 import { Text } from './Text';
 
 interface RowProps {
@@ -35,7 +36,11 @@ export function Row({
   const styles = useStyles();
   const setting = use(RowSetting);
   const [isPressed, setIsPressed] = useState(false);
-  const press = { onPress, onPressIn: () => setIsPressed(true), onPressOut: () => setIsPressed(false) };
+  const press = {
+    onPress: useUnlessSwiped(onPress),
+    onPressIn: () => setIsPressed(true),
+    onPressOut: () => setIsPressed(false),
+  };
 
   return (
     <View style={[styles.row, styles[setting]]}>

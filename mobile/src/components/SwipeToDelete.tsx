@@ -5,6 +5,7 @@ import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-na
 import { scheduleOnRN } from 'react-native-worklets';
 import { themedStyles } from '../theme';
 import { Icon } from './Icon';
+import { SwipeGuard } from './swipeGuard';
 
 interface SwipeToDeleteProps {
   /** It should offer Undo, and a button elsewhere should do the same. */
@@ -19,19 +20,27 @@ const DELETE_DISTANCE = 110;
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const offset = useSharedValue(0);
+  const isSwiping = useRef(false);
 
   // A partner's edit can hand this view to another item in mid-swipe, so the target is fixed as the swipe starts.
   const handlers = useRef({ latest: onDelete, aimedAt: onDelete });
   useLayoutEffect(() => {
     handlers.current.latest = onDelete;
   });
-  const aim = useCallback(() => {
+
+  const start = useCallback(() => {
+    isSwiping.current = true;
     handlers.current.aimedAt = handlers.current.latest;
   }, []);
-  const remove = useCallback(() => {
-    handlers.current.aimedAt();
-    offset.set(0);
-  }, [offset]);
+
+  const finish = useCallback(
+    (isFarEnough: boolean) => {
+      setTimeout(() => (isSwiping.current = false));
+      offset.set(isFarEnough ? 0 : withTiming(0, { duration: 160 }));
+      if (isFarEnough) handlers.current.aimedAt();
+    },
+    [offset],
+  );
 
   const swipe = useMemo(
     () =>
@@ -39,13 +48,10 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
         .activeOffsetX(-SLOP)
         .failOffsetX(SLOP)
         .failOffsetY([-SLOP, SLOP])
-        .onStart(() => scheduleOnRN(aim))
+        .onStart(() => scheduleOnRN(start))
         .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
-        .onEnd(({ translationX }, isReleased) => {
-          if (isReleased && translationX < -DELETE_DISTANCE) scheduleOnRN(remove);
-          else offset.set(withTiming(0, { duration: 160 }));
-        }),
-    [aim, offset, remove],
+        .onEnd(({ translationX }, isReleased) => scheduleOnRN(finish, isReleased && translationX < -DELETE_DISTANCE)),
+    [finish, offset, start],
   );
 
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
@@ -57,7 +63,9 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
         <Icon name="trash-2" tone="onAccent" />
       </Animated.View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
-        <Animated.View style={slide}>{children}</Animated.View>
+        <Animated.View style={slide}>
+          <SwipeGuard value={isSwiping}>{children}</SwipeGuard>
+        </Animated.View>
       </GestureDetector>
     </View>
   );
