@@ -4,6 +4,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { FullWindowOverlay } from 'react-native-screens';
 import { useFadeIn } from '../hooks/useFadeIn';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { themedStyles } from '../theme';
 
 interface OverlayProps {
@@ -15,7 +16,7 @@ interface OverlayProps {
 }
 
 /**
- * Dims the whole window and shows its children above it for as long as it is mounted.
+ * Dims the whole window and shows its children above it while it is mounted and its screen is in front.
  *
  * On iOS a `Modal` is presented by its nearest view controller, and UIKit refuses while that one is presenting a form
  * or still dismissing another modal. A view added straight to the window has neither limit.
@@ -23,6 +24,7 @@ interface OverlayProps {
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement | null {
   const styles = useStyles();
   const fadeIn = useFadeIn();
+  const isFocused = useIsScreenFocused();
 
   // The keyboard goes first, so that a field among the children can take the focus and keep it.
   const [isReady, setIsReady] = useState(false);
@@ -30,10 +32,10 @@ export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElem
     Keyboard.dismiss();
     setIsReady(true);
   }, []);
-  if (!isReady) return null;
+  if (!isReady || !isFocused) return null;
 
   const layer = (
-    <GestureHandlerRootView onAccessibilityEscape={onDismiss} style={styles.fill}>
+    <GestureHandlerRootView collapsable={false} onAccessibilityEscape={onDismiss} style={styles.fill}>
       <Animated.View aria-hidden style={[StyleSheet.absoluteFill, styles.scrim, fadeIn]}>
         <Pressable accessible={false} tabIndex={-1} onPress={onDismiss} style={styles.fill} />
       </Animated.View>

@@ -1,8 +1,9 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { themedStyles } from '../theme';
 import { Frame } from './Frame';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { Scroller } from './Scroller';
 import { OfflineBanner } from './sync/OfflineBanner';
 import { SyncError } from './sync/SyncError';
 
@@ -23,9 +24,7 @@ export function Screen({ scroll = true, footer, children, ...header }: ScreenPro
       <OfflineBanner />
       <SyncError />
       {scroll ? (
-        <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-          {children}
-        </ScrollView>
+        <Scroller contentContainerStyle={styles.content}>{children}</Scroller>
       ) : (
         <View style={styles.fill}>{children}</View>
       )}

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { KeyboardAvoidingView, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, View } from 'react-native';
 import { GestureDetector } from 'react-native-gesture-handler';
 import Animated from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -8,14 +8,15 @@ import { themedStyles } from '../theme';
 import { RowSetting } from './Card';
 import { ModalHeader } from './ModalHeader';
 import { Overlay } from './Overlay';
+import { Scroller } from './Scroller';
 import { ToastOutlet } from './ToastOutlet';
 
 interface SheetProps {
   /** Leave it out where the sheet is rendered only while it is open. */
   visible?: boolean;
   title: string;
-  /** Must hide the sheet. */
-  onClose: () => void;
+  /** Hides the sheet. It may ask first: a sheet that is still there afterwards slides back. */
+  onClose: () => unknown;
   /** False where the children scroll by themselves, as an `ItemList` does. They then get a fixed height, no gutters. */
   scroll?: boolean;
   footer?: ReactNode;
@@ -47,17 +48,7 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
           </GestureDetector>
           <View style={scroll ? styles.shrink : styles.fill}>
             <RowSetting value="alone">
-              {scroll ? (
-                <ScrollView
-                  alwaysBounceVertical={false}
-                  keyboardShouldPersistTaps="handled"
-                  contentContainerStyle={styles.content}
-                >
-                  {children}
-                </ScrollView>
-              ) : (
-                children
-              )}
+              {scroll ? <Scroller contentContainerStyle={styles.content}>{children}</Scroller> : children}
             </RowSetting>
             <ToastOutlet />
           </View>

@@ -27,7 +27,7 @@ function ToastBar({ message, onUndo }: Toast): ReactElement {
   const styles = useStyles();
   const fadeIn = useFadeIn();
   return (
-    <Animated.View role="status" style={[styles.toast, fadeIn]}>
+    <Animated.View role="status" style={[styles.toast, !onUndo && styles.passive, fadeIn]}>
       <Text numberOfLines={3} style={[styles.inverse, styles.message]}>
         {message}
       </Text>
@@ -54,6 +54,7 @@ const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.control,
     backgroundColor: colors.text,
   },
+  passive: { pointerEvents: 'none' },
   inverse: { color: colors.page },
   message: { flex: 1, marginHorizontal: spacing.lg, marginVertical: spacing.md },
   undo: { alignSelf: 'stretch', justifyContent: 'center', paddingHorizontal: spacing.lg },

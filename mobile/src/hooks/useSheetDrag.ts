@@ -1,7 +1,7 @@
 import { useEffect } from 'react';
 import type { ViewStyle } from 'react-native';
 import { Gesture, type PanGesture } from 'react-native-gesture-handler';
-import { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import { Easing, useAnimatedStyle, useSharedValue, withDelay, withTiming } from 'react-native-reanimated';
 import { useSafeAreaFrame } from 'react-native-safe-area-context';
 import { scheduleOnRN } from 'react-native-worklets';
 
@@ -17,19 +17,25 @@ const EXPANDED_SHARE = 0.94;
 const DISMISS_DISTANCE = 100;
 /** How far ahead a flick is taken to carry. */
 const FLICK_SECONDS = 0.1;
+/** Time enough for a closed sheet to be gone. */
+const UNMOUNT_MS = 150;
 const MOTION = { duration: 220, easing: Easing.out(Easing.cubic) };
 
-export function useSheetDrag(onClose: () => void): SheetDrag {
+export function useSheetDrag(onClose: () => unknown): SheetDrag {
   const windowHeight = useSafeAreaFrame().height;
   // Points below the resting place. Above it the sheet grows instead of moving.
   const position = useSharedValue(windowHeight * OPENING_SHARE);
   const expanded = windowHeight * (OPENING_SHARE - EXPANDED_SHARE);
   useEffect(() => position.set(withTiming(0, MOTION)), [position]);
 
+  const closeOrReturn = (): void => {
+    void Promise.resolve(onClose()).then(() => position.set(withDelay(UNMOUNT_MS, withTiming(0, MOTION))));
+  };
+
   const dismiss = (): void => {
     position.set(
       withTiming(windowHeight * OPENING_SHARE, { duration: 160 }, (isFinished) => {
-        if (isFinished) scheduleOnRN(onClose);
+        if (isFinished) scheduleOnRN(closeOrReturn);
       }),
     );
   };

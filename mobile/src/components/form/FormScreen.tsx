@@ -1,13 +1,13 @@
 import { useNavigation } from '@react-navigation/native';
 import { useCallback, useEffect, useRef, type ReactElement, type ReactNode } from 'react';
 import { useFormState, type FieldValues } from 'react-hook-form';
-import { ScrollView } from 'react-native';
 import { themedStyles } from '../../theme';
 import { Button } from '../Button';
 import { Frame } from '../Frame';
 import { ModalHeader } from '../ModalHeader';
 import { Notice } from '../Notice';
 import { useDiscardGuard } from './useDiscardGuard';
+import { Scroller } from '../Scroller';
 import type { SchemaForm } from './useSchemaForm';
 
 interface FormScreenProps<Values extends FieldValues, Output> {
@@ -71,10 +71,10 @@ export function FormScreen<Values extends FieldValues, Output>({
       }
     >
       <ModalHeader title={title} onClose={close} />
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.fields}>
+      <Scroller contentContainerStyle={styles.fields}>
         {children}
         {onDelete && <Button variant="danger" icon="trash-2" label={deleteLabel} onPress={remove} />}
-      </ScrollView>
+      </Scroller>
     </Frame>
   );
 }

@@ -1,7 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, View } from 'react-native';
+import { View } from 'react-native';
 import { Frame } from '../../../components/Frame';
 import { IconButton } from '../../../components/IconButton';
+import { Scroller } from '../../../components/Scroller';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../theme';
 import { useSystemBack } from '../hooks/useSystemBack';
@@ -24,7 +25,7 @@ export function StepPage({ title, lead, onBack, footer, children }: StepPageProp
       <View style={styles.header}>
         <IconButton icon="chevron-left" label="Back" onPress={onBack} />
       </View>
-      <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
+      <Scroller contentContainerStyle={styles.content}>
         <View style={styles.words}>
           <Text role="heading" variant="title" numberOfLines={4}>
             {title}
@@ -32,7 +33,7 @@ export function StepPage({ title, lead, onBack, footer, children }: StepPageProp
           <Text tone="muted">{lead}</Text>
         </View>
         {children}
-      </ScrollView>
+      </Scroller>
     </Frame>
   );
 }
