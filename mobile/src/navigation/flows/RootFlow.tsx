@@ -4,10 +4,7 @@ import { useAreas } from '../AreasContext';
 import { AreaTabs } from '../AreaTabs';
 import { Stack, stackRoutes } from './stack';
 
-/**
- * The tabs, with every area's modals above them. A modal only slides up like one: presented by iOS as a real one, it
- * would cover the app's toasts and dialogs.
- */
+/** The tabs, with every area's modals above them. */
 export function RootFlow(): ReactElement {
   const areas = useAreas();
 
