@@ -25,3 +25,49 @@ export function addDays(date: PlainDate, days: number): PlainDate {
 export function daysBetween(from: PlainDate, to: PlainDate): number {
   return dayNumber(to) - dayNumber(from);
 }
+
+/** `count` consecutive dates, starting at `first`. */
+export function listDates(first: PlainDate, count: number): PlainDate[] {
+  return Array.from({ length: count }, (_, offset) => addDays(first, offset));
+}
+
+/** 0 for Monday to 6 for Sunday. */
+export function getWeekdayIndex(date: PlainDate): number {
+  return (new Date(date).getUTCDay() + 6) % 7;
+}
+
+export function getWeekStart(date: PlainDate): PlainDate {
+  return addDays(date, -getWeekdayIndex(date));
+}
+
+export function getYear(date: PlainDate): number {
+  return Number(date.slice(0, 4));
+}
+
+export function getMonth(date: PlainDate): PlainMonth {
+  return date.slice(0, 7);
+}
+
+export function getDayOfMonth(date: PlainDate): number {
+  return Number(date.slice(8));
+}
+
+export function addMonths(month: PlainMonth, months: number): PlainMonth {
+  const first = new Date(`${month}-01`);
+  return getMonth(dateAt(first.setUTCMonth(first.getUTCMonth() + months)));
+}
+
+/** Negative if `to` is the earlier. */
+export function countMonthsBetween(from: PlainMonth, to: PlainMonth): number {
+  return (getYear(to) - getYear(from)) * 12 + Number(to.slice(5)) - Number(from.slice(5));
+}
+
+export function getMonthEnd(month: PlainMonth): PlainDate {
+  return addDays(`${addMonths(month, 1)}-01`, -1);
+}
+
+/** The date of `day` in `month`, or the last date if `month` has fewer days. */
+export function clampDayToMonth(month: PlainMonth, day: number): PlainDate {
+  const last = getMonthEnd(month);
+  return addDays(last, Math.min(0, day - getDayOfMonth(last)));
+}
