@@ -1,7 +1,9 @@
 import { householdKind, memberKind } from '@twofold/mobile/src/services/household/kinds';
+import { createAreaContext, type AreaContext } from '@twofold/mobile/src/services/household/areaContext';
 import type { Kind } from '@twofold/mobile/src/services/store/kind';
 import { Records } from '@twofold/mobile/src/services/store/records';
 import { Replica } from '@twofold/mobile/src/services/store/replica';
+import type { Roster } from '@twofold/protocol';
 import { ManualClock } from '../stand-ins/manualClock';
 import { MemoryStorage } from '../stand-ins/memoryStorage';
 import { webCryptography as cryptography } from '../stand-ins/webCryptography';
@@ -12,6 +14,7 @@ export interface Couple {
   clock: ManualClock;
   /** Hands each phone the other's edits, as a sync would. */
   meet: () => void;
+  getAreaContext: (phone: Records) => AreaContext;
 }
 
 /** Two real stores of one household with no server between them, for testing an area's rules. */
@@ -33,5 +36,20 @@ export async function openCouple(kinds: readonly Kind[]): Promise<Couple> {
   owner.put(memberKind, owner.memberId, { displayName: 'Ada', color: '#2F6F73', role: 'owner' });
   partner.put(memberKind, partner.memberId, { displayName: 'Ben', color: '#7A4E9E', role: 'partner' });
   meet();
-  return { owner, partner, clock, meet };
+
+  const roster: Roster = {
+    members: [
+      { id: owner.memberId, role: 'owner' },
+      { id: partner.memberId, role: 'partner' },
+    ],
+    invite: 'accepted',
+  };
+  const region = { locale: 'en-GB', country: 'GB', currency: 'GBP' };
+  return {
+    owner,
+    partner,
+    clock,
+    meet,
+    getAreaContext: (phone) => createAreaContext(phone, roster, { clock, region }),
+  };
 }

@@ -1,5 +1,6 @@
 import type { ComponentType } from 'react';
 import type { People } from '../services/household/people';
+import type { ReminderSource } from '../services/reminders/reminder';
 import type { Kind } from '../services/store/kind';
 import type { Records } from '../services/store/records';
 import type { IconName } from '../theme/icons';
@@ -42,4 +43,5 @@ export interface Area {
   setupSteps?: readonly SetupStep[];
   /** Its card on Today. */
   DashboardCard?: ComponentType;
+  getReminders?: ReminderSource;
 }
