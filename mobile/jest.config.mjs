@@ -10,7 +10,9 @@ function project(platform) {
     roots: ['<rootDir>/test'],
     resolver: '<rootDir>/test/setup/resolver.cjs',
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['<rootDir>/test/setup/nativeModules.ts', '<rootDir>/test/setup/nativeViews.ts'],
+    setupFilesAfterEnv: ['nativeModules', 'nativeViews', 'offlineNetwork'].map(
+      (name) => `<rootDir>/test/setup/${name}.ts`,
+    ),
     // The presets for one platform expect a Babel config file, which the app does not need.
     transform: {
       ...preset.transform,

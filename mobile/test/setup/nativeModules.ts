@@ -1,3 +1,5 @@
+import { AppState } from 'react-native';
+
 // jest-expo gives most native modules functions that do nothing. These are the ones that have to behave.
 
 jest.mock('@react-native-async-storage/async-storage', () =>
@@ -16,9 +18,19 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-crypto', () => jest.requireActual('./expoCrypto'));
 
+jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
+
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 jest.mock('expo-background-task', () => ({
   ...jest.requireActual('expo-background-task'),
   registerTaskAsync: jest.fn(async () => undefined),
 }));
+
+jest.mock('expo-constants', () => ({
+  ...jest.requireActual('expo-constants'),
+  __esModule: true,
+  default: { expoConfig: { extra: { serverUrl: 'https://twofold.example' } } },
+}));
+
+AppState.currentState = 'active';

@@ -1,6 +1,9 @@
+import { configure } from '@testing-library/react-native';
 import { setUpTests } from 'react-native-reanimated';
 
 setUpTests();
+// A screen's first render also compiles it.
+configure({ asyncUtilTimeout: 30_000 });
 
 jest.mock(
   'react-native-safe-area-context',

@@ -1,0 +1,28 @@
+import AsyncStorage from '@react-native-async-storage/async-storage';
+import { screen, userEvent, waitFor } from '@testing-library/react-native';
+import { BackgroundTaskResult } from 'expo-background-task';
+import { defineTask } from 'expo-task-manager';
+import { createHousehold, launchApp, pressControl } from './launch';
+
+const dumpStorage = async () => (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
+
+test('with no signal, the real entry gets from onboarding to a saved list, and tries to send it later', async () => {
+  launchApp();
+  await createHousehold();
+  expect(await screen.findByText('Offline – changes will sync')).toBeOnTheScreen();
+
+  await pressControl('Lists', 'tab');
+  await pressControl(/^Shopping, 0 open items/);
+  await userEvent.type(await screen.findByLabelText('Add an item'), '2 l Milk', { submitEditing: true });
+  await pressControl('Milk', 'checkbox');
+
+  expect(await screen.findByRole('checkbox', { name: 'Milk', checked: true })).toBeOnTheScreen();
+  await waitFor(async () => expect(await dumpStorage()).toContain('"quantity":"2 l"'));
+
+  screen.unmount();
+  const open = jest.spyOn(XMLHttpRequest.prototype, 'open');
+  const [, backgroundTask] = jest.mocked(defineTask).mock.lastCall;
+
+  expect(await backgroundTask()).toBe(BackgroundTaskResult.Failed);
+  expect(open).toHaveBeenCalledWith('POST', 'https://twofold.example/households', true);
+});
