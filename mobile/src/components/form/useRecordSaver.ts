@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useRef, useState } from 'react';
 import { useRecords } from '../../hooks/useRecords';
 import type { Kind, Stored } from '../../services/store/kind';
 import { saveDraft } from './saveDraft';
@@ -16,5 +16,14 @@ export function useRecordSaver<Fields extends object, Draft>(
 ): RecordSaver<Fields, Draft> {
   const records = useRecords();
   const [record] = useState(() => (id ? records.get(kind, id) : undefined));
-  return { record, save: (draft) => saveDraft(records, kind, record, draft) };
+  const target = useRef(record);
+
+  function save(draft: Draft | Fields): string {
+    const savedId = saveDraft(records, kind, target.current, draft);
+    // If a later step fails and Save is tried again, it must not create a second record.
+    if (savedId !== target.current?.id) target.current = records.get(kind, savedId);
+    return savedId;
+  }
+
+  return { record, save };
 }
