@@ -75,7 +75,7 @@ describe('joining', () => {
   });
 
   it.each([
-    ['invite_used', 'used'],
+    ['invite_used', 'full'],
     ['household_full', 'full'],
     ['not_found', 'expired'],
   ] as const)('keeps the old household when the server says %s', async (error, problem) => {

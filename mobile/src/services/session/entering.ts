@@ -1,4 +1,4 @@
-import { Rejected, Unreachable } from '../ports/backend';
+import { isRejected, Rejected, Unreachable } from '../ports/backend';
 import { withAbandoned } from './abandoned';
 import { dropFirstRecords, keepFirstRecords, type Profile } from './firstRecords';
 import { inviteProblemOf, type Invitation, type InviteProblem } from './invitation';
@@ -84,7 +84,8 @@ export async function sendPendingJoin(
     if (!problem) return 'offline';
     await keyring.update(() => ({ joining: null }));
     await dropFirstRecords(storage);
-    return problem;
+    // It was unused when it was read, so someone else has just taken the second place.
+    return isRejected(error, 'invite_used') ? 'full' : problem;
   }
 }
 
