@@ -8,7 +8,7 @@ import { describeAdditions } from '../rules/reuse';
 import { bestMatches, pastItemsIndex, pastItemsKey, suggest } from '../rules/suggestions';
 import { addEntries, addToShoppingOnce, undoAdditions } from './adding';
 import { clearTicked, restoreItems, saveItem, setTicked } from './items';
-import { createList, deleteList, readItems, seedShoppingList, shoppingListId } from './lists';
+import { deleteList, readItems, readOpenShopping, seedShoppingList, shoppingListId } from './lists';
 
 let owner, partner, clock, meet, shopping;
 
@@ -18,6 +18,7 @@ beforeEach(async () => {
   shopping = shoppingListId(owner);
 });
 
+const createList = (records, name) => records.create(listKind, { name });
 const add = (records, input, listId = shopping) => addEntries(records, listId, readEntries(input).entries);
 const addOne = (...args) => add(...args)[0].after.id;
 const shown = (records, listId = shopping) =>
@@ -47,6 +48,11 @@ describe('lists', () => {
     deleteList(partner, shopping);
     meet();
     expect(partner.all(listKind)).toMatchObject([{ name: 'Groceries', isDefault: true }]);
+  });
+
+  test('what is still to buy comes aisle by aisle', () => {
+    add(owner, 'Tea\n[x] Jam\nLeeks');
+    expect(readOpenShopping(owner).map(({ text }) => text)).toEqual(['Leeks', 'Tea']);
   });
 
   test('a deleted list takes its items along, and one added meanwhile shows under Shopping', () => {

@@ -2,7 +2,7 @@ import { derivedId } from '../../../services/household/household';
 import type { Records } from '../../../services/store/records';
 import { aisleChoiceKind, listItemKind, listKind, type ListItem } from '../kinds';
 import { aisleFinder } from '../rules/aisles';
-import { itemsOn, orderAfter } from '../rules/contents';
+import { itemsOn } from '../rules/contents';
 import { inShownOrder } from '../rules/sections';
 
 export function shoppingListId(records: Records): string {
@@ -21,10 +21,6 @@ export function readItems(records: Records, listId: string): ListItem[] {
 export function readOpenShopping(records: Records): ListItem[] {
   const open = readItems(records, shoppingListId(records)).filter(({ checked }) => !checked);
   return inShownOrder(open, aisleFinder(records.all(aisleChoiceKind)));
-}
-
-export function createList(records: Records, name: string): string {
-  return records.create(listKind, { name, order: orderAfter(records.all(listKind)) });
 }
 
 /** Deletes its items too. Shopping stays. */
