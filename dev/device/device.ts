@@ -21,8 +21,7 @@ export class Device {
   constructor(readonly name: string) {}
 
   get<Value>(setting: Setting<Value>): Value {
-    const json = localStorage.getItem(this.keyOf(setting));
-    return json === null ? setting.initial : (JSON.parse(json) as Value);
+    return valueOf(setting, localStorage.getItem(this.keyOf(setting)));
   }
 
   set<Value>(setting: Setting<Value>, value: NoInfer<Value>): void {
@@ -31,8 +30,8 @@ export class Device {
   }
 
   watch<Value>(setting: Setting<Value>, listener: (value: Value) => void): Unsubscribe {
-    const onStorage = ({ key }: StorageEvent): void => {
-      if (key === this.keyOf(setting)) listener(this.get(setting));
+    const onStorage = ({ key, newValue }: StorageEvent): void => {
+      if (key === this.keyOf(setting)) listener(valueOf(setting, newValue));
     };
     addEventListener('storage', onStorage);
     return () => removeEventListener('storage', onStorage);
@@ -62,7 +61,11 @@ export class Device {
   }
 }
 
+function valueOf<Value>(setting: Setting<Value>, json: string | null): Value {
+  return json === null ? setting.initial : (JSON.parse(json) as Value);
+}
+
 // The browser tells only the other frames.
 function announce(key: string): void {
-  dispatchEvent(new StorageEvent('storage', { key }));
+  dispatchEvent(new StorageEvent('storage', { key, newValue: localStorage.getItem(key) }));
 }

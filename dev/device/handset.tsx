@@ -4,7 +4,7 @@ import { presence } from '../stand-ins/browser/lifecycle';
 import { Cover } from '../ui/Cover';
 import { readAddress, writeAddress } from './address';
 import type { Device } from './device';
-import { writeDisk } from './disk';
+import { readDisk, writeDisk } from './disk';
 import { useSetting } from './useSetting';
 
 /** The page of one phone: the real app, and what covers it while it is not in front. */
@@ -22,7 +22,11 @@ export function handset(device: Device, app: ReactElement): ComponentType {
     power.setState({ isOn: true });
   }
 
-  window.phone = { device, switchOn: (image) => writeDisk(device, image).then(switchOn) };
+  window.phone = {
+    device,
+    readDisk: () => readDisk(device),
+    switchOn: (image) => writeDisk(device, image).then(switchOn),
+  };
   if (!address.isOff) switchOn();
 
   return function Handset(): ReactElement {

@@ -4,6 +4,7 @@ import type { DiskImage } from './disk';
 /** How a journey works the phone that a page shows. */
 export interface Remote {
   device: Device;
+  readDisk: () => Promise<DiskImage>;
   /** Starts the app of a phone that was opened switched off. */
   switchOn: (image: DiskImage) => Promise<void>;
 }

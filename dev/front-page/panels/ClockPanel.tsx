@@ -2,6 +2,7 @@ import { instantOf } from '@twofold/mobile/src/utils/zones';
 import { type ReactElement, useState } from 'react';
 import { useSetting } from '../../device/useSetting';
 import { clockOffset, timeZone } from '../../stand-ins/browser/clock';
+import { presence } from '../../stand-ins/browser/lifecycle';
 import { Button } from '../../ui/Button';
 import { Form } from '../../ui/Form';
 import { useWallClock } from '../useWallClock';
@@ -18,19 +19,23 @@ export function ClockPanel({ device }: PanelProps): ReactElement {
   const now = useWallClock(device);
   const shown = typed ?? `${now.date}T${now.time}`;
 
-  function moveTo(milliseconds: number): void {
-    setOffset(milliseconds);
+  // A person has to leave the app to change the clock, and the app reads it again when they come back.
+  function adjust(change: () => void): void {
+    const before = device.get(presence);
+    device.set(presence, 'background');
+    change();
+    device.set(presence, before);
     setTyped(null);
   }
 
   function setClock(): void {
     const [date = '', time = ''] = shown.split('T');
-    moveTo(instantOf({ date, time }, zone) - Date.now());
+    adjust(() => setOffset(instantOf({ date, time }, zone) - Date.now()));
   }
 
   return (
     <Form className="stack" onSubmit={setClock}>
-      <select aria-label="Time zone" value={zone} onChange={(event) => setZone(event.target.value)}>
+      <select aria-label="Time zone" value={zone} onChange={(event) => adjust(() => setZone(event.target.value))}>
         {ZONE_OPTIONS}
       </select>
       <input
@@ -43,7 +48,7 @@ export function ClockPanel({ device }: PanelProps): ReactElement {
       />
       <div className="row">
         <Button label="Set clock" />
-        <Button label="Real time" isDisabled={offset === 0} onPress={() => moveTo(0)} />
+        <Button label="Real time" isDisabled={offset === 0} onPress={() => adjust(() => setOffset(0))} />
       </div>
     </Form>
   );
