@@ -1,0 +1,13 @@
+/** In pixels from the image's top left corner. */
+export interface BoundingBox {
+  x: number;
+  y: number;
+  width: number;
+  height: number;
+}
+
+/** One run of text. A printed row with wide gaps arrives as several. */
+export interface RecognizedLine {
+  text: string;
+  box: BoundingBox;
+}
