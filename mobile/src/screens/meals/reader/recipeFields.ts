@@ -1,0 +1,59 @@
+import { extractLines } from './htmlText';
+import { parseServings, type ParsedRecipe } from './parsedRecipe';
+import { getValues, isSchemaNode, type SchemaNode } from './schemaNode';
+
+/** Reads the fields of one schema.org Recipe, from either JSON-LD or microdata. */
+export function readRecipeFields(recipe: SchemaNode): ParsedRecipe {
+  const yields = getValues(recipe, 'recipeyield', 'yield').map((value) => parseServings(readText(value)));
+  const ingredients = getValues(recipe, 'recipeingredient', 'recipeingredients', 'ingredients', 'ingredient');
+  const steps = getValues(recipe, 'recipeinstructions', 'recipeinstruction', 'instructions', 'step');
+  return {
+    title: readProperty(recipe, 'name', 'headline'),
+    ingredients: flattenLists(ingredients).flatMap(readIngredientLines),
+    steps: flattenLists(steps).flatMap(readStepLines),
+    servings: yields.find((servings) => servings !== null) ?? null,
+    imageUrl: getValues(recipe, 'image', 'photo', 'thumbnailurl').map(readUrl).find(Boolean) ?? null,
+  };
+}
+
+function readLines(value: unknown): string[] {
+  const content = isSchemaNode(value) ? (getValues(value, 'text', 'value', '@value', 'name')[0] ?? value) : value;
+  if (typeof content === 'string' || typeof content === 'number') return extractLines(String(content));
+  const html = isSchemaNode(content) ? content['@html'] : null;
+  // A line break in a page's source is only white space.
+  return typeof html === 'string' ? extractLines(html.replace(/\s+/g, ' ')) : [];
+}
+
+function readText(value: unknown): string {
+  return readLines(value).join(' ');
+}
+
+function readProperty(node: SchemaNode, ...names: string[]): string {
+  return readText(getValues(node, ...names)[0]);
+}
+
+function readUrl(image: unknown): string {
+  const url = isSchemaNode(image) ? getValues(image, 'url', 'contenturl')[0] : image;
+  return typeof url === 'string' && !url.startsWith('data:') ? url.trim().replaceAll('&amp;', '&') : '';
+}
+
+/** Replaces each HowToSection, ItemList and ListItem with its elements. `visited` stops cyclic references. */
+function flattenLists(values: readonly unknown[], visited = new Set<SchemaNode>()): unknown[] {
+  return values.flatMap((value) => {
+    if (!isSchemaNode(value)) return [value];
+    if (visited.has(value)) return [];
+    visited.add(value);
+    const elements = getValues(value, 'itemlistelement', 'item', 'steps', 'ingredients');
+    return elements.length > 0 ? flattenLists(elements, visited) : [value];
+  });
+}
+
+function readIngredientLines(ingredient: unknown): string[] {
+  return readLines(ingredient);
+}
+
+function readStepLines(step: unknown): string[] {
+  if (!isSchemaNode(step)) return readLines(step);
+  const texts = getValues(step, 'text', 'description');
+  return texts.length > 0 ? texts.flatMap(readLines) : readLines(step);
+}

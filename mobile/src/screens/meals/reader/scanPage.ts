@@ -1,0 +1,39 @@
+import { Parser } from 'htmlparser2';
+import { MicrodataCollector } from './microdata';
+import type { SchemaNode } from './schemaNode';
+
+/** Browsers stop nesting at 512. The parser's cost per tag grows with the depth. */
+const MAX_ELEMENT_DEPTH = 1000;
+
+export interface PageMarkup {
+  jsonLdScripts: string[];
+  microdataItems: SchemaNode[];
+  /** Open Graph values by property, such as `og:image`. */
+  openGraph: Map<string, string>;
+}
+
+/** Collects a page's structured data in one pass, without building a document tree. */
+export function scanPage(html: string): PageMarkup {
+  const jsonLdScripts: string[] = [];
+  const openGraph = new Map<string, string>();
+  const microdata = new MicrodataCollector(html);
+  let scriptStartIndex: number | null = null;
+
+  const parser: Parser = new Parser({
+    onopentag(name, attributes) {
+      const { type = '', property = '', content = '' } = attributes;
+      if (name === 'script' && /ld\+json/i.test(type)) scriptStartIndex = parser.endIndex + 1;
+      if (name === 'meta' && !openGraph.has(property)) openGraph.set(property, content);
+      microdata.openElement(name, attributes, parser.endIndex + 1);
+      if (microdata.depth > MAX_ELEMENT_DEPTH) parser.pause();
+    },
+    onclosetag() {
+      if (scriptStartIndex !== null) jsonLdScripts.push(html.slice(scriptStartIndex, parser.startIndex));
+      scriptStartIndex = null;
+      microdata.closeElement(parser.startIndex);
+    },
+  });
+  parser.end(html);
+
+  return { jsonLdScripts, microdataItems: microdata.items, openGraph };
+}
