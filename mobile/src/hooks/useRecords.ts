@@ -27,6 +27,10 @@ export function useAllRecords<Fields extends object>(kind: Kind<Fields>): readon
   return useRecordValue(kind, (records) => records.all(kind));
 }
 
+export function useHasRecords(kind: Kind): boolean {
+  return useRecordValue(kind, (records) => records.hasAny(kind));
+}
+
 export function useRecordsWhere<Fields extends object>(
   index: RecordIndex<Fields>,
   key: string,

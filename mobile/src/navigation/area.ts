@@ -13,6 +13,11 @@ export interface Shortcut {
   destination: (records: Records) => Destination;
 }
 
+export interface QuickAction extends Shortcut {
+  /** Takes priority for the two buttons under Today's heading. */
+  isFeatured?: boolean;
+}
+
 export interface SetupStep extends Shortcut {
   /** One line on why it is worth doing. */
   hint: string;
@@ -37,11 +42,11 @@ export interface Area {
   kinds: readonly Kind[];
   /** Creates its defaults with `records.seed`. Runs each time the household opens. */
   seed?: (records: Records) => void;
-  /** A button under Today's heading. */
-  quickAction?: Shortcut;
+  /** Listed in the "More actions" sheet on Today. */
+  quickActions?: readonly QuickAction[];
   /** Its rows in the checklist that Today shows a new household. */
   setupSteps?: readonly SetupStep[];
-  /** Its card on Today. */
+  /** Renders a `TodayCard`, or null while the household has never used the area. */
   DashboardCard?: ComponentType;
   getReminders?: ReminderSource;
 }

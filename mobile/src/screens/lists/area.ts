@@ -29,14 +29,14 @@ export const listsArea: Area = {
   modals: { ListForm, ListItemForm },
   kinds: listsKinds,
   seed: seedShoppingList,
-  quickAction: { label: 'Add to list', icon: 'plus', destination: addToShopping },
+  quickActions: [{ label: 'Add to list', icon: 'plus', destination: addToShopping, isFeatured: true }],
   setupSteps: [
     {
       label: 'Start your shopping list',
       hint: 'Tick it off together in the shop',
       icon: 'shopping-cart',
       destination: addToShopping,
-      isDone: (records) => records.all(listItemKind).length > 0 || records.all(pastItemKind).length > 0,
+      isDone: (records) => records.hasAny(listItemKind) || records.hasAny(pastItemKind),
     },
   ],
 };

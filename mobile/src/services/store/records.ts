@@ -38,6 +38,11 @@ export class Records {
     return this.replica.table(index.kind.name).where(index, key) as readonly Stored<Fields>[];
   }
 
+  /** Whether any live record of `kind` exists. Constant time, unlike `all`. */
+  hasAny(kind: Kind): boolean {
+    return this.replica.table(kind.name).hasAny();
+  }
+
   isDeleted(kind: Kind, id: string): boolean {
     return this.entry(kind, id)?.deleted ?? false;
   }

@@ -30,6 +30,10 @@ export class Table {
     return (this.everyRecord ??= [...this.live.values()]);
   }
 
+  hasAny(): boolean {
+    return this.live.size > 0;
+  }
+
   where(index: RecordIndex, key: string): readonly Stored<object>[] {
     const grouping = this.groupings.get(index) ?? new Grouping((record) => index.keysOf(record), this.live.values());
     this.groupings.set(index, grouping);
