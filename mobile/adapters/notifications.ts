@@ -1,0 +1,87 @@
+import {
+  addNotificationResponseReceivedListener,
+  AndroidImportance,
+  cancelAllScheduledNotificationsAsync,
+  cancelScheduledNotificationAsync,
+  clearLastNotificationResponse,
+  dismissAllNotificationsAsync,
+  getAllScheduledNotificationsAsync,
+  getLastNotificationResponse,
+  getPermissionsAsync,
+  PermissionStatus,
+  requestPermissionsAsync,
+  SchedulableTriggerInputTypes,
+  scheduleNotificationAsync,
+  setNotificationChannelAsync,
+  setNotificationHandler,
+  type NotificationRequest,
+  type NotificationResponse,
+} from 'expo-notifications';
+import { Platform } from 'react-native';
+import type { Notifications } from '../src/services/ports/notifications';
+import type { Reminder } from '../src/services/reminders/reminder';
+
+// Android stores the user's channel settings under this id, so it must not change.
+const CHANNEL_ID = 'reminders';
+
+// iOS converts a date trigger to a relative interval, so `triggerAt` can only be read back from the payload.
+type Payload = Pick<Reminder, 'triggerAt' | 'destination'>;
+
+export function createNotifications(): Notifications {
+  // Without a handler, a notification that fires while the app is in the foreground is dropped.
+  setNotificationHandler({
+    handleNotification: () =>
+      Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
+  });
+
+  return {
+    async getPermission() {
+      const { status, granted, canAskAgain } = await getPermissionsAsync();
+      if (status === PermissionStatus.GRANTED) return 'granted';
+      // Android 13+ reports `status: 'denied'` before the first prompt, so `canAskAgain` decides.
+      return canAskAgain && !granted ? 'undetermined' : 'denied';
+    },
+    async requestPermission() {
+      await createChannel();
+      const { status } = await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
+      return status === PermissionStatus.GRANTED ? 'granted' : 'denied';
+    },
+    getScheduledReminders: async () => (await getAllScheduledNotificationsAsync()).map(parseRequest),
+    async scheduleReminder({ key, triggerAt, title, body, destination }) {
+      await createChannel();
+      await scheduleNotificationAsync({
+        identifier: key,
+        content: { title, body, sound: true, data: { triggerAt, destination } satisfies Payload },
+        trigger: { type: SchedulableTriggerInputTypes.DATE, date: triggerAt, channelId: CHANNEL_ID },
+      });
+    },
+    cancelReminder: cancelScheduledNotificationAsync,
+    async clearReminders() {
+      clearLastNotificationResponse();
+      await cancelAllScheduledNotificationsAsync();
+      await dismissAllNotificationsAsync();
+    },
+    onTap(listener) {
+      function handleResponse({ notification }: NotificationResponse): void {
+        clearLastNotificationResponse();
+        listener(parseRequest(notification.request).destination);
+      }
+
+      const subscription = addNotificationResponseReceivedListener(handleResponse);
+      const pendingResponse = getLastNotificationResponse();
+      if (pendingResponse) handleResponse(pendingResponse);
+      return () => subscription.remove();
+    },
+  };
+}
+
+/** Idempotent. Android 13+ shows the permission prompt only after a channel exists. */
+async function createChannel(): Promise<void> {
+  if (Platform.OS !== 'android') return;
+  await setNotificationChannelAsync(CHANNEL_ID, { name: 'Reminders', importance: AndroidImportance.HIGH });
+}
+
+function parseRequest({ identifier, content }: NotificationRequest): Reminder {
+  const { triggerAt, destination } = content.data as Payload;
+  return { key: identifier, triggerAt, title: content.title ?? '', body: content.body ?? '', destination };
+}
