@@ -18,6 +18,7 @@ import { browserKeychain } from './stand-ins/browser/keychain';
 import { browserLifecycle } from './stand-ins/browser/lifecycle';
 import { browserLinks } from './stand-ins/browser/links';
 import { browserNetwork } from './stand-ins/browser/network';
+import { createBrowserNotifications } from './stand-ins/browser/notifications';
 import { browserPhotos } from './stand-ins/browser/photos';
 import { openSettingsApp } from './stand-ins/browser/settingsApp';
 import { browserSharing } from './stand-ins/browser/sharing';
@@ -42,6 +43,7 @@ function standInsFor(device: Device): Ports {
     lifecycle: browserLifecycle(device),
     links: browserLinks(device, openSettingsApp),
     network: browserNetwork(device),
+    notifications: createBrowserNotifications(device),
     photos: browserPhotos(device),
     region: readRegion(),
     sharing: browserSharing(device),

@@ -15,6 +15,7 @@ import { keychain } from './adapters/keychain';
 import { lifecycle } from './adapters/lifecycle';
 import { links } from './adapters/links';
 import { network } from './adapters/network';
+import { createNotifications } from './adapters/notifications';
 import { photos } from './adapters/photos';
 import { readRegion } from './adapters/region';
 import { sharing } from './adapters/sharing';
@@ -39,6 +40,7 @@ const ports: Ports = {
   lifecycle,
   links,
   network,
+  notifications: createNotifications(),
   photos,
   region: readRegion(),
   sharing,

@@ -5,6 +5,7 @@ import { ManualNetwork } from '../stand-ins/manualNetwork';
 import { Faults, MEMORY_SERVER_URL, type MemoryServer } from '../stand-ins/memoryBackend';
 import { MemoryFileStorage } from '../stand-ins/memoryFileStorage';
 import { MemoryKeychain } from '../stand-ins/memoryKeychain';
+import { MemoryNotifications } from '../stand-ins/memoryNotifications';
 import { MemoryStorage } from '../stand-ins/memoryStorage';
 import { webCryptography } from '../stand-ins/webCryptography';
 
@@ -17,6 +18,7 @@ export interface MemoryPorts extends Pick<Ports, 'connectBackend' | 'cryptograph
   lifecycle: ManualLifecycle;
   /** `setConnected` is airplane mode: it sets `faults` too. */
   network: ManualNetwork;
+  notifications: MemoryNotifications;
   storage: MemoryStorage;
 }
 
@@ -36,6 +38,7 @@ export function memoryPorts(server: Pick<MemoryServer, 'connect'>): MemoryPorts 
     keychain: new MemoryKeychain(),
     lifecycle: new ManualLifecycle(),
     network,
+    notifications: new MemoryNotifications(),
     region: { locale: 'en-GB', country: 'DE', currency: 'EUR' },
     storage: new MemoryStorage(),
   };

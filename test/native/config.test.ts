@@ -76,7 +76,9 @@ describe('Android', () => {
       // expo-screen-capture registers a callback at launch, which Android 14 refuses without this.
       'android.permission.DETECT_SCREEN_CAPTURE',
       'android.permission.INTERNET',
+      'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
+      'android.permission.SCHEDULE_EXACT_ALARM',
       'android.permission.VIBRATE',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ]);

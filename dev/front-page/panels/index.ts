@@ -1,5 +1,6 @@
 import { ClockPanel } from './ClockPanel';
 import { LinksPanel } from './LinksPanel';
+import { NotificationsPanel } from './NotificationsPanel';
 import type { Panel } from './panel';
 import { PermissionsPanel } from './PermissionsPanel';
 import { SystemPanel } from './SystemPanel';
@@ -7,6 +8,7 @@ import { SystemPanel } from './SystemPanel';
 export const panels: readonly Panel[] = [
   { title: 'System', icon: 'smartphone', startsOpen: true, Controls: SystemPanel },
   { title: 'Open a link', icon: 'link', startsOpen: true, Controls: LinksPanel },
+  { title: 'Notifications', icon: 'bell', Controls: NotificationsPanel },
   { title: 'Clock', icon: 'clock', Controls: ClockPanel },
   { title: 'Permissions', icon: 'shield', Controls: PermissionsPanel },
 ];

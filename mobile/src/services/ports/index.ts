@@ -10,6 +10,7 @@ import type { Keychain } from './keychain';
 import type { Lifecycle } from './lifecycle';
 import type { Links } from './links';
 import type { Network } from './network';
+import type { Notifications } from './notifications';
 import type { Photos } from './photos';
 import type { Region } from './region';
 import type { Sharing } from './sharing';
@@ -32,6 +33,7 @@ export interface Ports {
   lifecycle: Lifecycle;
   links: Links;
   network: Network;
+  notifications: Notifications;
   photos: Photos;
   region: Region;
   sharing: Sharing;
