@@ -1,0 +1,75 @@
+import { DAY_MS } from '../dates';
+import type { RecurrenceRule } from './rule';
+
+/** Days since 1970-01-01. */
+export type EpochDay = number;
+
+const EPOCH_WEEKDAY = 3;
+
+/** `monthIndex` is 0 for January, and overflows into later years. */
+export function toEpochDay(year: number, monthIndex: number, dayOfMonth: number): EpochDay {
+  return Date.UTC(year, monthIndex, dayOfMonth) / DAY_MS;
+}
+
+function getWeekday(day: EpochDay): number {
+  return (((day + EPOCH_WEEKDAY) % 7) + 7) % 7;
+}
+
+export function getFirstDayOfWeek(day: EpochDay, weekStart: number): EpochDay {
+  return day - ((getWeekday(day) - weekStart + 7) % 7);
+}
+
+/** Whether `positions` (1-based, or negative from the end) select the 0-based `index` of `length` items. */
+export function hasPosition(positions: readonly number[], index: number, length: number): boolean {
+  return positions.length === 0 || positions.includes(index + 1) || positions.includes(index - length);
+}
+
+// A week belongs to the year that contains its fourth day.
+function hasWeekNumber({ byWeekNumber, weekStart }: RecurrenceRule, day: EpochDay): boolean {
+  if (byWeekNumber.length === 0) return true;
+  const week = getFirstDayOfWeek(day, weekStart);
+  const year = new Date((week + 3) * DAY_MS).getUTCFullYear();
+  const firstWeek = getFirstDayOfWeek(toEpochDay(year, 0, 4), weekStart);
+  const nextYearFirstWeek = getFirstDayOfWeek(toEpochDay(year + 1, 0, 4), weekStart);
+  return hasPosition(byWeekNumber, (week - firstWeek) / 7, (nextYearFirstWeek - firstWeek) / 7);
+}
+
+/** RFC 5545 takes the parts that `rule` omits from the start of the series. */
+function addImpliedParts(rule: RecurrenceRule, startDay: EpochDay): RecurrenceRule {
+  if (rule.byWeekday.length + rule.byMonthDay.length + rule.byYearDay.length > 0) return rule;
+  const start = new Date(startDay * DAY_MS);
+  if (rule.frequency === 'weekly' || rule.byWeekNumber.length > 0) {
+    return { ...rule, byWeekday: [{ weekday: getWeekday(startDay), ordinal: 0 }] };
+  }
+  if (rule.frequency === 'monthly') return { ...rule, byMonthDay: [start.getUTCDate()] };
+  if (rule.frequency !== 'yearly') return rule;
+  const byMonth = rule.byMonth.length > 0 ? rule.byMonth : [start.getUTCMonth() + 1];
+  return { ...rule, byMonth, byMonthDay: [start.getUTCDate()] };
+}
+
+function isMatchingDay(rule: RecurrenceRule, day: EpochDay): boolean {
+  const ordinals = rule.byWeekday.filter(({ weekday }) => weekday === getWeekday(day)).map(({ ordinal }) => ordinal);
+  if (rule.byWeekday.length > 0 && ordinals.length === 0) return false;
+
+  const date = new Date(day * DAY_MS);
+  const [year, monthIndex] = [date.getUTCFullYear(), date.getUTCMonth()];
+  if (!hasPosition(rule.byMonth, monthIndex, 12)) return false;
+
+  const [monthStart, monthEnd] = [toEpochDay(year, monthIndex, 1), toEpochDay(year, monthIndex + 1, 1)];
+  const [yearStart, yearEnd] = [toEpochDay(year, 0, 1), toEpochDay(year + 1, 0, 1)];
+  if (!hasPosition(rule.byMonthDay, day - monthStart, monthEnd - monthStart)) return false;
+  if (!hasPosition(rule.byYearDay, day - yearStart, yearEnd - yearStart)) return false;
+  if (!hasWeekNumber(rule, day)) return false;
+
+  if (ordinals.includes(0) || (rule.frequency !== 'monthly' && rule.frequency !== 'yearly')) return true;
+  const isWithinMonth = rule.frequency === 'monthly' || rule.byMonth.length > 0;
+  const [first, end] = isWithinMonth ? [monthStart, monthEnd] : [yearStart, yearEnd];
+  const earlierCount = Math.floor((day - first) / 7);
+  return hasPosition(ordinals, earlierCount, earlierCount + Math.ceil((end - day) / 7));
+}
+
+/** Returns a predicate for the day-level parts of `rule`, in a series that starts on `startDay`. */
+export function createDayFilter(rule: RecurrenceRule, startDay: EpochDay): (day: EpochDay) => boolean {
+  const completeRule = addImpliedParts(rule, startDay);
+  return (day) => isMatchingDay(completeRule, day);
+}

@@ -1,0 +1,3 @@
+export { expandRule, getNextOccurrenceDate } from './expand';
+export * from './localDateTime';
+export * from './rule';
