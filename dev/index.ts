@@ -10,6 +10,7 @@ import { Device } from './device/device';
 import { handset } from './device/handset';
 import { frontPage } from './front-page/frontPage';
 import { browserBackend } from './stand-ins/browser/backend';
+import { createBrowserBrightness } from './stand-ins/browser/brightness';
 import { BrowserDatePicker } from './stand-ins/browser/BrowserDatePicker';
 import { browserClock } from './stand-ins/browser/clock';
 import { browserCodeScanner } from './stand-ins/browser/codeScanner';
@@ -31,6 +32,7 @@ const { phone, server = String(process.env.EXPO_PUBLIC_SERVER_URL ?? '') } = rea
 function standInsFor(device: Device): Ports {
   return {
     defaultServerUrl: server,
+    brightness: createBrowserBrightness(device),
     clipboard,
     clock: browserClock(device),
     codeScanner: browserCodeScanner(device),

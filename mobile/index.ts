@@ -1,6 +1,7 @@
 import { registerRootComponent } from 'expo';
 import { createElement } from 'react';
 import { syncInBackground } from './adapters/backgroundSync';
+import { createBrightness } from './adapters/brightness';
 import { buildSettings } from './adapters/buildSettings';
 import { clipboard } from './adapters/clipboard';
 import { clock } from './adapters/clock';
@@ -28,6 +29,7 @@ import { sessionFor } from './src/services/session/sessionFor';
 
 const ports: Ports = {
   defaultServerUrl: buildSettings.serverUrl,
+  brightness: createBrightness(),
   clipboard,
   clock,
   codeScanner,

@@ -1,4 +1,5 @@
 import type { ConnectBackend } from './backend';
+import type { Brightness } from './brightness';
 import type { Clipboard } from './clipboard';
 import type { Clock } from './clock';
 import type { CodeScanner } from './codeScanner';
@@ -21,6 +22,7 @@ import type { WakeLock } from './wakeLock';
 export interface Ports {
   /** The server that onboarding offers first; empty if the build names none. */
   defaultServerUrl: string;
+  brightness: Brightness;
   clipboard: Clipboard;
   clock: Clock;
   codeScanner: CodeScanner;
