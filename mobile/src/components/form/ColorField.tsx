@@ -11,12 +11,18 @@ import { useField, type FieldProps } from './useField';
 interface ColorFieldProps<Values extends FieldValues> extends FieldProps<Values, string> {
   /** A colour not to offer, such as the partner's. */
   taken?: string;
+  /** Defaults to `memberColors`. */
+  palette?: readonly { name: string; value: string }[];
 }
 
-export function ColorField<Values extends FieldValues>({ taken, ...field }: ColorFieldProps<Values>): ReactElement {
+export function ColorField<Values extends FieldValues>({
+  taken,
+  palette = memberColors,
+  ...field
+}: ColorFieldProps<Values>): ReactElement {
   const styles = useStyles();
   const { value: chosen, onChange, caption } = useField<Values, string>(field);
-  const offered = memberColors.filter(({ value }) => value !== taken || value === chosen);
+  const offered = palette.filter(({ value }) => value !== taken || value === chosen);
 
   return (
     <Field {...caption}>
