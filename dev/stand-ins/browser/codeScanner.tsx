@@ -9,7 +9,15 @@ import { isAllowed } from './permissions';
 import { readCode } from './readCode';
 
 export function browserCodeScanner(device: Device): CodeScanner {
-  return { requestAccess: () => Promise.resolve(device.get(isAllowed('Camera'))), Viewfinder };
+  return {
+    requestAccess: () => Promise.resolve(device.get(isAllowed('Camera'))),
+    Viewfinder,
+    async scanImage(uri, symbologies) {
+      const response = await fetch(uri);
+      return readCode(await response.blob(), symbologies);
+    },
+    isImageScanQrOnly: false,
+  };
 }
 
 /** A camera that sees a chosen picture, or a code that is typed in. */

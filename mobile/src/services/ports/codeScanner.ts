@@ -17,6 +17,7 @@ export type Symbology =
 
 export interface ScannedCode {
   symbology: Symbology;
+  /** A GS1-128 is a `code128` whose value starts with `]C1`, on platforms that report the difference. */
   value: string;
 }
 
@@ -31,4 +32,8 @@ export interface CodeScanner {
   requestAccess(): Promise<boolean>;
   /** The live camera, filling its parent. */
   Viewfinder: ComponentType<ViewfinderProps>;
+  /** Returns the first code of one of `symbologies` in the local image at `uri`, or null. */
+  scanImage(uri: string, symbologies: readonly Symbology[]): Promise<ScannedCode | null>;
+  /** True if `scanImage` detects no symbology other than QR. */
+  isImageScanQrOnly: boolean;
 }
