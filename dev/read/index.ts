@@ -1,10 +1,12 @@
 import { text } from 'node:stream/consumers';
 import { z } from 'zod';
+import { readReceipt } from './receipt';
 import { readRecipe } from './recipe';
 
 type Reader = (input: unknown) => object | null;
 
 const READERS: Record<string, Reader> = {
+  receipt: readReceipt,
   recipe: readRecipe,
 };
 

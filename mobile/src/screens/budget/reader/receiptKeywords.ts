@@ -1,0 +1,43 @@
+// These match a row's label: its letters in lower case, without accents or spaces, which recognisers often drop.
+// They cover English, German, French, Italian, Spanish and Dutch.
+
+const matchAny = (patterns: string): RegExp => new RegExp(patterns.trim().split(/\s+/).join('|'));
+
+/** What is owed after every discount. It outranks a plain total. */
+export const AMOUNT_DUE = matchAny(`
+  (amount|amt|balance|total)due ^due topay payable grandtotal finaltotal
+  zuzahlen zahlbetrag endbetrag endsumme rechnungsbetrag
+  apayer aregler montantdu dapagare complessivo apagar tebetalen tevoldoen
+`);
+
+export const TOTAL = matchAny(`
+  t[oq]taa?[li] ^tota$ ^tot(eur|euro|ttc)?$ ^balance$ ^nett?(amount|amt)?.{0,3}$ ^(sale|purchase)?amount.{0,3}$
+  su[mn]{2}e gesa[mn]t ^betrag ^montant ^importo ^importe ^bedrag
+`);
+
+/** A sum of something other than the whole purchase. */
+export const PARTIAL_SUM = matchAny(`
+  s[uv]b.?t[oq]t zwischen soustotal tussentot parziale imponib netto totalht$ horstax excl before totalnet$
+  saving saved discount disc$ coupon voucher promo rabatt erspar gespart remise reduction avantage economi
+  sconto risparm descuento ahorr korting voordeel bespaar
+  points punkte punti puntos punten qty quantity totalitem itemcount numberof suggest
+`);
+
+export const TAX = matchAny('tax(?!i) (?<!pri)vat gst hst mwst ust$ steuer tva iva$ ^iva btw');
+
+/** Marks a total as the one with tax or discounts applied. */
+export const INCLUSIVE = matchAny('inc inkl after with ttc brutto compres coniva');
+
+export const ROUNDING = matchAny('round rnd rundung gerundet arrondi arrotond redonde afrond afgerond');
+
+export const TIP = matchAny('^tip gratuity trinkgeld pourboire mancia propina fooi');
+
+export const CHANGE = matchAny(`
+  (?<!ex)change cashback ruckgeld wechselgeld zuruck retour rendu monnaie ^resto cambio devol wisselgeld terug
+`);
+
+export const PAYMENT = matchAny(`
+  cash(?!ier) tend paid payment received card visa master maestro amex debit credit contactless
+  ^bar(geld|zahlung)?(eur|euro|chf)?$ ^geg karte especes carte ^cb recu paiement
+  contant pagamento pagato bancomat efectivo entrega tarjeta ^pin(nen)?$ betaald
+`);
