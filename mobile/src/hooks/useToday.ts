@@ -1,8 +1,9 @@
-import { useCallback, useSyncExternalStore } from 'react';
+import { useCallback } from 'react';
 import { usePorts } from '../context/PortsContext';
 import type { Clock } from '../services/ports/clock';
 import { MINUTE_MS, type PlainDate } from '../utils/dates';
 import { wallClockAt } from '../utils/zones';
+import { useValueInFront } from './useValueInFront';
 
 /** Reads the clock again at each full minute and on return to the foreground. `read` must give a plain value. */
 export function useClockValue<Value extends string | number | boolean>(read: (clock: Clock) => Value): Value {
@@ -30,7 +31,7 @@ export function useClockValue<Value extends string | number | boolean>(read: (cl
     [clock, lifecycle],
   );
 
-  return useSyncExternalStore(subscribe, () => read(clock));
+  return useValueInFront(subscribe, () => read(clock));
 }
 
 /** The phone's date. It rolls over at midnight. */
