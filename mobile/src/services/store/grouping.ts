@@ -8,6 +8,7 @@ const NONE: readonly AnyRecord[] = [];
 export class Grouping {
   private readonly groups = new Map<string, Map<string, AnyRecord>>();
   private readonly arrays = new Map<string, readonly AnyRecord[]>();
+  private sortedKeys: readonly string[] | null = null;
 
   constructor(
     private readonly keysOf: (record: AnyRecord) => readonly string[],
@@ -24,9 +25,14 @@ export class Grouping {
     return array;
   }
 
+  listKeys(): readonly string[] {
+    return (this.sortedKeys ??= [...this.groups.keys()].sort());
+  }
+
   add(record: AnyRecord): void {
     for (const key of this.keysOf(record)) {
       const group = this.groups.get(key) ?? new Map<string, AnyRecord>();
+      if (group.size === 0) this.sortedKeys = null;
       this.groups.set(key, group.set(record.id, record));
       this.arrays.delete(key);
     }
@@ -34,8 +40,13 @@ export class Grouping {
 
   remove(record: AnyRecord): void {
     for (const key of this.keysOf(record)) {
-      this.groups.get(key)?.delete(record.id);
+      const group = this.groups.get(key);
+      group?.delete(record.id);
       this.arrays.delete(key);
+      if (group?.size === 0) {
+        this.groups.delete(key);
+        this.sortedKeys = null;
+      }
     }
   }
 }

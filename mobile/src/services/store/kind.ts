@@ -44,6 +44,7 @@ export function defineIndex<Fields extends object>(
 /** What the app creates by itself carries this date, so that any real edit wins over it. */
 export const SEEDED_AT = new Date(0).toISOString();
 
+/** Whether no member has edited `record`. Compares the date only, because each `reseed` adds 1 ms. */
 export function isSeeded(record: Pick<RecordInfo, 'updatedAt'>): boolean {
-  return record.updatedAt === SEEDED_AT;
+  return record.updatedAt.startsWith('1970-01-01');
 }

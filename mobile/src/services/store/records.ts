@@ -3,7 +3,7 @@ import type { Clock } from '../ports/clock';
 import type { Cryptography } from '../ports/cryptography';
 import type { Unsubscribe } from '../ports/subscription';
 import type { Content, Entry } from './entry';
-import { SEEDED_AT, type Kind, type RecordIndex, type Stored } from './kind';
+import { isSeeded, SEEDED_AT, type Kind, type RecordIndex, type Stored } from './kind';
 import type { Replica } from './replica';
 
 interface Revision {
@@ -38,6 +38,11 @@ export class Records {
     return this.replica.table(index.kind.name).where(index, key) as readonly Stored<Fields>[];
   }
 
+  /** The keys of the non-empty groups of `index`, in ascending order. */
+  listKeys(index: RecordIndex): readonly string[] {
+    return this.replica.table(index.kind.name).listKeys(index);
+  }
+
   /** Whether any live record of `kind` exists. Constant time, unlike `all`. */
   hasAny(kind: Kind): boolean {
     return this.replica.table(kind.name).hasAny();
@@ -67,6 +72,18 @@ export class Records {
   /** Creates what the app makes by itself, unless that id has ever been used. */
   seed<Draft>(kind: Kind<object, Draft>, id: string, draft: NoInfer<Draft>): void {
     if (!this.entry(kind, id)) this.revise(kind, id, { fields: kind.schema.parse(draft), updatedAt: SEEDED_AT });
+  }
+
+  /** Like `seed`, but also overwrites a record that no member has edited. A concurrent real edit still wins. */
+  reseed<Draft>(kind: Kind<object, Draft>, id: string, draft: NoInfer<Draft>): void {
+    const record = this.get(kind, id);
+    if (!record) return this.seed(kind, id, draft);
+    if (!isSeeded(record)) return;
+    const updatedAt = new Date(Date.parse(record.updatedAt) + 1).toISOString();
+    this.revise(kind, id, {
+      fields: { ...this.entry(kind, id)?.content.fields, ...kind.schema.parse(draft) },
+      updatedAt,
+    });
   }
 
   /** Saves `changes` onto the newest version. False if the record is gone. */

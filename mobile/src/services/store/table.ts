@@ -35,9 +35,11 @@ export class Table {
   }
 
   where(index: RecordIndex, key: string): readonly Stored<object>[] {
-    const grouping = this.groupings.get(index) ?? new Grouping((record) => index.keysOf(record), this.live.values());
-    this.groupings.set(index, grouping);
-    return grouping.get(key);
+    return this.getGrouping(index).get(key);
+  }
+
+  listKeys(index: RecordIndex): readonly string[] {
+    return this.getGrouping(index).listKeys();
   }
 
   put(entry: Entry): void {
@@ -60,6 +62,12 @@ export class Table {
       this.kind && content.version <= this.kind.version ? this.kind.schema.safeParse(content.fields) : null;
     if (!parsed?.success) return { ...edit, held: true };
     return { ...edit, content: { ...content, fields: { ...parsed.data, ...content.fields } } };
+  }
+
+  private getGrouping(index: RecordIndex): Grouping {
+    const grouping = this.groupings.get(index) ?? new Grouping((record) => index.keysOf(record), this.live.values());
+    this.groupings.set(index, grouping);
+    return grouping;
   }
 
   private checkAgain(id: string): void {
