@@ -1,0 +1,88 @@
+import { BOTH, involves } from '../../../services/household/people';
+import { defineIndex } from '../../../services/store/kind';
+import type { Records } from '../../../services/store/records';
+import type { DateRange } from '../../../utils/recurrence';
+import type { WallClock } from '../../../utils/zones';
+import { taskKind, type Task } from '../kinds';
+import { getLocalDue, isOverdue, type LocalDue } from './due';
+import { getSeriesId } from './series';
+
+export const OPEN_KEY = 'open';
+
+export const openTasksIndex = defineIndex(taskKind, ({ doneAt }) => (doneAt ? [] : [OPEN_KEY]));
+
+/** Keyed by `<UTC date of completion>/<assignee>`, so that a page of history reads only its own days. */
+const doneTasksIndex = defineIndex(taskKind, ({ doneAt, assignee }) =>
+  doneAt ? [`${doneAt.slice(0, 10)}/${assignee}`] : [],
+);
+
+export interface OpenTask {
+  task: Task;
+  due: LocalDue | null;
+}
+
+export interface DueTask extends OpenTask {
+  due: LocalDue;
+}
+
+export interface TaskGroups {
+  overdue: Task[];
+  today: Task[];
+  later: Task[];
+}
+
+function compareStrings(left: string, right: string): number {
+  if (left === right) return 0;
+  return left < right ? -1 : 1;
+}
+
+/** Orders by date with undated tasks last, then by time with untimed tasks last, then by age. */
+function getSortKey({ task, due }: OpenTask): string {
+  return `${due?.date ?? '9999-99-99'} ${due?.time ?? '99:99'} ${task.createdAt} ${task.id}`;
+}
+
+/** Sorts the group `OPEN_KEY` by due date in `zone`, omitting each instance whose predecessor has been reopened. */
+export function selectVisibleTasks(openTasks: readonly Task[], zone: string): OpenTask[] {
+  const openInstances = new Set(openTasks.map((task) => `${getSeriesId(task)}/${task.seriesIndex}`));
+  return openTasks
+    .filter((task) => !openInstances.has(`${getSeriesId(task)}/${task.seriesIndex - 1}`))
+    .map((task) => ({ task, due: getLocalDue(task, zone) }))
+    .sort((left, right) => compareStrings(getSortKey(left), getSortKey(right)));
+}
+
+/** The open tasks, soonest first, with their due dates in `zone`. */
+export function listOpenTasks(records: Records, zone: string): OpenTask[] {
+  return selectVisibleTasks(records.where(openTasksIndex, OPEN_KEY), zone);
+}
+
+export function listTasksDueInRange(records: Records, range: DateRange, zone: string): DueTask[] {
+  return listOpenTasks(records, zone).flatMap(({ task, due }) =>
+    due && due.date >= range.from && due.date < range.toExclusive ? { task, due } : [],
+  );
+}
+
+/** `memberId` selects that member's tasks and those of both. Null selects all. */
+export function groupTasksByDueDate(tasks: readonly OpenTask[], memberId: string | null, now: WallClock): TaskGroups {
+  const groups: TaskGroups = { overdue: [], today: [], later: [] };
+  for (const { task, due } of tasks) {
+    if (memberId && !involves(task.assignee, memberId)) continue;
+    if (isOverdue(due, now)) groups.overdue.push(task);
+    else if (due?.date === now.date) groups.today.push(task);
+    else groups.later.push(task);
+  }
+  return groups;
+}
+
+/** The `limit` most recently completed tasks, newest first. `memberId` is as in `groupTasksByDueDate`. */
+export function listDoneTasks(records: Records, memberId: string | null, limit: number): Task[] {
+  const tasks: Task[] = [];
+  let lastDate = '';
+  for (const key of [...records.listKeys(doneTasksIndex)].reverse()) {
+    const [date = '', assignee = BOTH] = key.split('/');
+    if (tasks.length >= limit && date !== lastDate) break;
+    if (memberId && !involves(assignee, memberId)) continue;
+    tasks.push(...records.where(doneTasksIndex, key));
+    lastDate = date;
+  }
+  return tasks.sort((left, right) => compareStrings(`${right.doneAt} ${right.id}`, `${left.doneAt} ${left.id}`)).slice(0, limit);
+}
