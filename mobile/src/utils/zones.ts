@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import { DAY_MS, MINUTE_MS, type PlainDate, type PlainTime } from './dates';
 
 export interface WallClock {
@@ -45,3 +46,15 @@ export function instantOf({ date, time }: WallClock, zone: string): number {
   const after = offsetAt(asUtc + DAY_MS, zone);
   return asUtc - (offsetAt(asUtc - after, zone) === after ? after : before);
 }
+
+export function isKnownTimeZone(zone: string): boolean {
+  try {
+    formatterFor(zone);
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+/** An IANA time zone that this device can convert. */
+export const timeZoneSchema = z.string().refine(isKnownTimeZone, 'This phone does not know that time zone.');

@@ -84,5 +84,7 @@ export function listDoneTasks(records: Records, memberId: string | null, limit: 
     tasks.push(...records.where(doneTasksIndex, key));
     lastDate = date;
   }
-  return tasks.sort((left, right) => compareStrings(`${right.doneAt} ${right.id}`, `${left.doneAt} ${left.id}`)).slice(0, limit);
+  return tasks
+    .sort((left, right) => compareStrings(`${right.doneAt} ${right.id}`, `${left.doneAt} ${left.id}`))
+    .slice(0, limit);
 }
