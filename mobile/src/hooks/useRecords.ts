@@ -2,6 +2,7 @@ import { useCallback } from 'react';
 import { useHome } from '../context/HomeContext';
 import type { Kind, RecordIndex, Stored } from '../services/store/kind';
 import type { Records } from '../services/store/records';
+import type { SumIndex } from '../services/store/sums';
 import { useValueInFront } from './useValueInFront';
 
 /** For editing. To show records, use the hooks below: they render again when what they return changes. */
@@ -36,4 +37,8 @@ export function useRecordsWhere<Fields extends object>(
   key: string,
 ): readonly Stored<Fields>[] {
   return useRecordValue(index.kind, (records) => records.where(index, key));
+}
+
+export function useRecordSums(index: SumIndex): ReadonlyMap<string, number> {
+  return useRecordValue(index.kind, (records) => records.getSums(index));
 }

@@ -10,6 +10,10 @@ export interface Formats {
   day: (date: PlainDate, today: PlainDate) => string;
   /** "March 2027" */
   month: (month: PlainMonth) => string;
+  /** "Mar" */
+  formatShortMonth: (month: PlainMonth) => string;
+  /** "March" */
+  formatMonthName: (month: PlainMonth) => string;
   time: (time: PlainTime) => string;
 }
 
@@ -42,6 +46,8 @@ function createFormats(locale: string): Formats {
     day: (day, today) =>
       NEARBY_DAYS[daysBetween(today, day)] ?? (day.slice(0, 4) === today.slice(0, 4) ? shortDay(day) : date(day)),
     month: (plain) => month(`${plain}-01`),
+    formatShortMonth: writer({ month: 'short' }),
+    formatMonthName: writer({ month: 'long' }),
     time: (plain) => time(`2000-01-01T${plain}:00Z`),
   };
 }

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../ports/subscription';
 import type { Content, Entry } from './entry';
 import { isSeeded, SEEDED_AT, type Kind, type RecordIndex, type Stored } from './kind';
 import type { Replica } from './replica';
+import type { SumIndex } from './sums';
 
 interface Revision {
   fields: object;
@@ -46,6 +47,11 @@ export class Records {
   /** Whether any live record of `kind` exists. Constant time, unlike `all`. */
   hasAny(kind: Kind): boolean {
     return this.replica.table(kind.name).hasAny();
+  }
+
+  /** The sums of `index` by key. A key to which no record has contributed is absent. */
+  getSums(index: SumIndex): ReadonlyMap<string, number> {
+    return this.replica.table(index.kind.name).getSums(index);
   }
 
   isDeleted(kind: Kind, id: string): boolean {

@@ -2,6 +2,7 @@ import type { Edit, Entry } from './entry';
 import { Grouping } from './grouping';
 import type { Kind, RecordIndex, Stored } from './kind';
 import { Shelf, type PageText } from './shelf';
+import { RunningSums, type SumIndex } from './sums';
 
 /** Everything of one kind: the stored entries, and the live records that screens read. */
 export class Table {
@@ -10,6 +11,7 @@ export class Table {
   readonly held = new Set<string>();
   private readonly live = new Map<string, Stored<object>>();
   private readonly groupings = new Map<RecordIndex, Grouping>();
+  private readonly runningSums = new Map<SumIndex, RunningSums>();
   private everyRecord: readonly Stored<object>[] | null = null;
 
   /** `kind` is undefined for a kind that only a newer app knows. */
@@ -40,6 +42,12 @@ export class Table {
 
   listKeys(index: RecordIndex): readonly string[] {
     return this.getGrouping(index).listKeys();
+  }
+
+  getSums(index: SumIndex): ReadonlyMap<string, number> {
+    const sums = this.runningSums.get(index) ?? new RunningSums(index, this.live.values());
+    this.runningSums.set(index, sums);
+    return sums.getSnapshot();
   }
 
   put(entry: Entry): void {
@@ -97,6 +105,10 @@ export class Table {
     for (const grouping of this.groupings.values()) {
       if (before) grouping.remove(before);
       if (after) grouping.add(after);
+    }
+    for (const sums of this.runningSums.values()) {
+      if (before) sums.removeRecord(before);
+      if (after) sums.addRecord(after);
     }
   }
 }
