@@ -36,7 +36,7 @@ const forbid = (files, ...patterns) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist/', '**/.expo/', 'mobile/ios/', 'mobile/android/', '**/test-results/']),
+  globalIgnores(['**/dist/', '**/.expo/', 'dev/public/', 'mobile/ios/', 'mobile/android/', '**/test-results/']),
   js.configs.recommended,
   tseslint.configs.recommended,
   { languageOptions: { globals: globals.node }, rules: { eqeqeq: ['error', 'smart'] } },

@@ -24,6 +24,7 @@ import { browserPhotos } from './stand-ins/browser/photos';
 import { openSettingsApp } from './stand-ins/browser/settingsApp';
 import { browserSharing } from './stand-ins/browser/sharing';
 import { browserStorage } from './stand-ins/browser/storage';
+import { createBrowserTextRecognizer } from './stand-ins/browser/textRecognizer';
 import { browserWakeLock } from './stand-ins/browser/wakeLock';
 import { webCryptography } from './stand-ins/webCryptography';
 
@@ -50,6 +51,7 @@ function standInsFor(device: Device): Ports {
     region: readRegion(),
     sharing: browserSharing(device),
     storage: browserStorage(device),
+    textRecognizer: createBrowserTextRecognizer(device),
     wakeLock: browserWakeLock(device),
   };
 }

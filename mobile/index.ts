@@ -21,6 +21,7 @@ import { photos } from './adapters/photos';
 import { readRegion } from './adapters/region';
 import { sharing } from './adapters/sharing';
 import { openStorage } from './adapters/storage';
+import { textRecognizer } from './adapters/textRecognizer';
 import { wakeLock } from './adapters/wakeLock';
 import { App } from './src/App';
 import { areas } from './src/areas';
@@ -47,6 +48,7 @@ const ports: Ports = {
   region: readRegion(),
   sharing,
   storage: openStorage(),
+  textRecognizer,
   wakeLock,
 };
 

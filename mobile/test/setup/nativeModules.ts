@@ -18,6 +18,8 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-crypto', () => jest.requireActual('./expoCrypto'));
 
+jest.mock('expo-mlkit-ocr', () => ({ recognizeText: jest.fn() }));
+
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 
 jest.mock('expo-notifications', () => ({

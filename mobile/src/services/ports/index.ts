@@ -16,6 +16,7 @@ import type { Photos } from './photos';
 import type { Region } from './region';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
+import type { TextRecognizer } from './textRecognizer';
 import type { WakeLock } from './wakeLock';
 
 /** Everything the app needs from outside itself. An entry point hands it in. */
@@ -40,5 +41,6 @@ export interface Ports {
   region: Region;
   sharing: Sharing;
   storage: KeyValueStorage;
+  textRecognizer: TextRecognizer;
   wakeLock: WakeLock;
 }

@@ -11,3 +11,8 @@ export interface RecognizedLine {
   text: string;
   box: BoundingBox;
 }
+
+export interface TextRecognizer {
+  /** Recognises the text in the local image at `imageUri`, on the device. Lines come in no particular order. */
+  recognizeLines(imageUri: string): Promise<RecognizedLine[]>;
+}
