@@ -13,7 +13,7 @@ export function NotificationPermissionHint(): ReactElement | null {
     <Notice
       icon="bell-off"
       message="Notifications are off for Twofold. Reminders are saved, but won’t appear on this phone."
-      action={{ label: 'Open settings', onPress: () => links.openSettings() }}
+      action={{ label: 'Open Settings', onPress: () => links.openSettings() }}
     />
   );
 }
