@@ -1,6 +1,7 @@
 import type { Area } from './navigation/area';
 import { listsArea } from './screens/lists/area';
 import { settingsArea } from './screens/settings/area';
+import { specialDaysArea } from './screens/specialDays/area';
 import { todayArea } from './screens/today/area';
 
 /** In the menu's order. */
@@ -8,5 +9,6 @@ export const areas: readonly Area[] = [
   // The first five that are visible get a tab.
   todayArea,
   listsArea,
+  specialDaysArea,
   settingsArea,
 ];
