@@ -1,6 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, test } from 'vitest';
-import { addQuantities, formatQuantity, parseQuantity, splitQuantity } from './quantity';
+import { addQuantities, formatQuantity, parseQuantity, roundQuantity, scaleQuantity, splitQuantity } from './quantity';
 import { UNIT_SPELLINGS, unitSpelt } from './units';
 
 describe('splitQuantity', () => {
@@ -102,5 +102,20 @@ describe('formatQuantity', () => {
       expect(read.amount).toBeCloseTo(amount, 1);
     });
     fc.assert(readsBack, { seed: 7, numRuns: 1000 });
+  });
+});
+
+describe('roundQuantity', () => {
+  test.each([
+    ['500 g', 2 / 3, '333 g'],
+    ['5 g', 1 / 2, '2.5 g'],
+    ['1 kg', 1 / 3, '0.333 kg'],
+    ['0.33 cup', 3, '1 cup'],
+    ['1 cup', 2 / 5, '3/8 cup'],
+    ['25', 1 / 2, '12 1/2'],
+    ['1 1/8 cups', 1, '1 1/8 cups'],
+    ['1/8 tsp', 1 / 999, '0.001 tsp'],
+  ])('rounds %s times %d to %s', (text, factor, expected) => {
+    expect(formatQuantity(roundQuantity(scaleQuantity(parseQuantity(text), factor)))).toBe(expected);
   });
 });

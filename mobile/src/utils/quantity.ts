@@ -25,6 +25,10 @@ const LEADING = new RegExp(`^${QUANTITY}(?= \\S)`, 'i');
 const TRAILING = new RegExp(`([,:] | [-–] | \\(| )(${QUANTITY})(\\)?)$`, 'i');
 const NUMBERED_NAME = /^(?:7 up|5 spice|4 cheese|\d+ (?:in|for) \d+|\d+ (?:%|percent)|\d{4,})(?: |$)/i;
 const DENOMINATORS = [2, 3, 4, 6, 8, 16];
+/** How far a fraction may differ from the exact amount: relative below 1, absolute above. */
+const FRACTION_TOLERANCE = 0.07;
+const MIN_WHOLE_METRIC_AMOUNT = 20;
+const MIN_AMOUNT = 0.001;
 
 /** Reads text that is nothing but a quantity: "2", "1,5 kg", "½ tsp", "2-4", "2 x 400 g". */
 export function parseQuantity(text: string): Quantity | null {
@@ -57,11 +61,32 @@ export function addQuantities(first: Quantity, second: Quantity): Quantity | nul
   return { amount: least / sizeOf(unit), upTo: most > least ? most / sizeOf(unit) : null, unit };
 }
 
+export function scaleQuantity({ amount, upTo, unit }: Quantity, factor: number): Quantity {
+  return { amount: amount * factor, upTo: upTo === null ? null : upTo * factor, unit };
+}
+
+/** Rounds to what a kitchen can measure: 333.33 g to 333 g, and 1.02 cups to 1 cup. The result stays above zero. */
+export function roundQuantity({ amount, upTo, unit }: Quantity): Quantity {
+  const minimum = roundAmount(amount, unit);
+  const maximum = roundAmount(upTo ?? amount, unit);
+  return { amount: minimum, upTo: maximum > minimum ? maximum : null, unit };
+}
+
 /** Writes what `parseQuantity` reads back. */
 export function formatQuantity({ amount, upTo, unit }: Quantity): string {
   const write = (value: number): string => (unit?.isMetric ? null : asFraction(value)) ?? asDecimal(value, unit);
   const number = upTo === null ? write(amount) : `${write(amount)}–${write(upTo)}`;
   return unit ? `${number} ${(upTo ?? amount) > 1 ? unit.plural : unit.singular}` : number;
+}
+
+function roundAmount(amount: number, unit: Unit | null): number {
+  const decimal = Math.max(Number(amount.toFixed(3)), MIN_AMOUNT);
+  if (unit?.isMetric) return unit.size === 1 && amount >= MIN_WHOLE_METRIC_AMOUNT ? Math.round(amount) : decimal;
+  if (asFraction(amount) !== null) return amount;
+
+  const fractions = [1, ...DENOMINATORS].map((denominator) => Math.round(amount * denominator) / denominator);
+  const tolerance = Math.min(amount, 1) * FRACTION_TOLERANCE;
+  return fractions.find((fraction) => Math.abs(fraction - amount) <= tolerance) ?? decimal;
 }
 
 function leadingQuantity(text: string): Measured | null {

@@ -37,15 +37,18 @@ measure('oz', 1, 'oz', 'ounce');
 measure('lb', 16, 'oz', 'pound');
 measure('fl oz', 1, 'fl oz', 'fluid ounce');
 measure('tsp', 1, 'tsp', 'teaspoon');
-measure('tbsp', 3, 'tsp', 'tablespoon');
+measure('tbsp', 3, 'tsp', 'tablespoon', 'tbs', 'tbl', 'tblsp');
 
 // Cups and pints differ from country to country, so they convert to nothing.
-for (const name of 'cup pint quart gallon dozen bag bar block bottle can carton clove handful head jar pack packet piece pot punnet roll sachet slice sprig stick tin tub tube'.split(
+for (const name of 'cup pint quart gallon dozen bag bar block bottle can carton clove handful head jar knob pack package packet piece pot punnet roll sachet slice sprig stalk stick tin tub tube'.split(
   ' ',
 ))
   define(countedIn(name, `${name}s`), []);
 for (const name of ['box', 'bunch', 'dash', 'pinch']) define(countedIn(name, `${name}es`), []);
 define(countedIn('loaf', 'loaves'), []);
+// German, Dutch and Nordic recipe units. They have no plural form.
+for (const name of ['EL', 'TL', 'Prise', 'Bund', 'Pck', 'msk', 'spsk', 'tsk', 'krm'])
+  bySpelling.set(name.toLowerCase(), countedIn(name));
 
 /** Longest first, as a pattern must try them. */
 export const UNIT_SPELLINGS: readonly string[] = [...bySpelling.keys()].sort((a, b) => b.length - a.length);

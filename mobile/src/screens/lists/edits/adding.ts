@@ -7,28 +7,37 @@ import { findReuse, type Addition } from '../rules/reuse';
 import { forgetUse, rememberUse } from './history';
 import { readItems, shoppingListId } from './lists';
 
-/** Puts entries on a list, merged with each other and with the items of the same name that are there. */
-export function addEntries(records: Records, listId: string, entries: readonly Entry[]): Addition[] {
+/** `id` is used if the entry becomes a new item. It must be unused, and defaults to a random id. */
+type NewEntry = Entry & { id?: string };
+
+/** Adds `entries` to a list, merged with each other and with existing items of the same name. */
+export function addEntries(records: Records, listId: string, entries: readonly NewEntry[]): Addition[] {
   const items = inOrder(readItems(records, listId));
   const firstOrder = orderAfter(items);
   const byName = new Map<string, Map<string, ListItem>>(
     entries.map((entry) => [keyOf(entry), new Map<string, ListItem>()]),
   );
-  const note = (item: ListItem): unknown => byName.get(keyOf(item))?.set(item.id, item);
-  items.forEach(note);
+  const indexItem = (item: ListItem): unknown => byName.get(keyOf(item))?.set(item.id, item);
+  items.forEach(indexItem);
 
   return records.batch(() =>
     entries.flatMap((entry, index): Addition[] => {
       const reuse = findReuse([...(byName.get(keyOf(entry))?.values() ?? [])], entry);
-      const id = reuse?.item.id ?? records.create(listItemKind, { ...entry, listId, order: firstOrder + index });
+      const id = reuse?.item.id ?? createItem(records, { ...entry, listId, order: firstOrder + index });
       if (reuse) records.update(listItemKind, id, reuse.changes);
       const after = records.get(listItemKind, id);
       if (!after) return [];
-      note(after);
+      indexItem(after);
       rememberUse(records, after.text, listId);
       return [{ before: reuse?.item ?? null, after }];
     }),
   );
+}
+
+function createItem(records: Records, { id, ...draft }: NewEntry & Pick<ListItem, 'listId' | 'order'>): string {
+  if (id === undefined) return records.create(listItemKind, draft);
+  records.put(listItemKind, id, draft);
+  return id;
 }
 
 export function undoAdditions(records: Records, additions: readonly Addition[]): void {
