@@ -8,7 +8,7 @@ import { useSession } from '../../../context/SessionContext';
 import { useHousehold } from '../../../hooks/useHousehold';
 import { usePeople } from '../../../hooks/usePeople';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
-import { lossQuestion, partingQuestion, standingOf, type Standing } from '../standing';
+import { getDataLossQuestion, getExitQuestion, getMembershipState, type MembershipState } from '../membership';
 
 /** Stop sharing, Leave or Erase household. */
 export function PartingButton(): ReactElement {
@@ -16,19 +16,19 @@ export function PartingButton(): ReactElement {
   const confirm = useConfirm();
   const household = useHousehold();
   const { me, partner } = usePeople();
-  const standing = useSyncStatus(({ roster }) => standingOf(me, roster));
-  const question = partingQuestion(standing, household.name, partner?.displayName);
+  const state = useSyncStatus(({ roster }) => getMembershipState(me, roster));
+  const question = getExitQuestion(state, household.name, partner?.displayName);
 
-  const deeds: Record<Standing, () => Promise<void>> = {
+  const exitActions: Record<MembershipState, () => Promise<void>> = {
     ownerSharing: () => session.stopSharing(),
-    partner: () => session.leave((unsent) => confirm(lossQuestion(unsent))),
+    partner: () => session.leave((unsent) => confirm(getDataLossQuestion(unsent))),
     ownerAlone: () => session.erase(),
   };
-  // The standing that was asked about is passed in: if the partner leaves meanwhile, Stop sharing must not erase.
-  const parting = useMutation({ mutationFn: (asked: Standing) => deeds[asked]() });
+  // The state that was asked about is passed in: if the partner leaves meanwhile, Stop sharing must not erase.
+  const parting = useMutation({ mutationFn: (asked: MembershipState) => exitActions[asked]() });
 
   async function askAndPart(): Promise<void> {
-    if (await confirm(question)) parting.mutate(standing);
+    if (await confirm(question)) parting.mutate(state);
   }
 
   return (

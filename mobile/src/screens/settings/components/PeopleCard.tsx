@@ -3,7 +3,7 @@ import { Avatar } from '../../../components/Avatar';
 import { Card } from '../../../components/Card';
 import { usePeople } from '../../../hooks/usePeople';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
-import { standingOf } from '../standing';
+import { getMembershipState } from '../membership';
 import { SettingRow } from './SettingRow';
 
 export function PeopleCard(): ReactElement {
@@ -21,7 +21,7 @@ export function PeopleCard(): ReactElement {
           opens={{ name: 'MemberForm', params: { memberId: member.id } }}
         />
       ))}
-      {standingOf(me, roster) === 'ownerAlone' && (
+      {getMembershipState(me, roster) === 'ownerAlone' && (
         <SettingRow
           icon="user-plus"
           tone="accent"

@@ -3,16 +3,16 @@ import type { Question } from '../../context/ConfirmContext';
 import type { Member } from '../../services/household/kinds';
 import { counted } from '../../utils/text';
 
-export type Standing = 'ownerAlone' | 'ownerSharing' | 'partner';
+export type MembershipState = 'ownerAlone' | 'ownerSharing' | 'partner';
 
 /** The roster decides, since it tells of a partner before their profile has arrived. */
-export function standingOf({ role }: Pick<Member, 'role'>, roster: Roster | null): Standing {
+export function getMembershipState({ role }: Pick<Member, 'role'>, roster: Roster | null): MembershipState {
   if (role === 'partner') return 'partner';
   return roster && roster.members.length > 1 ? 'ownerSharing' : 'ownerAlone';
 }
 
-/** The one way out that each standing has, and what it will do. */
-export function partingQuestion(standing: Standing, householdName: string, partnerName = 'Your partner'): Question {
+/** The confirmation for the one exit action that each membership state allows. */
+export function getExitQuestion(state: MembershipState, householdName: string, partnerName = 'Your partner'): Question {
   const questions = {
     ownerSharing: {
       title: 'Stop sharing?',
@@ -30,10 +30,10 @@ export function partingQuestion(standing: Standing, householdName: string, partn
       confirmLabel: 'Erase household',
     },
   };
-  return { ...questions[standing], destructive: true };
+  return { ...questions[state], destructive: true };
 }
 
-export function lossQuestion(unsent: number): Question {
+export function getDataLossQuestion(unsent: number): Question {
   return {
     title: 'Leave with unsent work?',
     message: `${counted(unsent, 'change or file', 'changes or files')} on this phone could not be sent, and will be lost for good if you leave now.`,

@@ -1,5 +1,5 @@
 import { expect, it } from 'vitest';
-import { partingQuestion, standingOf } from './standing';
+import { getExitQuestion, getMembershipState } from './membership';
 
 const owner = { id: 'a', role: 'owner' };
 const partner = { id: 'b', role: 'partner' };
@@ -11,10 +11,10 @@ it.each([
   [partner, { members: [owner, partner], invite: 'accepted' }, 'Leave'],
   [partner, null, 'Leave'],
 ])('offers %j with roster %j the way out "%s"', (me, roster, label) => {
-  expect(partingQuestion(standingOf(me, roster), 'Home').confirmLabel).toBe(label);
+  expect(getExitQuestion(getMembershipState(me, roster), 'Home').confirmLabel).toBe(label);
 });
 
 it('names the partner once their profile has arrived', () => {
-  expect(partingQuestion('ownerSharing', 'Home', 'Ben').message).toMatch(/^Ben will be removed from Home/);
-  expect(partingQuestion('ownerSharing', 'Home').message).toMatch(/^Your partner will be removed/);
+  expect(getExitQuestion('ownerSharing', 'Home', 'Ben').message).toMatch(/^Ben will be removed from Home/);
+  expect(getExitQuestion('ownerSharing', 'Home').message).toMatch(/^Your partner will be removed/);
 });
