@@ -53,7 +53,7 @@ export async function openHome(ports: HomePorts, kinds: readonly Kind[], access:
     async close() {
       liveSync?.stop();
       await Promise.all([syncer.close(), files.close()]);
-      await Promise.allSettled([replica.save()]);
+      await replica.close();
     },
   };
 }

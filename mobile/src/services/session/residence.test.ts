@@ -1,5 +1,5 @@
 import { MemoryServer } from '@twofold/dev/stand-ins/memoryBackend';
-import { SessionPhone } from '@twofold/dev/testing/sessionPhone';
+import { noteKind, SessionPhone } from '@twofold/dev/testing/sessionPhone';
 import { beforeEach, describe, expect, it, vi } from 'vitest';
 import { hasPartner } from './contents';
 
@@ -23,6 +23,10 @@ function expectWiped({ state, ports }: SessionPhone, farewell: string) {
   expect(ports.keychain.secrets.get('session')).not.toMatch(/Key/);
 }
 
+it('discards the stored invite once it has been accepted', () => {
+  expect(ada.state).toMatchObject({ stage: 'open', invite: null });
+});
+
 describe('stopping sharing', () => {
   it.each([false, true])('wipes the partner and keeps everything (reply lost: %s)', async (losesReplies) => {
     await ben.ports.fileStorage.write('passport', new Uint8Array(1));
@@ -33,6 +37,16 @@ describe('stopping sharing', () => {
     expectWiped(ben, 'removed');
     expect(hasPartner(ada.home)).toBe(false);
     expect(ada.notes).toEqual(['Default', 'Milk']);
+  });
+
+  it('stores nothing when a stale callback edits the household after the wipe', async () => {
+    const { records, replica } = ben.home;
+    await ada.session.stopSharing();
+    await ben.session.syncOnce();
+
+    records.create(noteKind, { text: 'Undone too late' });
+    await replica.save();
+    expectWiped(await ben.launch(), 'removed');
   });
 
   it('is not queued with no signal', async () => {

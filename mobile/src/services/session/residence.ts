@@ -57,7 +57,7 @@ export class Residence {
     const { records, syncer } = this.home;
     assertSynced(await syncer.sync());
     // If the reply is lost, the server has still replaced the earlier link.
-    await this.registration.amend({ invite: null });
+    await this.discardInvite();
     const invite = await sendInvite(this.backend, this.ports.cryptography, {
       householdKey: this.membership.householdKey,
       householdName: householdOf(records).name,
@@ -71,6 +71,11 @@ export class Residence {
   withdrawInvite(): Promise<void> {
     const isWithdrawn = (): boolean => this.home.syncer.status.getState().roster?.invite !== 'pending';
     return this.shutDoor(() => this.backend.withdrawInvite(), isWithdrawn);
+  }
+
+  /** Removes the invite link from the keychain. */
+  discardInvite(): Promise<void> {
+    return this.registration.amend({ invite: null });
   }
 
   stopSharing(): Promise<void> {
@@ -110,7 +115,7 @@ export class Residence {
     const [result] = await Promise.allSettled([call()]);
     const outcome = await this.home.syncer.sync();
     if (result.status === 'rejected' && !(outcome === 'synced' && isDone())) throw result.reason;
-    await this.registration.amend({ invite: null });
+    await this.discardInvite();
   }
 }
 

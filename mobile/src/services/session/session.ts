@@ -188,7 +188,8 @@ export class Session {
     else this.show({ stage: 'firstSync', home });
 
     this.stopWatching = home.syncer.status.subscribe((status, before) => {
-      if (status.outcome === before.outcome && status.syncedAt === before.syncedAt) return;
+      const { outcome, syncedAt, roster } = status;
+      if (outcome === before.outcome && syncedAt === before.syncedAt && roster === before.roster) return;
       this.inTurn(() => this.afterSync(residence)).catch((error: unknown) => this.show({ stage: 'failed', error }));
     });
     home.keepInSync();
@@ -201,7 +202,13 @@ export class Session {
     if (outcome === 'removed') return this.wipe(membership.parting ?? 'removed');
     if (outcome !== 'synced') return;
     await residence.stay();
-    if (this.state.getState().stage !== 'firstSync') return;
+    const { stage } = this.state.getState();
+    // An accepted invite would otherwise be shown as expired once the partner has left.
+    if (stage === 'open' && membership.invite && hasPartner(home)) {
+      await residence.discardInvite();
+      this.showOpen(residence);
+    }
+    if (stage !== 'firstSync') return;
     if (hasArrived(home)) this.moveIn(residence);
     else if (isVoid(home)) await this.wipe(null);
   }

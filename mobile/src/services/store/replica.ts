@@ -30,6 +30,7 @@ export class Replica {
   private readonly listeners = new Set<(change: Change) => void>();
   private readonly editedKinds = new Set<string>();
   private batchDepth = 0;
+  private isClosed = false;
 
   private constructor(
     readonly kinds: readonly Kind[],
@@ -113,8 +114,9 @@ export class Replica {
     await this.save();
   }
 
-  /** Resolves once every edit so far is in storage. */
+  /** Resolves once every edit so far is in storage. A no-op after `close()`. */
   async save(): Promise<void> {
+    if (this.isClosed) return;
     try {
       await this.writer.flush();
       if (this.status.getState().isSaveFailing) this.status.setState({ isSaveFailing: false });
@@ -122,6 +124,16 @@ export class Replica {
       this.status.setState({ isSaveFailing: true });
       throw error;
     }
+  }
+
+  /**
+   * Flushes pending writes and disables later ones. A stale callback can still hold this replica, and its write would
+   * restore a page after a wipe or overwrite the same page of the next household.
+   */
+  async close(): Promise<void> {
+    const lastSave = this.save();
+    this.isClosed = true;
+    await Promise.allSettled([lastSave]);
   }
 
   private changeTable({ content }: Edit): Table {
