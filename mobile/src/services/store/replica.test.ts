@@ -129,6 +129,24 @@ describe('a partner with a newer app', () => {
   });
 });
 
+describe('an app update that adds a field with a default', () => {
+  const taggedKind = { ...noteKind, schema: noteKind.schema.extend({ tags: z.array(z.string()).default([]) }) };
+
+  it('applies the default to stored records', async () => {
+    const { storage, ids } = await withNotes(1);
+    const { records } = await launch(storage, [taggedKind]);
+    expect(records.get(taggedKind, ids[0])).toMatchObject({ text: 'Note 0', tags: [] });
+  });
+
+  it('leaves the queue unchanged', async () => {
+    const { storage, replica, records, ids } = await withNotes(2);
+    records.update(noteKind, ids[1], { text: 'Changed' });
+    await replica.save();
+    const updated = await launch(storage, [taggedKind]);
+    expect([...updated.replica.unsent()]).toMatchObject([{ id: ids[1] }]);
+  });
+});
+
 describe('the stored format', () => {
   it('resumes at the migration that a kill cut short', async () => {
     const { storage } = await launch();

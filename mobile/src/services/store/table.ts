@@ -1,3 +1,4 @@
+import { z } from 'zod';
 import type { Edit, Entry } from './entry';
 import { Grouping } from './grouping';
 import type { Kind, RecordIndex, Stored } from './kind';
@@ -20,8 +21,11 @@ export class Table {
     pages: readonly PageText[],
   ) {
     this.shelf = new Shelf(pages);
-    for (const entry of this.shelf.entries()) this.track(entry);
-    for (const id of [...this.held]) this.checkAgain(id);
+    const fieldNames = kind?.schema instanceof z.ZodObject ? Object.keys(kind.schema.shape) : [];
+    for (const entry of [...this.shelf.entries()]) {
+      if (entry.held || hasMissingField(entry, fieldNames)) this.revalidateEntry(entry);
+      else this.track(entry);
+    }
   }
 
   get(id: string): Stored<object> | undefined {
@@ -78,12 +82,9 @@ export class Table {
     return grouping;
   }
 
-  private checkAgain(id: string): void {
-    const entry = this.shelf.get(id);
-    if (!entry) return;
-    const { held, ...rest } = entry;
-    const checked = this.check(rest);
-    if (!checked.held) this.put(checked);
+  /** Applies the current schema to an entry that an earlier version of the app stored. */
+  private revalidateEntry({ held, ...entry }: Entry): void {
+    this.put(this.check(entry));
   }
 
   private trackQueue(entry: Entry): void {
@@ -111,6 +112,10 @@ export class Table {
       if (after) sums.addRecord(after);
     }
   }
+}
+
+function hasMissingField({ deleted, content }: Entry, fieldNames: readonly string[]): boolean {
+  return !deleted && fieldNames.some((name) => !(name in content.fields));
 }
 
 function toRecord({ id, updatedAt, content: { fields, author, createdAt } }: Entry): Stored<object> {
