@@ -1,3 +1,6 @@
+/** A lower-case UUID: the only id format that the server accepts. */
+export const ID_PATTERN = /^[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-[\da-f]{4}-[\da-f]{12}$/;
+
 /** What the server can see of a record. The seal covers all of it, so none of it can be changed unnoticed. */
 export interface Stamp {
   id: string;

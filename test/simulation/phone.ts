@@ -5,6 +5,12 @@ import { z } from 'zod';
 
 export const noteKind = defineKind({ name: 'note', version: 1, schema: z.object({ text: z.string() }) });
 
+/** A UUID-shaped id that depends only on `seed`. */
+function createSeededId(seed) {
+  const digest = createHash('md5').update(seed).digest('hex');
+  return digest.replace(/^(.{8})(.{4})(.{4})(.{4})/, '$1-$2-$3-$4-');
+}
+
 /** The real store and sync, with the history deciding what the timers, the socket and the system would. */
 export class SimulatedPhone {
   home;
@@ -20,7 +26,7 @@ export class SimulatedPhone {
     private readonly ledger,
   ) {
     // Ties go by `rev`, so a history replays only if ids do.
-    const randomId = () => createHash('sha1').update(`${name}${this.counter++}`).digest('hex');
+    const randomId = () => createSeededId(`${name}${this.counter++}`);
     device.ports.cryptography = { ...device.ports.cryptography, randomId };
   }
 
@@ -40,7 +46,8 @@ export class SimulatedPhone {
     const { records, replica } = this.home;
     const notes = records.all(noteKind);
     const existing = action === 'create' ? undefined : notes[target % notes.length];
-    const id = action === 'changeShared' ? `shared${target % 2}` : (existing?.id ?? `${this.name}${this.counter++}`);
+    const { randomId } = this.device.ports.cryptography;
+    const id = action === 'changeShared' ? createSeededId(`shared${target % 2}`) : (existing?.id ?? randomId());
     const stored = () => replica.table(noteKind.name).shelf.get(id);
 
     const before = stored();

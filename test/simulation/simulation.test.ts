@@ -18,5 +18,7 @@ it.each([
   ['takes whatever arrives last', (one, other) => one.rev !== other.rev],
 ])('fails when the merge rule %s', async (_, brokenRule) => {
   vi.mocked(beats).mockImplementation(brokenRule);
-  await expect(simulate({ numRuns: 200, endOnFailure: true })).rejects.toThrow('Property failed');
+  const result = simulate({ numRuns: 200, endOnFailure: true });
+  // Any other cause is a crash of the harness, which proves nothing about the merge rule.
+  await expect(result).rejects.toHaveProperty('cause.name', 'AssertionError');
 });

@@ -1,13 +1,13 @@
 import { applyDecorators } from '@nestjs/common';
 import { ApiProperty } from '@nestjs/swagger';
+import { ID_PATTERN } from '@twofold/protocol';
 import { Matches, ValidateBy } from 'class-validator';
 
 // Each format has one spelling, because what is stored must come back exactly as it was sent.
-const ID = /^[\da-f]{8}-[\da-f]{4}-[\da-f]{4}-[\da-f]{4}-[\da-f]{12}$/;
 const INSTANT = /^\d{4}-\d\d-\d\dT\d\d:\d\d:\d\d\.\d{3}Z$/;
 
 export function isId(value: unknown): value is string {
-  return typeof value === 'string' && ID.test(value);
+  return typeof value === 'string' && ID_PATTERN.test(value);
 }
 
 export function isInstant(value: unknown): value is string {
@@ -21,7 +21,7 @@ export function isSealed(value: unknown): value is string {
 export function IsId(): PropertyDecorator {
   return applyDecorators(
     ApiProperty({ format: 'uuid' }),
-    Matches(ID, { message: '$property must be a lower-case UUID' }),
+    Matches(ID_PATTERN, { message: '$property must be a lower-case UUID' }),
   );
 }
 

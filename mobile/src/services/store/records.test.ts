@@ -24,6 +24,11 @@ async function withNote() {
 }
 
 describe('editing records', () => {
+  it.each(['shopping', 'E621E1F8-C36C-495A-93FC-0C247A3E6E5F'])('rejects the malformed id %s', async (id) => {
+    const { owner } = await withNote();
+    expect(() => owner.put(noteKind, id, { title: 'Keys' })).toThrow(`id must be a lower-case UUID, got "${id}"`);
+  });
+
   it('stores what the schema makes of a draft, with its author', async () => {
     const { owner, partner, id } = await withNote();
     expect(partner.get(noteKind, id)).toMatchObject({

@@ -1,4 +1,4 @@
-import { LIMITS, SEAL_OVERHEAD_BYTES } from '@twofold/protocol';
+import { ID_PATTERN, LIMITS, SEAL_OVERHEAD_BYTES } from '@twofold/protocol';
 import type { Clock } from '../ports/clock';
 import type { Cryptography } from '../ports/cryptography';
 import type { Unsubscribe } from '../ports/subscription';
@@ -125,6 +125,7 @@ export class Records {
   }
 
   private revise(kind: Kind, id: string, revision: Revision): void {
+    assertValidId(id);
     const previous = this.entry(kind, id);
     const updatedAt = revision.updatedAt ?? this.timeAfter(previous);
     const content: Content = {
@@ -151,6 +152,11 @@ export class Records {
     const earliest = Date.parse(previous?.updatedAt ?? SEEDED_AT) + 1;
     return new Date(Math.max(this.ports.clock.now(), earliest)).toISOString();
   }
+}
+
+// The server answers 400 to a whole push for one malformed id, which would block the queue permanently.
+function assertValidId(id: string): void {
+  if (!ID_PATTERN.test(id)) throw new Error(`id must be a lower-case UUID, got "${id}"`);
 }
 
 function assertSealable(content: Content): void {
