@@ -33,18 +33,19 @@ export function ListScreen({ route: { params } }: ScreenProps<'List'>): ReactEle
 function OpenList({ list, params }: { list: List; params: Routes['List'] }): ReactElement {
   const items = useItemsOn(list.id);
   const { settled, settleNow } = useSettledItems(items);
-  const [addedId, setAddedId] = useState<string | null>(null);
+  const [highlightId, setHighlightId] = useState<string | null>(null);
   const field = useRef<TextInput>(null);
   useKeepAwake();
 
   // Every visit brings new parameters, also one that returns to this screen.
   useEffect(() => {
     if (params.startTyping) field.current?.focus();
+    setHighlightId(params.highlightId ?? null);
   }, [params]);
 
-  function showAdded(itemId: string): void {
+  function handleAdded(itemId: string): void {
     settleNow();
-    setAddedId(itemId);
+    setHighlightId(itemId);
   }
 
   return (
@@ -52,12 +53,12 @@ function OpenList({ list, params }: { list: List; params: Routes['List'] }): Rea
       title={list.name}
       scroll={false}
       actions={<ListMenu list={list} items={items} />}
-      footer={<QuickAdd listId={list.id} field={field} onAdded={showAdded} />}
+      footer={<QuickAdd listId={list.id} field={field} onAdded={handleAdded} />}
     >
       {items.length > 0 ? (
         <>
           <ListProgress list={list} items={items} />
-          <ItemSections list={list} items={settled} highlightId={addedId} />
+          <ItemSections list={list} items={settled} highlightId={highlightId} />
         </>
       ) : (
         <EmptyState

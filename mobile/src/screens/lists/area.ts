@@ -9,7 +9,7 @@ import { ListsScreen } from './ListsScreen';
 declare module '../../navigation/routes' {
   interface Routes {
     Lists: undefined;
-    List: { listId: string; startTyping?: boolean };
+    List: { listId: string; startTyping?: boolean; highlightId?: string };
     ListForm: { listId: string } | undefined;
     ListItemForm: { itemId: string };
   }
