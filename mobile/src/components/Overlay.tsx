@@ -19,7 +19,8 @@ interface OverlayProps {
  * Dims the whole window and shows its children above it while it is mounted and its screen is in front.
  *
  * On iOS a `Modal` is presented by its nearest view controller, and UIKit refuses while that one is presenting a form
- * or still dismissing another modal. A view added straight to the window has neither limit.
+ * or still dismissing another modal. A view added straight to the window has neither limit. It also stays above
+ * system view controllers, so unmount the overlay when opening a picker, the camera or the share sheet.
  */
 export function Overlay({ label, onDismiss, children }: OverlayProps): ReactElement | null {
   const styles = useStyles();

@@ -11,6 +11,8 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 
   const [question, setQuestion] = useState<Question | null>(null);
   const settle = useRef<(isConfirmed: boolean) => void>(null);
+  // A caller that still awaits an answer at unmount receives false.
+  useEffect(() => () => settle.current?.(false), []);
 
   const confirm = useCallback<Confirm>((next) => {
     // A question that another replaces counts as declined, so a double tap acts once.

@@ -39,6 +39,8 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
         keyboardVerticalOffset={-insets.bottom}
         style={[styles.room, { paddingTop: insets.top }]}
       >
+        {/* Above the sheet, whose last rows it would otherwise cover. */}
+        <ToastOutlet placement="inline" />
         <Animated.View style={[styles.sheet, !scroll && styles.fill, { paddingBottom: insets.bottom }, placement]}>
           <GestureDetector gesture={gesture}>
             <View collapsable={false}>
@@ -50,7 +52,6 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
             <RowSetting value="alone">
               {scroll ? <Scroller contentContainerStyle={styles.content}>{children}</Scroller> : children}
             </RowSetting>
-            <ToastOutlet />
           </View>
           {footer ? <View style={styles.content}>{footer}</View> : null}
         </Animated.View>

@@ -9,25 +9,32 @@ import { themedStyles } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
 
+interface ToastOutletProps {
+  /** `floating` overlays the bottom of the parent; `inline` takes space in its layout. */
+  placement?: 'floating' | 'inline';
+}
+
 /**
- * Shows the toast at the bottom of its parent, while that is in front. Every frame and sheet has one, which keeps the
+ * Renders the toast while the parent is the topmost view. Every frame and sheet has one, which keeps the
  * toast above native modals and clear of footers, tabs and the keyboard without measuring any of them.
  */
-export function ToastOutlet(): ReactElement | null {
+export function ToastOutlet({ placement = 'floating' }: ToastOutletProps): ReactElement | null {
   const id = useId();
   const toasts = useToasts();
   const isFocused = useIsScreenFocused();
   useEffect(() => (isFocused ? toasts.addOutlet(id) : undefined), [id, isFocused, toasts]);
   const toast = useStore(toasts.state, (state) => (state.outlets.at(-1) === id ? state.toast : null));
 
-  return toast && <ToastBar message={toast.message} onUndo={toast.onUndo && (() => toasts.undo())} />;
+  return (
+    toast && <ToastBar placement={placement} message={toast.message} onUndo={toast.onUndo && (() => toasts.undo())} />
+  );
 }
 
-function ToastBar({ message, onUndo }: Toast): ReactElement {
+function ToastBar({ message, onUndo, placement }: Toast & Required<ToastOutletProps>): ReactElement {
   const styles = useStyles();
   const fadeIn = useFadeIn();
   return (
-    <Animated.View role="status" style={[styles.toast, !onUndo && styles.passive, fadeIn]}>
+    <Animated.View role="status" style={[styles.toast, styles[placement], !onUndo && styles.passive, fadeIn]}>
       <Text numberOfLines={3} style={[styles.inverse, styles.message]}>
         {message}
       </Text>
@@ -43,11 +50,9 @@ function ToastBar({ message, onUndo }: Toast): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
+  floating: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, bottom: spacing.sm },
+  inline: { marginHorizontal: spacing.gutter, marginVertical: spacing.sm },
   toast: {
-    position: 'absolute',
-    left: spacing.gutter,
-    right: spacing.gutter,
-    bottom: spacing.sm,
     minHeight: sizes.control,
     flexDirection: 'row',
     alignItems: 'center',

@@ -1,6 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Frame } from '../../components/Frame';
+import { OverlayProvider } from '../../components/OverlayProvider';
 import { HomeProvider } from '../../context/HomeContext';
 import { useSessionState } from '../../context/SessionContext';
 import type { SessionState } from '../../services/session/state';
@@ -39,7 +40,8 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
       case 'open':
         return (
           <HomeProvider key={state.home.records.memberId} value={state.home}>
-            {state.stage === 'open' ? children : <FirstSyncScreen />}
+            {/* Scoped to the household, so that its toast and confirmation unmount with it. */}
+            <OverlayProvider>{state.stage === 'open' ? children : <FirstSyncScreen />}</OverlayProvider>
           </HomeProvider>
         );
     }
