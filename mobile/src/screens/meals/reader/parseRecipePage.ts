@@ -1,8 +1,9 @@
 import { listJsonLdNodes } from './jsonLd';
-import type { ParsedRecipe } from './parsedRecipe';
+import type { ParsedRecipe, RecipeContent } from './parsedRecipe';
 import { readRecipeFields } from './recipeFields';
 import { scanPage } from './scanPage';
 import { isRecipeNode } from './schemaNode';
+import { readVisibleRecipe } from './visibleRecipe';
 
 /** Collection pages list many recipes, and the page's own comes first. */
 const MAX_CANDIDATE_COUNT = 20;
@@ -12,19 +13,34 @@ export function parseRecipePage(html: string, url: string): ParsedRecipe | null 
   const { jsonLdScripts, microdataItems, openGraph } = scanPage(html);
   const nodes = [...listJsonLdNodes(jsonLdScripts), ...microdataItems].filter(isRecipeNode);
   const candidates = nodes.slice(0, MAX_CANDIDATE_COUNT).map(readRecipeFields);
-  const recipe =
-    candidates.find(({ ingredients }) => ingredients.length > 0) ?? candidates.find(({ steps }) => steps.length > 0);
+  let recipe = candidates.find(({ ingredients }) => ingredients.length > 0) ?? candidates[0];
   if (!recipe) return null;
 
   // Some pages describe one recipe twice, each time in part.
-  const copies = [recipe, ...candidates.filter(({ title }) => title === recipe.title || title === '')];
-  const imageUrl = copies.find((copy) => copy.imageUrl)?.imageUrl ?? openGraph.get('og:image');
+  for (const candidate of candidates) {
+    if (candidate.title === recipe.title) recipe = fillMissingFields(recipe, candidate);
+  }
+  if (!isComplete(recipe)) recipe = fillMissingFields(recipe, readVisibleRecipe(html));
+  if (recipe.ingredients.length === 0 && recipe.steps.length === 0) return null;
+
+  const imageUrl = recipe.imageUrl ?? openGraph.get('og:image');
   return {
+    ...recipe,
     title: recipe.title || (openGraph.get('og:title') ?? ''),
-    ingredients: recipe.ingredients,
-    steps: copies.find(({ steps }) => steps.length > 0)?.steps ?? [],
-    servings: copies.find(({ servings }) => servings !== null)?.servings ?? null,
     imageUrl: imageUrl ? resolveHttpUrl(imageUrl, url) : null,
+  };
+}
+
+function isComplete({ ingredients, steps, servings }: ParsedRecipe): boolean {
+  return ingredients.length > 0 && steps.length > 0 && servings !== null;
+}
+
+function fillMissingFields(recipe: ParsedRecipe, source: RecipeContent): ParsedRecipe {
+  return {
+    ...recipe,
+    ingredients: recipe.ingredients.length > 0 ? recipe.ingredients : source.ingredients,
+    steps: recipe.steps.length > 0 ? recipe.steps : source.steps,
+    servings: recipe.servings ?? source.servings,
   };
 }
 

@@ -1,6 +1,22 @@
 import { extractLines } from './htmlText';
 import { parseServings, type ParsedRecipe } from './parsedRecipe';
+import { cleanIngredients, cleanSteps } from './recipeLines';
 import { getValues, isSchemaNode, type SchemaNode } from './schemaNode';
+
+/** The UN/CEFACT codes that schema.org's `unitCode` uses for kitchen units. */
+const UNITS_BY_CODE = new Map(
+  Object.entries({
+    GRM: 'g',
+    KGM: 'kg',
+    MLT: 'ml',
+    LTR: 'l',
+    ONZ: 'oz',
+    LBR: 'lb',
+    G21: 'cup',
+    G24: 'tbsp',
+    G25: 'tsp',
+  }),
+);
 
 /** Reads the fields of one schema.org Recipe, from either JSON-LD or microdata. */
 export function readRecipeFields(recipe: SchemaNode): ParsedRecipe {
@@ -9,8 +25,8 @@ export function readRecipeFields(recipe: SchemaNode): ParsedRecipe {
   const steps = getValues(recipe, 'recipeinstructions', 'recipeinstruction', 'instructions', 'step');
   return {
     title: readProperty(recipe, 'name', 'headline'),
-    ingredients: flattenLists(ingredients).flatMap(readIngredientLines),
-    steps: flattenLists(steps).flatMap(readStepLines),
+    ingredients: cleanIngredients(flattenLists(ingredients).flatMap(readIngredientLines)),
+    steps: cleanSteps(flattenLists(steps).flatMap(readStepLines)),
     servings: yields.find((servings) => servings !== null) ?? null,
     imageUrl: getValues(recipe, 'image', 'photo', 'thumbnailurl').map(readUrl).find(Boolean) ?? null,
   };
@@ -49,7 +65,16 @@ function flattenLists(values: readonly unknown[], visited = new Set<SchemaNode>(
 }
 
 function readIngredientLines(ingredient: unknown): string[] {
-  return readLines(ingredient);
+  const isSplitIntoParts = isSchemaNode(ingredient) && getValues(ingredient, 'text', '@value', '@html').length === 0;
+  if (!isSplitIntoParts) return readLines(ingredient);
+  const name = readProperty(ingredient, 'name', 'ingredient');
+  const [quantity] = getValues(ingredient, 'requiredquantity', 'quantity', 'amount', 'value');
+  const unit = readUnit(isSchemaNode(quantity) ? quantity : ingredient);
+  return [[readText(quantity), unit, name].filter(Boolean).join(' ')];
+}
+
+function readUnit(quantity: SchemaNode): string {
+  return readProperty(quantity, 'unittext', 'unit') || (UNITS_BY_CODE.get(readProperty(quantity, 'unitcode')) ?? '');
 }
 
 function readStepLines(step: unknown): string[] {

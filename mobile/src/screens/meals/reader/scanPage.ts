@@ -1,9 +1,7 @@
 import { Parser } from 'htmlparser2';
+import { MAX_ELEMENT_DEPTH } from './htmlText';
 import { MicrodataCollector } from './microdata';
 import type { SchemaNode } from './schemaNode';
-
-/** Browsers stop nesting at 512. The parser's cost per tag grows with the depth. */
-const MAX_ELEMENT_DEPTH = 1000;
 
 export interface PageMarkup {
   jsonLdScripts: string[];
