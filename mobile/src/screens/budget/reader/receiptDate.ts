@@ -37,10 +37,12 @@ const START = '(?<!\\d|\\d[-/.]|[a-z][-/])';
 const YEAR_FIRST = new RegExp(`${START}(20\\d{2})([-/.])(\\d{1,2}|${MONTH})\\2(\\d{1,2})${END}`, 'g');
 const NUMERIC = new RegExp(`${START}(\\d{1,2}) ?([-/.]) ?(\\d{1,2}) ?\\2 ?${YEAR}`, 'g');
 /** Distinctive enough to be found directly after other digits. */
-const NUMERIC_IN_FULL = /(\d{2})([-/.])(\d{2})\2(20\d{2})/g;
+const NUMERIC_IN_FULL = /(\d{2})([-/.])(\d{2})\2(20\d{2})(?!:\d)/g;
 const DAY_THEN_NAME = new RegExp(`(?<!\\d)(\\d{1,2})(?:st|nd|rd|th|er)?${GAP}(${MONTH})${GAP}${YEAR}`, 'g');
 const NAME_THEN_DAY = new RegExp(`(${MONTH})${GAP}(\\d{1,2})(?:st|nd|rd|th)?(?:[-/., ]{1,2}|(?='|20))${YEAR}`, 'g');
+const COMPACT_AFTER_LABEL = /(?:date|datum|data|fecha)\D{0,9}(20\d{2})(\d{2})(\d{2})/g;
 
+const TIME_OR_DATE_LABEL = /\d[:h][0-5]\d|date|datum|data|fecha/;
 /** Matches the text before a deadline, with its spaces removed. */
 const DEADLINE = new RegExp(
   '(return|refund|exchange|expir|valid|until|thru|before|redeem|gultig|umtausch|ruckgabe|bis$|biszum|jusqu|valable|' +
@@ -77,17 +79,19 @@ function findMatches(row: string, isMonthFirst: boolean): { index: number; readi
     ...matchPattern(NUMERIC, getNumericReadings),
     ...matchPattern(DAY_THEN_NAME, (day, month, year) => [[year, month, day]]),
     ...matchPattern(NAME_THEN_DAY, (month, day, year) => [[year, month, day]]),
+    ...matchPattern(COMPACT_AFTER_LABEL, (year, month, day) => [[year, month, day]]),
   ].sort((a, b) => a.index - b.index);
 }
 
-/** The first date in `rows` that can be the day of the purchase. */
+/** The first date in `rows` that can be the day of the purchase. One beside a time or a date label comes first. */
 export function findDate(rows: readonly string[], { locale, today }: DateOptions): PlainDate | null {
   // The shop may be in a time zone that is a day ahead.
   const latestDate = addDays(today, 1);
   const isPlausible = (date: string): boolean =>
     plainDateSchema.safeParse(date).success && date >= EARLIEST_DATE && date <= latestDate;
+  const foldedRows = rows.map(fold);
 
-  for (const row of rows.map(fold)) {
+  for (const row of [...foldedRows.filter((text) => TIME_OR_DATE_LABEL.test(text)), ...foldedRows]) {
     for (const { index, readings } of findMatches(row, MONTH_FIRST_LOCALE.test(locale))) {
       const date = readings.map(formatDate).find(isPlausible);
       if (date && !DEADLINE.test(row.slice(0, index).replaceAll(' ', ''))) return date;

@@ -17,27 +17,34 @@ export const TOTAL = matchAny(`
 
 /** A sum of something other than the whole purchase. */
 export const PARTIAL_SUM = matchAny(`
-  s[uv]b.?t[oq]t zwischen soustotal tussentot parziale imponib netto totalht$ horstax excl before totalnet$
+  s[uv]b.?t[oq]t zwischen soustotal tussentot parziale imponib netto(?!t|a|da) totalht$ horstax excl before totalnet$
   saving saved discount disc$ coupon voucher promo rabatt erspar gespart remise reduction avantage economi
   sconto risparm descuento ahorr korting voordeel bespaar
-  points punkte punti puntos punten qty quantity totalitem itemcount numberof suggest
+  points punkte punti puntos punten qty quantity totalitem itemcount numberof
+  suggest ^percent (tip|gratuity).*total
 `);
 
 export const TAX = matchAny('tax(?!i) (?<!pri)vat gst hst mwst ust$ steuer tva iva$ ^iva btw');
 
 /** Marks a total as the one with tax or discounts applied. */
-export const INCLUSIVE = matchAny('inc inkl after with ttc brutto compres coniva');
+export const INCLUSIVE = matchAny('inc(?!e) inkl after with(tax|vat|gst) ttc brutto compres coniva');
 
-export const ROUNDING = matchAny('round rnd rundung gerundet arrondi arrotond redonde afrond afgerond');
+export const ROUNDING = matchAny(
+  '(?<![gr])round(ing|ed|adj|off|.?total|$) ^rnd rundung gerundet arrondi arrotond redonde afrond afgerond',
+);
 
-export const TIP = matchAny('^tip gratuity trinkgeld pourboire mancia propina fooi');
+export const TIP = matchAny('^tips?(amount)?$ gratuity trinkgeld pourboire mancia propina fooi');
 
 export const CHANGE = matchAny(`
   (?<!ex)change cashback ruckgeld wechselgeld zuruck retour rendu monnaie ^resto cambio devol wisselgeld terug
 `);
 
-export const PAYMENT = matchAny(`
-  cash(?!ier) tend paid payment received card visa master maestro amex debit credit contactless
-  ^bar(geld|zahlung)?(eur|euro|chf)?$ ^geg karte especes carte ^cb recu paiement
-  contant pagamento pagato bancomat efectivo entrega tarjeta ^pin(nen)?$ betaald
+export const CARD = matchAny(
+  'card visa master maestro amex debit credit contactless karte carte ^cb bancomat tarjeta ^pin(nen)?$',
+);
+
+/** Money handed over, which may exceed the total. */
+export const CASH = matchAny(`
+  cash(?!ier|ew) tend(?!erloin) paid payment received ^bar(geld|zahlung)?(eur|euro|chf)?$ ^geg especes recu paiement
+  contant pagamento pagato efectivo entrega betaald
 `);
