@@ -13,7 +13,7 @@ test('with no signal, the real entry gets from onboarding to a saved list, and t
 
   await pressControl('Lists', 'tab');
   await pressControl(/^Shopping, 0 open items/);
-  await userEvent.type(await screen.findByLabelText('Add an item'), '2 l Milk', { submitEditing: true });
+  await userEvent.type(await screen.findByPlaceholderText(/^Add/), '2 l Milk', { submitEditing: true });
   await pressControl('Milk', 'checkbox');
 
   expect(await screen.findByRole('checkbox', { name: 'Milk', checked: true })).toBeOnTheScreen();

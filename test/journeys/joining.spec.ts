@@ -1,79 +1,47 @@
 import { expect, test, type Phone } from '../support';
-
-const button = ({ page }: Phone, name: string | RegExp) => page.getByRole('button', { name, exact: true });
-const heading = ({ page }: Phone, name: string) => page.getByRole('heading', { name, exact: true });
-const field = ({ page }: Phone, name: string) => page.getByRole('textbox', { name });
-const confirm = ({ page }: Phone, name: string) =>
-  page.getByRole('dialog').getByRole('button', { name, exact: true }).click();
-
-//HELPERS
-async function createHousehold(phone: Phone, name = 'Rose Cottage', who = 'Ada') {
-  await button(phone, 'Create a household').click();
-  await field(phone, 'Household name').fill(name);
-  await field(phone, 'Your name').fill(who);
-  await button(phone, 'Create household').click();
-  await expect(heading(phone, 'Today at home')).toBeVisible();
-}
-
-async function createInvite(phone: Phone) {
-  await openInvitePage(phone);
-  await button(phone, 'Create invite').click();
-  return (await phone.lastSharedText()).split('\n')[1];
-}
-
-async function acceptInvite(phone: Phone, link: string, name = 'Ben') {
-  await phone.openLink(link);
-  await field(phone, 'Your name').fill(name);
-  await button(phone, 'Accept invite').click();
-  await expect(heading(phone, 'Today at home')).toBeVisible();
-}
-//END
-
-async function openInvitePage(phone: Phone) {
-  await phone.openModule('Settings');
-  await button(phone, /^Invite your partner/).click();
-}
+import { acceptInvite, createHousehold, createInvite, openInvitePage } from '../support/household';
+import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
 
 async function openShopping(phone: Phone) {
   await phone.openModule('Lists');
-  await button(phone, /^Shopping,/).click();
+  await getButton(phone, /^Shopping,/).click();
 }
 
 async function addToShopping(phone: Phone, ...items: string[]) {
   await openShopping(phone);
   for (const item of items) {
-    await field(phone, 'Add an item').fill(item);
-    await field(phone, 'Add an item').press('Enter');
+    await getTextbox(phone, 'Add an item').fill(item);
+    await getTextbox(phone, 'Add an item').press('Enter');
     await expect(phone.page.getByRole('checkbox', { name: item })).toBeVisible();
   }
 }
 
 async function endMembership(phone: Phone, actionLabel: string) {
   await phone.openModule('Settings');
-  await button(phone, actionLabel).click();
-  await confirm(phone, actionLabel);
+  await getButton(phone, actionLabel).click();
+  await confirmDialog(phone, actionLabel);
 }
 
 async function expectRefusal(phone: Phone, link: string, title: string) {
   await phone.openLink(link);
-  await expect(heading(phone, title)).toBeVisible();
-  await button(phone, 'Close').click();
+  await expect(getHeading(phone, title)).toBeVisible();
+  await getButton(phone, 'Close').click();
 }
 
 const COUNT_HOUSEHOLDS = 'SELECT count(*)::int FROM households';
 
 test('Acceptance 1: onboarding leads to an empty dashboard and a Shopping list', async ({ phone }) => {
-  await button(phone, 'Create a household').click();
+  await getButton(phone, 'Create a household').click();
   await expect(phone.page.getByText('The server answers')).toBeVisible();
-  await button(phone, 'Create household').click();
+  await getButton(phone, 'Create household').click();
   await expect(phone.page.getByRole('alert')).toHaveText(['Give your household a name.', 'Enter a name.']);
-  await button(phone, 'Back').click();
+  await getButton(phone, 'Back').click();
 
   await createHousehold(phone);
   await phone.restart();
-  await expect(heading(phone, 'Make yourselves at home')).toBeVisible();
+  await expect(getHeading(phone, 'Make yourselves at home')).toBeVisible();
   await phone.openModule('Lists');
-  await expect(button(phone, 'Shopping, 0 open items')).toBeVisible();
+  await expect(getButton(phone, 'Shopping, 0 open items')).toBeVisible();
 });
 
 test('Acceptance 2: the partner taps the link and sees the items, and the invite is gone', async ({ newPhone }) => {
@@ -82,20 +50,20 @@ test('Acceptance 2: the partner taps the link and sees the items, and the invite
   await addToShopping(ada, 'Milk', 'Bread', 'Lemons');
   await ben.restart(await createInvite(ada));
 
-  await expect(heading(ben, 'Join Rose Cottage')).toBeVisible();
+  await expect(getHeading(ben, 'Join Rose Cottage')).toBeVisible();
   await expect(ben.page.getByText('Ada invited you')).toBeVisible();
   await expect(ben.page.getByRole('radio', { name: 'Teal' })).toBeHidden();
-  await field(ben, 'Your name').fill('Ben');
-  await button(ben, 'Accept invite').click();
+  await getTextbox(ben, 'Your name').fill('Ben');
+  await getButton(ben, 'Accept invite').click();
   await openShopping(ben);
   await expect(ben.page.getByRole('checkbox')).toHaveCount(3, { timeout: 30_000 });
 
-  await expect(heading(ada, 'Ben has joined')).toBeVisible();
-  await button(ada, 'Done').click();
+  await expect(getHeading(ada, 'Ben has joined')).toBeVisible();
+  await getButton(ada, 'Done').click();
   await ben.openModule('Settings');
   for (const phone of [ada, ben]) {
-    await expect(heading(phone, 'People')).toBeVisible();
-    await expect(button(phone, /^Invite your partner/)).toBeHidden();
+    await expect(getHeading(phone, 'People')).toBeVisible();
+    await expect(getButton(phone, /^Invite your partner/)).toBeHidden();
   }
 });
 
@@ -104,11 +72,11 @@ test('a household made with no signal syncs later', async ({ phone, newPhone }) 
   await createHousehold(phone);
   await addToShopping(phone, 'Milk');
   await openInvitePage(phone);
-  await button(phone, 'Create invite').click();
+  await getButton(phone, 'Create invite').click();
   await expect(phone.page.getByRole('alert')).toContainText('The server did not answer');
 
   await phone.setAirplaneMode(false);
-  await button(phone, 'Create invite').click();
+  await getButton(phone, 'Create invite').click();
   const ben = await newPhone();
   await acceptInvite(ben, await phone.lastSharedText());
   await openShopping(ben);
@@ -119,17 +87,17 @@ test('a wrong server address can be mended, also after creating', async ({ newPh
   for (const isCreated of [false, true]) {
     const phone = await newPhone({ serverUrl: `${stack.serverUrl}/typo` });
     if (isCreated) await createHousehold(phone).then(() => openInvitePage(phone));
-    else await button(phone, 'Create a household').click();
+    else await getButton(phone, 'Create a household').click();
     await expect(phone.page.getByText('The server does not answer')).toBeVisible();
 
-    await button(phone, 'Change').click();
-    await field(phone, 'Server address').fill('our server');
-    await button(phone, 'Use this server').click();
+    await getButton(phone, 'Change').click();
+    await getTextbox(phone, 'Server address').fill('our server');
+    await getButton(phone, 'Use this server').click();
     await expect(phone.page.getByRole('alert')).toContainText('Enter an address');
-    await field(phone, 'Server address').fill(` ${new URL(stack.serverUrl).host}/ `);
-    await button(phone, 'Use this server').click();
+    await getTextbox(phone, 'Server address').fill(` ${new URL(stack.serverUrl).host}/ `);
+    await getButton(phone, 'Use this server').click();
 
-    if (isCreated) await expect(heading(phone, 'Today at home')).toBeVisible();
+    if (isCreated) await expect(getHeading(phone, 'Today at home')).toBeVisible();
     if (isCreated) expect(await createInvite(phone)).toContain('/join/');
     else await expect(phone.page.getByText('The server answers')).toBeVisible();
   }
@@ -141,29 +109,29 @@ test('an invite is kept, and can be copied, pasted, scanned and withdrawn', asyn
   await ada.restart();
   await openInvitePage(ada);
   await expect(ada.page.getByRole('img', { name: 'Invite QR code' })).toBeVisible();
-  await button(ada, 'Copy link').click();
+  await getButton(ada, 'Copy link').click();
   await expect.poll(() => ada.copiedText()).toBe(link);
 
   const ben = await newPhone();
-  await button(ben, 'Join with an invite').click();
-  await field(ben, 'Invite link').fill('See you at six');
-  await button(ben, 'Continue').click();
+  await getButton(ben, 'Join with an invite').click();
+  await getTextbox(ben, 'Invite link').fill('See you at six');
+  await getButton(ben, 'Continue').click();
   await expect(ben.page.getByRole('alert')).toHaveText('That is not a Twofold invite.');
   await ben.page.evaluate((text) => navigator.clipboard.writeText(text), `Here it is (${link}). x`);
-  await button(ben, 'Paste link').click();
-  await expect(heading(ben, 'Join Rose Cottage')).toBeVisible();
-  await button(ben, 'Back').click();
-  await button(ben, 'Scan code').click();
+  await getButton(ben, 'Paste link').click();
+  await expect(getHeading(ben, 'Join Rose Cottage')).toBeVisible();
+  await getButton(ben, 'Back').click();
+  await getButton(ben, 'Scan code').click();
   await ben.scan(link);
-  await field(ben, 'Your name').fill('Ben');
+  await getTextbox(ben, 'Your name').fill('Ben');
 
-  await button(ada, 'Withdraw invite').click();
-  await confirm(ada, 'Withdraw');
+  await getButton(ada, 'Withdraw invite').click();
+  await confirmDialog(ada, 'Withdraw');
   await expect(ada.page.getByText('No invite yet')).toBeVisible();
-  await button(ben, 'Accept invite').click();
-  await expect(heading(ben, 'This invite has expired')).toBeVisible();
-  await button(ben, 'Close').click();
-  await expect(button(ben, 'Create a household')).toBeVisible();
+  await getButton(ben, 'Accept invite').click();
+  await expect(getHeading(ben, 'This invite has expired')).toBeVisible();
+  await getButton(ben, 'Close').click();
+  await expect(getButton(ben, 'Create a household')).toBeVisible();
 });
 
 test('own, damaged, unreachable and expired links each say so', async ({ phone: ada, newPhone, stack }) => {
@@ -187,13 +155,13 @@ test('a third member is turned away, also one who had the invite open', async ({
   const link = await createInvite(ada);
   const [ben, cy] = await Promise.all([newPhone(), newPhone()]);
   await cy.openLink(link);
-  await field(cy, 'Your name').fill('Cy');
+  await getTextbox(cy, 'Your name').fill('Cy');
   await acceptInvite(ben, link);
 
-  await button(cy, 'Accept invite').click();
-  await expect(heading(cy, 'This household is full')).toBeVisible();
-  await button(cy, 'Close').click();
-  await expect(button(cy, 'Create a household')).toBeVisible();
+  await getButton(cy, 'Accept invite').click();
+  await expect(getHeading(cy, 'This household is full')).toBeVisible();
+  await getButton(cy, 'Close').click();
+  await expect(getButton(cy, 'Create a household')).toBeVisible();
   await expectRefusal(cy, link, 'This invite has been used');
 });
 
@@ -207,15 +175,15 @@ test('accepting over a household with something in it asks first', async ({ phon
   const [{ count }] = await stack.sql(COUNT_HOUSEHOLDS);
 
   await ben.openLink(link);
-  await button(ben, 'Accept invite').click();
-  await confirm(ben, 'Cancel');
-  await button(ben, 'Back').click();
+  await getButton(ben, 'Accept invite').click();
+  await confirmDialog(ben, 'Cancel');
+  await getButton(ben, 'Back').click();
   await expect(ben.page.getByRole('checkbox', { name: 'Noodles' })).toBeVisible();
 
   await ben.openLink(link);
-  await button(ben, 'Accept invite').click();
-  await confirm(ben, 'Replace and join');
-  await expect(heading(ben, 'Today at home')).toBeVisible();
+  await getButton(ben, 'Accept invite').click();
+  await confirmDialog(ben, 'Replace and join');
+  await expect(getHeading(ben, 'Today at home')).toBeVisible();
   await openShopping(ben);
   await expect(ben.page.getByRole('checkbox')).toHaveAccessibleName('Milk');
   await expect.poll(() => stack.sql(COUNT_HOUSEHOLDS)).toEqual([{ count: count - 1 }]);
@@ -226,16 +194,16 @@ test('a join over an empty household asks nothing, and outlasts no signal and a 
   await createHousehold(ada);
   await createHousehold(ben, 'Bedsit', 'Ben');
   await ben.openLink(await createInvite(ada));
-  await expect(field(ben, 'Your name')).toHaveValue('Ben');
+  await expect(getTextbox(ben, 'Your name')).toHaveValue('Ben');
 
   await ben.setAirplaneMode(true);
-  await button(ben, 'Accept invite').click();
-  await expect(heading(ben, 'Not joined yet')).toBeVisible();
+  await getButton(ben, 'Accept invite').click();
+  await expect(getHeading(ben, 'Not joined yet')).toBeVisible();
   await ben.restart();
-  await expect(heading(ben, 'Not joined yet')).toBeVisible();
+  await expect(getHeading(ben, 'Not joined yet')).toBeVisible();
   await ben.setAirplaneMode(false);
-  await expect(heading(ben, 'Today at home')).toBeVisible();
-  await expect(heading(ada, 'Ben has joined')).toBeVisible();
+  await expect(getHeading(ben, 'Today at home')).toBeVisible();
+  await expect(getHeading(ada, 'Ben has joined')).toBeVisible();
 });
 
 test('someone with a partner is told to part first', async ({ couple, phone }) => {
@@ -251,10 +219,10 @@ test('stopping sharing wipes the partner, and the next invite warns', async ({ c
   await expect(partner.page.getByText('Your partner stopped sharing')).toBeVisible();
   await createHousehold(partner, 'Bedsit', 'Ben');
   await partner.openModule('Lists');
-  await expect(button(partner, 'Shopping, 0 open items')).toBeVisible();
+  await expect(getButton(partner, 'Shopping, 0 open items')).toBeVisible();
 
-  await button(owner, /^Invite your partner/).click();
-  await button(owner, 'Create invite').click();
+  await getButton(owner, /^Invite your partner/).click();
+  await getButton(owner, 'Create invite').click();
   await expect(owner.page.getByRole('dialog')).toContainText('including what you shared with Ben');
 });
 
@@ -280,5 +248,5 @@ test('erasing clears the phone and the server', async ({ phone, stack }) => {
   await expect(phone.page.getByText('Your household has been erased')).toBeVisible();
   expect(await stack.sql(COUNT_HOUSEHOLDS)).toEqual(before);
   await phone.restart();
-  await expect(button(phone, 'Create a household')).toBeVisible();
+  await expect(getButton(phone, 'Create a household')).toBeVisible();
 });
