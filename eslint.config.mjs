@@ -12,7 +12,7 @@ const areas = existsSync(screens) ? readdirSync(screens) : [];
 
 const deviceLibraries = {
   regex:
-    '^(expo(-(?!image$|linear-gradient$|status-bar$|font$).*)?|@react-native-async-storage/.*|@react-native-community/datetimepicker|react-native-(android-widget|pdf|blob-util)|@bacons/.*|axios)$',
+    '^(expo(-(?!image$|linear-gradient$|status-bar$|font$).*)?|@react-native-async-storage/.*|@react-native-documents/.*|@react-native-community/datetimepicker|react-native-(android-widget|pdf|blob-util)|@bacons/.*|axios)$',
   message: 'Reach the device through a port in services/ports.',
 };
 const entryPointParts = {

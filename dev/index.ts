@@ -12,8 +12,12 @@ import { frontPage } from './front-page/frontPage';
 import { browserBackend } from './stand-ins/browser/backend';
 import { createBrowserBrightness } from './stand-ins/browser/brightness';
 import { BrowserDatePicker } from './stand-ins/browser/BrowserDatePicker';
+import { BrowserPdfView } from './stand-ins/browser/BrowserPdfView';
 import { browserClock } from './stand-ins/browser/clock';
 import { browserCodeScanner } from './stand-ins/browser/codeScanner';
+import { createBrowserAuthentication } from './stand-ins/browser/deviceAuthentication';
+import { browserFilePicker } from './stand-ins/browser/filePicker';
+import { browserFileSharing } from './stand-ins/browser/fileSharing';
 import { browserFileStorage } from './stand-ins/browser/fileStorage';
 import { browserKeychain } from './stand-ins/browser/keychain';
 import { browserLifecycle } from './stand-ins/browser/lifecycle';
@@ -21,6 +25,7 @@ import { browserLinks } from './stand-ins/browser/links';
 import { browserNetwork } from './stand-ins/browser/network';
 import { createBrowserNotifications } from './stand-ins/browser/notifications';
 import { browserPhotos } from './stand-ins/browser/photos';
+import { createBrowserScreenProtection } from './stand-ins/browser/screenLock';
 import { openSettingsApp } from './stand-ins/browser/settingsApp';
 import { browserSharing } from './stand-ins/browser/sharing';
 import { browserStorage } from './stand-ins/browser/storage';
@@ -40,6 +45,9 @@ function standInsFor(device: Device): Ports {
     connectBackend: browserBackend(device),
     cryptography: webCryptography,
     DatePicker: BrowserDatePicker,
+    deviceAuthentication: createBrowserAuthentication(device),
+    filePicker: browserFilePicker,
+    fileSharing: browserFileSharing,
     fileStorage: browserFileStorage(device),
     haptics,
     keychain: browserKeychain(device),
@@ -47,8 +55,10 @@ function standInsFor(device: Device): Ports {
     links: browserLinks(device, openSettingsApp),
     network: browserNetwork(device),
     notifications: createBrowserNotifications(device),
+    PdfView: BrowserPdfView,
     photos: browserPhotos(device),
     region: readRegion(),
+    screenProtection: createBrowserScreenProtection(device),
     sharing: browserSharing(device),
     storage: browserStorage(device),
     textRecognizer: createBrowserTextRecognizer(device),

@@ -8,7 +8,10 @@ import { clock } from './adapters/clock';
 import { codeScanner } from './adapters/codeScanner';
 import { cryptography } from './adapters/cryptography';
 import { DatePicker } from './adapters/DatePicker';
+import { deviceAuthentication } from './adapters/deviceAuthentication';
 import { expoFileMover } from './adapters/expoFileMover';
+import { filePicker } from './adapters/filePicker';
+import { fileSharing } from './adapters/fileSharing';
 import { openFileStorage } from './adapters/fileStorage';
 import { haptics } from './adapters/haptics';
 import { httpBackend } from './adapters/httpBackend';
@@ -17,8 +20,10 @@ import { lifecycle } from './adapters/lifecycle';
 import { links } from './adapters/links';
 import { network } from './adapters/network';
 import { createNotifications } from './adapters/notifications';
+import { PdfView } from './adapters/PdfView';
 import { photos } from './adapters/photos';
 import { readRegion } from './adapters/region';
+import { screenProtection } from './adapters/screenProtection';
 import { sharing } from './adapters/sharing';
 import { openStorage } from './adapters/storage';
 import { textRecognizer } from './adapters/textRecognizer';
@@ -37,6 +42,9 @@ const ports: Ports = {
   connectBackend: httpBackend({ WebSocket, fileMover: expoFileMover }),
   cryptography,
   DatePicker,
+  deviceAuthentication,
+  filePicker,
+  fileSharing,
   fileStorage: openFileStorage(),
   haptics,
   keychain,
@@ -44,8 +52,10 @@ const ports: Ports = {
   links,
   network,
   notifications: createNotifications(),
+  PdfView,
   photos,
   region: readRegion(),
+  screenProtection,
   sharing,
   storage: openStorage(),
   textRecognizer,

@@ -1,18 +1,18 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { FileStorage } from '../src/services/ports/fileStorage';
+import { deleteTemporaryFiles } from './temporaryFiles';
 import { writeWhole } from './writeWhole';
 
 // Ids also come from the partner's phone, and must never read as a path.
 const FILE_ID = /^[\w-]+$/;
-// Where the pickers leave their copies, under the cache folder.
-const PICKER_FOLDERS = ['ImagePicker', 'ImageManipulator'];
 
 const kept = new Directory(Paths.document, 'files');
 // Beside the kept files rather than in the cache, so that moving one in is a single rename.
 const drafts = new Directory(Paths.document, 'drafts');
 
 export function openFileStorage(): FileStorage {
+  deleteTemporaryFiles();
   let draftCount = 0;
 
   async function keep(fileId: string, fill: (draft: File) => void | Promise<void>): Promise<void> {
@@ -38,7 +38,8 @@ export function openFileStorage(): FileStorage {
     uriOf: (fileId) => promised(() => fileOf(fileId).uri),
     remove: (fileId) => promised(() => discard(fileOf(fileId))),
     async removeAll() {
-      [kept, drafts, ...PICKER_FOLDERS.map((name) => new Directory(Paths.cache, name))].forEach(discard);
+      [kept, drafts].forEach(discard);
+      deleteTemporaryFiles();
       await Image.clearDiskCache();
     },
   };

@@ -21,6 +21,7 @@ describe('iOS', () => {
   test('asks for exactly these permissions, each in its own words', () => {
     expect(iosPrompts).toEqual([
       'NSCameraUsageDescription',
+      'NSFaceIDUsageDescription',
       'NSLocalNetworkUsageDescription',
       'NSPhotoLibraryUsageDescription',
     ]);
@@ -79,7 +80,11 @@ describe('Android', () => {
       'android.permission.POST_NOTIFICATIONS',
       'android.permission.RECEIVE_BOOT_COMPLETED',
       'android.permission.SCHEDULE_EXACT_ALARM',
+      'android.permission.USE_BIOMETRIC',
+      'android.permission.USE_FINGERPRINT',
       'android.permission.VIBRATE',
+      // Declared by react-native-blob-util. It cannot be blocked, since WorkManager needs it for background sync.
+      'android.permission.WAKE_LOCK',
       'android.permission.WRITE_EXTERNAL_STORAGE',
     ]);
   });

@@ -3,6 +3,7 @@ import { LinksPanel } from './LinksPanel';
 import { NotificationsPanel } from './NotificationsPanel';
 import type { Panel } from './panel';
 import { PermissionsPanel } from './PermissionsPanel';
+import { ScreenLockPanel } from './ScreenLockPanel';
 import { SystemPanel } from './SystemPanel';
 
 export const panels: readonly Panel[] = [
@@ -10,5 +11,6 @@ export const panels: readonly Panel[] = [
   { title: 'Open a link', icon: 'link', startsOpen: true, Controls: LinksPanel },
   { title: 'Notifications', icon: 'bell', Controls: NotificationsPanel },
   { title: 'Clock', icon: 'clock', Controls: ClockPanel },
+  { title: 'Screen lock', icon: 'lock', Controls: ScreenLockPanel },
   { title: 'Permissions', icon: 'shield', Controls: PermissionsPanel },
 ];

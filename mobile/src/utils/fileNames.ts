@@ -1,6 +1,6 @@
 const EXTENSION_PATTERN = /^(.+)\.([a-z\d]{1,10})$/is;
-// Path separators, characters that Windows reserves, control characters and bidirectional overrides.
-const UNSAFE_CHARACTERS = /[/\\:*?"<>|\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
+// Path separators, characters that Windows reserves or that java.net.URI rejects, controls and bidi overrides.
+const UNSAFE_CHARACTERS = /[/\\:*?"<>|[\]^\p{Cc}\u202a-\u202e\u2066-\u2069]/gu;
 // File systems allow 255 bytes. The remainder is for the extension and for a suffix that a receiver may add.
 const MAX_STEM_BYTES = 200;
 

@@ -19,6 +19,8 @@ jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   measureItemLayout: () => ({ x: 0, y: 0, width: 390, height: 58 }),
 }));
 
+jest.mock('react-native-pdf', () => ({ __esModule: true, default: () => null }));
+
 jest.mock('@react-native-community/datetimepicker', () => ({
   __esModule: true,
   default: () => null,
