@@ -1,0 +1,50 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../../components/Button';
+import { StoredImage } from '../../../components/StoredImage';
+import { Text } from '../../../components/Text';
+import { useToday } from '../../../hooks/useToday';
+import { themedStyles } from '../../../theme';
+import { formatDueDate } from '../rules/labels';
+import type { PlantStatus } from '../rules/status';
+
+interface PlantTileProps {
+  status: PlantStatus;
+  onWater: () => void;
+}
+
+/** A half-width item of the carousel on Today. */
+export function PlantTile({ status: { plant, dueDate, isDue }, onWater }: PlantTileProps): ReactElement {
+  const styles = useStyles();
+  const today = useToday();
+
+  return (
+    <View style={styles.tile}>
+      <View style={styles.header}>
+        <StoredImage fileId={plant.photoId} label={`Photo of ${plant.name}`} icon="feather" iconTone="done" />
+        <View style={styles.text}>
+          <Text variant="strong" numberOfLines={1}>
+            {plant.name}
+          </Text>
+          <Text variant="caption" tone={dueDate < today ? 'danger' : 'muted'}>
+            {formatDueDate(dueDate, today)}
+          </Text>
+        </View>
+      </View>
+      <Button
+        compact
+        variant={isDue ? 'primary' : 'tinted'}
+        icon={isDue ? 'droplet' : 'check'}
+        label="Watered"
+        aria-label={`Watered ${plant.name}`}
+        onPress={onWater}
+      />
+    </View>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  tile: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
+  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  text: { flex: 1 },
+}));

@@ -1,0 +1,45 @@
+import { useMemo, useState } from 'react';
+import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
+import { useAllRecords } from '../../../hooks/useRecords';
+import { useToday } from '../../../hooks/useToday';
+import { daysBetween, type PlainDate } from '../../../utils/dates';
+import { plantKind, wateringLogKind } from '../kinds';
+import { listPlantStatuses, type PlantStatus } from '../rules/status';
+import { useWaterPlants, type WaterPlants } from './useWaterPlants';
+
+interface PlantList {
+  /** Sorted by due date, then by name. */
+  statuses: readonly PlantStatus[];
+  /** The plants that are due, or were due when `waterPlants` watered them. */
+  todayStatuses: readonly PlantStatus[];
+  waterPlants: WaterPlants;
+}
+
+/**
+ * A plant watered through `waterPlants` keeps its position until the screen loses focus or the date changes.
+ * Otherwise the next plant would move under the finger, and a double tap would water it too.
+ */
+export function usePlantList(): PlantList {
+  const plants = useAllRecords(plantKind);
+  const logs = useAllRecords(wateringLogKind);
+  const today = useToday();
+  const isFocused = useIsScreenFocused();
+  const saveWaterings = useWaterPlants();
+
+  const [frozen, setFrozen] = useState<{ today: PlainDate; dueDates: Record<string, PlainDate> } | null>(null);
+  if (frozen && (!isFocused || frozen.today !== today)) setFrozen(null);
+
+  const lists = useMemo(() => {
+    const getSortDate = ({ plant, dueDate }: PlantStatus): PlainDate => frozen?.dueDates[plant.id] ?? dueDate;
+    const statuses = listPlantStatuses(plants, logs, today).sort((a, b) => daysBetween(getSortDate(b), getSortDate(a)));
+    return { statuses, todayStatuses: statuses.filter((status) => getSortDate(status) <= today) };
+  }, [plants, logs, today, frozen]);
+
+  function waterPlants(statuses: readonly PlantStatus[]): void {
+    const dueDates = Object.fromEntries(statuses.map(({ plant, dueDate }) => [plant.id, dueDate]));
+    setFrozen({ today, dueDates: { ...dueDates, ...frozen?.dueDates } });
+    saveWaterings(statuses);
+  }
+
+  return { ...lists, waterPlants };
+}
