@@ -24,8 +24,12 @@ import type { Reminder } from '../src/services/reminders/reminder';
 // Android stores the user's channel settings under this id, so it must not change.
 const CHANNEL_ID = 'reminders';
 
-// iOS converts a date trigger to a relative interval, so `triggerAt` can only be read back from the payload.
-type Payload = Pick<Reminder, 'triggerAt' | 'destination'>;
+type Payload = {
+  /** iOS converts a date trigger to a relative interval, so the instant can only be read back from here. */
+  triggerAt: number;
+  /** A string, because a native dictionary loses the key order that the reconciler's comparison relies on. */
+  destinationJson: string;
+};
 
 export function createNotifications(): Notifications {
   // Without a handler, a notification that fires while the app is in the foreground is dropped.
@@ -48,10 +52,11 @@ export function createNotifications(): Notifications {
     },
     getScheduledReminders: async () => (await getAllScheduledNotificationsAsync()).map(parseRequest),
     async scheduleReminder({ key, triggerAt, title, body, destination }) {
+      const data: Payload = { triggerAt, destinationJson: JSON.stringify(destination) };
       await createChannel();
       await scheduleNotificationAsync({
         identifier: key,
-        content: { title, body, sound: true, data: { triggerAt, destination } satisfies Payload },
+        content: { title, body, sound: true, data },
         trigger: { type: SchedulableTriggerInputTypes.DATE, date: triggerAt, channelId: CHANNEL_ID },
       });
     },
@@ -82,6 +87,7 @@ async function createChannel(): Promise<void> {
 }
 
 function parseRequest({ identifier, content }: NotificationRequest): Reminder {
-  const { triggerAt, destination } = content.data as Payload;
+  const { triggerAt, destinationJson } = content.data as Payload;
+  const destination = JSON.parse(destinationJson) as Reminder['destination'];
   return { key: identifier, triggerAt, title: content.title ?? '', body: content.body ?? '', destination };
 }
