@@ -1,5 +1,6 @@
 import type { Area } from './navigation/area';
 import { listsArea } from './screens/lists/area';
+import { plantsArea } from './screens/plants/area';
 import { settingsArea } from './screens/settings/area';
 import { specialDaysArea } from './screens/specialDays/area';
 import { todayArea } from './screens/today/area';
@@ -10,5 +11,6 @@ export const areas: readonly Area[] = [
   todayArea,
   listsArea,
   specialDaysArea,
+  plantsArea,
   settingsArea,
 ];

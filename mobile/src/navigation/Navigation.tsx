@@ -1,16 +1,19 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
-import { useMemo, type ReactElement } from 'react';
+import { useMemo, useState, type ReactElement } from 'react';
 import { useTheme, type Theme } from '../theme';
 import { RootFlow } from './flows/RootFlow';
+import { NotificationTapHandler } from './NotificationTapHandler';
 
 /** Every screen of an open household. */
 export function Navigation(): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
+  const [isReady, setIsReady] = useState(false);
 
   return (
-    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }}>
+    <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }} onReady={() => setIsReady(true)}>
       <RootFlow />
+      {isReady && <NotificationTapHandler />}
     </NavigationContainer>
   );
 }

@@ -16,7 +16,8 @@ export function ModulesScreen(): ReactElement {
   return (
     <Screen title="Modules">
       <Text tone="muted">
-        Hide what you do not use, on both phones. Nothing is deleted, and you can show it again at any time.
+        Hide what you do not use, on both phones. Its reminders stop, nothing is deleted, and you can show it again at
+        any time.
       </Text>
       <Card divided>
         {modules.map((area) => (

@@ -1,5 +1,6 @@
 import { createStore } from 'zustand/vanilla';
 import type { Unsubscribe } from '../ports/subscription';
+import type { ProjectionRunner } from '../projections/projectionRunner';
 import type { Outcome } from '../sync/syncer';
 import { releaseAbandoned } from './abandoned';
 import { furnish, hasArrived, isVoid, wasMadeHere } from './arrival';
@@ -17,6 +18,7 @@ import { fetchInvitation, type Invitation, type InviteProblem } from './invitati
 import type { InviteLink } from './inviteLink';
 import { Keyring, type Farewell, type Membership, type SentInvite } from './keyring';
 import { oneAtATime } from './oneAtATime';
+import { startProjections } from './projections';
 import { Residence, type ConfirmLoss } from './residence';
 import type { Module, SessionPorts, SessionState } from './state';
 import { wipePhone } from './wipe';
@@ -31,6 +33,7 @@ export class Session {
   private readonly inTurn = oneAtATime();
   private residence: Residence | null = null;
   private stopWatching: Unsubscribe | null = null;
+  private projectionRunners: ProjectionRunner[] = [];
 
   constructor(
     private readonly ports: SessionPorts,
@@ -48,14 +51,17 @@ export class Session {
     });
   }
 
-  /** Syncs records and files once, for the background task. Null if there is no household to sync. */
+  /** Syncs records and files once and updates the projections, for the background task. Null without a household. */
   async syncOnce(): Promise<Outcome | null> {
     await this.start();
     const home = this.residence?.home;
     await home?.files.drain();
     const outcome = home?.syncer.status.getState().outcome ?? null;
-    // A wipe that this sync set off ends before the task does.
-    return this.inTurn(() => Promise.resolve(outcome));
+    // Queued, so that a wipe triggered by this sync completes before the task does.
+    return this.inTurn(async () => {
+      await Promise.all(this.projectionRunners.map((runner) => runner.flush()));
+      return outcome;
+    });
   }
 
   create(details: NewHousehold): Promise<void> {
@@ -217,11 +223,14 @@ export class Session {
     const { residence } = this;
     this.residence = null;
     this.stopWatching?.();
+    await Promise.all(this.projectionRunners.map((runner) => runner.stop()));
+    this.projectionRunners = [];
     await residence?.home.close();
   }
 
   private moveIn(residence: Residence): void {
     furnish(residence.home, this.modules);
+    this.projectionRunners = startProjections(residence.home, this.ports, this.modules);
     this.showOpen(residence);
   }
 

@@ -1,16 +1,23 @@
 import type { Ports } from '../ports';
+import type { ReminderSource } from '../reminders/reminder';
 import type { Kind } from '../store/kind';
 import type { Records } from '../store/records';
 import type { Home, HomePorts } from './home';
 import type { InviteProblem } from './invitation';
 import type { Farewell, SentInvite } from './keyring';
 
-export type SessionPorts = HomePorts & Pick<Ports, 'connectBackend' | 'fileStorage' | 'keychain' | 'region'>;
+export type SessionPorts = HomePorts &
+  Pick<Ports, 'connectBackend' | 'fileStorage' | 'keychain' | 'region'> & {
+    notifications: Omit<Ports['notifications'], 'onTap'>;
+  };
 
 /** What the session needs of an area. */
 export interface Module {
+  /** Matched against the household's `hiddenModules`. */
+  id?: string;
   kinds: readonly Kind[];
   seed?: (records: Records) => void;
+  getReminders?: ReminderSource;
 }
 
 export type SessionState =

@@ -9,6 +9,7 @@ import type { SessionPorts } from './state';
 const CLEAN_UPS: readonly ((ports: SessionPorts) => Promise<void>)[] = [
   ({ storage }) => clearStorage(storage),
   ({ fileStorage }) => fileStorage.removeAll(),
+  ({ notifications }) => notifications.clearReminders(),
 ];
 
 export async function wipePhone(ports: SessionPorts): Promise<void> {
