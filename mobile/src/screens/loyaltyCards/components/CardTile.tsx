@@ -1,0 +1,81 @@
+import { memo, type ReactElement } from 'react';
+import { Keyboard, View } from 'react-native';
+import { Avatars } from '../../../components/Avatar';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { usePeople } from '../../../hooks/usePeople';
+import { useNavigate } from '../../../navigation/useNavigate';
+import { membersFor } from '../../../services/household/people';
+import { themedStyles } from '../../../theme';
+import type { LoyaltyCard } from '../kinds';
+import { getOwnerName } from '../rules/cards';
+import { getCardAppearance } from '../rules/colors';
+import { CardGradient } from './CardGradient';
+import { StarIcon } from './StarIcon';
+
+interface CardTileProps {
+  card: LoyaltyCard;
+  isFavourite: boolean;
+  isHighlighted: boolean;
+}
+
+export const CardTile = memo(function CardTile({ card, isFavourite, isHighlighted }: CardTileProps): ReactElement {
+  const styles = useStyles();
+  const people = usePeople();
+  const { open } = useNavigate();
+  const { textColor } = getCardAppearance(card.color);
+  const ownerName = getOwnerName(card, people);
+
+  function handlePress(): void {
+    // The search field's keyboard would cover the code.
+    Keyboard.dismiss();
+    open({ name: 'LoyaltyCard', params: { cardId: card.id } });
+  }
+
+  return (
+    <Touchable
+      aria-label={`${card.programme}, ${ownerName}${isFavourite ? ', favourite' : ''}`}
+      onPress={handlePress}
+      style={styles.touchable}
+    >
+      <CardGradient color={card.color} style={styles.tile}>
+        <Text variant="strong" numberOfLines={2} style={{ color: textColor }}>
+          {card.programme}
+        </Text>
+        <View style={styles.ownerRow}>
+          <View aria-hidden style={styles.avatarOutline}>
+            <Avatars members={membersFor(card.ownerMemberId, people)} />
+          </View>
+          <Text variant="label" numberOfLines={1} style={[styles.ownerName, { color: textColor }]}>
+            {ownerName}
+          </Text>
+          {isFavourite && <StarIcon size={16} color={textColor} isFilled />}
+        </View>
+      </CardGradient>
+      {isHighlighted && <View style={styles.highlight} />}
+    </Touchable>
+  );
+});
+
+const useStyles = themedStyles(({ colors, radii, spacing }) => ({
+  touchable: { flexGrow: 1 },
+  tile: {
+    flexGrow: 1,
+    minHeight: 108,
+    justifyContent: 'space-between',
+    gap: spacing.sm,
+    padding: spacing.md,
+    borderRadius: radii.card,
+  },
+  ownerRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
+  avatarOutline: { padding: 1.5, borderRadius: radii.round, backgroundColor: colors.onSwatch },
+  ownerName: { flex: 1 },
+  highlight: {
+    position: 'absolute',
+    inset: -spacing.xs,
+    borderWidth: 2,
+    borderColor: colors.accent,
+    borderRadius: radii.card + spacing.xs,
+    pointerEvents: 'none',
+  },
+}));
