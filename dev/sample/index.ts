@@ -1,4 +1,5 @@
 import { listsSample } from './lists';
+import { loyaltyCardsSample } from './loyaltyCards';
 import { plantsSample } from './plants';
 import type { Sample } from './sample';
 import { specialDaysSample } from './specialDays';
@@ -8,4 +9,5 @@ export const samples: readonly Sample[] = [
   listsSample,
   specialDaysSample,
   plantsSample,
+  loyaltyCardsSample,
 ];

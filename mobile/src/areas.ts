@@ -1,5 +1,6 @@
 import type { Area } from './navigation/area';
 import { listsArea } from './screens/lists/area';
+import { loyaltyCardsArea } from './screens/loyaltyCards/area';
 import { plantsArea } from './screens/plants/area';
 import { settingsArea } from './screens/settings/area';
 import { specialDaysArea } from './screens/specialDays/area';
@@ -12,5 +13,6 @@ export const areas: readonly Area[] = [
   listsArea,
   specialDaysArea,
   plantsArea,
+  loyaltyCardsArea,
   settingsArea,
 ];

@@ -55,11 +55,9 @@ function OpenList({ list, params }: { list: List; params: Routes['List'] }): Rea
       actions={<ListMenu list={list} items={items} />}
       footer={<QuickAdd listId={list.id} field={field} onAdded={handleAdded} />}
     >
+      <ListProgress list={list} items={items} />
       {items.length > 0 ? (
-        <>
-          <ListProgress list={list} items={items} />
-          <ItemSections list={list} items={settled} highlightId={highlightId} />
-        </>
+        <ItemSections list={list} items={settled} highlightId={highlightId} />
       ) : (
         <EmptyState
           icon={list.isDefault ? 'shopping-cart' : 'list'}

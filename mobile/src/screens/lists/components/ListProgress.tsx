@@ -4,6 +4,7 @@ import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
 import { themedStyles } from '../../../theme';
 import type { List, ListItem } from '../kinds';
+import { LoyaltyCardsLink } from './LoyaltyCardsLink';
 
 export function ListProgress({ list, items }: { list: List; items: readonly ListItem[] }): ReactElement {
   const styles = useStyles();
@@ -11,17 +12,24 @@ export function ListProgress({ list, items }: { list: List; items: readonly List
 
   return (
     <View style={styles.progress}>
-      <Text variant="title">
-        {ticked} of {items.length}
-        <Text variant="caption" tone="muted">
-          {list.isDefault ? ' in the basket' : ' ticked'}
-        </Text>
-      </Text>
-      <ProgressBar label="Ticked so far" tone="done" value={ticked / items.length} />
+      <View style={styles.heading}>
+        {items.length > 0 && (
+          <Text variant="title" style={styles.count}>
+            {ticked} of {items.length}
+            <Text variant="caption" tone="muted">
+              {list.isDefault ? ' in the basket' : ' ticked'}
+            </Text>
+          </Text>
+        )}
+        {list.isDefault && <LoyaltyCardsLink />}
+      </View>
+      {items.length > 0 && <ProgressBar label="Ticked so far" tone="done" value={ticked / items.length} />}
     </View>
   );
 }
 
 const useStyles = themedStyles(({ spacing }) => ({
   progress: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.md },
+  heading: { flexDirection: 'row', alignItems: 'center', justifyContent: 'flex-end', gap: spacing.sm },
+  count: { flex: 1 },
 }));
