@@ -7,7 +7,7 @@ export class Processes {
   private readonly groups = new Set<number>();
 
   constructor() {
-    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(signal, () => this.stop());
+    for (const signal of ['SIGINT', 'SIGTERM', 'SIGHUP', 'exit']) process.on(signal, () => this.killAll());
   }
 
   run(workspace: string, command: string, env: Record<string, string | undefined> = {}): ChildProcess {
@@ -21,15 +21,16 @@ export class Processes {
     if (child.pid) this.groups.add(child.pid);
     child.on('exit', () => {
       if (this.groups.size > 0) process.exitCode = 1;
-      this.stop();
+      this.killAll();
     });
     return child;
   }
 
-  private stop(): void {
+  /** Uses SIGKILL: `nest start --watch` survives a SIGTERM that arrives during a restart and respawns the server. */
+  killAll(): void {
     for (const group of this.groups) {
       try {
-        process.kill(-group, 'SIGTERM');
+        process.kill(-group, 'SIGKILL');
       } catch {
         // Everything in that group has ended already.
       }
