@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { createContext, use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
 import { Pressable } from 'react-native';
 import type { Destination } from '../navigation/routes';
 import { useNavigate } from '../navigation/useNavigate';
@@ -23,6 +23,9 @@ interface TodayCardProps {
   children?: ReactNode;
 }
 
+/** Lets Today count the cards that render something. Registering returns the function that unregisters. */
+export const TodayCardRegistry = createContext<(() => () => void) | null>(null);
+
 /** The frame of an area's `DashboardCard`. */
 export function TodayCard({
   icon,
@@ -37,6 +40,8 @@ export function TodayCard({
   const styles = useStyles();
   const { open } = useNavigate();
   const handlePress = (): void => open(destination);
+  const registerCard = use(TodayCardRegistry);
+  useLayoutEffect(() => registerCard?.(), [registerCard]);
 
   if (isEmpty) {
     return (

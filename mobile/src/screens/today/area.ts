@@ -1,5 +1,13 @@
 import type { Area } from '../../navigation/area';
+import { EditTodayScreen } from './EditTodayScreen';
+import { dashboardLayoutKind } from './kinds';
 import { TodayScreen } from './TodayScreen';
+
+declare module '../../navigation/routes' {
+  interface Routes {
+    EditToday: undefined;
+  }
+}
 
 export const todayArea: Area = {
   id: 'today',
@@ -7,6 +15,6 @@ export const todayArea: Area = {
   icon: 'sun',
   isEssential: true,
   home: 'Today',
-  pages: { Today: TodayScreen },
-  kinds: [],
+  pages: { Today: TodayScreen, EditToday: EditTodayScreen },
+  kinds: [dashboardLayoutKind],
 };
