@@ -3,10 +3,12 @@ import { loyaltyCardsSample } from './loyaltyCards';
 import { plantsSample } from './plants';
 import type { Sample } from './sample';
 import { specialDaysSample } from './specialDays';
+import { tasksSample } from './tasks';
 
 export const samples: readonly Sample[] = [
   // One line for each module.
   listsSample,
+  tasksSample,
   specialDaysSample,
   plantsSample,
   loyaltyCardsSample,

@@ -4,6 +4,7 @@ import { loyaltyCardsArea } from './screens/loyaltyCards/area';
 import { plantsArea } from './screens/plants/area';
 import { settingsArea } from './screens/settings/area';
 import { specialDaysArea } from './screens/specialDays/area';
+import { tasksArea } from './screens/tasks/area';
 import { todayArea } from './screens/today/area';
 
 /** In the menu's order. */
@@ -11,6 +12,7 @@ export const areas: readonly Area[] = [
   // The first five that are visible get a tab.
   todayArea,
   listsArea,
+  tasksArea,
   specialDaysArea,
   plantsArea,
   loyaltyCardsArea,

@@ -16,6 +16,7 @@ interface RowProps {
   trailing?: ReactNode;
   onPress?: () => void;
   tone?: Tone;
+  subtitleTone?: Tone;
   strong?: boolean;
   /** Done with: muted and struck through. */
   struck?: boolean;
@@ -62,7 +63,16 @@ export function Row({
   );
 }
 
-function RowWords({ icon, title, subtitle, value, tone, strong, struck }: RowProps): ReactElement {
+function RowWords({
+  icon,
+  title,
+  subtitle,
+  value,
+  tone,
+  subtitleTone = 'muted',
+  strong,
+  struck,
+}: RowProps): ReactElement {
   const styles = useStyles();
   return (
     <>
@@ -77,7 +87,7 @@ function RowWords({ icon, title, subtitle, value, tone, strong, struck }: RowPro
           {title}
         </Text>
         {subtitle ? (
-          <Text variant="caption" tone="muted" numberOfLines={3}>
+          <Text variant="caption" tone={subtitleTone} numberOfLines={3}>
             {subtitle}
           </Text>
         ) : null}

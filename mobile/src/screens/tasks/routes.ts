@@ -7,6 +7,9 @@ declare module '../../navigation/routes' {
   }
 }
 
+/** Any `params` object resets the list's filter to all tasks. */
+export const ALL_TASKS_DESTINATION: Destination = { name: 'Tasks', params: {} };
+
 /** Opens the list at the task's row, where it can be ticked or edited. */
 export function getTaskDestination(taskId: string): Destination {
   return { name: 'Tasks', params: { highlightId: taskId } };

@@ -88,3 +88,12 @@ export function listDoneTasks(records: Records, memberId: string | null, limit: 
     .sort((left, right) => compareStrings(`${right.doneAt} ${right.id}`, `${left.doneAt} ${left.id}`))
     .slice(0, limit);
 }
+
+const CARD_ROW_COUNT = 5;
+const MIN_CARD_TODAY_ROW_COUNT = 3;
+
+/** The rows of the Today card. Some are reserved for today's tasks, so that a backlog cannot displace them all. */
+export function selectCardTasks({ overdue, today }: TaskGroups): Task[] {
+  const overdueLimit = CARD_ROW_COUNT - Math.min(today.length, MIN_CARD_TODAY_ROW_COUNT);
+  return [...overdue.slice(0, overdueLimit), ...today].slice(0, CARD_ROW_COUNT);
+}

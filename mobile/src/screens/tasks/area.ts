@@ -1,0 +1,28 @@
+import type { Area } from '../../navigation/area';
+import { DueTasksCard } from './components/DueTasksCard';
+import { taskKind } from './kinds';
+import { getTaskReminders } from './rules/reminders';
+import { TaskForm } from './TaskForm';
+import { TasksScreen } from './TasksScreen';
+
+export const tasksArea: Area = {
+  id: 'tasks',
+  title: 'Tasks',
+  icon: 'check-circle',
+  home: 'Tasks',
+  pages: { Tasks: TasksScreen },
+  modals: { TaskForm },
+  kinds: [taskKind],
+  quickActions: [{ label: 'Add task', icon: 'check-circle', destination: () => ({ name: 'TaskForm' }) }],
+  setupSteps: [
+    {
+      label: 'Share out a chore',
+      hint: 'It can repeat, and you can take turns',
+      icon: 'check-circle',
+      destination: () => ({ name: 'TaskForm' }),
+      isDone: (records) => records.hasAny(taskKind),
+    },
+  ],
+  DashboardCard: DueTasksCard,
+  getReminders: getTaskReminders,
+};

@@ -1,0 +1,32 @@
+import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+
+const FREEZE_MS = 1200;
+
+interface FrozenValue<Value> {
+  value: Value;
+  /** Keeps returning the current value for `FREEZE_MS`. A further call restarts the timeout. */
+  freeze: () => void;
+  unfreeze: () => void;
+}
+
+/** Keeps rows in position after a tick, so that the next tap does not land on a row that has just moved there. */
+export function useFrozenValue<Value>(latest: Value): FrozenValue<Value> {
+  const [snapshot, setSnapshot] = useState<{ value: Value } | null>(null);
+  const value = snapshot ? snapshot.value : latest;
+  const rendered = useRef(value);
+
+  useLayoutEffect(() => {
+    rendered.current = value;
+  });
+
+  const freeze = useCallback(() => setSnapshot({ value: rendered.current }), []);
+  const unfreeze = useCallback(() => setSnapshot(null), []);
+
+  useEffect(() => {
+    if (!snapshot) return;
+    const timeout = setTimeout(unfreeze, FREEZE_MS);
+    return () => clearTimeout(timeout);
+  }, [snapshot, unfreeze]);
+
+  return { value, freeze, unfreeze };
+}
