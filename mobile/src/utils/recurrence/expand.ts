@@ -83,18 +83,20 @@ function listSubDailyStarts(rule: RecurrenceRule, start: Date, day: EpochDay): n
   return starts;
 }
 
-/** Yields the matches of `rule` in each period that overlaps `firstDay` to `lastDay`, ignoring `count` and `until`. */
+/** Yields at least the matches of `rule` from `firstDay` to `lastDay`, ignoring `count` and `until`. */
 function* generateMatches(rule: RecurrenceRule, start: Date, firstDay: EpochDay, lastDay: EpochDay): Generator<number> {
   const startDay = Math.floor(start.getTime() / DAY_MS);
   const { step, getIndex, getFirstDay } = createPeriods(rule, startDay);
   const isMatchingDay = createDayFilter(rule, startDay);
   const dailyTimes = listDailyTimes(rule, start);
   const lastIndex = getIndex(lastDay);
+  // `bySetPosition` counts within the whole period, including its days outside the range.
+  const [minDay, maxDay] = rule.bySetPosition.length > 0 ? [-Infinity, Infinity] : [firstDay, lastDay];
 
   for (let index = Math.max(0, Math.ceil(getIndex(firstDay) / step) * step); index <= lastIndex; index += step) {
     const days: EpochDay[] = [];
-    const periodEnd = getFirstDay(index + 1);
-    for (let day = getFirstDay(index); day < periodEnd; day++) if (isMatchingDay(day)) days.push(day);
+    const endDay = Math.min(getFirstDay(index + 1), maxDay + 1);
+    for (let day = Math.max(getFirstDay(index), minDay); day < endDay; day++) if (isMatchingDay(day)) days.push(day);
 
     if (rule.frequency === 'hourly' || rule.frequency === 'minutely') {
       yield* days.flatMap((day) => listSubDailyStarts(rule, start, day));
