@@ -24,6 +24,7 @@ import { browserLifecycle } from './stand-ins/browser/lifecycle';
 import { browserLinks } from './stand-ins/browser/links';
 import { browserNetwork } from './stand-ins/browser/network';
 import { createBrowserNotifications } from './stand-ins/browser/notifications';
+import { createBrowserPhoneCalendar } from './stand-ins/browser/phoneCalendar';
 import { browserPhotos } from './stand-ins/browser/photos';
 import { createBrowserScreenProtection } from './stand-ins/browser/screenLock';
 import { openSettingsApp } from './stand-ins/browser/settingsApp';
@@ -56,6 +57,7 @@ function standInsFor(device: Device): Ports {
     network: browserNetwork(device),
     notifications: createBrowserNotifications(device),
     PdfView: BrowserPdfView,
+    phoneCalendar: createBrowserPhoneCalendar(device),
     photos: browserPhotos(device),
     region: readRegion(),
     screenProtection: createBrowserScreenProtection(device),

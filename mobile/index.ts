@@ -21,6 +21,7 @@ import { links } from './adapters/links';
 import { network } from './adapters/network';
 import { createNotifications } from './adapters/notifications';
 import { PdfView } from './adapters/PdfView';
+import { phoneCalendar } from './adapters/phoneCalendar';
 import { photos } from './adapters/photos';
 import { readRegion } from './adapters/region';
 import { screenProtection } from './adapters/screenProtection';
@@ -53,6 +54,7 @@ const ports: Ports = {
   network,
   notifications: createNotifications(),
   PdfView,
+  phoneCalendar,
   photos,
   region: readRegion(),
   screenProtection,

@@ -20,6 +20,8 @@ const iosPrompts = Object.keys(info)
 describe('iOS', () => {
   test('asks for exactly these permissions, each in its own words', () => {
     expect(iosPrompts).toEqual([
+      'NSCalendarsFullAccessUsageDescription',
+      'NSCalendarsUsageDescription',
       'NSCameraUsageDescription',
       'NSFaceIDUsageDescription',
       'NSLocalNetworkUsageDescription',

@@ -1,6 +1,6 @@
 import type { Setting } from '../../device/device';
 
-export const PERMISSIONS = ['Camera', 'Photos', 'Notifications'] as const;
+export const PERMISSIONS = ['Camera', 'Photos', 'Notifications', 'Calendar'] as const;
 
 export type Permission = (typeof PERMISSIONS)[number];
 

@@ -12,6 +12,7 @@ export const typography = {
   label: { fontFamily: BOLD, fontSize: 13, lineHeight: 18 },
   caption: { fontFamily: MEDIUM, fontSize: 13, lineHeight: 18 },
   tab: { fontFamily: BOLD, fontSize: 12, lineHeight: 16 },
+  micro: { fontFamily: BOLD, fontSize: 10, lineHeight: 14 },
 } as const;
 
 export type TextVariant = keyof typeof typography;

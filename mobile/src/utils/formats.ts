@@ -6,6 +6,10 @@ export interface Formats {
   date: (date: PlainDate) => string;
   /** "Wednesday 10 March" */
   longDay: (date: PlainDate) => string;
+  /** "Wednesday 10 March 2027" */
+  formatFullDate: (date: PlainDate) => string;
+  /** "Wed" */
+  formatShortWeekday: (date: PlainDate) => string;
   /** "Today", "Tomorrow", "Yesterday", "Wed 10 Mar", or with the year if it is another. */
   day: (date: PlainDate, today: PlainDate) => string;
   /** "March 2027" */
@@ -43,6 +47,8 @@ function createFormats(locale: string): Formats {
   return {
     date,
     longDay: writer({ weekday: 'long', day: 'numeric', month: 'long' }),
+    formatFullDate: writer({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
+    formatShortWeekday: writer({ weekday: 'short' }),
     day: (day, today) =>
       NEARBY_DAYS[daysBetween(today, day)] ?? (day.slice(0, 4) === today.slice(0, 4) ? shortDay(day) : date(day)),
     month: (plain) => month(`${plain}-01`),

@@ -16,6 +16,7 @@ import type { Links } from './links';
 import type { Network } from './network';
 import type { Notifications } from './notifications';
 import type { PdfView } from './pdfView';
+import type { PhoneCalendar } from './phoneCalendar';
 import type { Photos } from './photos';
 import type { Region } from './region';
 import type { ScreenProtection } from './screenProtection';
@@ -46,6 +47,7 @@ export interface Ports {
   network: Network;
   notifications: Notifications;
   PdfView: PdfView;
+  phoneCalendar: PhoneCalendar;
   photos: Photos;
   region: Region;
   screenProtection: ScreenProtection;

@@ -54,6 +54,11 @@ export class Records {
     return this.replica.table(index.kind.name).getSums(index);
   }
 
+  /** A counter that increases whenever a record of `kind` changes. */
+  getRevision(kind: Kind): number {
+    return this.replica.table(kind.name).revision;
+  }
+
   isDeleted(kind: Kind, id: string): boolean {
     return this.entry(kind, id)?.deleted ?? false;
   }

@@ -10,6 +10,8 @@ export class Table {
   readonly shelf: Shelf;
   readonly unsent = new Map<string, Entry>();
   readonly held = new Set<string>();
+  /** Increases with every change to a live record. */
+  revision = 0;
   private readonly live = new Map<string, Stored<object>>();
   private readonly groupings = new Map<RecordIndex, Grouping>();
   private readonly runningSums = new Map<SumIndex, RunningSums>();
@@ -102,6 +104,7 @@ export class Table {
     if (!before && !after) return;
     if (after) this.live.set(entry.id, after);
     else this.live.delete(entry.id);
+    this.revision++;
     this.everyRecord = null;
     for (const grouping of this.groupings.values()) {
       if (before) grouping.remove(before);
