@@ -4,27 +4,37 @@ import type { Inventory } from './jobs';
 /** The other phone may have undone a deletion without a signal, and this one may have the only copy. */
 export const GRACE_MS = 7 * 24 * 60 * 60 * 1000;
 
-/** Removes files that no record has held for a week of syncing. `drafts` may still be in an open form. */
-export async function cleanUp(
+/**
+ * Deletes the files of permanently deleted records, and files that have been unreferenced for `GRACE_MS` of syncing.
+ * `draftIds` are kept, because they may belong to an open form.
+ */
+export async function deleteUnusedFiles(
   inventory: Inventory,
   sync: SyncStatus,
-  drafts: ReadonlySet<string>,
+  draftIds: ReadonlySet<string>,
   now: number,
 ): Promise<void> {
   const { ledger, local, references } = inventory;
   const { syncedAt } = sync;
-  // A record that this app cannot read may hold any file.
+  // A record that this app cannot read may reference any file.
   if (sync.outcome !== 'synced' || syncedAt === null || sync.unreadable > 0 || sync.isSaveFailing) return;
 
   for (const fileId of [...local.ids]) {
     const { unusedSince, ...note } = ledger.get(fileId);
-    if (references.all().has(fileId) || drafts.has(fileId)) {
+    const isReferenced = references.all().has(fileId);
+    if (!isReferenced && note.backedUpFor?.some((recordId) => references.isPermanentlyDeleted(recordId))) {
+      await deleteLocalFile(inventory, fileId);
+    } else if (isReferenced || draftIds.has(fileId)) {
       if (unusedSince !== undefined) await ledger.set(fileId, note);
     } else if (unusedSince === undefined || unusedSince > now) {
       await ledger.set(fileId, { ...note, unusedSince: now });
     } else if (syncedAt - unusedSince >= GRACE_MS) {
-      await local.remove(fileId);
-      await ledger.set(fileId, undefined);
+      await deleteLocalFile(inventory, fileId);
     }
   }
+}
+
+export async function deleteLocalFile({ ledger, local }: Inventory, fileId: string): Promise<void> {
+  await local.remove(fileId);
+  await ledger.set(fileId, undefined);
 }

@@ -7,7 +7,7 @@ import type { PickedFile } from '../ports/fileStorage';
 import type { Unsubscribe } from '../ports/subscription';
 import type { Replica } from '../store/replica';
 import type { Syncer } from '../sync/syncer';
-import { cleanUp } from './cleanUp';
+import { deleteLocalFile, deleteUnusedFiles } from './cleanUp';
 import { FileQueue, type Choose } from './fileQueue';
 import { firstUpload, type Inventory } from './jobs';
 import { Ledger } from './ledger';
@@ -37,6 +37,7 @@ export class Files {
   private readonly addedSinceLaunch = new Set<string>();
   private readonly awaited = new Set<string>();
   private live: LiveTransfers | undefined;
+  private isClosed = false;
 
   constructor(private readonly parts: FilesParts) {
     const { backend, cipher, fileStorage, replica, storage, syncer } = parts;
@@ -73,6 +74,16 @@ export class Files {
     return this.inventory.local.read(fileId);
   }
 
+  /** Deletes those of `fileIds` that no record references. Never rejects: periodic clean-up retries a failure. */
+  async deleteUnreferenced(fileIds: readonly string[]): Promise<void> {
+    for (const fileId of fileIds) {
+      if (this.isClosed || this.inventory.references.all().has(fileId)) continue;
+      this.addedSinceLaunch.delete(fileId);
+      if (this.queue.state.getState().moving?.fileId === fileId) this.queue.interrupt();
+      await deleteLocalFile(this.inventory, fileId).catch(() => undefined);
+    }
+  }
+
   stateOf(fileId: string): FileState {
     return this.watchers.stateOf(fileId);
   }
@@ -102,7 +113,7 @@ export class Files {
       isOnScreen: (fileId) => this.watchers.has(fileId),
       onIdle: () =>
         queue.turns.take(() =>
-          cleanUp(inventory, parts.syncer.status.getState(), this.addedSinceLaunch, parts.clock.now()),
+          deleteUnusedFiles(inventory, parts.syncer.status.getState(), this.addedSinceLaunch, parts.clock.now()),
         ),
     });
   }
@@ -117,6 +128,7 @@ export class Files {
 
   /** Resolves once nothing more will be written. */
   async close(): Promise<void> {
+    this.isClosed = true;
     this.live?.stop();
     await Promise.all([this.queue.close(), this.inventory.local.close()]);
   }

@@ -42,6 +42,13 @@ export class References {
     return this.kinds.some(({ name }) => this.replica.table(name).shelf.get(recordId)?.deleted);
   }
 
+  /** Whether `recordId` is a tombstone of a kind that has `isDeletionFinal`. */
+  isPermanentlyDeleted(recordId: string): boolean {
+    return this.kinds.some(
+      ({ name, isDeletionFinal }) => isDeletionFinal && this.replica.table(name).shelf.get(recordId)?.deleted,
+    );
+  }
+
   /** Such a tombstone is about to erase files, so for now the server's having one means nothing. */
   hasUnsentTombstone(): boolean {
     return this.kinds.some(({ name }) => [...this.replica.table(name).unsent.values()].some(({ deleted }) => deleted));

@@ -11,6 +11,8 @@ export interface Kind<Fields extends object = object, Draft = unknown> {
   isPrivate?: boolean;
   /** The files that a record refers to. The file queue uploads, fetches and deletes by this. */
   files?(fields: Fields): readonly (string | null)[];
+  /** Deleting a record offers no Undo, so its files are erased from both phones without a grace period. */
+  isDeletionFinal?: boolean;
 }
 
 export function defineKind<Fields extends object, Draft>(kind: Kind<Fields, Draft>): Kind<Fields, Draft> {
