@@ -7,6 +7,7 @@ import { Button } from './Button';
 import { Columns } from './Columns';
 import { failureMessage } from './form/failureMessage';
 import { Notice } from './Notice';
+import { PhotoPermissionNotice } from './PhotoPermissionNotice';
 
 interface PhotoButtonsProps {
   /** In pixels. */
@@ -15,14 +16,9 @@ interface PhotoButtonsProps {
   onPick: (photo: Photo) => unknown;
 }
 
-const DENIED: Record<PhotoSource, string> = {
-  camera: 'Twofold is not allowed to use the camera. You can choose a photo instead.',
-  library: 'Twofold is not allowed to see your photos.',
-};
-
 export function PhotoButtons({ longestSide = 1600, onPick }: PhotoButtonsProps): ReactElement {
   const styles = useStyles();
-  const { photos, links } = usePorts();
+  const { photos } = usePorts();
   const [problem, setProblem] = useState<{ denied: PhotoSource } | { failure: string } | null>(null);
 
   async function pick(source: PhotoSource): Promise<void> {
@@ -44,12 +40,7 @@ export function PhotoButtons({ longestSide = 1600, onPick }: PhotoButtonsProps):
         )}
         <Button variant="tinted" icon="image" label="Choose photo" onPress={() => pick('library')} />
       </Columns>
-      {problem && 'denied' in problem && (
-        <Notice
-          message={DENIED[problem.denied]}
-          action={{ label: 'Open Settings', onPress: () => links.openSettings() }}
-        />
-      )}
+      {problem && 'denied' in problem && <PhotoPermissionNotice source={problem.denied} />}
       {problem && 'failure' in problem && <Notice variant="error" message={problem.failure} />}
     </View>
   );

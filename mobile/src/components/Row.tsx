@@ -9,6 +9,8 @@ import { Text } from './Text';
 interface RowProps {
   title: string;
   subtitle?: string | null;
+  /** Rendered below the subtitle, such as a status line or a progress bar. */
+  detail?: ReactNode;
   /** Short, quiet text at the end, such as a quantity. */
   value?: string | null;
   icon?: IconName;
@@ -91,6 +93,7 @@ function RowWords({
             {subtitle}
           </Text>
         ) : null}
+        {detail}
       </View>
       {value ? (
         <Text variant="caption" tone="muted" numberOfLines={2} style={styles.value}>
