@@ -1,3 +1,4 @@
+import { documentsSample } from './documents';
 import { listsSample } from './lists';
 import { loyaltyCardsSample } from './loyaltyCards';
 import { plantsSample } from './plants';
@@ -12,4 +13,5 @@ export const samples: readonly Sample[] = [
   specialDaysSample,
   plantsSample,
   loyaltyCardsSample,
+  documentsSample,
 ];

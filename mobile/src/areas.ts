@@ -1,4 +1,5 @@
 import type { Area } from './navigation/area';
+import { documentsArea } from './screens/documents/area';
 import { listsArea } from './screens/lists/area';
 import { loyaltyCardsArea } from './screens/loyaltyCards/area';
 import { plantsArea } from './screens/plants/area';
@@ -15,6 +16,7 @@ export const areas: readonly Area[] = [
   tasksArea,
   specialDaysArea,
   plantsArea,
+  documentsArea,
   loyaltyCardsArea,
   settingsArea,
 ];

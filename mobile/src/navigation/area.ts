@@ -42,6 +42,8 @@ export interface Area {
   kinds: readonly Kind[];
   /** Creates its defaults with `records.seed`. Runs each time the household opens. */
   seed?: (records: Records) => void;
+  /** Maintenance that needs current records. Runs after every successful sync, so it must be cheap. */
+  onSynced?: (records: Records, syncedAt: number) => void;
   /** Listed in the "More actions" sheet on Today. */
   quickActions?: readonly QuickAction[];
   /** Its rows in the checklist that Today shows a new household. */

@@ -204,9 +204,10 @@ export class Session {
   private async afterSync(residence: Residence): Promise<void> {
     if (residence !== this.residence) return;
     const { home, membership } = residence;
-    const { outcome } = home.syncer.status.getState();
+    const { outcome, syncedAt } = home.syncer.status.getState();
     if (outcome === 'removed') return this.wipe(membership.parting ?? 'removed');
-    if (outcome !== 'synced') return;
+    if (outcome !== 'synced' || syncedAt === null) return;
+    for (const module of this.modules) module.onSynced?.(home.records, syncedAt);
     await residence.stay();
     const { stage } = this.state.getState();
     // An accepted invite would otherwise be shown as expired once the partner has left.

@@ -17,6 +17,7 @@ export interface Module {
   id?: string;
   kinds: readonly Kind[];
   seed?: (records: Records) => void;
+  onSynced?: (records: Records, syncedAt: number) => void;
   getReminders?: ReminderSource;
 }
 

@@ -1,0 +1,4 @@
+export { addDocumentFromBytes, moveToBin } from './edits/documents';
+export { documentFolderKind, documentKind, documentsKinds, type DocumentFolder, type DocumentRecord } from './kinds';
+export { authenticateForDocuments } from './lock/authentication';
+export { getDocumentFileName } from './rules/names';
