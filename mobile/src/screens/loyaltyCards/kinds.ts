@@ -3,7 +3,7 @@ import { whoSchema } from '../../services/household/people';
 import { defineKind, type RecordOf } from '../../services/store/kind';
 import { optionalText, requiredText } from '../../utils/validation';
 import { CARD_FORMATS } from './rules/barcodeFormats';
-import { normalizeBarcodeValue, parseTypedValue, validateBarcodeValue } from './rules/barcodeValue';
+import { MAX_BARCODE_BYTES, normalizeBarcodeValue, parseTypedValue, validateBarcodeValue } from './rules/barcodeValue';
 
 export const MAX_NOTE_LENGTH = 4000;
 const MISSING_NUMBER = 'Enter the card’s number, or scan it.';
@@ -13,7 +13,7 @@ const fieldsSchema = z.object({
   /** As printed. Text, because leading zeros and letters are significant. */
   number: requiredText(MISSING_NUMBER),
   /** The exact content of the barcode, or null if that is `number`. */
-  barcodeValue: z.string().nullable().default(null),
+  barcodeValue: z.string().max(MAX_BARCODE_BYTES, 'The barcode content is too long.').nullable().default(null),
   format: z.enum(CARD_FORMATS, 'Choose a format.'),
   encoding: z.enum(['utf8', 'latin1']).default('utf8'),
   color: z.string().regex(/^#[0-9A-F]{6}$/i, 'Choose a colour.'),

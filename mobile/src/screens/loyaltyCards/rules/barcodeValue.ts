@@ -1,6 +1,8 @@
 import { getFormatLabel, GROUP_SEPARATOR, isNumericFormat, type CardFormat } from './barcodeFormats';
 import { calculateCheckDigit } from './checkDigit';
 
+export const MAX_BARCODE_BYTES = 1000;
+
 /** Removes only what `format` cannot encode, and converts UPC-A to EAN-13. A scanner reads the same data. */
 export function normalizeBarcodeValue(format: CardFormat, value: string): string {
   if (format === 'codabar') return value.replace(/\s/g, '').toUpperCase();
@@ -53,7 +55,7 @@ export function validateBarcodeValue(format: CardFormat, value: string): string 
     case 'aztec':
     case 'dataMatrix':
     case 'qr':
-      return validateByteLength(format, value, 1000);
+      return validateByteLength(format, value, MAX_BARCODE_BYTES);
     case 'none':
       return null;
   }

@@ -8,6 +8,11 @@ export function getBarcode({ format, number, barcodeValue, encoding }: LoyaltyCa
   return format === 'none' ? null : { format, value: barcodeValue ?? number, encoding };
 }
 
+/** Equal for two cards with the same programme and barcode content, whatever their owner, colour or note. */
+export function getCardIdentity(card: Pick<LoyaltyCardFields, 'programme' | 'number' | 'barcodeValue'>): string {
+  return `${getSearchKey(card.programme)}\n${card.barcodeValue ?? card.number}`;
+}
+
 export function getOwnerName({ ownerMemberId }: LoyaltyCardFields, people: People): string {
   if (ownerMemberId === BOTH) return 'Shared';
   return people.byId.get(ownerMemberId)?.displayName ?? 'Partner';

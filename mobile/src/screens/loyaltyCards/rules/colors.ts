@@ -23,6 +23,6 @@ export function getCardAppearance(color: string): CardAppearance {
 
 /** Returns a palette colour that depends only on `programme`, so that unlisted programmes differ in the grid. */
 export function getDefaultColor(programme: string): string {
-  const hash = [...programme].reduce((sum, character) => sum + character.charCodeAt(0), 0);
+  const hash = [...programme.toLowerCase()].reduce((sum, character) => sum + character.charCodeAt(0), 0);
   return (CARD_COLORS[hash % CARD_COLORS.length] ?? CARD_COLORS[0]).value;
 }

@@ -1,0 +1,136 @@
+import { strToU8, zipSync } from 'fflate';
+import { describe, expect, it } from 'vitest';
+import { formatsFor } from '../../../utils/formats';
+import { CATIMA_ERRORS, CATIMA_LIMITS } from './limits';
+import { parseCatimaExport } from './parseCatimaExport';
+
+const VERSION_2 = `2
+
+_id
+Weekly
+
+_id,store,note,validfrom,expiry,balance,balancetype,cardid,barcodeid,barcodetype,barcodeencoding,headercolor,starstatus,lastused,archive
+11,Bäckerei,"Tenth loaf free,
+
+ask for ""stamps""",,1806530400000,7.50,EUR,0042,Brötchen-42,QR_CODE,UTF-8,-16750900,1,0,0
+12,Pool,,,,0,,4006381333931,,EAN_13,,,0,0,1
+
+cardId,groupId
+11,Weekly
+`;
+
+const parseBytes = (bytes) => parseCatimaExport(bytes, { zone: 'Europe/Berlin', formats: formatsFor('en-GB') });
+const parseText = (text) => parseBytes(strToU8(text));
+const parseRows = (...rows) => parseText(['store,cardid,barcodetype', ...rows].join('\n'));
+const createZip = (text = VERSION_2, path = 'catima.csv') => zipSync({ [path]: strToU8(text) });
+
+function createEncryptedZip() {
+  const zip = Buffer.from(createZip());
+  zip[zip.indexOf('PK\x01\x02') + 8] |= 1;
+  return zip;
+}
+
+function createZipWithChangedDigit() {
+  const zip = Buffer.from(zipSync({ 'catima.csv': strToU8(VERSION_2) }, { level: 0 }));
+  zip.write('0043', zip.indexOf('0042'));
+  return zip;
+}
+
+describe('a version 2 export', () => {
+  it('yields its cards and no group or link', () => {
+    expect(parseText(VERSION_2)).toMatchObject({
+      cards: [{ draft: { programme: 'Bäckerei' } }, { draft: { programme: 'Pool' } }],
+      skipped: [],
+    });
+  });
+
+  it('keeps every value of a card', () => {
+    expect(parseText(VERSION_2).cards[0]).toMatchObject({
+      draft: {
+        number: '0042',
+        barcodeValue: 'Brötchen-42',
+        format: 'qr',
+        encoding: 'utf8',
+        color: '#0066CC',
+        note: 'Tenth loaf free,\n\nask for "stamps"\nBalance: 7.50 EUR\nExpires 1 Apr 2027',
+      },
+      isFavourite: true,
+      warnings: [],
+    });
+  });
+
+  it.each([
+    ['CRLF', strToU8(VERSION_2.replaceAll('\n', '\r\n'))],
+    ['a byte-order mark', strToU8(`\uFEFF${VERSION_2}`)],
+    ['empty rows', strToU8(VERSION_2.replace('\n12,', '\n\n,,,\n12,'))],
+    ['a zip', createZip()],
+    ['a zip with a parent directory', createZip(VERSION_2, 'export/catima.csv')],
+  ])('gives the same result with %s', (_name, bytes) => {
+    expect(parseBytes(bytes)).toEqual(parseText(VERSION_2));
+  });
+});
+
+it.each([',', ';', '\t'])('a single table is read by its header with delimiter %j', (delimiter) => {
+  const { cards } = parseText('CardId,headercolor,Store\n007,teal,Nectar'.replaceAll(',', delimiter));
+
+  expect(cards).toMatchObject([{ draft: { programme: 'Nectar', number: '007', format: 'none', color: '#7B2BD1' } }]);
+});
+
+it.each([
+  ['Shop,012345678905,UPC_A', { format: 'ean13', number: '0012345678905', barcodeValue: null }],
+  ['Shop,01234567890,UPC_A', { format: 'ean13', number: '01234567890', barcodeValue: '0012345678905' }],
+  ['Shop,400638133393,EAN_13', { format: 'ean13', barcodeValue: '4006381333931' }],
+  ['Shop,0123456,UPC_E', { format: 'upcE', barcodeValue: '01234565' }],
+  ['Shop,12 34,CODE_128', { format: 'code128', barcodeValue: '12 34' }],
+  ['Shop,"id:7\n",QR_CODE', { number: 'id:7', barcodeValue: 'id:7\n' }],
+  ['Shop, id:7, QR_CODE', { number: 'id:7', barcodeValue: null }],
+  ['Shop,ab1,code_39', { format: 'code39', barcodeValue: 'ab1' }],
+])('the row %j keeps the barcode that Catima draws', (row, expected) => {
+  expect(parseRows(row).cards[0].draft).toMatchObject(expected);
+});
+
+it.each([
+  ['Shop,123,MAXICODE', 'cannot draw the barcode type “MAXICODE”'],
+  ['Shop,0012345678906,EAN_13', 'check digit'],
+])('the row %j becomes a number-only card with a warning', (row, expected) => {
+  expect(parseRows(row).cards).toMatchObject([
+    { draft: { format: 'none' }, warnings: [expect.stringContaining(expected)] },
+  ]);
+});
+
+it.each([
+  [',123,', 'no name'],
+  ['Shop,,', 'no card number'],
+  ['Shop,12', 'missing or extra columns'],
+  ['Shop, Ltd,12,AZTEC', 'missing or extra columns'],
+  ['Shop,4.00638E+12,CODE_128', 'spreadsheet'],
+  ['POOL,1,AZTEC', 'twice'],
+])('the row %j is skipped with a reason', (row, expected) => {
+  expect(parseRows('Pool,1,AZTEC', row)).toMatchObject({
+    cards: [{ draft: { programme: 'Pool' } }],
+    skipped: [{ reason: expect.stringContaining(expected) }],
+  });
+});
+
+it.each([
+  ['empty', new Uint8Array()],
+  ['notCatima', strToU8('date,amount\n2027-01-01,5')],
+  ['notText', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
+  ['missingCsv', createZip('text', 'readme.txt')],
+  ['encrypted', createEncryptedZip()],
+  ['damagedZip', createZip().subarray(0, 120)],
+  ['damagedZip', createZipWithChangedDigit()],
+  ['damagedCsv', strToU8(VERSION_2.slice(0, VERSION_2.indexOf('loaf')))],
+  ['newerVersion', strToU8(VERSION_2.replace('2', '3'))],
+  ['oversizedCsv', new Uint8Array(CATIMA_LIMITS.csvBytes + 1)],
+  ['oversizedCsv', createZip(' '.repeat(CATIMA_LIMITS.csvBytes + 1))],
+  ['tooManyCards', strToU8(`store,cardid\n${'Shop,1\n'.repeat(CATIMA_LIMITS.cardCount + 1)}`)],
+])('an unusable file throws the %s message (case %#)', (errorName, bytes) => {
+  expect(() => parseBytes(bytes)).toThrow(CATIMA_ERRORS[errorName]);
+});
+
+it('images in a zip are reported as skipped', () => {
+  const zip = zipSync({ 'catima.csv': strToU8(VERSION_2), 'card_11_front.png': new Uint8Array(99) });
+
+  expect(parseBytes(zip).skipped).toEqual([{ title: '1 card picture', reason: 'Pictures are not imported.' }]);
+});
