@@ -12,7 +12,7 @@ import { FormatField } from './FormatField';
 const TOGGLE_LABEL = 'Barcode differs from the number';
 const CODE_INPUT_PROPS = { autoCapitalize: 'none', autoCorrect: false, autoComplete: 'off' } as const;
 
-/** The printed number, the format and, where it differs from the number, the barcode's content. */
+/** The format, which selects the keypad, the printed number and, where it differs from the number, the barcode's content. */
 export function BarcodeFields({ form, onScanPress }: { form: CardForm; onScanPress: () => void }): ReactElement {
   const { control, applyChanges, getValues } = form;
   const [format, barcodeValue] = useWatch({ control, name: ['format', 'barcodeValue'] });
@@ -26,6 +26,7 @@ export function BarcodeFields({ form, onScanPress }: { form: CardForm; onScanPre
 
   return (
     <>
+      <FormatField form={form} />
       <TextField
         control={control}
         name="number"
@@ -35,7 +36,6 @@ export function BarcodeFields({ form, onScanPress }: { form: CardForm; onScanPre
         trailing={<IconButton icon="camera" tone="accent" label="Scan the barcode" onPress={onScanPress} />}
         {...CODE_INPUT_PROPS}
       />
-      <FormatField form={form} />
       {format !== 'none' && (
         <Row
           title={TOGGLE_LABEL}

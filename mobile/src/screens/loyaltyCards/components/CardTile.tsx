@@ -1,11 +1,11 @@
 import { memo, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
-import { Avatars } from '../../../components/Avatar';
+import { Avatar } from '../../../components/Avatar';
+import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { usePeople } from '../../../hooks/usePeople';
 import { useNavigate } from '../../../navigation/useNavigate';
-import { membersFor } from '../../../services/household/people';
 import { themedStyles } from '../../../theme';
 import type { LoyaltyCard } from '../kinds';
 import { getOwnerName } from '../rules/cards';
@@ -24,6 +24,7 @@ export const CardTile = memo(function CardTile({ card, isFavourite, isHighlighte
   const people = usePeople();
   const { open } = useNavigate();
   const { textColor } = getCardAppearance(card.color);
+  const owner = people.byId.get(card.ownerMemberId);
   const ownerName = getOwnerName(card, people);
 
   function handlePress(): void {
@@ -44,7 +45,13 @@ export const CardTile = memo(function CardTile({ card, isFavourite, isHighlighte
         </Text>
         <View style={styles.ownerRow}>
           <View aria-hidden style={styles.avatarOutline}>
-            <Avatars members={membersFor(card.ownerMemberId, people)} />
+            {owner ? (
+              <Avatar member={owner} />
+            ) : (
+              <View style={styles.sharedAvatar}>
+                <Icon name="users" size={14} tone="onSwatch" />
+              </View>
+            )}
           </View>
           <Text variant="label" numberOfLines={1} style={[styles.ownerName, { color: textColor }]}>
             {ownerName}
@@ -57,7 +64,7 @@ export const CardTile = memo(function CardTile({ card, isFavourite, isHighlighte
   );
 });
 
-const useStyles = themedStyles(({ colors, radii, spacing }) => ({
+const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
   touchable: { flexGrow: 1 },
   tile: {
     flexGrow: 1,
@@ -69,6 +76,14 @@ const useStyles = themedStyles(({ colors, radii, spacing }) => ({
   },
   ownerRow: { flexDirection: 'row', alignItems: 'center', gap: 6 },
   avatarOutline: { padding: 1.5, borderRadius: radii.round, backgroundColor: colors.onSwatch },
+  sharedAvatar: {
+    width: sizes.mark,
+    height: sizes.mark,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.scrim,
+  },
   ownerName: { flex: 1 },
   highlight: {
     position: 'absolute',
