@@ -69,6 +69,7 @@ function RowWords({
   icon,
   title,
   subtitle,
+  detail,
   value,
   tone,
   subtitleTone = 'muted',
