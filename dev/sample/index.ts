@@ -1,3 +1,4 @@
+import { budgetSample } from './budget';
 import { documentsSample } from './documents';
 import { listsSample } from './lists';
 import { loyaltyCardsSample } from './loyaltyCards';
@@ -9,6 +10,7 @@ import { tasksSample } from './tasks';
 export const samples: readonly Sample[] = [
   // One line for each module.
   listsSample,
+  budgetSample,
   tasksSample,
   specialDaysSample,
   plantsSample,

@@ -1,4 +1,5 @@
 import type { Area } from './navigation/area';
+import { budgetArea } from './screens/budget/area';
 import { documentsArea } from './screens/documents/area';
 import { listsArea } from './screens/lists/area';
 import { loyaltyCardsArea } from './screens/loyaltyCards/area';
@@ -14,6 +15,7 @@ export const areas: readonly Area[] = [
   todayArea,
   listsArea,
   tasksArea,
+  budgetArea,
   specialDaysArea,
   plantsArea,
   documentsArea,

@@ -1,7 +1,10 @@
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import { spacing } from '../theme/measures';
+import { Icon } from './Icon';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface PeriodSwitcherProps {
   title: string;
@@ -9,15 +12,28 @@ interface PeriodSwitcherProps {
   unit: 'day' | 'week' | 'month' | 'year';
   onPrevious: () => void;
   onNext: () => void;
+  /** Makes the title a button, for opening a picker. */
+  onTitlePress?: () => void;
 }
 
-export function PeriodSwitcher({ title, unit, onPrevious, onNext }: PeriodSwitcherProps): ReactElement {
+export function PeriodSwitcher({ title, unit, onPrevious, onNext, onTitlePress }: PeriodSwitcherProps): ReactElement {
+  const heading = (
+    <Text role="heading" aria-level={2} aria-live="polite" variant="strong" centered style={styles.heading}>
+      {title}
+    </Text>
+  );
+
   return (
     <View style={styles.switcher}>
       <IconButton icon="chevron-left" label={`Previous ${unit}`} onPress={onPrevious} />
-      <Text role="heading" aria-level={2} aria-live="polite" variant="strong" centered style={styles.title}>
-        {title}
-      </Text>
+      {onTitlePress ? (
+        <Touchable aria-label={`Choose ${unit}, ${title}`} onPress={onTitlePress} style={styles.title}>
+          {heading}
+          <Icon name="chevron-down" size={16} tone="muted" />
+        </Touchable>
+      ) : (
+        <View style={styles.title}>{heading}</View>
+      )}
       <IconButton icon="chevron-right" label={`Next ${unit}`} onPress={onNext} />
     </View>
   );
@@ -25,5 +41,13 @@ export function PeriodSwitcher({ title, unit, onPrevious, onNext }: PeriodSwitch
 
 const styles = StyleSheet.create({
   switcher: { flexDirection: 'row', alignItems: 'center' },
-  title: { flex: 1 },
+  title: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'center',
+    gap: spacing.xs,
+  },
+  heading: { flexShrink: 1 },
 });

@@ -10,11 +10,13 @@ import { useField, type FieldProps } from './useField';
 
 interface PersonFieldProps<Values extends FieldValues> extends FieldProps<Values, Who> {
   allowBoth?: boolean;
+  bothLabel?: string;
 }
 
 /** Holds a member's id, or `BOTH`. */
 export function PersonField<Values extends FieldValues>({
   allowBoth,
+  bothLabel = 'Both',
   ...field
 }: PersonFieldProps<Values>): ReactElement {
   const { value, onChange, caption } = useField<Values, Who>(field);
@@ -35,7 +37,7 @@ export function PersonField<Values extends FieldValues>({
             onPress={() => onChange(member.id)}
           />
         ))}
-        {allowBoth && <Chip label="Both" icon="users" selected={value === BOTH} onPress={() => onChange(BOTH)} />}
+        {allowBoth && <Chip label={bothLabel} icon="users" selected={value === BOTH} onPress={() => onChange(BOTH)} />}
       </ChoiceGroup>
     </Field>
   );

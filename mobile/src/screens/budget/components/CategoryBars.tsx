@@ -1,0 +1,74 @@
+import { useMemo, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Card } from '../../../components/Card';
+import { ProgressBar } from '../../../components/ProgressBar';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useMoneyFormat } from '../../../hooks/useMoneyFormat';
+import { useRecordsWhere } from '../../../hooks/useRecords';
+import { useNavigate } from '../../../navigation/useNavigate';
+import { themedStyles } from '../../../theme';
+import type { PlainMonth } from '../../../utils/dates';
+import { useCategories } from '../hooks/useCategories';
+import { spreadFixedCosts, sumByCategory, type BudgetData } from '../rules/cashFlow';
+import { expensesByMonth } from '../rules/expenses';
+import { Amount } from './Amount';
+import { CategoryCostsSheet } from './CategoryCostsSheet';
+
+export function CategoryBars({ data, month }: { data: BudgetData; month: PlainMonth }): ReactElement {
+  const styles = useStyles();
+  const { open } = useNavigate();
+  const { formatAmount } = useMoneyFormat();
+  const { getCategory } = useCategories();
+  const expenses = useRecordsWhere(expensesByMonth, month);
+  const fixedCosts = useMemo(() => spreadFixedCosts(data, month), [data, month]);
+  const totals = useMemo(
+    () => sumByCategory([...fixedCosts, ...expenses], getCategory),
+    [fixedCosts, expenses, getCategory],
+  );
+  const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
+  const largestMinor = totals[0]?.amountMinor ?? 0;
+
+  return (
+    <Card
+      icon="bar-chart-2"
+      title="By category"
+      link={{ label: 'Categories', onPress: () => open({ name: 'Categories' }) }}
+    >
+      {totals.length === 0 && <Text tone="muted">Nothing has been spent in this month.</Text>}
+      <View>
+        {totals.map(({ category, amountMinor }) => (
+          <Touchable
+            key={category.id}
+            aria-label={`${category.name}, ${formatAmount(amountMinor)}`}
+            onPress={() => setSelectedCategoryId(category.id)}
+            style={styles.bar}
+          >
+            <View style={styles.labels}>
+              <Text numberOfLines={2} style={styles.name}>
+                {category.name}
+              </Text>
+              <Amount amountMinor={amountMinor} />
+            </View>
+            <ProgressBar label={category.name} value={amountMinor / largestMinor} />
+          </Touchable>
+        ))}
+      </View>
+      {selectedCategoryId !== null && (
+        <CategoryCostsSheet
+          categoryId={selectedCategoryId}
+          month={month}
+          fixedCosts={fixedCosts}
+          expenses={expenses}
+          onClose={() => setSelectedCategoryId(null)}
+        />
+      )}
+    </Card>
+  );
+}
+
+const useStyles = themedStyles(({ sizes, spacing }) => ({
+  bar: { minHeight: sizes.target, gap: spacing.xs, paddingBottom: spacing.sm },
+  labels: { flexDirection: 'row', alignItems: 'flex-end', gap: spacing.md },
+  name: { flex: 1 },
+}));
