@@ -1,0 +1,38 @@
+import { beforeEach, expect, test } from 'vitest';
+import { openCouple } from '../../../../../dev/testing/couple';
+import { specialDayKind, specialDayPinKind, specialDaysKinds } from '../kinds';
+import { deleteSpecialDay, readSoonestPinned, restoreSpecialDay, setPinned } from './specialDays';
+
+const TODAY = '2027-03-10';
+
+let owner, partner, meet, specialDayId;
+
+beforeEach(async () => {
+  ({ owner, partner, meet } = await openCouple(specialDaysKinds));
+  specialDayId = owner.create(specialDayKind, { title: 'Trip', date: '2027-06-01', type: 'countdown', yearly: false });
+  meet();
+});
+
+test('a pin and a concurrent edit are both kept', () => {
+  owner.update(specialDayKind, specialDayId, { title: 'Lisbon' });
+  setPinned(partner, specialDayId, true);
+  meet();
+
+  expect(readSoonestPinned(owner, TODAY).specialDay.title).toBe('Lisbon');
+});
+
+test('deleteSpecialDay removes the pin record', () => {
+  setPinned(owner, specialDayId, true);
+
+  deleteSpecialDay(owner, specialDayId);
+
+  expect(owner.all(specialDayPinKind)).toEqual([]);
+});
+
+test('restoreSpecialDay restores the day with its pin', () => {
+  setPinned(owner, specialDayId, true);
+
+  restoreSpecialDay(owner, deleteSpecialDay(owner, specialDayId));
+
+  expect(readSoonestPinned(owner, TODAY).specialDay.title).toBe('Trip');
+});

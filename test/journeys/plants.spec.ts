@@ -1,0 +1,83 @@
+import { plantsSample } from '@twofold/dev/sample/plants';
+import { expect, test } from '../support';
+
+const now = '2027-03-10T10:00:00+01:00';
+
+const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
+const getLevelBar = ({ page }, name) => page.getByRole('progressbar', { name: `Water level of ${name}` });
+const expectLevel = (phone, name, percent) =>
+  expect(getLevelBar(phone, name)).toHaveAttribute('aria-valuenow', String(percent));
+
+test('Acceptance 5: a 4-day plant watered 3 days ago shows 25%, and 100% after Watered', async ({ newCouple }) => {
+  const { owner } = await newCouple({ now });
+  await owner.openModule('Plants');
+  await getButton(owner, 'Add plant').click();
+  await owner.page.getByRole('textbox', { name: 'Name' }).fill('Fern');
+  await owner.page.getByRole('radio', { name: '3 days' }).click();
+  await getButton(owner, 'Increase days between waterings').click();
+  await getButton(owner, /^Last watered/).click();
+  await owner.pick('2027-03-07');
+  await getButton(owner, 'Save').click();
+  await expectLevel(owner, 'Fern', 25);
+  await expect(owner.page.getByText('25%')).toBeVisible();
+
+  await getButton(owner, 'Watered Fern').click();
+  await expectLevel(owner, 'Fern', 100);
+});
+
+test('an offline watering reaches the partner with the member name', async ({ newCouple }) => {
+  const { owner, partner } = await newCouple({ now, samples: [plantsSample] });
+  await partner.openModule('Plants');
+  await owner.setAirplaneMode(true);
+  await getButton(owner, 'Watered Peace lily').click();
+  await owner.setAirplaneMode(false);
+
+  await expectLevel(partner, 'Peace lily', 100);
+  await expect(partner.page.getByText('Watered today by Ada')).toBeVisible();
+});
+
+test('a double tap waters one plant, and Undo reverts it', async ({ newCouple }) => {
+  const { owner } = await newCouple({ now, samples: [plantsSample] });
+  await owner.openModule('Plants');
+  await getButton(owner, 'Watered Fern').dblclick({ delay: 50 });
+  await expectLevel(owner, 'Fern', 100);
+  await expectLevel(owner, 'Monstera', 70);
+
+  await getButton(owner, 'Undo').click();
+  await expectLevel(owner, 'Fern', 25);
+});
+
+test('an edit and a deletion reach the partner', async ({ newCouple }) => {
+  const { owner, partner } = await newCouple({ now, samples: [plantsSample] });
+  for (const phone of [owner, partner]) {
+    await phone.openModule('Plants');
+    await getButton(phone, /^Basil/).click();
+  }
+  await getButton(owner, 'Edit').click();
+  await owner.page.getByRole('textbox', { name: 'Name' }).fill('Thai basil');
+  const photo = { name: 'basil.png', mimeType: 'image/png', buffer: await owner.page.screenshot() };
+  await owner.chooseFiles(getButton(owner, 'Choose photo'), photo);
+  await expect(getButton(owner, 'Remove photo')).toBeVisible();
+  await getButton(owner, 'Save').click();
+  await expect(partner.page.getByRole('img', { name: 'Photo of Thai basil' })).toBeVisible();
+
+  await getButton(owner, 'Edit').click();
+  await getButton(owner, 'Delete plant').click();
+  await getButton(owner, 'Delete').click();
+  await expect(getButton(owner, 'Add plant')).toBeVisible();
+  await expect(partner.page.getByText('This plant has been deleted.')).toBeVisible();
+});
+
+test('the form rejects an empty name and a future watering date', async ({ newCouple }) => {
+  const { owner } = await newCouple({ now });
+  await owner.openModule('Plants');
+  await getButton(owner, 'Add plant').click();
+  await getButton(owner, 'Save').click();
+  await expect(owner.page.getByText('Give the plant a name.')).toBeVisible();
+
+  await owner.page.getByRole('textbox', { name: 'Name' }).fill('Fern');
+  await getButton(owner, /^Last watered/).click();
+  await owner.pick('2027-03-11');
+  await getButton(owner, 'Save').click();
+  await expect(owner.page.getByText('Choose today or an earlier day.')).toBeVisible();
+});

@@ -1,0 +1,78 @@
+import { plantsSample } from '@twofold/dev/sample/plants';
+import { pendingTap, scheduledReminders } from '@twofold/dev/stand-ins/browser/notifications';
+import { expect, test } from '../support';
+import { Phone } from '../support/phone';
+import { listScheduledReminders } from '../support/reminders';
+
+const options = { now: '2027-03-10T08:00:00+01:00', samples: [plantsSample] };
+
+const SAMPLE_REMINDERS = [
+  '2027-03-10T08:00Z Water 3 plants',
+  '2027-03-11T08:00Z Water Fern',
+  '2027-03-17T08:00Z Water Monstera',
+];
+
+const expectReminders = (phone, expected) => expect.poll(() => listScheduledReminders(phone)).toEqual(expected);
+
+async function getFernDestination(phone) {
+  await expectReminders(phone, SAMPLE_REMINDERS);
+  return (await phone.get(scheduledReminders)).find(({ title }) => title === 'Water Fern').destination;
+}
+
+test("the partner's edit reschedules this phone's reminder", async ({ newCouple }) => {
+  const { owner, partner } = await newCouple(options);
+  await expectReminders(owner, SAMPLE_REMINDERS);
+
+  await partner.openModule('Plants');
+  await partner.page.getByRole('button', { name: 'Watered Fern' }).click();
+
+  await expectReminders(owner, SAMPLE_REMINDERS.with(1, '2027-03-14T08:00Z Water Fern'));
+});
+
+test('a time zone change moves the reminders to 09:00 in the new zone', async ({ newCouple }) => {
+  const { owner } = await newCouple(options);
+  await expectReminders(owner, SAMPLE_REMINDERS);
+
+  await owner.setZone('Europe/London');
+
+  await expectReminders(
+    owner,
+    SAMPLE_REMINDERS.map((reminder) => reminder.replace('08:00Z', '09:00Z')),
+  );
+});
+
+test('a tap opens the item while the app is running', async ({ newCouple }) => {
+  const { owner } = await newCouple(options);
+
+  await owner.set(pendingTap, await getFernDestination(owner));
+
+  await expect(owner.page.getByRole('heading', { name: 'Fern' })).toBeVisible();
+});
+
+test('a tap opens the item on a cold start', async ({ newCouple, openPreview }) => {
+  const { owner } = await newCouple(options);
+  const destination = await getFernDestination(owner);
+  const disk = await owner.page.evaluate(() => window.phone.readDisk());
+  const stoppedPhone = new Phone(await openPreview({ phone: 'test', isOff: true }));
+
+  await stoppedPhone.set(pendingTap, destination);
+  await stoppedPhone.switchOn(disk);
+
+  await expect(stoppedPhone.page.getByRole('heading', { name: 'Fern' })).toBeVisible();
+});
+
+test('the hint for a denied permission opens the settings, and granting it schedules the reminders', async ({
+  newCouple,
+}) => {
+  const { owner } = await newCouple(options);
+  await owner.deny('Notifications');
+  await owner.openModule('Plants');
+  await owner.page.getByRole('button', { name: 'Add plant' }).click();
+
+  await owner.page.getByRole('button', { name: 'Open Settings' }).click();
+  await owner.page.getByRole('dialog', { name: 'Phone settings' }).getByLabel('Notifications').click();
+  await owner.page.getByRole('button', { name: 'Back to Twofold' }).click();
+
+  await expect(owner.page.getByText(/^Notifications are off/)).toBeHidden();
+  await expectReminders(owner, SAMPLE_REMINDERS);
+});
