@@ -1,6 +1,6 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { AppRegistry } from 'react-native';
+import { AppRegistry, AppState } from 'react-native';
 
 // Queries are forgotten after five minutes, which Jest should not wait for.
 timeoutManager.setTimeoutProvider({
@@ -14,6 +14,12 @@ timeoutManager.setTimeoutProvider({
 const registerComponent = jest.spyOn(AppRegistry, 'registerComponent');
 jest.requireActual('../index');
 const [, provideRoot] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
+
+// The session outlives the rendered tree. Its timers stop in the background, which lets Jest exit.
+afterAll(() => {
+  AppState.currentState = 'background';
+  for (const [type, listener] of AppState.addEventListener.mock.calls) if (type === 'change') listener('background');
+});
 
 /** Shows the component that the real entry registers, as the phone does. Each test file has a new phone. */
 export function launchApp() {

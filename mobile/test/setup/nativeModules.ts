@@ -22,8 +22,11 @@ jest.mock('expo-mlkit-ocr', () => ({ recognizeText: jest.fn() }));
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));
 
+// The actual module throws on import for Android, because jest-expo identifies itself as Expo Go.
 jest.mock('expo-notifications', () => ({
-  ...jest.requireActual('expo-notifications'),
+  AndroidImportance: { HIGH: 6 },
+  PermissionStatus: jest.requireActual('expo').PermissionStatus,
+  SchedulableTriggerInputTypes: { DATE: 'date' },
   addNotificationResponseReceivedListener: jest.fn(() => ({ remove() {} })),
   cancelAllScheduledNotificationsAsync: jest.fn(async () => undefined),
   cancelScheduledNotificationAsync: jest.fn(async () => undefined),
