@@ -101,6 +101,18 @@ test('a swipe, Delete item and Clear ticked each remove for both, and Undo bring
   await mine.expectRows(...everything);
 });
 
+test('Clear suggestions removes past names on both phones', async ({ newCouple }) => {
+  const { owner, partner } = await newCouple({ samples: [createShoppingSample('[x] Tea')] });
+  const [mine, theirs] = await Promise.all([ListPage.open(owner), ListPage.open(partner)]);
+  await theirs.field.fill('t');
+  await expect(theirs.suggestions).toHaveText(['Tea']);
+
+  await mine.selectMenuOption('Clear suggestions');
+  await expect(mine.page.getByRole('heading', { name: 'Clear suggestions?' })).toBeVisible();
+  await mine.getButton('Clear suggestions').click();
+  await expect(theirs.suggestions).toHaveCount(0);
+});
+
 test('the screen stays awake only while a list is in front', async ({ couple: { owner } }) => {
   await ListPage.open(owner);
   await expect.poll(() => owner.get(isKeptAwake)).toBe(true);

@@ -29,7 +29,8 @@ export const listItemKind = defineKind({ name: 'listItem', version: 1, schema: l
 export const pastItemKind = defineKind({
   name: 'pastItem',
   version: 1,
-  schema: z.object({ text: itemText, uses: z.int().min(0), lastListId: z.uuid() }),
+  // `text` is empty when `uses` is 0.
+  schema: z.object({ text: itemText.or(z.literal('')), uses: z.int().min(0), lastListId: z.uuid() }),
 });
 
 /** Apart from the past item, so that adding a name on one phone cannot overwrite a correction made on the other. */

@@ -4,15 +4,17 @@ import { IconButton } from '../../../components/IconButton';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { usePorts } from '../../../context/PortsContext';
 import { useToast } from '../../../context/ToastContext';
-import { useRecords } from '../../../hooks/useRecords';
+import { useRecords, useRecordValue } from '../../../hooks/useRecords';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { counted } from '../../../utils/text';
+import { clearHistory } from '../edits/history';
 import { deleteList } from '../edits/lists';
 import { useAisleFinder } from '../hooks/useAisleFinder';
 import { useItemRemoval } from '../hooks/useItemRemoval';
-import type { List, ListItem } from '../kinds';
+import { pastItemKind, type List, type ListItem } from '../kinds';
 import { inShownOrder } from '../rules/sections';
 import { shareText } from '../rules/shareText';
+import { pastItemsIndex } from '../rules/suggestions';
 
 export function ListMenu({ list, items }: { list: List; items: readonly ListItem[] }): ReactElement {
   const records = useRecords();
@@ -23,6 +25,7 @@ export function ListMenu({ list, items }: { list: List; items: readonly ListItem
   const { open, back } = useNavigate();
   const { clearTickedOn } = useItemRemoval();
   const [isOpen, setIsOpen] = useState(false);
+  const hasHistory = useRecordValue(pastItemKind, () => isOpen && records.where(pastItemsIndex, list.id).length > 0);
 
   function share(): void {
     const text = shareText(list.name, inShownOrder(items, aisleOf));
@@ -42,6 +45,16 @@ export function ListMenu({ list, items }: { list: List; items: readonly ListItem
     deleteList(records, list.id);
   }
 
+  async function confirmClearHistory(): Promise<void> {
+    const isConfirmed = await confirm({
+      title: 'Clear suggestions?',
+      message: 'What you have added to this list before will no longer be suggested to either of you.',
+      confirmLabel: 'Clear suggestions',
+      destructive: true,
+    });
+    if (isConfirmed) clearHistory(records, list.id);
+  }
+
   const actions: (SheetAction | false)[] = [
     items.length > 0 && { label: 'Share as text', icon: 'share', onPress: share },
     items.some(({ checked }) => checked) && {
@@ -49,6 +62,7 @@ export function ListMenu({ list, items }: { list: List; items: readonly ListItem
       icon: 'check-circle',
       onPress: () => clearTickedOn(list.id),
     },
+    hasHistory && { label: 'Clear suggestions', icon: 'rotate-ccw', onPress: confirmClearHistory },
     { label: 'Rename list', icon: 'edit-2', onPress: () => open({ name: 'ListForm', params: { listId: list.id } }) },
     !list.isDefault && { label: 'Delete list', icon: 'trash-2', destructive: true, onPress: askToDelete },
   ];

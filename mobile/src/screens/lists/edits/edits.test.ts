@@ -1,13 +1,14 @@
 import { beforeEach, describe, expect, test } from 'vitest';
 import { openCouple } from '../../../../../dev/testing/couple';
-import { aisleChoiceKind, listItemKind, listKind, listsKinds } from '../kinds';
+import { aisleChoiceKind, listItemKind, listKind, listsKinds, pastItemKind } from '../kinds';
 import { aisleFinder } from '../rules/aisles';
 import { inOrder } from '../rules/contents';
 import { readEntries } from '../rules/entry';
 import { describeAdditions } from '../rules/reuse';
 import { bestMatches, pastItemsIndex, pastItemsKey, suggest } from '../rules/suggestions';
 import { addEntries, addToShoppingOnce, undoAdditions } from './adding';
-import { clearTicked, restoreItems, saveItem, setTicked } from './items';
+import { clearHistory } from './history';
+import { clearTicked, removeItem, restoreItems, saveItem, setTicked, undoItemRemoval } from './items';
 import { deleteList, readItems, readOpenShopping, seedShoppingList, shoppingListId } from './lists';
 
 let owner, partner, clock, meet, shopping;
@@ -181,6 +182,39 @@ describe('suggestions', () => {
     buy(owner, 'Pasta');
     expect(suggested(owner, '', packing)).toEqual(['Passport']);
     expect(suggested(owner, 'pas', packing)).toEqual(['Passport', 'Pasta']);
+  });
+
+  test('exclude a deleted item', () => {
+    removeItem(owner, add(owner, 'Mint')[0].after);
+    expect(suggested(owner, 'm')).toEqual([]);
+  });
+
+  test('include an item again after its deletion is undone', () => {
+    const [{ after: item }] = add(owner, '[x] Mint');
+    removeItem(owner, item);
+    undoItemRemoval(owner, item);
+    expect(suggested(owner, 'm')).toEqual(['Mint']);
+  });
+
+  test('retain no text from a deleted list', () => {
+    const gifts = createList(owner, 'Gifts');
+    buy(owner, 'Ring', gifts);
+    buy(owner, 'Rice');
+    deleteList(owner, gifts);
+    meet();
+    expect(
+      partner
+        .all(pastItemKind)
+        .map(({ text }) => text)
+        .sort(),
+    ).toEqual(['', 'Rice']);
+  });
+
+  test('include a name that is used again after the history was cleared', () => {
+    buy(owner, 'Milk\nMint');
+    clearHistory(owner, shopping);
+    buy(owner, 'Milk');
+    expect(suggested(owner, 'm')).toEqual(['Milk']);
   });
 
   test('forget a corrected typo and an undone paste', () => {

@@ -30,6 +30,21 @@ export function saveItem(records: Records, opened: ListItem, { aisle, ...fields 
   });
 }
 
+/** Unlike clearing a ticked item, this also removes its use from the history. */
+export function removeItem(records: Records, item: ListItem): void {
+  records.batch(() => {
+    records.remove(listItemKind, item.id);
+    forgetUse(records, item.text);
+  });
+}
+
+export function undoItemRemoval(records: Records, item: ListItem): void {
+  records.batch(() => {
+    records.restore(listItemKind, item);
+    rememberUse(records, item.text, item.listId);
+  });
+}
+
 export function restoreItems(records: Records, items: readonly ListItem[]): void {
   records.batch(() => items.forEach((item) => records.restore(listItemKind, item)));
 }

@@ -4,6 +4,7 @@ import { aisleChoiceKind, listItemKind, listKind, type ListItem } from '../kinds
 import { aisleFinder } from '../rules/aisles';
 import { itemsOn } from '../rules/contents';
 import { inShownOrder } from '../rules/sections';
+import { clearHistory } from './history';
 
 export function shoppingListId(records: Records): string {
   return derivedId(records, listKind.name, 'shopping');
@@ -23,11 +24,12 @@ export function readOpenShopping(records: Records): ListItem[] {
   return inShownOrder(open, aisleFinder(records.all(aisleChoiceKind)));
 }
 
-/** Deletes its items too. Shopping stays. */
+/** Deletes the list with its items and history. A no-op for Shopping. */
 export function deleteList(records: Records, listId: string): void {
   if (listId === shoppingListId(records)) return;
   records.batch(() => {
     for (const { id } of readItems(records, listId)) records.remove(listItemKind, id);
+    clearHistory(records, listId);
     records.remove(listKind, listId);
   });
 }
