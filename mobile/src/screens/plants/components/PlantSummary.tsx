@@ -2,6 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { StoredImage } from '../../../components/StoredImage';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { formatPlantDetails } from '../rules/labels';
 import type { PlantStatus } from '../rules/status';
@@ -16,7 +17,18 @@ interface PlantSummaryProps {
 /** The content of a plant's `Card`. */
 export function PlantSummary({ status, highlighted, onWater }: PlantSummaryProps): ReactElement {
   const { open } = useNavigate();
+  const isLargeText = useIsLargeText();
   const { plant, isDue } = status;
+  const waterButton = (
+    <Button
+      compact
+      variant={isDue ? 'primary' : 'tinted'}
+      icon="droplet"
+      label="Watered"
+      aria-label={`Watered ${plant.name}`}
+      onPress={onWater}
+    />
+  );
 
   return (
     <>
@@ -26,19 +38,11 @@ export function PlantSummary({ status, highlighted, onWater }: PlantSummaryProps
         subtitle={formatPlantDetails(plant)}
         highlighted={highlighted}
         leading={<StoredImage fileId={plant.photoId} label={`Photo of ${plant.name}`} icon="feather" iconTone="done" />}
-        trailing={
-          <Button
-            compact
-            variant={isDue ? 'primary' : 'tinted'}
-            icon="droplet"
-            label="Watered"
-            aria-label={`Watered ${plant.name}`}
-            onPress={onWater}
-          />
-        }
+        trailing={!isLargeText && waterButton}
         onPress={() => open({ name: 'Plant', params: { plantId: plant.id } })}
       />
       <WaterLevel status={status} />
+      {isLargeText && waterButton}
     </>
   );
 }

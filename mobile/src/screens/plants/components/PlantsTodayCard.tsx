@@ -1,12 +1,14 @@
 import type { ReactElement } from 'react';
 import { CardCarousel } from '../../../components/CardCarousel';
 import { TodayCard } from '../../../components/TodayCard';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { usePlantList } from '../hooks/usePlantList';
 import { PlantSummary } from './PlantSummary';
 import { PlantTile } from './PlantTile';
 
 export function PlantsTodayCard(): ReactElement | null {
   const { statuses, todayStatuses, waterPlants } = usePlantList();
+  const isLargeText = useIsLargeText();
   if (statuses.length === 0) return null;
   const [first] = todayStatuses;
 
@@ -25,7 +27,7 @@ export function PlantsTodayCard(): ReactElement | null {
         <CardCarousel
           label="plants"
           items={todayStatuses}
-          columnCount={2}
+          columnCount={isLargeText ? 1 : 2}
           getKey={({ plant }) => plant.id}
           renderItem={(status) => <PlantTile status={status} onWater={() => waterPlants([status])} />}
         />

@@ -6,10 +6,10 @@ import type { PlantStatus } from './status';
 
 export const FUTURE_DATE_MESSAGE = 'Choose today or an earlier day.';
 
-/** Returns "Kitchen · every 2 days", or "Every 2 days" without a `location`. */
+/** Returns "Kitchen · every 2 days", or "Every 2 days" without a `location`. The interval has no-break spaces. */
 export function formatPlantDetails({ location, intervalDays }: Plant): string {
-  const interval = intervalDays === 1 ? 'day' : `${intervalDays} days`;
-  return location ? `${location} · every ${interval}` : `Every ${interval}`;
+  const interval = intervalDays === 1 ? 'day' : `${intervalDays}\u00A0days`;
+  return location ? `${location} · every\u00A0${interval}` : `Every ${interval}`;
 }
 
 export function formatDueDate(dueDate: PlainDate, today: PlainDate): string {

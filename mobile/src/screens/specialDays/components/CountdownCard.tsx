@@ -5,7 +5,8 @@ import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
 import { themedStyles } from '../../../theme';
-import type { Countdown } from '../rules/countdowns';
+import { counted } from '../../../utils/text';
+import { isPast, type Countdown } from '../rules/countdowns';
 import { formatCountdown, formatYearCount, SPECIAL_DAY_ICONS } from '../rules/labels';
 
 interface CountdownCardProps {
@@ -27,22 +28,29 @@ export function CountdownCard({ countdown, maxTitleLines }: CountdownCardProps):
             {specialDay.title}
           </Text>
           <Text variant="display" tone="accent">
-            {daysRemaining < 0 ? `${formatCountdown(-daysRemaining)} ago` : formatCountdown(daysRemaining)}
+            {isPast(countdown) ? `${counted(-daysRemaining, 'day')} ago` : formatCountdown(daysRemaining)}
           </Text>
           <Text variant="caption" tone="muted">
             {details.filter(Boolean).join(' · ')}
           </Text>
         </View>
         <View style={styles.icon}>
-          <Icon name={SPECIAL_DAY_ICONS[specialDay.type]} size={28} tone="onAccent" />
+          <Icon name={SPECIAL_DAY_ICONS[specialDay.type]} size={26} tone="onAccent" />
         </View>
       </View>
     </Card>
   );
 }
 
-const useStyles = themedStyles(({ colors, radii, spacing }) => ({
+const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
   content: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.xs },
   text: { flex: 1 },
-  icon: { padding: spacing.lg, borderRadius: radii.round, backgroundColor: colors.accent },
+  icon: {
+    width: sizes.row,
+    height: sizes.row,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    backgroundColor: colors.accent,
+  },
 }));
