@@ -17,6 +17,8 @@ interface FormScreenProps<Values extends FieldValues, Output> {
   /** It asks first or offers Undo. The form then closes, unless this gives false. */
   onDelete?: () => unknown;
   deleteLabel?: string;
+  /** Pinned above the save button. */
+  footer?: ReactNode;
   children: ReactNode;
 }
 
@@ -27,6 +29,7 @@ export function FormScreen<Values extends FieldValues, Output>({
   saveLabel = 'Save',
   onDelete,
   deleteLabel = 'Delete',
+  footer,
   children,
 }: FormScreenProps<Values, Output>): ReactElement {
   const styles = useStyles();
@@ -66,6 +69,7 @@ export function FormScreen<Values extends FieldValues, Output>({
       footer={
         <>
           {problem ? <Notice variant="error" message={problem} /> : null}
+          {footer}
           <Button label={saveLabel} busy={isSubmitting} onPress={submit} />
         </>
       }

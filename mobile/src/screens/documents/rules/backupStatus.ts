@@ -24,6 +24,8 @@ export function getBackupStatus({ isHere, isBackedUp, progress, problem }: FileS
     case 'damaged':
     case 'phoneStorage':
       return { label: `${summary}. ${FILE_PROBLEMS[problem]}`, icon: 'alert-circle', tone: 'danger' };
+    case 'notUploadedYet':
+      return { label: 'Not backed up yet · not on this phone', icon, tone: 'accent' };
     default:
       return { label: isHere ? `${summary} · on this phone` : summary, icon, tone: 'accent' };
   }
