@@ -14,7 +14,6 @@ export const documentsSample: Sample = {
     const getTimeBefore = (dayCount: number): number => clock.now() - dayCount * DAY_MS;
     const createFolder = (name: string): string => owner.records.create(documentFolderKind, { name });
 
-    /** Each of `pages` holds lines of "label: value", separated by semicolons. */
     async function addPdf(
       phone: SamplePhone,
       { name, folderId, ageDays }: { name: string; folderId: string | null; ageDays: number },

@@ -2,7 +2,7 @@ const MARGIN = 64;
 const ROW_HEIGHT = 64;
 
 /** Creates an A4 form titled `title`. Each of `pages` holds lines of "label: value", separated by semicolons. */
-export async function createSamplePdf(title: string, pages: readonly string[]): Promise<Uint8Array> {
+export async function createSamplePdf(title: string, pages: readonly string[], password?: string): Promise<Uint8Array> {
   const { grayscale, PDFDocument, StandardFonts } = await import('@cantoo/pdf-lib');
   const pdf = await PDFDocument.create();
   const boldFont = await pdf.embedFont(StandardFonts.HelveticaBold);
@@ -25,5 +25,6 @@ export async function createSamplePdf(title: string, pages: readonly string[]): 
       });
     });
   }
+  if (password) pdf.encrypt({ userPassword: password });
   return pdf.save();
 }

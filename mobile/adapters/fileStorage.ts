@@ -7,54 +7,54 @@ import { writeWhole } from './writeWhole';
 // Ids also come from the partner's phone, and must never read as a path.
 const FILE_ID = /^[\w-]+$/;
 
-const kept = new Directory(Paths.document, 'files');
-// Beside the kept files rather than in the cache, so that moving one in is a single rename.
-const drafts = new Directory(Paths.document, 'drafts');
-
+/** Call once at launch. Paths are resolved here and never stored, because an iOS update moves the app container. */
 export function openFileStorage(): FileStorage {
-  deleteTemporaryFiles();
+  const filesDirectory = new Directory(Paths.document, 'files');
+  // Not in the cache, so that moving a finished draft to `filesDirectory` is an atomic rename.
+  const draftsDirectory = new Directory(Paths.document, 'drafts');
   let draftCount = 0;
+  deleteTemporaryFiles();
 
-  async function keep(fileId: string, fill: (draft: File) => void | Promise<void>): Promise<void> {
-    const file = fileOf(fileId);
-    // Whatever is there before the first draft was left by a kill.
-    if (draftCount === 0) discard(drafts);
-    for (const folder of [kept, drafts]) folder.create({ idempotent: true });
-    const draft = new File(drafts, String(++draftCount));
+  function getFile(fileId: string): File {
+    if (!FILE_ID.test(fileId)) throw new Error(`fileId must match ${FILE_ID}, got "${fileId}"`);
+    return new File(filesDirectory, fileId);
+  }
+
+  async function writeAtomically(fileId: string, writeDraft: (draft: File) => void | Promise<void>): Promise<void> {
+    const file = getFile(fileId);
+    // Drafts that exist before the first write were left by a killed process.
+    if (draftCount === 0) deleteIfExists(draftsDirectory);
+    for (const directory of [filesDirectory, draftsDirectory]) directory.create({ idempotent: true });
+    const draft = new File(draftsDirectory, String(++draftCount));
     try {
-      await fill(draft);
+      await writeDraft(draft);
       await draft.move(file, { overwrite: true });
     } catch (error) {
-      discard(draft);
+      deleteIfExists(draft);
       throw error;
     }
   }
 
   return {
-    ids: () => promised(() => (kept.exists ? kept.list().map(({ name }) => name) : [])),
-    copyIn: (fileId, sourceUri) => keep(fileId, (draft) => new File(sourceUri).copy(draft)),
-    write: (fileId, bytes) => keep(fileId, (draft) => writeWhole(draft, bytes)),
-    read: async (fileId) => fileOf(fileId).bytes(),
-    uriOf: (fileId) => promised(() => fileOf(fileId).uri),
-    remove: (fileId) => promised(() => discard(fileOf(fileId))),
+    ids: () => runAsync(() => (filesDirectory.exists ? filesDirectory.list().map(({ name }) => name) : [])),
+    copyIn: (fileId, sourceUri) => writeAtomically(fileId, (draft) => new File(sourceUri).copy(draft)),
+    write: (fileId, bytes) => writeAtomically(fileId, (draft) => writeWhole(draft, bytes)),
+    read: async (fileId) => getFile(fileId).bytes(),
+    uriOf: (fileId) => runAsync(() => getFile(fileId).uri),
+    remove: (fileId) => runAsync(() => deleteIfExists(getFile(fileId))),
     async removeAll() {
-      [kept, drafts].forEach(discard);
+      [filesDirectory, draftsDirectory].forEach(deleteIfExists);
       deleteTemporaryFiles();
       await Image.clearDiskCache();
     },
   };
 }
 
-function fileOf(fileId: string): File {
-  if (!FILE_ID.test(fileId)) throw new Error('That is not the id of a file.');
-  return new File(kept, fileId);
-}
-
-function discard(entry: File | Directory): void {
+function deleteIfExists(entry: File | Directory): void {
   if (entry.exists) entry.delete();
 }
 
-/** Much of the library is synchronous. This turns what it throws into a rejection. */
-function promised<T>(call: () => T): Promise<T> {
+/** Much of expo-file-system is synchronous. This converts an exception from `call` into a rejection. */
+function runAsync<Result>(call: () => Result): Promise<Result> {
   return Promise.resolve().then(call);
 }

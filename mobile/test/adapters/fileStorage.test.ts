@@ -21,6 +21,18 @@ test('written and copied files are found by id after a new launch', async () => 
   expect([...(await new File(await files.uriOf('two')).bytes())]).toEqual([7]);
 });
 
+test('files open after the app container has moved, as in an iOS update', async () => {
+  await openFileStorage().write('one', bytes);
+  const movedDirectory = new Directory('file:///mock/new-container/');
+  new Directory(movedDirectory, 'files').create({ intermediates: true });
+  await new File(Paths.document, 'files', 'one').move(new File(movedDirectory, 'files', 'one'));
+  jest.spyOn(Paths, 'document', 'get').mockReturnValue(movedDirectory);
+
+  const uri = await openFileStorage().uriOf('one');
+  expect(uri).toBe('file:///mock/new-container/files/one');
+  expect([...(await new File(uri).bytes())]).toEqual([1, 2, 3]);
+});
+
 test('a write that the disk cuts short leaves nothing', async () => {
   const write = File.prototype.write;
   jest.spyOn(File.prototype, 'write').mockImplementationOnce(function (content) {
@@ -52,8 +64,8 @@ test('a file can be written twice and removed twice', async () => {
 });
 
 test.each(['../one', 'a/b', ''])('%j is refused as an id', async (id) => {
-  await expect(openFileStorage().write(id, bytes)).rejects.toThrow('not the id of a file');
-  await expect(openFileStorage().remove(id)).rejects.toThrow('not the id of a file');
+  await expect(openFileStorage().write(id, bytes)).rejects.toThrow('fileId must match');
+  await expect(openFileStorage().remove(id)).rejects.toThrow('fileId must match');
 });
 
 test("a wipe also takes the pickers' copies", async () => {
