@@ -25,7 +25,8 @@ const FREQUENCIES: Partial<Record<string, TaskFields['repeat']>> = {
 };
 
 /** After one of these words the phrase is part of the title, or ambiguous: "Book a table for Friday". */
-const BLOCKING_WORD = /\b(for|of|from|about|until|till|before|after|to|and|or|the|a|last|next|this|every|other|not)$/i;
+const BLOCKING_WORD =
+  /\b(for|of|from|about|until|till|before|after|to|and|or|the|a|last|next|this|every|other|not|tonight|morning|afternoon|evening|night)$/i;
 
 function createSuffixPattern(source: string): RegExp {
   return new RegExp(`,? (?:${source})$`, 'i');
@@ -71,7 +72,7 @@ const SUFFIX_RULES: readonly SuffixRule[] = [
     parse: ([frequency = '']) => ({ repeat: FREQUENCIES[frequency] }),
   },
   {
-    pattern: createSuffixPattern('(?:by )?(today|tonight|tomorrow)'),
+    pattern: createSuffixPattern('(?:by )?(today|tomorrow)'),
     parse: ([day], today) => ({ dueDate: addDays(today, day === 'tomorrow' ? 1 : 0) }),
   },
   {

@@ -1,0 +1,63 @@
+import { openCouple } from '@twofold/dev/testing/couple';
+import { beforeEach, expect, it } from 'vitest';
+import { planReminders } from '../../../services/reminders/planner';
+import { listDates } from '../../../utils/dates';
+import { completeTask, reopenTask } from '../edits/completion';
+import { taskKind } from '../kinds';
+import { getTaskReminders } from './reminders';
+
+let owner, partner, clock, sync, getAreaContext;
+
+beforeEach(async () => {
+  ({ owner, partner, clock, meet: sync, getAreaContext } = await openCouple([taskKind]));
+});
+
+function createTask(fields) {
+  const defaults = { title: 'Bins', assignee: owner.memberId, dueDate: '2027-03-28', hasReminder: true };
+  return owner.create(taskKind, { ...defaults, ...fields });
+}
+
+function getPlan(records) {
+  sync();
+  return planReminders([{ getReminders: getTaskReminders }], getAreaContext(records));
+}
+
+it.each([
+  ['Europe/Berlin', null, '2027-03-28T07:00:00Z'],
+  ['America/Los_Angeles', null, '2027-03-28T16:00:00Z'],
+  ['Europe/Berlin', '07:00', '2027-03-28T05:00:00Z'],
+  ['America/Los_Angeles', '07:00', '2027-03-28T05:00:00Z'],
+])('on a device in %s, a Berlin task with dueTime %s triggers at %s', (deviceZone, dueTime, expected) => {
+  clock.zone = deviceZone;
+  createTask({ dueTime, zone: dueTime && 'Europe/Berlin' });
+  expect(getPlan(owner)).toMatchObject([{ triggerAt: Date.parse(expected) }]);
+});
+
+it('schedules the partner’s task on the partner’s device only', () => {
+  createTask({ assignee: partner.memberId });
+  expect([getPlan(owner).length, getPlan(partner).length]).toEqual([0, 1]);
+});
+
+it('schedules a task for both on both devices', () => {
+  createTask({ assignee: 'both' });
+  expect([getPlan(owner).length, getPlan(partner).length]).toEqual([1, 1]);
+});
+
+it('schedules nothing without hasReminder', () => {
+  createTask({ hasReminder: false });
+  expect(getPlan(owner)).toEqual([]);
+});
+
+it('schedules nothing for a hidden next instance', () => {
+  const id = createTask({ repeat: 'daily' });
+  completeTask(getAreaContext(owner), id);
+  reopenTask(owner, id);
+  expect(getPlan(owner)).toMatchObject([{ key: `task/${id}` }]);
+});
+
+it('keeps the soonest 60 of 100 reminders, without the one that the partner completed', () => {
+  const ids = listDates('2027-04-01', 100).map((dueDate) => createTask({ dueDate }));
+  sync();
+  completeTask(getAreaContext(partner), ids[0]);
+  expect(getPlan(owner).map(({ key }) => key)).toEqual(ids.slice(1, 61).map((id) => `task/${id}`));
+});
