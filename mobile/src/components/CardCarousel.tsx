@@ -1,6 +1,7 @@
-import { useRef, useState, type ReactElement } from 'react';
-import { View, type LayoutChangeEvent } from 'react-native';
+import { useCallback, useRef, useState, type ReactElement } from 'react';
+import { Pressable, View, type LayoutChangeEvent } from 'react-native';
 import { Carousel, type CarouselPanGesture, type CarouselRef } from 'react-native-reanimated-carousel';
+import { scheduleOnRN } from 'react-native-worklets';
 import { themedStyles } from '../theme';
 import { IconButton } from './IconButton';
 import { SwipeGuard } from './swipeGuard';
@@ -18,11 +19,6 @@ interface CardCarouselProps<Item> {
 
 const PAN_THRESHOLD = 12;
 const RENDERED_PAGE_COUNT = 3;
-
-// Leaves vertical drags to the enclosing scroll view.
-function configurePanGesture(gesture: CarouselPanGesture): void {
-  gesture.activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD]).failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD]);
-}
 
 /** A horizontally paged row inside a `Card`, as high as its highest rendered page. */
 export function CardCarousel<Item>({
@@ -49,7 +45,7 @@ export function CardCarousel<Item>({
 function Pager({ label, pages }: { label: string; pages: ReactElement[] }): ReactElement {
   const styles = useStyles();
   const carousel = useRef<CarouselRef>(null);
-  const isScrolling = useRef(false);
+  const isPanning = useRef(false);
   const [height, setHeight] = useState(0);
   const [snappedIndex, setSnappedIndex] = useState(0);
   const pageIndex = Math.min(snappedIndex, pages.length - 1);
@@ -58,14 +54,30 @@ function Pager({ label, pages }: { label: string; pages: ReactElement[] }): Reac
     setHeight((current) => Math.max(current, layout.height));
   }
 
-  function handleSnap(index: number): void {
-    isScrolling.current = false;
-    setSnappedIndex(index);
-  }
+  const handlePanStart = useCallback(() => (isPanning.current = true), []);
+  const handlePanEnd = useCallback(() => setTimeout(() => (isPanning.current = false)), []);
+
+  // The offsets leave vertical drags to the enclosing scroll view.
+  const configurePanGesture = useCallback(
+    (gesture: CarouselPanGesture) =>
+      gesture
+        .activeOffsetX([-PAN_THRESHOLD, PAN_THRESHOLD])
+        .failOffsetY([-PAN_THRESHOLD, PAN_THRESHOLD])
+        .onStart(() => {
+          'worklet';
+          scheduleOnRN(handlePanStart);
+        })
+        .onFinalize(() => {
+          'worklet';
+          scheduleOnRN(handlePanEnd);
+        }),
+    [handlePanStart, handlePanEnd],
+  );
 
   return (
-    <>
-      <SwipeGuard value={isScrolling}>
+    // Absorbs presses, so that a pan or a press on a disabled button does not press the enclosing card.
+    <Pressable accessible={false} tabIndex={-1}>
+      <SwipeGuard value={isPanning}>
         <Carousel
           ref={carousel}
           data={pages}
@@ -73,8 +85,7 @@ function Pager({ label, pages }: { label: string; pages: ReactElement[] }): Reac
           renderWindowSize={RENDERED_PAGE_COUNT}
           renderItem={({ item }) => <View onLayout={handlePageLayout}>{item}</View>}
           onConfigurePanGesture={configurePanGesture}
-          onScrollStart={() => (isScrolling.current = true)}
-          onSnapToItem={handleSnap}
+          onSnapToItem={setSnappedIndex}
           style={{ height }}
         />
       </SwipeGuard>
@@ -95,7 +106,7 @@ function Pager({ label, pages }: { label: string; pages: ReactElement[] }): Reac
           onPress={() => carousel.current?.next()}
         />
       </View>
-    </>
+    </Pressable>
   );
 }
 
