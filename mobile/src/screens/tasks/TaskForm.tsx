@@ -55,7 +55,7 @@ export function TaskForm({ route: { params } }: ScreenProps<'TaskForm'>): ReactE
         autoFocus={!task}
       />
       <PersonField control={control} name="assignee" label="Who" allowBoth />
-      <DueFields control={control} savedZone={task?.zone} />
+      <DueFields control={control} task={task} />
       <ChoiceField control={control} name="repeat" label="Repeat" options={REPEAT_OPTIONS} />
       {repeat ? (
         <StepperField

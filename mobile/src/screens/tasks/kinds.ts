@@ -23,6 +23,8 @@ export const taskSchema = z.object({
   repeatInterval: z.int().min(1).max(MAX_REPEAT_INTERVAL).default(1),
   /** The date that occurrences are counted from. Null means `dueDate`. */
   anchorDate: plainDateSchema.nullable().default(null),
+  /** The occurrence that this instance stands for, if it alone was moved to another date. */
+  originalDueDate: plainDateSchema.nullable().default(null),
   /** The id that the first instance was created with. Null on that record itself. */
   seriesId: z.uuid().nullable().default(null),
   seriesIndex: z.int().min(0).default(0),

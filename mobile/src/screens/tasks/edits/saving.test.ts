@@ -35,6 +35,11 @@ it('anchors the series on a changed due date', () => {
   expect(completeTask(context, saved.id).dueDate).toBe('2027-03-15');
 });
 
+it.each(['2027-02-15', '2027-03-02'])('keeps later dates when only this instance moves to %s', (dueDate) => {
+  const saved = submitForm(februaryTask, { dueDate, movesSeries: false });
+  expect(completeTask(context, saved.id).dueDate).toBe('2027-03-31');
+});
+
 it('keeps a completion made while the form was open', () => {
   completeTask(context, februaryTask.id);
   expect(submitForm(februaryTask, { title: 'Pay' })).toMatchObject({ title: 'Pay', doneBy: records.memberId });

@@ -34,7 +34,7 @@ export function useTaskActions(): TaskActions {
     completeWithUndo({ id, title }) {
       const next = completeTask({ records, people, now: clock.now(), zone: clock.timeZone() }, id);
       haptics.tick();
-      toast(next ? `Done. Next: ${describeNextInstance(next)}` : `Done: ${title}`, {
+      toast(next ? `Next: ${describeNextInstance(next)}` : `Done: ${title}`, {
         onUndo: () => reopenTask(records, id),
       });
     },

@@ -24,10 +24,13 @@ export function getInstanceId(records: Records, task: Task, seriesIndex: number)
   return id;
 }
 
-/** The later of the due date and today, on the task's own wall clock. The next instance is due after it. */
+/** The latest of `dueDate`, `originalDueDate` and today in the task's zone. The next instance is due after it. */
 export function getCutoffDate(task: Task, { now, zone }: Pick<AreaContext, 'now' | 'zone'>): PlainDate {
   const today = wallClockAt(now, task.zone ?? zone).date;
-  return task.dueDate && task.dueDate > today ? task.dueDate : today;
+  return [task.dueDate, task.originalDueDate].reduce<PlainDate>(
+    (latest, date) => (date && date > latest ? date : latest),
+    today,
+  );
 }
 
 function getNextDueDate({ repeat, repeatInterval, ...task }: Task, cutoffDate: PlainDate): PlainDate | null {
@@ -57,6 +60,7 @@ export function buildNextInstance(task: Task, cutoffDate: PlainDate, people: Peo
     ...getNextAssignees(task, people),
     dueDate,
     anchorDate: task.anchorDate ?? task.dueDate,
+    originalDueDate: null,
     seriesId: getSeriesId(task),
     seriesIndex: task.seriesIndex + 1,
     doneAt: null,
