@@ -19,6 +19,7 @@ import { createBrowserAuthentication } from './stand-ins/browser/deviceAuthentic
 import { browserFilePicker } from './stand-ins/browser/filePicker';
 import { browserFileSharing } from './stand-ins/browser/fileSharing';
 import { browserFileStorage } from './stand-ins/browser/fileStorage';
+import { createBrowserIncomingShares } from './stand-ins/browser/incomingShares';
 import { browserKeychain } from './stand-ins/browser/keychain';
 import { browserLifecycle } from './stand-ins/browser/lifecycle';
 import { browserLinks } from './stand-ins/browser/links';
@@ -32,6 +33,7 @@ import { browserSharing } from './stand-ins/browser/sharing';
 import { browserStorage } from './stand-ins/browser/storage';
 import { createBrowserTextRecognizer } from './stand-ins/browser/textRecognizer';
 import { browserWakeLock } from './stand-ins/browser/wakeLock';
+import { createBrowserWebClient } from './stand-ins/browser/webClient';
 import { webCryptography } from './stand-ins/webCryptography';
 
 const { phone, server = String(process.env.EXPO_PUBLIC_SERVER_URL ?? '') } = readAddress(location.search);
@@ -51,6 +53,7 @@ function standInsFor(device: Device): Ports {
     fileSharing: browserFileSharing,
     fileStorage: browserFileStorage(device),
     haptics,
+    incomingShares: createBrowserIncomingShares(device),
     keychain: browserKeychain(device),
     lifecycle: browserLifecycle(device),
     links: browserLinks(device, openSettingsApp),
@@ -65,6 +68,7 @@ function standInsFor(device: Device): Ports {
     storage: browserStorage(device),
     textRecognizer: createBrowserTextRecognizer(device),
     wakeLock: browserWakeLock(device),
+    webClient: createBrowserWebClient(device),
   };
 }
 

@@ -10,11 +10,13 @@ import { cryptography } from './adapters/cryptography';
 import { DatePicker } from './adapters/DatePicker';
 import { deviceAuthentication } from './adapters/deviceAuthentication';
 import { expoFileMover } from './adapters/expoFileMover';
+import { expoWebClient } from './adapters/expoWebClient';
 import { filePicker } from './adapters/filePicker';
 import { fileSharing } from './adapters/fileSharing';
 import { openFileStorage } from './adapters/fileStorage';
 import { haptics } from './adapters/haptics';
 import { httpBackend } from './adapters/httpBackend';
+import { createIncomingShares } from './adapters/incomingShares';
 import { keychain } from './adapters/keychain';
 import { lifecycle } from './adapters/lifecycle';
 import { links } from './adapters/links';
@@ -48,6 +50,7 @@ const ports: Ports = {
   fileSharing,
   fileStorage: openFileStorage(),
   haptics,
+  incomingShares: createIncomingShares(),
   keychain,
   lifecycle,
   links,
@@ -62,6 +65,7 @@ const ports: Ports = {
   storage: openStorage(),
   textRecognizer,
   wakeLock,
+  webClient: expoWebClient,
 };
 
 syncInBackground(() => sessionFor(ports, areas).syncOnce());

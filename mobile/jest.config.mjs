@@ -2,6 +2,17 @@ import { createRequire } from 'node:module';
 
 const require = createRequire(import.meta.url);
 
+const ESM_ONLY_PACKAGES = [
+  '@exodus/bytes',
+  'dom-serializer',
+  'domelementtype',
+  'domhandler',
+  'domutils',
+  'entities',
+  'htmlparser2',
+  'uuid',
+];
+
 function project(platform) {
   const { watchPlugins, ...preset } = require(`jest-expo/${platform}/jest-preset`);
   const [transformer, babelOptions] = preset.transform['\\.[jt]sx?$'];
@@ -18,8 +29,9 @@ function project(platform) {
       ...preset.transform,
       '\\.[jt]sx?$': [transformer, { ...babelOptions, presets: ['babel-preset-expo'] }],
     },
-    // These come as ES modules only.
-    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) => pattern.replace('(.pnpm|', '(uuid|')),
+    transformIgnorePatterns: preset.transformIgnorePatterns.map((pattern) =>
+      pattern.replace('(.pnpm|', `(${ESM_ONLY_PACKAGES.join('|')}|`),
+    ),
   };
 }
 

@@ -17,7 +17,7 @@ export const photos: Photos = {
     const picked = (await launch({ mediaTypes: 'images' })).assets?.[0];
     if (!picked) return 'cancelled';
     try {
-      const { uri, width, height } = await redraw(picked.uri, longestSide);
+      const { uri, width, height } = await saveAsJpeg(picked.uri, longestSide);
       const stem = picked.fileName?.replace(/\.\w+$/, '') || 'Photo';
       return { uri, width, height, name: `${stem}.jpg`, mime: 'image/jpeg', size: new File(uri).size };
     } finally {
@@ -27,8 +27,8 @@ export const photos: Photos = {
   },
 };
 
-/** Saves the pixels alone, so a small photo loses its metadata too. */
-async function redraw(uri: string, longestSide: number): Promise<ImageResult> {
+/** Re-encodes the image at `uri` with at most `longestSide` pixels, which also removes its metadata. */
+export async function saveAsJpeg(uri: string, longestSide: number): Promise<ImageResult> {
   const context = ImageManipulator.manipulate(uri);
   const rendered: ImageRef[] = [];
   try {

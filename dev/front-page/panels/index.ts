@@ -4,11 +4,13 @@ import { NotificationsPanel } from './NotificationsPanel';
 import type { Panel } from './panel';
 import { PermissionsPanel } from './PermissionsPanel';
 import { ScreenLockPanel } from './ScreenLockPanel';
+import { SharePanel } from './SharePanel';
 import { SystemPanel } from './SystemPanel';
 
 export const panels: readonly Panel[] = [
   { title: 'System', icon: 'smartphone', startsOpen: true, Controls: SystemPanel },
   { title: 'Open a link', icon: 'link', startsOpen: true, Controls: LinksPanel },
+  { title: 'Share into the app', icon: 'share', Controls: SharePanel },
   { title: 'Notifications', icon: 'bell', Controls: NotificationsPanel },
   { title: 'Clock', icon: 'clock', Controls: ClockPanel },
   { title: 'Screen lock', icon: 'lock', Controls: ScreenLockPanel },

@@ -12,12 +12,12 @@ export function browserPhotos(device: Device): Photos {
     async pick(source, longestSide) {
       if (!device.get(isAllowed(source === 'camera' ? 'Camera' : 'Photos'))) return 'denied';
       const [file] = await chooseFiles({ accept: 'image/*' });
-      return file ? shrink(file, longestSide) : 'cancelled';
+      return file ? convertToJpeg(file, longestSide) : 'cancelled';
     },
   };
 }
 
-async function shrink(file: File, longestSide: number): Promise<Photo> {
+export async function convertToJpeg(file: File, longestSide: number): Promise<Photo> {
   const original = await createImageBitmap(file);
   const scale = Math.min(1, longestSide / Math.max(original.width, original.height));
   const scaled = (side: number): number => Math.max(1, Math.round(side * scale));

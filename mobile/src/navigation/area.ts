@@ -51,4 +51,6 @@ export interface Area {
   /** Renders a `TodayCard`, or null while the household has never used the area. */
   DashboardCard?: ComponentType;
   getReminders?: ReminderSource;
+  /** The modal that opens a link or text shared by another app. */
+  getSharedTextDestination?: (text: string) => Destination;
 }

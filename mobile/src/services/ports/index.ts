@@ -10,6 +10,7 @@ import type { FilePicker } from './filePicker';
 import type { FileSharing } from './fileSharing';
 import type { FileStorage } from './fileStorage';
 import type { Haptics } from './haptics';
+import type { IncomingShares } from './incomingShares';
 import type { Keychain } from './keychain';
 import type { Lifecycle } from './lifecycle';
 import type { Links } from './links';
@@ -24,6 +25,7 @@ import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
 import type { TextRecognizer } from './textRecognizer';
 import type { WakeLock } from './wakeLock';
+import type { WebClient } from './webClient';
 
 /** Everything the app needs from outside itself. An entry point hands it in. */
 export interface Ports {
@@ -41,6 +43,7 @@ export interface Ports {
   fileSharing: FileSharing;
   fileStorage: FileStorage;
   haptics: Haptics;
+  incomingShares: IncomingShares;
   keychain: Keychain;
   lifecycle: Lifecycle;
   links: Links;
@@ -55,4 +58,5 @@ export interface Ports {
   storage: KeyValueStorage;
   textRecognizer: TextRecognizer;
   wakeLock: WakeLock;
+  webClient: WebClient;
 }
