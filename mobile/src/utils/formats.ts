@@ -4,6 +4,8 @@ import { daysBetween, type PlainDate, type PlainMonth, type PlainTime } from './
 export interface Formats {
   /** "10 Mar 2027" */
   date: (date: PlainDate) => string;
+  /** "10 Mar" */
+  formatDayAndMonth: (date: PlainDate) => string;
   /** "Wednesday 10 March" */
   longDay: (date: PlainDate) => string;
   /** "Wednesday 10 March 2027" */
@@ -46,6 +48,7 @@ function createFormats(locale: string): Formats {
 
   return {
     date,
+    formatDayAndMonth: writer({ day: 'numeric', month: 'short' }),
     longDay: writer({ weekday: 'long', day: 'numeric', month: 'long' }),
     formatFullDate: writer({ weekday: 'long', day: 'numeric', month: 'long', year: 'numeric' }),
     formatShortWeekday: writer({ weekday: 'short' }),

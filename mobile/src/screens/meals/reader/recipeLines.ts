@@ -1,6 +1,14 @@
-const BULLET = /^(?:[•·▢□☐▪◦]\s*|[-–*]\s+)/;
-const STEP_NUMBER = /^(?:step\s*\d{1,2}\b[.:)]?|\d{1,2}[.)、](?!\d))\s*/i;
+const BULLET = /^(?:(?:[•·▢□☐▪◦●✅✔🔸🔹]\uFE0F?|\[ ?\])\s*|[-–*]\s+|-(?=\w))/u;
+const STEP_NUMBER = /^(?:step\s*\d{1,2}\b[.:)]?|\d{1,2}[.)、](?!\d)|\d\uFE0F?\u20E3)\s*/i;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
+
+export function removeListMarker(line: string): string {
+  return line.replace(BULLET, '').replace(STEP_NUMBER, '');
+}
+
+export function hasStepNumber(line: string): boolean {
+  return STEP_NUMBER.test(line);
+}
 
 /** Removes what templates add when they join an ingredient's parts: bullets, doubled brackets and stray spaces. */
 function cleanIngredient(line: string): string {

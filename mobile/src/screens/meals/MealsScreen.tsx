@@ -1,0 +1,58 @@
+import { useEffect, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { useRecordsWhere } from '../../hooks/useRecords';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { useNavigate } from '../../navigation/useNavigate';
+import { themedStyles } from '../../theme';
+import { getWeekStart, type PlainDate } from '../../utils/dates';
+import { NewRecipeButtons } from './components/NewRecipeButtons';
+import { RecipeLibrary } from './components/RecipeLibrary';
+import { WeekPlanner } from './components/WeekPlanner';
+import { mealsByWeek } from './kinds';
+
+const VIEWS = [
+  { value: 'week', label: 'Week' },
+  { value: 'recipes', label: 'Recipes' },
+] as const;
+
+export function MealsScreen({ route: { params } }: ScreenProps<'Meals'>): ReactElement {
+  const styles = useStyles();
+  const { open } = useNavigate();
+  const today = useToday();
+  const [view, setView] = useState<'week' | 'recipes'>('week');
+  const [selectedDate, setSelectedDate] = useState<PlainDate | undefined>(params?.date);
+  const weekStart = getWeekStart(selectedDate ?? today);
+  const hasPlannedRecipe = useRecordsWhere(mealsByWeek, weekStart).some(({ recipeId }) => recipeId !== null);
+
+  // Navigating to this screen while it is mounted passes a new `params` object.
+  useEffect(() => {
+    if (!params) return;
+    setView('week');
+    setSelectedDate(params.date);
+  }, [params]);
+
+  const weekFooter = hasPlannedRecipe && (
+    <Button
+      icon="shopping-cart"
+      label="Add ingredients to list"
+      onPress={() => open({ name: 'IngredientReview', params: { weekStart } })}
+    />
+  );
+
+  return (
+    <Screen title="Meals" scroll={false} footer={view === 'week' ? weekFooter : <NewRecipeButtons onOpen={open} />}>
+      <View style={styles.views}>
+        <SegmentedControl label="View" options={VIEWS} value={view} onChange={setView} />
+      </View>
+      {view === 'week' ? <WeekPlanner weekStart={weekStart} onWeekChange={setSelectedDate} /> : <RecipeLibrary />}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  views: { paddingHorizontal: spacing.gutter, paddingVertical: spacing.xs },
+}));

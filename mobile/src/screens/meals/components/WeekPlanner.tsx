@@ -1,0 +1,86 @@
+import { useState, type ReactElement } from 'react';
+import { Button } from '../../../components/Button';
+import { Notice } from '../../../components/Notice';
+import { Scroller } from '../../../components/Scroller';
+import { useToast } from '../../../context/ToastContext';
+import { useRecords, useRecordsWhere } from '../../../hooks/useRecords';
+import { useToday } from '../../../hooks/useToday';
+import { themedStyles } from '../../../theme';
+import { addDays, getWeekStart } from '../../../utils/dates';
+import { copyPreviousWeek, swapMeals } from '../edits/plan';
+import { mealsByWeek, type MealSlot, type SlotPosition } from '../kinds';
+import { isSamePosition } from '../rules/slots';
+import { MealPickerSheet } from './MealPickerSheet';
+import { MealSheet } from './MealSheet';
+import { SlotPickerSheet } from './SlotPickerSheet';
+import { WeekGrid } from './WeekGrid';
+import { WeekSwitcher, type WeekSwitcherProps } from './WeekSwitcher';
+
+interface OpenSheet {
+  type: 'choose' | 'details' | 'move';
+  position: SlotPosition;
+}
+
+export function WeekPlanner({ weekStart, onWeekChange }: WeekSwitcherProps): ReactElement {
+  const styles = useStyles();
+  const records = useRecords();
+  const showToast = useToast();
+  const currentWeekStart = getWeekStart(useToday());
+  const meals = useRecordsWhere(mealsByWeek, weekStart);
+  const hasPreviousMeals = useRecordsWhere(mealsByWeek, addDays(weekStart, -7)).length > 0;
+  const [sheet, setSheet] = useState<OpenSheet | null>(null);
+  const selectedMeal = sheet && meals.find((meal) => isSamePosition(meal, sheet.position));
+  const closeSheet = (): void => setSheet(null);
+
+  // The partner has cleared or moved the meal whose sheet is open.
+  if (sheet && sheet.type !== 'choose' && !selectedMeal) closeSheet();
+
+  function handleCopy(): void {
+    showToast('Previous week copied', { onUndo: copyPreviousWeek(records, weekStart) });
+  }
+
+  function handleMove(target: SlotPosition, targetMeal: MealSlot | undefined): void {
+    if (!selectedMeal || isSamePosition(selectedMeal, target)) return;
+    showToast(targetMeal ? 'Meals swapped' : 'Meal moved', { onUndo: swapMeals(records, selectedMeal, target) });
+  }
+
+  return (
+    <>
+      <Scroller contentContainerStyle={styles.content}>
+        <WeekSwitcher weekStart={weekStart} onWeekChange={onWeekChange} />
+        {meals.length === 0 && (
+          <Notice
+            icon="coffee"
+            message="Tap a lunch or dinner to plan it."
+            action={hasPreviousMeals ? { label: 'Copy previous week', onPress: handleCopy } : undefined}
+          />
+        )}
+        <WeekGrid
+          weekStart={weekStart}
+          onSelect={(position, meal) => setSheet({ type: meal ? 'details' : 'choose', position })}
+        />
+        {weekStart !== currentWeekStart && (
+          <Button variant="plain" label="Back to this week" onPress={() => onWeekChange(currentWeekStart)} />
+        )}
+      </Scroller>
+      {sheet?.type === 'choose' && (
+        <MealPickerSheet position={sheet.position} isReplacing={Boolean(selectedMeal)} onClose={closeSheet} />
+      )}
+      {sheet?.type === 'details' && selectedMeal && (
+        <MealSheet
+          meal={selectedMeal}
+          onMove={() => setSheet({ ...sheet, type: 'move' })}
+          onReplace={() => setSheet({ ...sheet, type: 'choose' })}
+          onClose={closeSheet}
+        />
+      )}
+      {sheet?.type === 'move' && (
+        <SlotPickerSheet title="Move to" initialDate={weekStart} onSelect={handleMove} onClose={closeSheet} />
+      )}
+    </>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
+}));

@@ -1,0 +1,121 @@
+import { beforeEach, describe, expect, it } from 'vitest';
+import { addLines, listsSample } from '../../../../../dev/sample/lists';
+import { openCouple } from '../../../../../dev/testing/couple';
+import { listItemKind, readOpenShopping, shoppingListId } from '../../lists/exports';
+import { mealsByWeek, mealsKinds, mealSlotKind, recipeKind } from '../kinds';
+import { buildReviewLines } from '../rules/review';
+import { planRecipe, swapMeals } from './plan';
+import { addLinesToShopping, readIngredientSources } from './shopping';
+
+const WEEK = { weekStart: '2027-03-08' };
+const TUESDAY = { date: '2027-03-09', slot: 'dinner' };
+const FRIDAY = { date: '2027-03-12', slot: 'dinner' };
+const ONE_BATCH = ['2 onions', 'salt to taste', '500 g flour'];
+const TWO_BATCHES = ['4 onions', 'salt to taste', '1000 g flour'];
+
+let owner, partner, meet, pie, tuesdaySlotId;
+
+beforeEach(async () => {
+  ({ owner, partner, meet } = await openCouple([...mealsKinds, ...listsSample.kinds]));
+  listsSample.seed(owner);
+  const draft = { title: 'Pie', ingredients: ONE_BATCH, steps: [], servings: 4, sourceUrl: null, imageRef: null };
+  pie = owner.get(recipeKind, owner.create(recipeKind, draft));
+  planRecipe(owner, TUESDAY, pie);
+  tuesdaySlotId = owner.where(mealsByWeek, WEEK.weekStart)[0].id;
+  meet();
+});
+
+const readLines = (records, scope = WEEK) => buildReviewLines(readIngredientSources(records, scope, WEEK.weekStart));
+const readPendingLines = (records, scope) => readLines(records, scope).filter(({ isAdded }) => !isAdded);
+const addPendingLines = (records, scope) => addLinesToShopping(records, readPendingLines(records, scope));
+const setTuesdayServings = (servings) => owner.update(mealSlotKind, tuesdaySlotId, { servings });
+const readList = (records) =>
+  readOpenShopping(records).map(({ quantity, text }) => (quantity ? `${quantity} ${text}` : text));
+
+describe('addLinesToShopping', () => {
+  it("scales to the meal's servings", () => {
+    setTuesdayServings(2);
+    addPendingLines(owner);
+
+    expect(readList(owner)).toEqual(['1 onion', 'salt to taste', '250 g flour']);
+  });
+
+  it('merges with the open items', () => {
+    addLines(owner, shoppingListId(owner), '3 Onions', '1 kg Flour');
+    addPendingLines(owner);
+
+    expect(readList(owner)).toEqual(['5 Onions', 'salt to taste', '1.5 kg Flour']);
+  });
+
+  it('keeps an unselected line pending', () => {
+    addLinesToShopping(owner, readLines(owner).slice(1));
+
+    expect(readPendingLines(owner)).toMatchObject([{ text: 'onions' }]);
+  });
+
+  it('restores the list on undo', () => {
+    addLines(owner, shoppingListId(owner), '3 Onions');
+    addPendingLines(owner)();
+
+    expect(readList(owner)).toEqual(['3 Onions']);
+  });
+
+  it('adds the lines again after an undo', () => {
+    addPendingLines(owner)();
+    addPendingLines(owner);
+
+    expect(readList(owner)).toEqual(ONE_BATCH);
+  });
+
+  it('creates each item once when both phones add offline', () => {
+    addPendingLines(owner);
+    addPendingLines(partner);
+    meet();
+
+    expect(readList(owner)).toEqual(ONE_BATCH);
+  });
+
+  it('adds an unplanned recipe once on the same day', () => {
+    addPendingLines(owner, { recipeId: pie.id, servings: 8 });
+    addPendingLines(owner, { recipeId: pie.id, servings: 8 });
+
+    expect(readList(owner)).toEqual(TWO_BATCHES);
+  });
+});
+
+describe('a review of the week after one meal was added', () => {
+  beforeEach(() => void addPendingLines(owner, { mealSlotId: tuesdaySlotId }));
+
+  it.each([
+    ['nothing has changed', () => undefined],
+    ['the meal has moved', () => swapMeals(owner, TUESDAY, FRIDAY)],
+    ['the servings are fewer', () => setTuesdayServings(2)],
+    ['the items were cleared', () => readOpenShopping(owner).forEach(({ id }) => owner.remove(listItemKind, id))],
+  ])('has no pending line if %s', (_condition, applyChange) => {
+    applyChange();
+
+    expect(readPendingLines(owner)).toEqual([]);
+  });
+
+  it("has no pending line on the partner's phone", () => {
+    meet();
+
+    expect(readPendingLines(partner)).toEqual([]);
+  });
+
+  it.each([
+    ['the servings have doubled', () => setTuesdayServings(8)],
+    ['the recipe is planned a second time', () => planRecipe(owner, FRIDAY, pie)],
+  ])('adds only the difference if %s', (_condition, applyChange) => {
+    applyChange();
+    addPendingLines(owner);
+
+    expect(readList(owner)).toEqual(TWO_BATCHES);
+  });
+
+  it('adds an already added line that is selected again', () => {
+    addLinesToShopping(owner, readLines(owner));
+
+    expect(readList(owner)).toEqual(TWO_BATCHES);
+  });
+});

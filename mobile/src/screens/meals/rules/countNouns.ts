@@ -1,0 +1,26 @@
+import type { Quantity } from '../../../utils/quantity';
+
+// A closed list, because a recipe can be in any language and a general English rule would misspell its nouns.
+const REGULAR_NOUNS =
+  'apple aubergine avocado banana breast can carrot clove courgette cube cucumber egg fillet leek lemon lime onion orange pear sausage shallot thigh tin tortilla yolk';
+
+const NOUN_FORMS = [
+  ...REGULAR_NOUNS.split(' ').map((singular) => ({ singular, plural: `${singular}s` })),
+  { singular: 'chilli', plural: 'chillies' },
+  { singular: 'leaf', plural: 'leaves' },
+  { singular: 'potato', plural: 'potatoes' },
+  { singular: 'tomato', plural: 'tomatoes' },
+];
+
+/** The last word before the first comma, parenthesis or the end. */
+const HEAD_NOUN = /\b[a-z]+(?=,| \(|$)/;
+
+/** Makes the noun in `description` agree with `quantity`: "2 onions, sliced", "1 onion, sliced". */
+export function inflectCountNoun(description: string, { amount, upTo, unit }: Quantity): string {
+  if (unit) return description;
+  return description.replace(HEAD_NOUN, (noun) => {
+    const forms = NOUN_FORMS.find(({ singular, plural }) => noun === singular || noun === plural);
+    if (!forms) return noun;
+    return (upTo ?? amount) > 1 ? forms.plural : forms.singular;
+  });
+}

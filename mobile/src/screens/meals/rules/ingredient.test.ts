@@ -1,0 +1,58 @@
+import { describe, expect, it } from 'vitest';
+import { formatRounded, scaleIngredient } from './ingredient';
+
+function scaleLine(line, factor) {
+  const { quantity, description } = scaleIngredient(line, factor);
+  return quantity ? `${formatRounded(quantity)} ${description}` : description;
+}
+
+describe('scaleIngredient', () => {
+  it.each([
+    ['1/8 tsp salt', '1/16 tsp salt'],
+    ['1,5 l stock', '0.75 l stock'],
+    ['2-4 carrots', '1–2 carrots'],
+    ['2 x 400 g tins', '1 x 400 g tins'],
+    ['salt to taste', 'salt to taste'],
+  ])('halves %j to %j', (line, expected) => {
+    expect(scaleLine(line, 0.5)).toBe(expected);
+  });
+
+  it.each([
+    ['1 ½ Tablespoons oil', '3 tbsp oil'],
+    ['1 and 1/2 cups milk', '3 cups milk'],
+    ['0.33333334326744 cup sugar', '2/3 cup sugar'],
+    ['2 or 3 shallots', '4–6 shallots'],
+    ['About 200g rice', '400 g rice'],
+    ['Flour: 200 g', '400 g Flour'],
+    ['2 EL Olivenöl', '4 EL Olivenöl'],
+    ['Juice of 1 lemon', '2 lemons, juice'],
+  ])('doubles the notation %j to %j', (line, expected) => {
+    expect(scaleLine(line, 2)).toBe(expected);
+  });
+
+  it.each([
+    ['1 cup (240 ml) milk', '2 cups (480 ml) milk'],
+    ['200g/7oz flour', '400 g / 14 oz flour'],
+    ['1 cup plus 2 tbsp flour', '2 cups plus 4 tbsp flour'],
+    ['2 leeks (about 300 g)', '4 leeks (about 600 g)'],
+  ])('also doubles the second amount in %j', (line, expected) => {
+    expect(scaleLine(line, 2)).toBe(expected);
+  });
+
+  it.each([
+    ['1 (400 g) can tomatoes', '2 cans (400 g) tomatoes'],
+    ['2 steaks (200 g each)', '4 steaks (200 g each)'],
+    ['2 (6 oz) fillets', '4 (6 oz) fillets'],
+    ['100 g chocolate (70%)', '200 g chocolate (70%)'],
+  ])('keeps the size in %j', (line, expected) => {
+    expect(scaleLine(line, 2)).toBe(expected);
+  });
+
+  it.each([
+    ['1 red onion, sliced', 2, '2 red onions, sliced'],
+    ['2 bay leaves', 0.5, '1 bay leaf'],
+    ['1 Zwiebel', 2, '2 Zwiebel'],
+  ])('inflects only a known noun: %j times %d', (line, factor, expected) => {
+    expect(scaleLine(line, factor)).toBe(expected);
+  });
+});
