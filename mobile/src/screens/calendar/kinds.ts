@@ -25,21 +25,19 @@ const timingSchema = z
   })
   .refine(({ start, end }) => end >= start, 'The end cannot be before the start.');
 
-const reminderMinutesSchema = z
-  .int()
-  .min(0)
-  .max(MAX_REMINDER_DAYS * DAY_MINUTES)
-  .nullable();
-
-/** The fields in which one occurrence can differ from its series. */
+/** The fields in which one occurrence can differ from its series. Defaults here would become overrides. */
 export const eventDetailsSchema = z.object({
   title: requiredText('Give the event a title.'),
   timing: timingSchema,
   participant: whoSchema,
   /** Minutes before the start, or before 09:00 on the first day of an all-day event. */
-  reminderMinutes: reminderMinutesSchema.default(null),
-  location: optionalText(MAX_LOCATION_LENGTH),
-  notes: optionalText(MAX_NOTES_LENGTH),
+  reminderMinutes: z
+    .int()
+    .min(0)
+    .max(MAX_REMINDER_DAYS * DAY_MINUTES)
+    .nullable(),
+  location: optionalText(MAX_LOCATION_LENGTH).unwrap(),
+  notes: optionalText(MAX_NOTES_LENGTH).unwrap(),
 });
 
 /**
@@ -75,14 +73,7 @@ export const eventExceptionKind = defineKind({
     key: occurrenceKeySchema,
     isCancelled: z.boolean(),
     /** An absent field follows the series. */
-    overrides: z
-      .object({
-        ...eventDetailsSchema.shape,
-        reminderMinutes: reminderMinutesSchema,
-        location: eventDetailsSchema.shape.location.unwrap(),
-        notes: eventDetailsSchema.shape.notes.unwrap(),
-      })
-      .partial(),
+    overrides: eventDetailsSchema.partial(),
   }),
 });
 

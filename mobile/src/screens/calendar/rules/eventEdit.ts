@@ -1,5 +1,5 @@
 import type { EventDetails } from '../kinds';
-import { getDetails, getRepeatEnd, type EventFormValues } from './eventForm';
+import { getDetails, getRepeatEnd, isRepeatEndBeforeStart, type EventFormValues } from './eventForm';
 import { hasSeveralTimesPerDay } from './repeatPattern';
 import { isFirstOccurrence, isGeneratedByRule, isRepeating, type Occurrence } from './series';
 
@@ -54,6 +54,8 @@ export function listEditScopes(occurrence: Occurrence, edit: EventEdit): Scope[]
   const canSplit = !isFirstOccurrence(occurrence) && isGeneratedByRule(occurrence) && !hasFixedTimes;
   const seriesScopes: Scope[] = canSplit ? ['following', 'all'] : ['all'];
   if (edit.isPatternChanged || edit.isEndChanged) return seriesScopes;
+
+  if (edit.isDateChanged && isRepeatEndBeforeStart(edit.values)) return ['this'];
 
   // A rule that names its own dates or times cannot follow a moved occurrence.
   const { frequency, weekdays } = edit.values.pattern;

@@ -18,13 +18,15 @@ import { createAllDayTiming, getEndOfDay, getLocalSpan, resolveZone } from './ti
 
 const DEFAULT_START_TIME = '09:00';
 const DEFAULT_END_TIME = '10:00';
+/** A later start would end on the next day. */
+const LAST_DEFAULT_HOUR = 22;
 const DEFAULT_REPEAT_COUNT = 10;
 const HOUR_MS = 60 * MINUTE_MS;
 
 const eventDateSchema = plainDateSchema.refine((date) => date >= '1000' && date < '3000', 'Check the year.');
 
 const fieldsSchema = z.object({
-  ...eventDetailsSchema.omit({ timing: true }).required().shape,
+  ...eventDetailsSchema.omit({ timing: true }).shape,
   isAllDay: z.boolean(),
   startDate: eventDateSchema,
   startTime: plainTimeSchema,
@@ -62,7 +64,7 @@ export function isRepeatEndBeforeStart({ pattern, startDate, endMode, untilDate 
 
 /** A one-hour event on `date`: at the next full hour if that is today, otherwise at 09:00. */
 export function createDefaultValues(date: PlainDate, now: WallClock, zone: string): EventFormValues {
-  const nextHour = Math.min(Number(now.time.slice(0, 2)) + 1, 23);
+  const nextHour = Math.min(Number(now.time.slice(0, 2)) + 1, LAST_DEFAULT_HOUR);
   const startTime = date === now.date ? `${String(nextHour).padStart(2, '0')}:00` : DEFAULT_START_TIME;
   const end = fromLocalMs(toLocalMs(createLocalDateTime(date, startTime)) + HOUR_MS);
   return {

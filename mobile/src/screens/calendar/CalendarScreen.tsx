@@ -1,0 +1,104 @@
+import { useCallback, useState, type ReactElement } from 'react';
+import { View } from 'react-native';
+import { Button } from '../../components/Button';
+import { Columns } from '../../components/Columns';
+import { PeriodSwitcher } from '../../components/PeriodSwitcher';
+import { Screen } from '../../components/Screen';
+import { SegmentedControl } from '../../components/SegmentedControl';
+import { usePorts } from '../../context/PortsContext';
+import { useFormats } from '../../hooks/useFormats';
+import { useToday } from '../../hooks/useToday';
+import type { ScreenProps } from '../../navigation/routes';
+import { useNavigate } from '../../navigation/useNavigate';
+import { themedStyles } from '../../theme';
+import { addMonths, getMonth, type PlainDate } from '../../utils/dates';
+import { AgendaView } from './components/AgendaView';
+import { MonthView } from './components/MonthView';
+
+const VIEW_OPTIONS = [
+  { value: 'month', label: 'Month' },
+  { value: 'agenda', label: 'Agenda' },
+] as const;
+
+export function CalendarScreen({ route: { params } }: ScreenProps<'Calendar'>): ReactElement {
+  const styles = useStyles();
+  const formats = useFormats();
+  const today = useToday();
+  const { open } = useNavigate();
+  const { DatePicker } = usePorts();
+  const [view, setView] = useState<'month' | 'agenda'>('month');
+  const [isPickerOpen, setIsPickerOpen] = useState(false);
+
+  // Null follows `today`, so that the selection rolls over at midnight.
+  const [chosenDate, setChosenDate] = useState<PlainDate | null>(null);
+  const selectDate = useCallback((date: PlainDate) => setChosenDate(date === today ? null : date), [today]);
+  const selectedDate = chosenDate ?? today;
+  const month = getMonth(selectedDate);
+
+  const [appliedParams, setAppliedParams] = useState<typeof params>();
+  if (params !== appliedParams) {
+    setAppliedParams(params);
+    if (params) selectDate(params.date);
+  }
+
+  const changeMonth = useCallback(
+    (offset: number) => {
+      const targetMonth = addMonths(month, offset);
+      selectDate(targetMonth === getMonth(today) ? today : `${targetMonth}-01`);
+    },
+    [month, today, selectDate],
+  );
+
+  function handlePick(date: PlainDate): void {
+    setIsPickerOpen(false);
+    selectDate(date);
+  }
+
+  return (
+    <Screen
+      title="Calendar"
+      scroll={false}
+      footer={
+        <Columns>
+          {selectedDate !== today && (
+            <Button variant="tinted" icon="corner-up-left" label="Go to today" onPress={() => selectDate(today)} />
+          )}
+          <Button
+            icon="plus"
+            label="Add event"
+            onPress={() => open({ name: 'NewEventForm', params: { date: selectedDate } })}
+          />
+        </Columns>
+      }
+    >
+      <View style={styles.toolbar}>
+        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+        <PeriodSwitcher
+          title={formats.month(month)}
+          unit="month"
+          onPrevious={() => changeMonth(-1)}
+          onNext={() => changeMonth(1)}
+          onTitlePress={() => setIsPickerOpen(true)}
+        />
+      </View>
+      {view === 'month' ? (
+        <MonthView today={today} selectedDate={selectedDate} onSelect={selectDate} onMonthChange={changeMonth} />
+      ) : (
+        <AgendaView key={selectedDate} from={selectedDate} today={today} />
+      )}
+      {isPickerOpen && (
+        <DatePicker
+          mode="date"
+          label="Go to date"
+          value={selectedDate}
+          onPick={handlePick}
+          onCancel={() => setIsPickerOpen(false)}
+        />
+      )}
+    </Screen>
+  );
+}
+
+const useStyles = themedStyles(({ spacing }) => ({
+  toolbar: { paddingHorizontal: spacing.gutter },
+}));

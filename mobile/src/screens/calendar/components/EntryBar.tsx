@@ -1,0 +1,61 @@
+import { memo, type ReactElement } from 'react';
+import { View, type ViewStyle } from 'react-native';
+import { Icon } from '../../../components/Icon';
+import { Text } from '../../../components/Text';
+import { membersFor, type People } from '../../../services/household/people';
+import { themedStyles } from '../../../theme';
+import type { Bar } from '../rules/monthLayout';
+import { ParticipantFill } from './ParticipantFill';
+
+export const DAY_NUMBER_HEIGHT = 28;
+export const LANE_HEIGHT = 16;
+
+const COLUMN_PERCENT = 100 / 7;
+
+export const EntryBar = memo(function EntryBar({ bar, people }: { bar: Bar; people: People }): ReactElement {
+  const styles = useStyles();
+  const { entry, lane, firstColumn, lastColumn } = bar;
+  const position: ViewStyle = {
+    top: DAY_NUMBER_HEIGHT + lane * LANE_HEIGHT,
+    left: `${firstColumn * COLUMN_PERCENT}%`,
+    width: `${(lastColumn - firstColumn + 1) * COLUMN_PERCENT}%`,
+  };
+  // The grid has fixed lanes. The day's list below it carries the same text at the user's font size.
+  const title = (
+    <Text
+      variant="micro"
+      tone={entry.icon ? 'text' : 'onSwatch'}
+      numberOfLines={1}
+      allowFontScaling={false}
+      style={styles.title}
+    >
+      {entry.title}
+    </Text>
+  );
+
+  return (
+    <View style={[styles.slot, position]}>
+      {entry.icon ? (
+        <View style={[styles.bar, styles.neutral]}>
+          <Icon name={entry.icon} size={9} tone="accent" />
+          {title}
+        </View>
+      ) : (
+        <ParticipantFill
+          members={entry.participant ? membersFor(entry.participant, people) : []}
+          direction="horizontal"
+          style={styles.bar}
+        >
+          {title}
+        </ParticipantFill>
+      )}
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors }) => ({
+  slot: { position: 'absolute', paddingHorizontal: 1 },
+  bar: { height: LANE_HEIGHT - 2, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 3, borderRadius: 4 },
+  neutral: { backgroundColor: colors.line },
+  title: { flex: 1 },
+}));

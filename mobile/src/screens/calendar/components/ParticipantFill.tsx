@@ -1,0 +1,35 @@
+import { LinearGradient } from 'expo-linear-gradient';
+import type { ReactElement, ReactNode } from 'react';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
+import type { Member } from '../../../services/household/kinds';
+import { memberColors } from '../../../theme';
+
+interface ParticipantFillProps {
+  members: readonly Member[];
+  direction: 'horizontal' | 'vertical';
+  style: StyleProp<ViewStyle>;
+  children?: ReactNode;
+}
+
+/** A view in one participant's colour, or with a gradient between the colours of both. */
+export function ParticipantFill({
+  members: [first, second],
+  direction,
+  style,
+  children,
+}: ParticipantFillProps): ReactElement {
+  if (!first || !second) {
+    return <View style={[style, { backgroundColor: first?.color ?? memberColors[0].value }]}>{children}</View>;
+  }
+  return (
+    <LinearGradient
+      colors={[first.color, second.color]}
+      locations={[0.25, 0.75]}
+      start={[0, 0]}
+      end={direction === 'horizontal' ? [1, 0] : [0, 1]}
+      style={style}
+    >
+      {children}
+    </LinearGradient>
+  );
+}

@@ -1,0 +1,102 @@
+import { memo, type ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
+import { Text } from '../../../components/Text';
+import { Touchable } from '../../../components/Touchable';
+import { useFormats } from '../../../hooks/useFormats';
+import { usePeople } from '../../../hooks/usePeople';
+import { themedStyles } from '../../../theme';
+import { getDayOfMonth, getMonth, type PlainDate, type PlainMonth } from '../../../utils/dates';
+import { counted } from '../../../utils/text';
+import type { DayLayout, WeekLayout } from '../rules/monthLayout';
+import { DAY_NUMBER_HEIGHT, EntryBar, LANE_HEIGHT } from './EntryBar';
+
+interface WeekRowProps {
+  week: WeekLayout;
+  month: PlainMonth;
+  today: PlainDate;
+  /** Null if it is in another week, so that a selection re-renders at most two rows. */
+  selectedDate: PlainDate | null;
+  onSelect: (date: PlainDate) => void;
+  onAdd: (date: PlainDate) => void;
+}
+
+export const WeekRow = memo(function WeekRow({
+  week,
+  month,
+  today,
+  selectedDate,
+  onSelect,
+  onAdd,
+}: WeekRowProps): ReactElement {
+  const styles = useStyles();
+  const formats = useFormats();
+  const people = usePeople();
+  const hasOverflow = week.days.some(({ overflowCount }) => overflowCount > 0);
+  const laneCount = Math.max(1, ...week.bars.map(({ lane }) => lane + 1)) + (hasOverflow ? 1 : 0);
+
+  function renderDay({ date, entryCount, overflowCount }: DayLayout): ReactElement {
+    const isToday = date === today;
+    const isSelected = date === selectedDate;
+    const isInMonth = getMonth(date) === month;
+    const tone = isInMonth ? 'text' : 'muted';
+    const label = [
+      formats.longDay(date),
+      isToday && 'today',
+      entryCount > 0 && counted(entryCount, 'entry', 'entries'),
+    ];
+    return (
+      <Touchable
+        key={date}
+        role="radio"
+        aria-label={label.filter(Boolean).join(', ')}
+        aria-checked={isSelected}
+        onPress={() => onSelect(date)}
+        onLongPress={() => onAdd(date)}
+        style={[styles.day, isSelected && styles.selectedDay]}
+      >
+        <View style={[styles.number, isSelected && styles.selectedNumber, isToday && styles.todayNumber]}>
+          <Text
+            variant={isInMonth ? 'label' : 'caption'}
+            tone={isToday ? 'onAccent' : tone}
+            maxFontSizeMultiplier={1.2}
+          >
+            {getDayOfMonth(date)}
+          </Text>
+        </View>
+        {overflowCount > 0 && (
+          <Text variant="micro" tone="muted" allowFontScaling={false}>
+            +{overflowCount}
+          </Text>
+        )}
+      </Touchable>
+    );
+  }
+
+  return (
+    <View style={[styles.week, { height: DAY_NUMBER_HEIGHT + laneCount * LANE_HEIGHT + 4 }]}>
+      {week.days.map(renderDay)}
+      <View aria-hidden style={[StyleSheet.absoluteFill, styles.bars]}>
+        {week.bars.map((bar) => (
+          <EntryBar key={bar.entry.key} bar={bar} people={people} />
+        ))}
+      </View>
+    </View>
+  );
+});
+
+const useStyles = themedStyles(({ colors, radii }) => ({
+  week: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line },
+  day: { flex: 1, alignItems: 'center', justifyContent: 'space-between', paddingVertical: 2 },
+  selectedDay: { backgroundColor: colors.tint },
+  number: {
+    minWidth: 24,
+    height: 24,
+    alignItems: 'center',
+    justifyContent: 'center',
+    borderRadius: radii.round,
+    overflow: 'hidden',
+  },
+  selectedNumber: { borderWidth: 1.5, borderColor: colors.accent },
+  todayNumber: { backgroundColor: colors.accent },
+  bars: { pointerEvents: 'none' },
+}));

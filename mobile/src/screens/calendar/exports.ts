@@ -1,0 +1,14 @@
+export {
+  calendarKinds,
+  eventExceptionKind,
+  eventKind,
+  type CalendarEvent,
+  type EventFields,
+  type Timing,
+} from './kinds';
+export { getEventDestination } from './routes';
+export { describeRepeat } from './rules/describeRule';
+export { describeSpan, describeStartOnDate } from './rules/describeTime';
+export { listOccurrences, loadOccurrence } from './rules/queries';
+export { getReference, type LocalOccurrence } from './rules/series';
+export { createAllDayTiming, getLocalSpan } from './rules/timing';
