@@ -1,5 +1,6 @@
 import { budgetSample } from './budget';
 import { documentsSample } from './documents';
+import { calendarSample } from './calendar';
 import { listsSample } from './lists';
 import { loyaltyCardsSample } from './loyaltyCards';
 import { plantsSample } from './plants';
@@ -10,6 +11,7 @@ import { tasksSample } from './tasks';
 export const samples: readonly Sample[] = [
   // One line for each module.
   listsSample,
+  calendarSample,
   budgetSample,
   tasksSample,
   specialDaysSample,

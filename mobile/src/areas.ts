@@ -1,6 +1,7 @@
 import type { Area } from './navigation/area';
 import { budgetArea } from './screens/budget/area';
 import { documentsArea } from './screens/documents/area';
+import { calendarArea } from './screens/calendar/area';
 import { listsArea } from './screens/lists/area';
 import { loyaltyCardsArea } from './screens/loyaltyCards/area';
 import { plantsArea } from './screens/plants/area';
@@ -14,6 +15,7 @@ export const areas: readonly Area[] = [
   // The first five that are visible get a tab.
   todayArea,
   listsArea,
+  calendarArea,
   tasksArea,
   budgetArea,
   specialDaysArea,

@@ -4,6 +4,9 @@ import { useForm, type DefaultValues, type FieldPath, type FieldValues, type Use
 import type { z } from 'zod';
 import { failureMessage } from './failureMessage';
 
+/** `onSubmit` returns it to keep the form open without an error, such as after a dismissed prompt. */
+export const SUBMIT_CANCELLED = Symbol('SUBMIT_CANCELLED');
+
 export interface Submission {
   /** Validates, then runs `onSubmit`, unless that is running already. It never rejects. */
   submit: () => Promise<void>;
@@ -44,8 +47,8 @@ export function useSchemaForm<Values extends FieldValues, Output>({
     let isSaved = false;
     try {
       await form.handleSubmit(async (output) => {
-        await onSubmit(output);
-        isSaved = !hasFieldError();
+        const result = await onSubmit(output);
+        isSaved = result !== SUBMIT_CANCELLED && !hasFieldError();
       })();
     } catch (error) {
       setFailure(failureMessage(error));

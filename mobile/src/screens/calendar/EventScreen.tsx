@@ -40,7 +40,8 @@ export function EventScreen({ route: { params } }: ScreenProps<'Event'>): ReactE
     const scope = isRepeating(target.segment) ? await requestScope(listDeleteScopes(target)) : 'all';
     if (!scope) return;
     setDeletedOccurrence(target);
-    showToast(`${target.title} deleted`, { onUndo: deleteEvent(records, target, scope) });
+    const onUndo = deleteEvent(records, target, scope);
+    showToast(`${target.title} deleted`, onUndo && { onUndo });
     back();
   }
 
