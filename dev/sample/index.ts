@@ -3,6 +3,7 @@ import { documentsSample } from './documents';
 import { calendarSample } from './calendar';
 import { listsSample } from './lists';
 import { loyaltyCardsSample } from './loyaltyCards';
+import { mealsSample } from './meals';
 import { plantsSample } from './plants';
 import type { Sample } from './sample';
 import { specialDaysSample } from './specialDays';
@@ -14,6 +15,7 @@ export const samples: readonly Sample[] = [
   calendarSample,
   budgetSample,
   tasksSample,
+  mealsSample,
   specialDaysSample,
   plantsSample,
   loyaltyCardsSample,

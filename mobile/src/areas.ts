@@ -4,6 +4,7 @@ import { documentsArea } from './screens/documents/area';
 import { calendarArea } from './screens/calendar/area';
 import { listsArea } from './screens/lists/area';
 import { loyaltyCardsArea } from './screens/loyaltyCards/area';
+import { mealsArea } from './screens/meals/area';
 import { plantsArea } from './screens/plants/area';
 import { settingsArea } from './screens/settings/area';
 import { specialDaysArea } from './screens/specialDays/area';
@@ -18,6 +19,7 @@ export const areas: readonly Area[] = [
   calendarArea,
   tasksArea,
   budgetArea,
+  mealsArea,
   specialDaysArea,
   plantsArea,
   documentsArea,
