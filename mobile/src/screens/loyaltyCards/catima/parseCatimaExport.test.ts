@@ -134,3 +134,15 @@ it('images in a zip are reported as skipped', () => {
 
   expect(parseBytes(zip).skipped).toEqual([{ title: '1 card picture', reason: 'Pictures are not imported.' }]);
 });
+
+it('a number that a spreadsheet gave decimals is skipped', () => {
+  expect(parseText('_id,store,cardid\n1.0,Pool,42.0').skipped).toMatchObject([
+    { reason: expect.stringContaining('spreadsheet') },
+  ]);
+});
+
+it('an unreadable colour yields a warning', () => {
+  expect(parseText('store,cardid,headercolor\nPool,42,teal').cards[0].warnings).toEqual([
+    expect.stringContaining('colour'),
+  ]);
+});

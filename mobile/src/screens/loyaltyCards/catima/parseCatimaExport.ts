@@ -69,16 +69,17 @@ function parseCard(row: CatimaRow, context: DateContext): ImportedCard | { reaso
   if (!row.isAligned) return { reason: 'Its row has missing or extra columns.' };
   if (programme === '') return { reason: 'It has no name.' };
   if (number === '') return { reason: 'It has no card number.' };
-  if ([number, barcode.fields.barcodeValue ?? ''].some(isScientificNotation)) {
-    return { reason: 'A spreadsheet has rounded its number. Use the file as Catima exported it.' };
+  if (hasReformattedNumber(row)) {
+    return { reason: 'A spreadsheet has changed its number. Use the file as Catima exported it.' };
   }
 
   const note = createNote(row, context);
+  const color = parseColor(headercolor);
   const result = loyaltyCardSchema.safeParse({
     ...barcode.fields,
     programme,
     number,
-    color: parseColor(headercolor) ?? findProgramme(programme)?.color ?? getDefaultColor(programme),
+    color: color ?? findProgramme(programme)?.color ?? getDefaultColor(programme),
     ownerMemberId: BOTH,
     note: note.slice(0, MAX_NOTE_LENGTH),
   });
@@ -87,14 +88,18 @@ function parseCard(row: CatimaRow, context: DateContext): ImportedCard | { reaso
   const { ownerMemberId, ...draft } = result.data;
   const warnings = [];
   if (barcode.error) warnings.push(`It shows only its number. ${barcode.error}`);
+  if (headercolor.trim() !== '' && color === null) warnings.push('Its colour could not be read, so it has another.');
   if (store.trim().length > MAX_TEXT_LENGTH) warnings.push('Its name is shortened.');
   if (cardid.trim().length > MAX_TEXT_LENGTH) warnings.push('Its printed number is shortened.');
   if (note.length > MAX_NOTE_LENGTH) warnings.push('Its note is shortened.');
-  return { identity: getCardIdentity(draft), draft, isFavourite: starstatus.trim() === '1', warnings };
+  return { identity: getCardIdentity(draft), draft, isFavourite: Number(starstatus) === 1, warnings };
 }
 
-function isScientificNotation(text: string): boolean {
-  return /^\d([.,]\d+)?E\+\d+$/i.test(text);
+/** Detects `4.00638E+12`, and `42.0` where `_id` has gained decimals too. Either may have lost digits. */
+function hasReformattedNumber({ cells: { id = '', cardid = '', barcodeid = '' } }: CatimaRow): boolean {
+  const hasExponent = (text: string): boolean => /^\d([.,]\d+)?E\+\d+$/i.test(text.trim());
+  const hasZeroDecimals = (text: string): boolean => /^\d+[.,]0+$/.test(text.trim());
+  return [cardid, barcodeid].some((text) => hasExponent(text) || (hasZeroDecimals(id) && hasZeroDecimals(text)));
 }
 
 /** Converts an Android colour, a signed ARGB integer, to `#RRGGBB`. */

@@ -8,7 +8,7 @@ export function normalizeBarcodeValue(format: CardFormat, value: string): string
   if (format === 'codabar') return value.replace(/\s/g, '').toUpperCase();
   if (!isNumericFormat(format)) return value;
 
-  const digits = value.replace(/[\s.\u2010-\u2015-]/g, '');
+  const digits = value.normalize('NFKC').replace(/[\s.\u2010-\u2015-]/g, '');
   const isUpcA = format === 'ean13' && /^\d{12}$/.test(digits) && hasValidCheckDigit(format, digits);
   return isUpcA ? `0${digits}` : digits;
 }
