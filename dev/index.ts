@@ -20,6 +20,7 @@ import { browserFilePicker } from './stand-ins/browser/filePicker';
 import { browserFileSharing } from './stand-ins/browser/fileSharing';
 import { browserFileStorage } from './stand-ins/browser/fileStorage';
 import { createBrowserIncomingShares } from './stand-ins/browser/incomingShares';
+import { createBrowserHomeAssistant } from './stand-ins/browser/homeAssistant';
 import { browserKeychain } from './stand-ins/browser/keychain';
 import { browserLifecycle } from './stand-ins/browser/lifecycle';
 import { browserLinks } from './stand-ins/browser/links';
@@ -54,6 +55,7 @@ function standInsFor(device: Device): Ports {
     fileStorage: browserFileStorage(device),
     haptics,
     incomingShares: createBrowserIncomingShares(device),
+    homeAssistant: createBrowserHomeAssistant(device),
     keychain: browserKeychain(device),
     lifecycle: browserLifecycle(device),
     links: browserLinks(device, openSettingsApp),

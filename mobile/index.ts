@@ -15,6 +15,7 @@ import { filePicker } from './adapters/filePicker';
 import { fileSharing } from './adapters/fileSharing';
 import { openFileStorage } from './adapters/fileStorage';
 import { haptics } from './adapters/haptics';
+import { createHomeAssistant } from './adapters/homeAssistant';
 import { httpBackend } from './adapters/httpBackend';
 import { createIncomingShares } from './adapters/incomingShares';
 import { keychain } from './adapters/keychain';
@@ -51,6 +52,7 @@ const ports: Ports = {
   fileStorage: openFileStorage(),
   haptics,
   incomingShares: createIncomingShares(),
+  homeAssistant: createHomeAssistant(),
   keychain,
   lifecycle,
   links,

@@ -11,6 +11,7 @@ import type { FileSharing } from './fileSharing';
 import type { FileStorage } from './fileStorage';
 import type { Haptics } from './haptics';
 import type { IncomingShares } from './incomingShares';
+import type { HomeAssistant } from './homeAssistant';
 import type { Keychain } from './keychain';
 import type { Lifecycle } from './lifecycle';
 import type { Links } from './links';
@@ -44,6 +45,7 @@ export interface Ports {
   fileStorage: FileStorage;
   haptics: Haptics;
   incomingShares: IncomingShares;
+  homeAssistant: HomeAssistant;
   keychain: Keychain;
   lifecycle: Lifecycle;
   links: Links;

@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../ports/storage';
+import { getSmartHomeStore } from '../smartHome/store';
 import { FIRST_RECORDS_KEY } from './firstRecords';
 import type { SessionPorts } from './state';
 
@@ -7,6 +8,7 @@ import type { SessionPorts } from './state';
  * such as reminders, widget data or a token, adds its clean-up here. Each must be safe to repeat after a kill.
  */
 const CLEAN_UPS: readonly ((ports: SessionPorts) => Promise<void>)[] = [
+  (ports) => getSmartHomeStore(ports).clear(),
   ({ storage }) => clearStorage(storage),
   ({ fileStorage }) => fileStorage.removeAll(),
   ({ notifications }) => notifications.clearReminders(),
