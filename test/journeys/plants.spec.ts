@@ -1,9 +1,9 @@
 import { plantsSample } from '@twofold/dev/sample/plants';
 import { expect, test } from '../support';
+import { getButton, getTextbox } from '../support/locators';
 
 const now = '2027-03-10T10:00:00+01:00';
 
-const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
 const getLevelBar = ({ page }, name) => page.getByRole('progressbar', { name: `Water level of ${name}` });
 const expectLevel = (phone, name, percent) =>
   expect(getLevelBar(phone, name)).toHaveAttribute('aria-valuenow', String(percent));
@@ -12,7 +12,7 @@ test('Acceptance 5: a 4-day plant watered 3 days ago shows 25%, and 100% after W
   const { owner } = await newCouple({ now });
   await owner.openModule('Plants');
   await getButton(owner, 'Add plant').click();
-  await owner.page.getByRole('textbox', { name: 'Name' }).fill('Fern');
+  await getTextbox(owner, 'Name').fill('Fern');
   await owner.page.getByRole('radio', { name: '3 days' }).click();
   await getButton(owner, 'Increase days between waterings').click();
   await getButton(owner, /^Last watered/).click();
@@ -47,6 +47,27 @@ test('a double tap waters one plant, and Undo reverts it', async ({ newCouple })
   await expectLevel(owner, 'Fern', 25);
 });
 
+test('Water all due waters only the due plants', async ({ newCouple }) => {
+  const { owner } = await newCouple({ now, samples: [plantsSample] });
+  await owner.openModule('Plants');
+  await getButton(owner, 'Water all due').click();
+
+  for (const name of ['Peace lily', 'Basil', 'Rosemary']) await expectLevel(owner, name, 100);
+  await expectLevel(owner, 'Fern', 25);
+});
+
+test('adding and removing an earlier watering changes the level', async ({ newCouple }) => {
+  const { owner } = await newCouple({ now, samples: [plantsSample] });
+  await owner.openModule('Plants');
+  await getButton(owner, /^Fern/).click();
+  await getButton(owner, 'Add a day').click();
+  await owner.pick('2027-03-09');
+  await expectLevel(owner, 'Fern', 75);
+
+  await getButton(owner, 'Remove watering, Yesterday').click();
+  await expectLevel(owner, 'Fern', 25);
+});
+
 test('an edit and a deletion reach the partner', async ({ newCouple }) => {
   const { owner, partner } = await newCouple({ now, samples: [plantsSample] });
   for (const phone of [owner, partner]) {
@@ -54,7 +75,7 @@ test('an edit and a deletion reach the partner', async ({ newCouple }) => {
     await getButton(phone, /^Basil/).click();
   }
   await getButton(owner, 'Edit').click();
-  await owner.page.getByRole('textbox', { name: 'Name' }).fill('Thai basil');
+  await getTextbox(owner, 'Name').fill('Thai basil');
   const photo = { name: 'basil.png', mimeType: 'image/png', buffer: await owner.page.screenshot() };
   await owner.chooseFiles(getButton(owner, 'Choose photo'), photo);
   await expect(getButton(owner, 'Remove photo')).toBeVisible();
@@ -75,7 +96,7 @@ test('the form rejects an empty name and a future watering date', async ({ newCo
   await getButton(owner, 'Save').click();
   await expect(owner.page.getByText('Give the plant a name.')).toBeVisible();
 
-  await owner.page.getByRole('textbox', { name: 'Name' }).fill('Fern');
+  await getTextbox(owner, 'Name').fill('Fern');
   await getButton(owner, /^Last watered/).click();
   await owner.pick('2027-03-11');
   await getButton(owner, 'Save').click();

@@ -1,6 +1,7 @@
 import { plantsSample } from '@twofold/dev/sample/plants';
 import { pendingTap, scheduledReminders } from '@twofold/dev/stand-ins/browser/notifications';
 import { expect, test } from '../support';
+import { getButton, getHeading } from '../support/locators';
 import { Phone } from '../support/phone';
 import { listScheduledReminders } from '../support/reminders';
 
@@ -25,7 +26,7 @@ test("the partner's edit reschedules this phone's reminder", async ({ newCouple 
   await expectReminders(owner, SAMPLE_REMINDERS);
 
   await partner.openModule('Plants');
-  await partner.page.getByRole('button', { name: 'Watered Fern' }).click();
+  await getButton(partner, 'Watered Fern').click();
 
   await expectReminders(owner, SAMPLE_REMINDERS.with(1, '2027-03-14T08:00Z Water Fern'));
 });
@@ -44,7 +45,7 @@ test('a tap opens the item while the app is running', async ({ newCouple }) => {
 
   await owner.set(pendingTap, await getFernDestination(owner));
 
-  await expect(owner.page.getByRole('heading', { name: 'Fern' })).toBeVisible();
+  await expect(getHeading(owner, 'Fern')).toBeVisible();
 });
 
 test('a tap opens the item on a cold start', async ({ newCouple, openPreview }) => {
@@ -56,7 +57,7 @@ test('a tap opens the item on a cold start', async ({ newCouple, openPreview }) 
   await stoppedPhone.set(pendingTap, destination);
   await stoppedPhone.switchOn(disk);
 
-  await expect(stoppedPhone.page.getByRole('heading', { name: 'Fern' })).toBeVisible();
+  await expect(getHeading(stoppedPhone, 'Fern')).toBeVisible();
 });
 
 test('the hint for a denied permission opens the settings, and granting it schedules the reminders', async ({
@@ -65,11 +66,11 @@ test('the hint for a denied permission opens the settings, and granting it sched
   const { owner } = await newCouple(options);
   await owner.deny('Notifications');
   await owner.openModule('Plants');
-  await owner.page.getByRole('button', { name: 'Add plant' }).click();
+  await getButton(owner, 'Add plant').click();
 
-  await owner.page.getByRole('button', { name: 'Open Settings' }).click();
+  await getButton(owner, 'Open Settings').click();
   await owner.page.getByRole('dialog', { name: 'Phone settings' }).getByLabel('Notifications').click();
-  await owner.page.getByRole('button', { name: 'Back to Twofold' }).click();
+  await getButton(owner, 'Back to Twofold').click();
 
   await expect(owner.page.getByText(/^Notifications are off/)).toBeHidden();
   await expectReminders(owner, SAMPLE_REMINDERS);

@@ -1,9 +1,8 @@
 import { specialDaysSample } from '@twofold/dev/sample/specialDays';
 import { expect, test } from '../support';
+import { getButton, getTextbox } from '../support/locators';
 
 const now = '2027-03-10T10:00:00+01:00';
-
-const getButton = ({ page }, name) => page.getByRole('button', { name, exact: true });
 
 async function openNewForm(phone) {
   await phone.openModule('Special days');
@@ -13,7 +12,7 @@ async function openNewForm(phone) {
 test('Acceptance 6: on 10 March, a yearly birthday on 12 March shows "2 days"', async ({ newCouple }) => {
   const { owner, partner } = await newCouple({ now });
   await openNewForm(owner);
-  await owner.page.getByRole('textbox', { name: 'Title' }).fill('Mum');
+  await getTextbox(owner, 'Title').fill('Mum');
   await getButton(owner, /^Date/).click();
   await owner.pick('1963-03-12');
   await getButton(owner, 'Save').click();
@@ -34,7 +33,7 @@ test('a countdown shows "Today" on its date and "past" afterwards', async ({ new
   const { owner } = await newCouple({ now });
   await openNewForm(owner);
   await owner.page.getByRole('radio', { name: 'Countdown' }).click();
-  await owner.page.getByRole('textbox', { name: 'Title' }).fill('Concert');
+  await getTextbox(owner, 'Title').fill('Concert');
   await getButton(owner, /^Date/).click();
   await owner.pick('2027-03-10');
   await getButton(owner, 'Save').click();
@@ -49,7 +48,7 @@ test('an offline pin and a concurrent rename are both kept', async ({ newCouple 
   for (const phone of [owner, partner]) await getButton(phone, /^Our anniversary/).click();
   await owner.setAirplaneMode(true);
   await getButton(partner, 'Edit').click();
-  await partner.page.getByRole('textbox', { name: 'Title' }).fill('Wedding day');
+  await getTextbox(partner, 'Title').fill('Wedding day');
   await getButton(partner, 'Save').click();
   await owner.page.getByRole('switch', { name: 'Pin' }).click();
   await owner.setAirplaneMode(false);

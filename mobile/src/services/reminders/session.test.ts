@@ -1,33 +1,27 @@
 import { beforeEach, expect, test, vi } from 'vitest';
-import { z } from 'zod';
 import { MemoryServer } from '../../../../dev/stand-ins/memoryBackend';
 import { SessionPhone } from '../../../../dev/testing/sessionPhone';
-import { DAY_MS } from '../../utils/dates';
+import { taskKind } from '../../screens/tasks/kinds';
+import { getTaskReminders } from '../../screens/tasks/rules/reminders';
+import { listDates } from '../../utils/dates';
+import { BOTH } from '../household/people';
 import { Session } from '../session/session';
-import { defineKind } from '../store/kind';
 
-const itemKind = defineKind({ name: 'item', version: 1, schema: z.object({ day: z.int(), done: z.boolean() }) });
-
-const itemsModule = {
-  kinds: [itemKind],
-  getReminders: ({ records, now }) =>
-    records
-      .all(itemKind)
-      .filter(({ done }) => !done)
-      .map(({ day }) => ({ key: String(day), triggerAt: now + day * DAY_MS })),
-};
+const DUE_DATE = '2027-03-11';
 
 let owner, partner;
 
 function createPhone(server) {
   const phone = new SessionPhone(server);
-  phone.session = new Session(phone.ports, [itemsModule]);
+  phone.session = new Session(phone.ports, [{ kinds: [taskKind], getReminders: getTaskReminders }]);
   return phone;
 }
 
-const createRange = (first, length) => Array.from({ length }, (_, index) => first + index);
-const createItem = (phone, day) => phone.home.records.create(itemKind, { day, done: false });
-const getScheduledDays = (phone) => [...phone.ports.notifications.scheduled.keys()].map(Number).sort((a, b) => a - b);
+function createTask({ home }, dueDate, assignee = BOTH) {
+  return home.records.create(taskKind, { title: dueDate, dueDate, assignee, hasReminder: true });
+}
+
+const getScheduledTitles = ({ ports }) => [...ports.notifications.scheduled.values()].map(({ title }) => title).sort();
 
 async function syncPhones(...phones) {
   for (const { session } of phones) await session.syncOnce();
@@ -42,35 +36,38 @@ beforeEach(async () => {
 test('an offline edit schedules its reminder', async () => {
   owner.ports.network.setConnected(false);
 
-  createItem(owner, 1);
+  createTask(owner, DUE_DATE);
 
-  await vi.waitFor(() => expect(getScheduledDays(owner)).toEqual([1]));
+  await vi.waitFor(() => expect(getScheduledTitles(owner)).toEqual([DUE_DATE]));
 });
 
-test("syncOnce schedules the partner's reminder before it resolves", async () => {
-  createItem(partner, 1);
+test("after syncOnce, a task assigned to the partner is scheduled on the partner's phone only", async () => {
+  createTask(owner, DUE_DATE, partner.home.records.memberId);
 
-  await syncPhones(partner, owner);
+  await syncPhones(owner, partner);
 
-  expect(getScheduledDays(owner)).toEqual([1]);
+  expect(getScheduledTitles(owner)).toEqual([]);
+  expect(getScheduledTitles(partner)).toEqual([DUE_DATE]);
 });
 
 test('of 100 future reminders, the soonest 60 are pending, without the one that the partner completed', async () => {
-  const [firstId] = createRange(1, 100).map((day) => createItem(owner, day));
+  const dueDates = listDates(DUE_DATE, 100);
+  const [firstId] = dueDates.map((dueDate) => createTask(owner, dueDate));
   await syncPhones(owner, partner);
 
-  partner.home.records.update(itemKind, firstId, { done: true });
+  const { records } = partner.home;
+  records.update(taskKind, firstId, { doneAt: '2027-03-10T09:00:00.000Z', doneBy: records.memberId });
   await syncPhones(partner, owner);
 
-  expect(getScheduledDays(owner)).toEqual(createRange(2, 60));
+  expect(getScheduledTitles(owner)).toEqual(dueDates.slice(1, 61));
 });
 
 test("the wipe after removal clears the partner's reminders", async () => {
-  createItem(partner, 1);
+  createTask(partner, DUE_DATE);
   await syncPhones(partner, owner);
 
   await owner.session.stopSharing();
   await syncPhones(partner);
 
-  expect(getScheduledDays(partner)).toEqual([]);
+  expect(getScheduledTitles(partner)).toEqual([]);
 });

@@ -45,6 +45,6 @@ export function PlantTile({ status: { plant, dueDate, isDue }, onWater }: PlantT
 
 const useStyles = themedStyles(({ spacing }) => ({
   tile: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },
-  header: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  text: { flex: 1 },
+  header: { flexDirection: 'row', gap: spacing.sm },
+  text: { flex: 1, justifyContent: 'center' },
 }));

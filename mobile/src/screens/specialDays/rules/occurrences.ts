@@ -45,7 +45,7 @@ export function calculateYearCount({ date, isYearKnown }: Schedule, occurrenceDa
   return isYearKnown && yearCount > 0 ? yearCount : null;
 }
 
-/** Maps 29 February to 28 February if `year` is not a leap year. */
+/** Maps 29 February to 28 February in a non-leap `year`. Expanding a recurrence rule per day is too slow for a list. */
 function getDateInYear(date: PlainDate, year: number): PlainDate {
   return clampDayToMonth(`${year}-${date.slice(5, 7)}`, getDayOfMonth(date));
 }
