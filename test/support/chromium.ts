@@ -20,6 +20,7 @@ export function chromiumOptions(): LaunchOptions {
     args: [
       '--disable-background-networking',
       '--no-proxy-server',
+      '--disable-gpu',
       '--host-resolver-rules=MAP * ~NOTFOUND, EXCLUDE 127.0.0.1, EXCLUDE localhost',
     ],
   };
