@@ -12,3 +12,7 @@ export { describeSpan, describeStartOnDate } from './rules/describeTime';
 export { listOccurrences, loadOccurrence } from './rules/queries';
 export { getReference, type LocalOccurrence } from './rules/series';
 export { createAllDayTiming, getLocalSpan } from './rules/timing';
+export { planCalendarImport, saveImportedEvents, type CalendarImportPlan } from './edits/importEvents';
+export { CalendarFileError } from './ics/components';
+export { formatCalendarFile } from './ics/formatCalendarFile';
+export { assertCalendarFileSize, parseCalendarFile, type ImportNote } from './ics/parseCalendarFile';

@@ -1,28 +1,18 @@
 import { derivedId } from '../../../services/household/household';
 import type { Records } from '../../../services/store/records';
-import { addDays, type PlainDate } from '../../../utils/dates';
+import type { PlainDate } from '../../../utils/dates';
 import { getDatePart } from '../../../utils/recurrence';
 import { eventKind, type CalendarEvent } from '../kinds';
 import { getSeriesId } from '../rules/queries';
 import { countOccurrences, type SeriesEnd } from '../rules/series';
-import { getEndOfDay, moveTimingToDate } from '../rules/timing';
+import { splitEvent } from '../rules/splitEvent';
 
 /** Starts a new segment at the occurrence of `segment` on `date`. The occurrences of the series stay the same. */
 export function splitSegment(records: Records, segment: CalendarEvent, date: PlainDate): void {
-  const { rule, timing, addedKeys } = segment;
-  if (!rule || date <= getDatePart(timing.start)) return;
-
-  const earlierRule = { ...rule, count: null, until: getEndOfDay(addDays(date, -1)) };
-  const remainingCount = rule.count && rule.count - countOccurrences([{ ...segment, rule: earlierRule }]);
-  const laterSegment = {
-    ...segment,
-    seriesId: getSeriesId(segment),
-    importUid: null,
-    timing: moveTimingToDate(timing, date),
-    rule: { ...rule, count: remainingCount },
-    addedKeys: addedKeys.filter((key) => key >= date),
-  };
-  records.update(eventKind, segment.id, { rule: earlierRule, addedKeys: addedKeys.filter((key) => key < date) });
+  if (!segment.rule || date <= getDatePart(segment.timing.start)) return;
+  const { earlier, later } = splitEvent(segment, segment.rule, date);
+  const laterSegment = { ...segment, ...later, seriesId: getSeriesId(segment), importUid: null };
+  records.update(eventKind, segment.id, earlier);
 
   // Two phones that split at the same occurrence write the same record.
   const id = derivedId(records, 'eventSegment', laterSegment.seriesId, date);

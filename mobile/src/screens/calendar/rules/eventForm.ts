@@ -14,7 +14,7 @@ import {
   type RepeatPattern,
 } from './repeatPattern';
 import { getSeriesEnd, isRepeating, pickDetails, type Occurrence, type SeriesEnd } from './series';
-import { createAllDayTiming, getEndOfDay, getLocalSpan, resolveZone } from './timing';
+import { createAllDayTiming, getEndOfDay, getLocalSpan, isSupportedDate, resolveZone } from './timing';
 
 const DEFAULT_START_TIME = '09:00';
 const DEFAULT_END_TIME = '10:00';
@@ -23,7 +23,7 @@ const LAST_DEFAULT_HOUR = 22;
 const DEFAULT_REPEAT_COUNT = 10;
 const HOUR_MS = 60 * MINUTE_MS;
 
-const eventDateSchema = plainDateSchema.refine((date) => date >= '1000' && date < '3000', 'Check the year.');
+const eventDateSchema = plainDateSchema.refine(isSupportedDate, 'Check the year.');
 
 const fieldsSchema = z.object({
   ...eventDetailsSchema.omit({ timing: true }).shape,

@@ -10,14 +10,22 @@ import {
 import { instantOf, isKnownTimeZone, wallClockAt } from '../../../utils/zones';
 import type { Timing } from '../kinds';
 
+const MIDNIGHT = 'T00:00:00';
+
 /** A timing on the wall clock of the viewer. */
 export interface LocalSpan {
+  /** Also true for a timed event that runs from midnight to midnight for this viewer. */
   isAllDay: boolean;
   start: LocalDateTime;
   end: LocalDateTime;
   firstDate: PlainDate;
   /** Inclusive. An event that ends at midnight does not cover the day that begins then. */
   lastDate: PlainDate;
+}
+
+/** The years 1000 to 2999. Date arithmetic needs four-digit years, with room for durations. */
+export function isSupportedDate(date: PlainDate): boolean {
+  return date >= '1000' && date < '3000';
 }
 
 /** Zone names come from the operating system, so the partner's phone can know one that this phone does not. */
@@ -38,7 +46,7 @@ export function convertZone(dateTime: LocalDateTime, sourceZone: string, targetZ
 }
 
 export function getLastDate({ start, end }: Pick<Timing, 'start' | 'end'>): PlainDate {
-  return end > start && end.endsWith('T00:00:00') ? addDays(getDatePart(end), -1) : getDatePart(end);
+  return end > start && end.endsWith(MIDNIGHT) ? addDays(getDatePart(end), -1) : getDatePart(end);
 }
 
 export function getLocalSpan(timing: Timing, viewerZone: string): LocalSpan {
@@ -48,7 +56,7 @@ export function getLocalSpan(timing: Timing, viewerZone: string): LocalSpan {
   // The wall clock runs backwards when daylight saving time ends.
   const end = convertedEnd < start ? start : convertedEnd;
   return {
-    isAllDay: timing.isAllDay,
+    isAllDay: end > start && start.endsWith(MIDNIGHT) && end.endsWith(MIDNIGHT),
     start,
     end,
     firstDate: getDatePart(start),
