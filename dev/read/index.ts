@@ -1,19 +1,21 @@
 import { text } from 'node:stream/consumers';
 import { z } from 'zod';
+import { readCalendar } from './calendar';
 import { readReceipt } from './receipt';
 import { readRecipe } from './recipe';
 
-type Reader = (input: unknown) => object | null;
+type Reader = (input: unknown) => object | null | Promise<object>;
 
 const READERS: Record<string, Reader> = {
+  calendar: readCalendar,
   receipt: readReceipt,
   recipe: readRecipe,
 };
 
 /** An invalid line gives `null` and exit code 1, so that output lines stay aligned with input lines. */
-function runReader(reader: Reader, line: string, lineNumber: number): object | null {
+async function runReader(reader: Reader, line: string, lineNumber: number): Promise<object | null> {
   try {
-    return reader(JSON.parse(line));
+    return await reader(JSON.parse(line));
   } catch (error) {
     console.error(`Line ${lineNumber}: ${error instanceof z.ZodError ? z.prettifyError(error) : String(error)}`);
     process.exitCode = 1;
@@ -30,7 +32,7 @@ async function main(kind = ''): Promise<void> {
   }
 
   for (const [index, line] of (await text(process.stdin)).split('\n').entries()) {
-    if (line.trim()) console.log(JSON.stringify(runReader(reader, line, index + 1)));
+    if (line.trim()) console.log(JSON.stringify(await runReader(reader, line, index + 1)));
   }
 }
 
