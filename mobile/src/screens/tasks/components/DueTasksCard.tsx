@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Avatars } from '../../../components/Avatar';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
@@ -53,7 +53,7 @@ interface DueTaskRowProps {
   onToggle: () => void;
 }
 
-function DueTaskRow({ taskId, now, onToggle }: DueTaskRowProps): ReactElement | null {
+const DueTaskRow = memo(function DueTaskRow({ taskId, now, onToggle }: DueTaskRowProps): ReactElement | null {
   const task = useRecord(taskKind, taskId);
   const people = usePeople();
   const formats = useFormats();
@@ -82,4 +82,4 @@ function DueTaskRow({ taskId, now, onToggle }: DueTaskRowProps): ReactElement | 
       onPress={() => open(getTaskDestination(taskId))}
     />
   );
-}
+});

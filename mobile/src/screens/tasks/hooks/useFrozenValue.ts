@@ -6,7 +6,6 @@ interface FrozenValue<Value> {
   value: Value;
   /** Keeps returning the current value for `FREEZE_MS`. A further call restarts the timeout. */
   freeze: () => void;
-  unfreeze: () => void;
 }
 
 /** Keeps rows in position after a tick, so that the next tap does not land on a row that has just moved there. */
@@ -20,13 +19,12 @@ export function useFrozenValue<Value>(latest: Value): FrozenValue<Value> {
   });
 
   const freeze = useCallback(() => setSnapshot({ value: rendered.current }), []);
-  const unfreeze = useCallback(() => setSnapshot(null), []);
 
   useEffect(() => {
     if (!snapshot) return;
-    const timeout = setTimeout(unfreeze, FREEZE_MS);
+    const timeout = setTimeout(() => setSnapshot(null), FREEZE_MS);
     return () => clearTimeout(timeout);
-  }, [snapshot, unfreeze]);
+  }, [snapshot]);
 
-  return { value, freeze, unfreeze };
+  return { value, freeze };
 }

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Section } from '../../../components/ItemList';
 import { useRecord, useRecordValue } from '../../../hooks/useRecords';
@@ -39,6 +39,7 @@ export function useTaskSections(memberId: string | null, now: ZonedWallClock, re
     ];
   }, [groups, doneTasks, doneLimit, requiredTask]);
 
+  const showMoreDone = useCallback(() => setDoneLimit((limit) => limit + DONE_PAGE_SIZE), []);
   const hasMoreDone = doneTasks.length > doneLimit;
-  return { sections, showMoreDone: hasMoreDone ? () => setDoneLimit(doneLimit + DONE_PAGE_SIZE) : undefined };
+  return { sections, showMoreDone: hasMoreDone ? showMoreDone : undefined };
 }
