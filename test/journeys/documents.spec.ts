@@ -87,6 +87,14 @@ test('a scan becomes one PDF with its pages reordered and rotated', async ({ cou
   await expect.poll(() => documents.countStoredFiles()).toBe(1);
 });
 
+test('a scan without pages is refused until a page is added', async ({ couple: { owner } }) => {
+  const documents = await DocumentsPage.open(owner);
+  await documents.pressButtons('Scan', 'Save as PDF');
+  await expect(documents.getVisibleText('Scan at least one page.')).toBeVisible();
+  await owner.chooseFiles(documents.getButton('Scan page 1'), await documents.createPhoto('red'));
+  await expect(owner.page.getByRole('alert')).toHaveCount(0);
+});
+
 test('a denied camera offers photos instead', async ({ couple: { owner } }) => {
   await owner.deny('Camera');
   const documents = await DocumentsPage.open(owner);

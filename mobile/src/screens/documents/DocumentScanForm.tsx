@@ -35,7 +35,7 @@ export function DocumentScanForm({ route: { params } }: ScreenProps<'DocumentSca
       else open({ name: 'Documents', params: { highlightId } });
     },
   });
-  const { pages, intake, rotatePage, movePageUp, removePage } = useScanPages(form.control);
+  const { pages, validationMessage, intake, rotatePage, movePageUp, removePage } = useScanPages(form.control);
 
   return (
     <FormScreen
@@ -62,6 +62,7 @@ export function DocumentScanForm({ route: { params } }: ScreenProps<'DocumentSca
       {pages.length === 0 && (
         <Notice icon="sun" message="Lay each page flat in good light and fill the frame. The pages become one PDF." />
       )}
+      {validationMessage ? <Notice variant="error" message={validationMessage} /> : null}
     </FormScreen>
   );
 }

@@ -8,14 +8,13 @@ import { addDocumentFromBytes } from './documents';
 
 export const scanSchema = documentSchema.pick({ name: true, folderId: true }).extend({
   /** `fileId` refers to a JPEG in local storage that no record holds. */
-  pages: z.array(z.object({ fileId: z.uuid(), rotationDegrees: z.int() })),
+  pages: z.array(z.object({ fileId: z.uuid(), rotationDegrees: z.int() })).min(1, 'Scan at least one page.'),
 });
 
 export type Scan = z.output<typeof scanSchema>;
 
 /** Saves the pages as one PDF and returns the document's id. Rejects with a user-facing message. */
 export async function saveScan(home: Pick<Home, 'files' | 'records'>, scan: Scan, now: number): Promise<string> {
-  if (scan.pages.length === 0) throw new Error('Scan at least one page.');
   const { name, folderId } = scan;
   const pages = await Promise.all(
     scan.pages.map(async ({ fileId, rotationDegrees }) => ({ jpeg: await home.files.read(fileId), rotationDegrees })),

@@ -1,5 +1,5 @@
 import { useEffect, useState } from 'react';
-import { useFieldArray, type Control } from 'react-hook-form';
+import { useFieldArray, useFormState, type Control } from 'react-hook-form';
 import type { z } from 'zod';
 import { useHome } from '../../../context/HomeContext';
 import { useToast } from '../../../context/ToastContext';
@@ -10,6 +10,7 @@ type Page = Scan['pages'][number];
 
 interface ScanPages {
   pages: readonly Page[];
+  validationMessage: string | undefined;
   intake: FileIntake;
   rotatePage: (index: number, page: Page) => void;
   movePageUp: (index: number) => void;
@@ -21,6 +22,7 @@ export function useScanPages(control: Control<z.input<typeof scanSchema>, unknow
   const { files } = useHome();
   const showToast = useToast();
   const { fields, append, insert, remove, swap, update } = useFieldArray({ control, name: 'pages' });
+  const { errors } = useFormState({ control, name: 'pages' });
   const [draftFileIds] = useState<string[]>([]);
 
   useEffect(() => () => void files.deleteUnreferenced(draftFileIds), [files, draftFileIds]);
@@ -33,6 +35,7 @@ export function useScanPages(control: Control<z.input<typeof scanSchema>, unknow
 
   return {
     pages: fields,
+    validationMessage: errors.pages?.root?.message ?? errors.pages?.message,
     intake,
     rotatePage: (index, page) => update(index, { ...page, rotationDegrees: (page.rotationDegrees + 90) % 360 }),
     movePageUp: (index) => swap(index, index - 1),

@@ -37,7 +37,8 @@ function LockGate({ children }: { children: ReactNode }): ReactElement {
 
   return (
     <View style={styles.fill}>
-      <View aria-hidden={isCovered} style={isUnlocked ? styles.fill : styles.hidden}>
+      {/* Not collapsable, or toggling aria-hidden would reparent the native children and reload a PDF. */}
+      <View collapsable={false} aria-hidden={isCovered} style={isUnlocked ? styles.fill : styles.hidden}>
         <ScreenCoveredContext value={isCovered}>{hasBeenUnlocked && children}</ScreenCoveredContext>
       </View>
       {isCovered && (
