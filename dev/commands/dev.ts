@@ -19,12 +19,15 @@ async function develop(): Promise<void> {
 
   const serverPort = await claimPort('PORT', 3000);
   const previewPort = await claimPort('PREVIEW_PORT', 8081);
+  const homeAssistantPort = await claimPort('HOME_ASSISTANT_PORT', 8124);
   const serverUrl = `http://${LOOPBACK}:${serverPort}`;
   const previewUrl = `http://localhost:${previewPort}`;
-  const origins = [previewUrl, `http://${LOOPBACK}:${previewPort}`, environment.CORS_ORIGINS];
+  const previewOrigins = [previewUrl, `http://${LOOPBACK}:${previewPort}`];
+  const origins = [...previewOrigins, environment.CORS_ORIGINS];
 
   const processes = new Processes();
   processes.run('protocol', 'tsc --watch --preserveWatchOutput');
+  processes.run('dev', `tsx commands/homeAssistant.ts ${homeAssistantPort} ${previewOrigins.join(' ')}`);
   const server = processes.run('backend', 'nest start --watch --preserveWatchOutput', {
     HOST: LOOPBACK,
     PUBLIC_URL: serverUrl,
@@ -38,6 +41,7 @@ async function develop(): Promise<void> {
   const preview = processes.run('dev', `expo start --web --localhost --port ${previewPort}`, {
     BROWSER: 'none',
     EXPO_PUBLIC_SERVER_URL: serverUrl,
+    EXPO_PUBLIC_HOME_ASSISTANT_URL: `http://${LOOPBACK}:${homeAssistantPort}`,
     // Expo neither reports home nor advertises itself on the network.
     EXPO_NO_TELEMETRY: '1',
     EXPO_OFFLINE: '1',

@@ -7,6 +7,7 @@ import { loyaltyCardsArea } from './screens/loyaltyCards/area';
 import { mealsArea } from './screens/meals/area';
 import { plantsArea } from './screens/plants/area';
 import { settingsArea } from './screens/settings/area';
+import { smartHomeArea } from './screens/smartHome/area';
 import { specialDaysArea } from './screens/specialDays/area';
 import { tasksArea } from './screens/tasks/area';
 import { todayArea } from './screens/today/area';
@@ -24,5 +25,6 @@ export const areas: readonly Area[] = [
   plantsArea,
   documentsArea,
   loyaltyCardsArea,
+  smartHomeArea,
   settingsArea,
 ];

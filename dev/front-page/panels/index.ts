@@ -1,4 +1,5 @@
 import { ClockPanel } from './ClockPanel';
+import { HomeAssistantPanel } from './HomeAssistantPanel';
 import { LinksPanel } from './LinksPanel';
 import { NotificationsPanel } from './NotificationsPanel';
 import type { Panel } from './panel';
@@ -12,6 +13,7 @@ export const panels: readonly Panel[] = [
   { title: 'Open a link', icon: 'link', startsOpen: true, Controls: LinksPanel },
   { title: 'Share into the app', icon: 'share', Controls: SharePanel },
   { title: 'Notifications', icon: 'bell', Controls: NotificationsPanel },
+  { title: 'Home Assistant', icon: 'home', Controls: HomeAssistantPanel },
   { title: 'Clock', icon: 'clock', Controls: ClockPanel },
   { title: 'Screen lock', icon: 'lock', Controls: ScreenLockPanel },
   { title: 'Permissions', icon: 'shield', Controls: PermissionsPanel },

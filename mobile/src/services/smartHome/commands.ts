@@ -33,10 +33,13 @@ export function createServiceCall(entityId: string, command: Command): ServiceCa
   return { service: SERVICES[command.action], body: { entity_id: entityId, ...getServiceFields(command) } };
 }
 
-/** Whether the user must confirm `command` first. Stopping is never delayed. */
-export function isConfirmationRequired({ domain, deviceClass }: Entity, { action }: Command): boolean {
-  const isEntrance = domain === 'cover' && ENTRANCE_DEVICE_CLASSES.includes(deviceClass ?? '');
-  return isEntrance && action !== 'stop' && action !== 'stopTilt';
+export function isEntrance({ domain, deviceClass }: Entity): boolean {
+  return domain === 'cover' && ENTRANCE_DEVICE_CLASSES.includes(deviceClass ?? '');
+}
+
+/** Whether the user must confirm the command first. Stopping is never delayed. */
+export function isConfirmationRequired(entity: Entity, { action }: Command): boolean {
+  return isEntrance(entity) && action !== 'stop' && action !== 'stopTilt';
 }
 
 /** Returns the optimistic state to display until `command` is confirmed or rolled back. */
@@ -102,7 +105,7 @@ export function isCommandApplied(command: Command, before: Entity, after: Entity
   }
 }
 
-export function isMoving({ state }: Entity): boolean {
+function isMoving({ state }: Entity): boolean {
   return state === 'opening' || state === 'closing';
 }
 

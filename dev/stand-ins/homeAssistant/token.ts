@@ -1,0 +1,2 @@
+/** The only token that the Home Assistant stand-in accepts. */
+export const TEST_TOKEN = 'twofold-preview-token';

@@ -1,0 +1,63 @@
+import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { useConfirm } from '../../../context/ConfirmContext';
+import { usePorts } from '../../../context/PortsContext';
+import { useToast } from '../../../context/ToastContext';
+import { isConfirmationRequired, type Command } from '../../../services/smartHome/commands';
+import type { Entity } from '../../../services/smartHome/entities';
+import { getErrorCode } from '../../../services/smartHome/errors';
+import { runCommand } from '../../../services/smartHome/runCommand';
+import { createConfirmation, formatCommandError } from '../rules/messages';
+import { ENTITIES_QUERY_KEY, getCachedEntities, setCachedEntities } from './entityCache';
+
+interface PendingCommand {
+  /** As last reported, without any optimistic state. */
+  entity: Entity;
+  command: Command;
+  /** Aborted when a newer command for the same entity supersedes this one. */
+  controller: AbortController;
+}
+
+export type SendCommand = (entity: Entity, command: Command) => Promise<void>;
+
+const MUTATION_KEY = ['smartHome', 'command'];
+
+/** `pendingCommands` covers all screens. A command leaves it when it ends, which rolls back a failed one. */
+export function useCommands(): { pendingCommands: readonly PendingCommand[]; sendCommand: SendCommand } {
+  const ports = usePorts();
+  const queryClient = useQueryClient();
+  const confirm = useConfirm();
+  const showToast = useToast();
+
+  const pendingCommands = useMutationState({
+    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
+    select: ({ state }) => state.variables as PendingCommand,
+  });
+
+  const { mutate } = useMutation({
+    mutationKey: MUTATION_KEY,
+    mutationFn: ({ entity, command, controller }: PendingCommand) =>
+      runCommand(ports, entity, command, {
+        signal: controller.signal,
+        onRead: (entities) => setCachedEntities(queryClient, entities),
+      }),
+    onSuccess(_result, { entity }) {
+      // These have no state that would show the result.
+      if (entity.domain === 'scene') showToast(`${entity.name} activated`);
+      else if (entity.domain === 'cover' && entity.state === 'unknown') showToast(`Sent to ${entity.name}`);
+    },
+    onError(error, { entity }) {
+      showToast(formatCommandError(entity, getErrorCode(error)));
+      void queryClient.invalidateQueries({ queryKey: ENTITIES_QUERY_KEY });
+    },
+  });
+
+  async function sendCommand(entity: Entity, command: Command): Promise<void> {
+    if (isConfirmationRequired(entity, command) && !(await confirm(createConfirmation(entity, command)))) return;
+    for (const pending of pendingCommands) if (pending.entity.id === entity.id) pending.controller.abort();
+    const reported = getCachedEntities(queryClient).find(({ id }) => id === entity.id) ?? entity;
+    ports.haptics.tick();
+    mutate({ entity: reported, command, controller: new AbortController() });
+  }
+
+  return { pendingCommands, sendCommand };
+}
