@@ -9,19 +9,29 @@ import { ParticipantFill } from './ParticipantFill';
 
 export const DAY_NUMBER_HEIGHT = 28;
 export const LANE_HEIGHT = 16;
+export const COMPACT_LANE_HEIGHT = 5;
 
 const COLUMN_PERCENT = 100 / 7;
 
-export const EntryBar = memo(function EntryBar({ bar, people }: { bar: Bar; people: People }): ReactElement {
+interface EntryBarProps {
+  bar: Bar;
+  people: People;
+  /** Draws a line without a title. */
+  isCompact: boolean;
+}
+
+export const EntryBar = memo(function EntryBar({ bar, people, isCompact }: EntryBarProps): ReactElement {
   const styles = useStyles();
   const { entry, lane, firstColumn, lastColumn } = bar;
+  const laneHeight = isCompact ? COMPACT_LANE_HEIGHT : LANE_HEIGHT;
   const position: ViewStyle = {
-    top: DAY_NUMBER_HEIGHT + lane * LANE_HEIGHT,
+    top: DAY_NUMBER_HEIGHT + lane * laneHeight,
+    height: laneHeight,
     left: `${firstColumn * COLUMN_PERCENT}%`,
     width: `${(lastColumn - firstColumn + 1) * COLUMN_PERCENT}%`,
   };
   // The grid has fixed lanes. The day's list below it carries the same text at the user's font size.
-  const title = (
+  const title = !isCompact && (
     <Text
       variant="micro"
       tone={entry.icon ? 'text' : 'onSwatch'}
@@ -36,8 +46,8 @@ export const EntryBar = memo(function EntryBar({ bar, people }: { bar: Bar; peop
   return (
     <View style={[styles.slot, position]}>
       {entry.icon ? (
-        <View style={[styles.bar, styles.neutral]}>
-          <Icon name={entry.icon} size={9} tone="accent" />
+        <View style={[styles.bar, isCompact ? styles.neutralLine : styles.neutral]}>
+          {!isCompact && <Icon name={entry.icon} size={9} tone="accent" />}
           {title}
         </View>
       ) : (
@@ -54,8 +64,9 @@ export const EntryBar = memo(function EntryBar({ bar, people }: { bar: Bar; peop
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  slot: { position: 'absolute', paddingHorizontal: 1 },
-  bar: { height: LANE_HEIGHT - 2, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 3, borderRadius: 4 },
+  slot: { position: 'absolute', paddingHorizontal: 1, paddingBottom: 1.5 },
+  bar: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 3, borderRadius: 4 },
   neutral: { backgroundColor: colors.line },
+  neutralLine: { backgroundColor: colors.outline },
   title: { flex: 1 },
 }));

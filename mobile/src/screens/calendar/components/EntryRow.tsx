@@ -41,7 +41,9 @@ export const EntryRow = memo(function EntryRow({ date, entry }: DayEntry): React
 
 const useStyles = themedStyles(({ radii, spacing }) => ({
   stripe: {
-    width: 5,
+    // With its margins it is as wide as the icon of a task, so that all titles align.
+    width: 6,
+    marginHorizontal: 7,
     alignSelf: 'stretch',
     marginVertical: spacing.md,
     borderRadius: radii.round,

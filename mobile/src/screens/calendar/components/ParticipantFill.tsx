@@ -24,7 +24,6 @@ export function ParticipantFill({
   return (
     <LinearGradient
       colors={[first.color, second.color]}
-      locations={[0.25, 0.75]}
       start={[0, 0]}
       end={direction === 'horizontal' ? [1, 0] : [0, 1]}
       style={style}

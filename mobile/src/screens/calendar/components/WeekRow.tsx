@@ -1,5 +1,5 @@
 import { memo, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useFormats } from '../../../hooks/useFormats';
@@ -7,8 +7,8 @@ import { usePeople } from '../../../hooks/usePeople';
 import { themedStyles } from '../../../theme';
 import { getDayOfMonth, getMonth, type PlainDate, type PlainMonth } from '../../../utils/dates';
 import { counted } from '../../../utils/text';
-import type { DayLayout, WeekLayout } from '../rules/monthLayout';
-import { DAY_NUMBER_HEIGHT, EntryBar, LANE_HEIGHT } from './EntryBar';
+import { MAX_LANES, type DayLayout, type WeekLayout } from '../rules/monthLayout';
+import { COMPACT_LANE_HEIGHT, DAY_NUMBER_HEIGHT, EntryBar, LANE_HEIGHT } from './EntryBar';
 
 interface WeekRowProps {
   week: WeekLayout;
@@ -19,6 +19,9 @@ interface WeekRowProps {
   onSelect: (date: PlainDate) => void;
   onAdd: (date: PlainDate) => void;
 }
+
+/** Below this window height, titled bars would push the selected day's list off the screen. */
+const COMPACT_WINDOW_HEIGHT = 740;
 
 export const WeekRow = memo(function WeekRow({
   week,
@@ -31,8 +34,10 @@ export const WeekRow = memo(function WeekRow({
   const styles = useStyles();
   const formats = useFormats();
   const people = usePeople();
+  const isCompact = useWindowDimensions().height < COMPACT_WINDOW_HEIGHT;
   const hasOverflow = week.days.some(({ overflowCount }) => overflowCount > 0);
   const laneCount = Math.max(1, ...week.bars.map(({ lane }) => lane + 1)) + (hasOverflow ? 1 : 0);
+  const lanesHeight = isCompact ? MAX_LANES * COMPACT_LANE_HEIGHT : laneCount * LANE_HEIGHT;
 
   function renderDay({ date, entryCount, overflowCount }: DayLayout): ReactElement {
     const isToday = date === today;
@@ -63,7 +68,7 @@ export const WeekRow = memo(function WeekRow({
             {getDayOfMonth(date)}
           </Text>
         </View>
-        {overflowCount > 0 && (
+        {overflowCount > 0 && !isCompact && (
           <Text variant="micro" tone="muted" allowFontScaling={false}>
             +{overflowCount}
           </Text>
@@ -73,11 +78,11 @@ export const WeekRow = memo(function WeekRow({
   }
 
   return (
-    <View style={[styles.week, { height: DAY_NUMBER_HEIGHT + laneCount * LANE_HEIGHT + 4 }]}>
+    <View style={[styles.week, { height: DAY_NUMBER_HEIGHT + lanesHeight + 3 }]}>
       {week.days.map(renderDay)}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.bars]}>
         {week.bars.map((bar) => (
-          <EntryBar key={bar.entry.key} bar={bar} people={people} />
+          <EntryBar key={bar.entry.key} bar={bar} people={people} isCompact={isCompact} />
         ))}
       </View>
     </View>
