@@ -33,7 +33,10 @@ function deleteFollowing(records: Records, occurrence: Occurrence): void {
       records.remove(eventKind, segment.id);
       continue;
     }
-    records.update(eventKind, segment.id, { addedKeys: segment.addedKeys.filter(isBeforeCutoff) });
+    const addedKeys = segment.addedKeys.filter(isBeforeCutoff);
+    // Without a rule or an added date it would be a single event, to which exceptions do not apply.
+    if (!segment.rule && addedKeys.length === 0) addedKeys.push(getDatePart(segment.timing.start));
+    records.update(eventKind, segment.id, { addedKeys });
     if (!segment.rule || (segment.rule.until && segment.rule.until < cutoff)) continue;
     // Ending at midnight keeps the deleted occurrence out if the series later moves to an earlier time.
     const until = hasSeveralTimesPerDay(segment.rule)

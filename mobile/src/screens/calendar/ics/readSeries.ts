@@ -1,5 +1,5 @@
-import type { EventDetails, OccurrenceKey, Timing } from '../kinds';
-import { getOriginalStart } from '../rules/series';
+import type { EventDetails, EventFields, OccurrenceKey, Timing } from '../kinds';
+import { getOriginalStart, hasOriginalOccurrence } from '../rules/series';
 import { getProperties, InvalidEventError, type IcsComponent } from './components';
 import {
   addDuration,
@@ -12,7 +12,7 @@ import {
 } from './dateValues';
 import { applyRangeOverrides, createSingleDraft, type EventDraft, type Override } from './overrides';
 import { isCancelled, readDetails, type ReadContext } from './readDetails';
-import { parseRule, UNSUPPORTED_RULE } from './ruleText';
+import { findAmbiguousLastDate, parseRule, UNSUPPORTED_RULE } from './ruleText';
 
 /** Each one lengthens the derived `importUid`, which has a length limit. */
 const MAX_RANGE_OVERRIDES = 40;
@@ -58,6 +58,15 @@ function readOverride(
   };
 }
 
+function warnOfAmbiguousEnd(fields: EventFields, ruleText: string, { addWarning }: ReadContext): void {
+  if (!fields.rule?.until) return;
+  const date = findAmbiguousLastDate(ruleText, fields.timing);
+  const withoutEnd = { ...fields, rule: { ...fields.rule, until: null } };
+  if (date && date > fields.rule.until && hasOriginalOccurrence(withoutEnd, date)) {
+    addWarning('The file is unclear about its last date, so it may end one repeat early.');
+  }
+}
+
 /** Returns no draft if every occurrence is excluded. */
 export function readSeries(
   uid: string,
@@ -77,6 +86,8 @@ export function readSeries(
     addedKeys: [...new Set(addedDates.map(({ key }) => key))],
     excludedKeys: getDateValues(master, 'EXDATE', context.zones).map((value) => toOccurrenceKey(value, details.timing)),
   };
+  if (ruleText) warnOfAmbiguousEnd(fields, ruleText, context);
+
   const overrides = [
     ...addedDates.flatMap(({ key, timing }) =>
       timing ? { key, details: { ...details, timing }, appliesToFollowing: false } : [],

@@ -1,4 +1,4 @@
-import { addDays } from '../../../utils/dates';
+import { addDays, type PlainDate } from '../../../utils/dates';
 import { getDatePart, recurrenceRuleSchema, type LocalDateTime, type RecurrenceRule } from '../../../utils/recurrence';
 import type { Timing } from '../kinds';
 import { hasSeveralTimesPerDay } from '../rules/repeatPattern';
@@ -27,7 +27,18 @@ function parseUntil(text: string, timing: Timing): LocalDateTime | null {
   const value = parseDateValue(text);
   // Some producers write a year such as 4500 or 9999 to mean no end.
   if (!isSupportedDate(value.dateTime)) return null;
-  return value.isDateOnly || timing.isAllDay ? getEndOfDay(toAllDayDate(value)) : toWallClock(value, timing.zone);
+  const until = toWallClock(value, timing.zone);
+  return value.isDateOnly && getDatePart(until) === getDatePart(timing.start) ? timing.start : until;
+}
+
+/**
+ * RFC 5545 requires UNTIL to have the value type of DTSTART. `parseRule` reads one of the other type literally, and a
+ * DATE as its midnight. This returns the last date that its producer may have meant instead.
+ */
+export function findAmbiguousLastDate(ruleText: string, timing: Timing): PlainDate | undefined {
+  const untilText = /UNTIL=([^;\s]+)/i.exec(ruleText)?.[1];
+  const value = untilText ? parseDateValue(untilText) : undefined;
+  return value && value.isDateOnly !== timing.isAllDay ? toAllDayDate(value) : undefined;
 }
 
 function getMaxOccurrencesPerDay({ frequency, interval, byHour, byMinute }: RecurrenceRule): number {

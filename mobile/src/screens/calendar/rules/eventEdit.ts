@@ -1,7 +1,8 @@
+import { getDatePart } from '../../../utils/recurrence';
 import type { EventDetails } from '../kinds';
 import { getDetails, getRepeatEnd, isRepeatEndBeforeStart, type EventFormValues } from './eventForm';
 import { hasSeveralTimesPerDay } from './repeatPattern';
-import { isFirstOccurrence, isGeneratedByRule, isRepeating, type Occurrence } from './series';
+import { isFirstOccurrence, isGeneratedByRule, isRepeating, listOriginalStarts, type Occurrence } from './series';
 
 /** The occurrences of a series that an edit or a deletion applies to. */
 export type Scope = 'this' | 'following' | 'all';
@@ -46,12 +47,22 @@ export function listDeleteScopes(occurrence: Occurrence): Scope[] {
   return isFirstOccurrence(occurrence) ? ['this', 'all'] : ['this', 'following', 'all'];
 }
 
+/** A new segment ends the previous one, so starting it that early would delete those occurrences. */
+function isMovedPastEarlierOccurrence({ series, key }: Occurrence, { isDateChanged, values }: EventEdit): boolean {
+  const range = { from: values.startDate, toExclusive: getDatePart(key) };
+  return isDateChanged && series.segments.some((segment) => listOriginalStarts(segment, range).length > 0);
+}
+
 export function listEditScopes(occurrence: Occurrence, edit: EventEdit): Scope[] {
   const { segment } = occurrence;
   if (!isRepeating(segment)) return ['all'];
 
   const hasFixedTimes = segment.rule !== null && hasSeveralTimesPerDay(segment.rule);
-  const canSplit = !isFirstOccurrence(occurrence) && isGeneratedByRule(occurrence) && !hasFixedTimes;
+  const canSplit =
+    !isFirstOccurrence(occurrence) &&
+    isGeneratedByRule(occurrence) &&
+    !hasFixedTimes &&
+    !isMovedPastEarlierOccurrence(occurrence, edit);
   const seriesScopes: Scope[] = canSplit ? ['following', 'all'] : ['all'];
   if (edit.isPatternChanged || edit.isEndChanged) return seriesScopes;
 

@@ -93,7 +93,7 @@ export function createSeries(
 }
 
 /** The original starts of `segment` in `range`, on its own wall clock. Exclusions are not applied. */
-function listOriginalStarts({ rule, timing, addedKeys }: EventFields, range: DateRange): LocalDateTime[] {
+export function listOriginalStarts({ rule, timing, addedKeys }: EventFields, range: DateRange): LocalDateTime[] {
   const starts = new Set(rule ? expandRule(rule, timing.start, range) : [timing.start]);
   for (const key of addedKeys) starts.add(getOriginalStart(timing, key));
   return [...starts].filter((start) => start >= range.from && start < range.toExclusive);
