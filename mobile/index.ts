@@ -20,7 +20,7 @@ import { httpBackend } from './adapters/httpBackend';
 import { createIncomingShares } from './adapters/incomingShares';
 import { keychain } from './adapters/keychain';
 import { lifecycle } from './adapters/lifecycle';
-import { links } from './adapters/links';
+import { createLinks } from './adapters/links';
 import { network } from './adapters/network';
 import { createNotifications } from './adapters/notifications';
 import { PdfView } from './adapters/PdfView';
@@ -55,7 +55,7 @@ const ports: Ports = {
   homeAssistant: createHomeAssistant(),
   keychain,
   lifecycle,
-  links,
+  links: createLinks(),
   network,
   notifications: createNotifications(),
   PdfView,

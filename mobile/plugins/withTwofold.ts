@@ -1,4 +1,6 @@
 import { withPlugins, type ConfigPlugin } from 'expo/config-plugins';
+import { withAndroidSources } from './withAndroidSources';
+import { withLauncherShortcuts } from './withLauncherShortcuts';
 import { withoutMetrics } from './withoutMetrics';
 import { withoutPush } from './withoutPush';
 import { withPrivateStorage } from './withPrivateStorage';
@@ -6,6 +8,13 @@ import { withUniqueAppGroups } from './withUniqueAppGroups';
 
 /** Stays first in app.json: Expo runs the first plugin's changes last, and these undo what libraries add. */
 const withTwofold: ConfigPlugin = (config) =>
-  withPlugins(config, [withoutMetrics, withoutPush, withPrivateStorage, withUniqueAppGroups]);
+  withPlugins(config, [
+    withAndroidSources,
+    withLauncherShortcuts,
+    withoutMetrics,
+    withoutPush,
+    withPrivateStorage,
+    withUniqueAppGroups,
+  ]);
 
 export default withTwofold;

@@ -11,6 +11,7 @@ import { PortsProvider } from './context/PortsContext';
 import { SessionProvider } from './context/SessionContext';
 import { AreasProvider } from './navigation/AreasContext';
 import { Navigation } from './navigation/Navigation';
+import { usePendingAppLink } from './navigation/usePendingAppLink';
 import { SessionGate } from './screens/onboarding/exports';
 import type { Ports } from './services/ports';
 import { sessionFor } from './services/session/sessionFor';
@@ -46,11 +47,13 @@ export function App({ ports }: { ports: Ports }): ReactElement {
 }
 
 function Screens(): ReactElement {
+  const pendingAppLink = usePendingAppLink();
+
   return (
     <OverlayProvider>
       <ErrorBoundary>
         <SessionGate>
-          <Navigation />
+          <Navigation pendingAppLink={pendingAppLink} />
         </SessionGate>
       </ErrorBoundary>
     </OverlayProvider>

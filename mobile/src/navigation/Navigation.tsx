@@ -1,11 +1,13 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTheme, type Theme } from '../theme';
+import { AppLinkHandler } from './AppLinkHandler';
 import { RootFlow } from './flows/RootFlow';
 import { NotificationTapHandler } from './NotificationTapHandler';
+import type { PendingAppLink } from './usePendingAppLink';
 
 /** Every screen of an open household. */
-export function Navigation(): ReactElement {
+export function Navigation({ pendingAppLink }: { pendingAppLink: PendingAppLink }): ReactElement {
   const theme = useTheme();
   const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
   const [isReady, setIsReady] = useState(false);
@@ -14,6 +16,7 @@ export function Navigation(): ReactElement {
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }} onReady={() => setIsReady(true)}>
       <RootFlow />
       {isReady && <NotificationTapHandler />}
+      {isReady && <AppLinkHandler {...pendingAppLink} />}
     </NavigationContainer>
   );
 }

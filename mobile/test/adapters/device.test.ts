@@ -4,7 +4,7 @@ import { AFTER_FIRST_UNLOCK, setItemAsync } from 'expo-secure-store';
 import { AppState, Linking } from 'react-native';
 import { keychain } from '../../adapters/keychain';
 import { lifecycle } from '../../adapters/lifecycle';
-import { links } from '../../adapters/links';
+import { createLinks } from '../../adapters/links';
 import { wakeLock } from '../../adapters/wakeLock';
 
 jest.mock('expo-keep-awake', () => ({
@@ -16,6 +16,15 @@ test('secrets stay readable while the phone is locked', async () => {
   await keychain.write('keys', 'secret');
 
   expect(setItemAsync).toHaveBeenCalledWith('keys', 'secret', { keychainAccessible: AFTER_FIRST_UNLOCK });
+});
+
+test('the Home Assistant credentials are written to the keychain group of the widget extension', async () => {
+  await keychain.write('homeAssistant', 'secret');
+
+  expect(setItemAsync).toHaveBeenCalledWith('homeAssistant', 'secret', {
+    keychainAccessible: AFTER_FIRST_UNLOCK,
+    accessGroup: 'group.app.twofold',
+  });
 });
 
 test('releasing one wake lock leaves another held', async () => {
@@ -38,6 +47,8 @@ test('an unknown app state counts as covered', () => {
 });
 
 test('only web addresses are opened', async () => {
+  const links = createLinks();
+
   await expect(links.openInBrowser('tel:123')).rejects.toThrow('not a web address');
   await links.openInBrowser('https://recipes.example/soup');
 

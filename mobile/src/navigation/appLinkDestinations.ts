@@ -1,0 +1,32 @@
+import { shoppingListId } from '../screens/lists/exports';
+import { readSoonestPinned } from '../screens/specialDays/exports';
+import type { AppLink, AppLinkName } from '../services/links/appLinks';
+import type { Records } from '../services/store/records';
+import { getMonth, type PlainDate } from '../utils/dates';
+import type { Destination } from './routes';
+
+interface LinkContext {
+  records: Records;
+  today: PlainDate;
+  query: URLSearchParams;
+}
+
+const RESOLVERS: Record<AppLinkName, (context: LinkContext) => Destination> = {
+  today: () => ({ name: 'Today' }),
+  shopping: ({ records }) => ({ name: 'List', params: { listId: shoppingListId(records) } }),
+  'add-item': ({ records }) => ({ name: 'List', params: { listId: shoppingListId(records), startTyping: true } }),
+  tasks: () => ({ name: 'Tasks', params: {} }),
+  'add-task': () => ({ name: 'TaskForm' }),
+  countdown({ records, today }) {
+    const specialDayId = readSoonestPinned(records, today)?.specialDay.id;
+    return specialDayId ? { name: 'SpecialDay', params: { specialDayId } } : { name: 'SpecialDays' };
+  },
+  budget: ({ today }) => ({ name: 'Budget', params: { month: getMonth(today) } }),
+  'add-expense': () => ({ name: 'ExpenseForm' }),
+  'loyalty-cards': () => ({ name: 'LoyaltyCards' }),
+};
+
+/** Resolved at the time of the tap, so a link holds no record id that could become outdated. */
+export function getAppLinkDestination({ name, query }: AppLink, records: Records, today: PlainDate): Destination {
+  return RESOLVERS[name]({ records, today, query });
+}
