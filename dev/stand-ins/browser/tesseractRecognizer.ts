@@ -9,14 +9,19 @@ const WORKER_OPTIONS = {
   langPath: BASE_PATH,
   cacheMethod: 'none',
 };
+// Tesseract reads paper edges and table texture as text, with a confidence (0–100) below this.
+const MIN_LINE_CONFIDENCE = 50;
 
 export const tesseractRecognizer: TextRecognizer = {
   async recognizeLines(imageUri) {
     const worker = await createWorker('eng', OEM.LSTM_ONLY, WORKER_OPTIONS);
     try {
+      // Its diagnostics would otherwise be logged as console errors.
+      await worker.setParameters({ debug_file: '/dev/null' });
       const { data } = await worker.recognize(imageUri, { rotateAuto: true }, { blocks: true });
       const paragraphs = (data.blocks ?? []).flatMap((block) => block.paragraphs);
-      return paragraphs.flatMap((paragraph) => paragraph.lines).map(convertLine);
+      const lines = paragraphs.flatMap((paragraph) => paragraph.lines);
+      return lines.filter(({ confidence }) => confidence >= MIN_LINE_CONFIDENCE).map(convertLine);
     } finally {
       await worker.terminate();
     }
