@@ -9,6 +9,13 @@ const WORKER_OPTIONS = {
   langPath: BASE_PATH,
   cacheMethod: 'none',
 };
+const ENGINE_PARAMETERS = {
+  // Diagnostics would otherwise be logged as console errors.
+  debug_file: '/dev/null',
+  // Sauvola's local threshold, because a photo is unevenly lit.
+  thresholding_method: '2',
+};
+
 // Tesseract reads paper edges and table texture as text, with a confidence (0–100) below this.
 const MIN_LINE_CONFIDENCE = 50;
 
@@ -16,8 +23,7 @@ export const tesseractRecognizer: TextRecognizer = {
   async recognizeLines(imageUri) {
     const worker = await createWorker('eng', OEM.LSTM_ONLY, WORKER_OPTIONS);
     try {
-      // Its diagnostics would otherwise be logged as console errors.
-      await worker.setParameters({ debug_file: '/dev/null' });
+      await worker.setParameters(ENGINE_PARAMETERS);
       const { data } = await worker.recognize(imageUri, { rotateAuto: true }, { blocks: true });
       const paragraphs = (data.blocks ?? []).flatMap((block) => block.paragraphs);
       const lines = paragraphs.flatMap((paragraph) => paragraph.lines);
