@@ -96,7 +96,7 @@ function addExpenses({ owner, partner }: SampleHousehold, lastDate: PlainDate, s
 }
 
 function settleBalance({ owner: { records }, partner, today }: SampleHousehold): void {
-  const data = { debtSums: records.getSums(debtSumsByPair), settlements: [] };
+  const data = { debtSums: records.getSums(debtSumsByPair), fixedCostDebts: [], settlements: [] };
   const debt = calculateBalance(data, records.memberId, partner.records.memberId);
   if (!debt) return;
   const { debtorId: payerId, creditorId: payeeId, amountMinor } = debt;

@@ -81,6 +81,17 @@ test('rent raised from June leaves May unchanged', async ({ newCouple }) => {
   await budget.expectButtons('Rent, €1,100.00, Every month');
 });
 
+test('a fixed cost paid by one member enters the balance', async ({ couple }) => {
+  const budget = await BudgetPage.open(couple.owner);
+  await budget.selectRadio('Fixed costs');
+  await budget.pressButton('Add fixed cost');
+  await budget.selectRadio('Ben');
+  await budget.submitForm({ Name: 'Rent', Amount: '1000' });
+  await budget.selectRadio('Cash flow');
+
+  await budget.expectButtons(/^You owe Ben €500.00/, 'Housing, €1,000.00');
+});
+
 test('settling up offline on both phones records one payment', async ({ couple: { owner, partner } }) => {
   const [ownerBudget, partnerBudget] = await Promise.all([owner, partner].map(BudgetPage.open));
   await ownerBudget.addExpense('Grocer', '100');

@@ -42,7 +42,8 @@ export function BalanceScreen({ route: { params } }: ScreenProps<'Balance'>): Re
           amountMinor={debt?.amountMinor ?? 0}
         />
         <Text variant="caption" tone="muted">
-          From every expense so far, less the payments between you. Fixed costs and the joint account count for neither.
+          From everything that one of you has paid so far, less the payments between you. The joint account counts for
+          neither.
         </Text>
       </Card>
       {defaultSplit && hasMember(defaultSplit, memberId) && (

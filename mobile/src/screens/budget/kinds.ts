@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { whoSchema } from '../../services/household/people';
+import { BOTH, whoSchema } from '../../services/household/people';
 import { defineKind, type RecordOf } from '../../services/store/kind';
 import { plainDateSchema } from '../../utils/dates';
 import { amountMinorSchema } from '../../utils/money';
@@ -49,7 +49,12 @@ const recurringEntrySchema = z.object({
   endMonth: monthSchema.nullable().default(null),
 });
 
-export const fixedCostSchema = recurringEntrySchema.extend({ interval: intervalSchema, categoryId: categoryIdSchema });
+export const fixedCostSchema = recurringEntrySchema.extend({
+  interval: intervalSchema,
+  categoryId: categoryIdSchema,
+  paidBy: whoSchema.default(BOTH),
+  split: expenseSchema.shape.split,
+});
 
 /** One-off income has `endMonth` equal to `startMonth`. */
 export const incomeSchema = recurringEntrySchema.extend({ receivedBy: whoSchema });
@@ -94,6 +99,7 @@ export const termsChangeKind = defineKind({
       z.object({ amountMinor: amountMinorSchema, interval: intervalSchema }),
       z.object({ amountMinor: amountMinorSchema }),
       z.object({ categoryId: categoryIdSchema }),
+      z.object({ paidBy: whoSchema, split: splitSchema.nullable() }),
     ]),
   }),
 });

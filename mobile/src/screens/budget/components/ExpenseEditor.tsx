@@ -11,11 +11,11 @@ import { ToggleField } from '../../../components/form/ToggleField';
 import { Notice } from '../../../components/Notice';
 import { useFile } from '../../../hooks/useFile';
 import { useDeleteExpense } from '../hooks/useDeleteExpense';
-import { useExpenseForm, type ExpenseFormOptions } from '../hooks/useExpenseForm';
+import { useExpenseForm, type ExpenseFormControl, type ExpenseFormOptions } from '../hooks/useExpenseForm';
 import type { ScannedReceipt } from '../hooks/useReceiptScan';
 import { JOINT_ACCOUNT_LABEL } from '../rules/labels';
-import { ExpenseCategoryField } from './ExpenseCategoryField';
-import { ExpenseSplitField } from './ExpenseSplitField';
+import { CategoryField } from './CategoryField';
+import { CostSplitField } from './CostSplitField';
 import { ReceiptViewer } from './ReceiptViewer';
 
 /** The expense form: empty, filled from a stored expense, or filled from a scanned receipt. */
@@ -47,9 +47,7 @@ export function ExpenseEditor(options: ExpenseFormOptions): ReactElement {
         autoCapitalize="words"
         autoCorrect={false}
       />
-      <ExpenseCategoryField control={control} />
-      <PersonField control={control} name="paidBy" label="Paid by" allowBoth bothLabel={JOINT_ACCOUNT_LABEL} />
-      <ExpenseSplitField control={control} />
+      <DependentFields control={control} isNew={!original} />
       <TextField control={control} name="note" label="Note" placeholder="Optional" />
       {receipt ? (
         <ToggleField
@@ -63,6 +61,33 @@ export function ExpenseEditor(options: ExpenseFormOptions): ReactElement {
       )}
       {imageUri ? <ReceiptViewer imageUri={imageUri} /> : null}
     </FormScreen>
+  );
+}
+
+/** The fields that follow the typed shop and amount. A component of their own, so that typing renders only these. */
+function DependentFields({ control, isNew }: { control: ExpenseFormControl; isNew: boolean }): ReactElement {
+  const [merchant, amountText, paidBy, split] = useWatch({
+    control,
+    name: ['merchant', 'amountMinor', 'paidBy', 'split'],
+  });
+  return (
+    <>
+      <CategoryField
+        control={control}
+        name="categoryId"
+        label="Category"
+        merchant={merchant}
+        followsSuggestion={isNew}
+      />
+      <PersonField control={control} name="paidBy" label="Paid by" allowBoth bothLabel={JOINT_ACCOUNT_LABEL} />
+      <CostSplitField
+        control={control}
+        name="split"
+        label="Split"
+        cost={{ amountText, paidBy, split }}
+        hintSuffix="of this."
+      />
+    </>
   );
 }
 

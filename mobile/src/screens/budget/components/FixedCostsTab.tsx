@@ -31,6 +31,7 @@ export function FixedCostsTab({ month, highlightId }: { month: PlainMonth; highl
         subtitle={joinDetails(rate, describeMonthRange(fixedCost, month, formats))}
         amountMinor={calculateMonthlyAmount(fixedCost, month)}
         amountTone={isActiveInMonth(fixedCost, month) ? 'text' : 'muted'}
+        person={fixedCost.paidBy}
         highlighted={highlighted}
         onPress={() => open({ name: 'FixedCostForm', params: { entryId: fixedCost.id, month } })}
       />

@@ -2,6 +2,7 @@ import { beforeEach, describe, expect, it } from 'vitest';
 import { openCouple } from '../../../../../dev/testing/couple';
 import { budgetKinds, fixedCostKind, incomeKind, termsChangeKind } from '../kinds';
 import { readCashFlow } from '../queries';
+import { calculateBalance, createSplit, listFixedCostDebts } from '../rules/balance';
 import { resolveTerms } from '../rules/recurringEntries';
 import { getDefaultCategoryId } from './categories';
 import { deleteRecurringEntry, saveFixedCost, saveIncome } from './recurringEntries';
@@ -101,6 +102,43 @@ describe('a fixed cost', () => {
     editRent(owner, { amountMinor: 110000 }, '2027-06');
     deleteRecurringEntry(owner, fixedCostKind, rentId);
     expect([...owner.all(fixedCostKind), ...owner.all(termsChangeKind)]).toEqual([]);
+  });
+});
+
+describe('the balance of a fixed cost', () => {
+  function calculateBalanceMinor(currentMonth) {
+    const fixedCostDebts = listFixedCostDebts(owner.all(fixedCostKind), owner.all(termsChangeKind), currentMonth);
+    const data = { debtSums: new Map(), fixedCostDebts, settlements: [] };
+    return calculateBalance(data, owner.memberId, partner.memberId)?.amountMinor ?? 0;
+  }
+
+  function assignRentToOwner(fromMonth) {
+    editRent(owner, { paidBy: owner.memberId, split: createSplit(owner.memberId, partner.memberId, 50) }, fromMonth);
+  }
+
+  it('is 0 while the joint account pays', () => {
+    expect(calculateBalanceMinor('2027-06')).toBe(0);
+  });
+
+  it.each([
+    ['2027-01', 0],
+    ['2027-02', 50000],
+    ['2027-04', 150000],
+  ])('accrues from the start month to %s as %i', (currentMonth, expected) => {
+    assignRentToOwner('2027-02');
+    expect(calculateBalanceMinor(currentMonth)).toBe(expected);
+  });
+
+  it('uses the payer and amount of each month', () => {
+    assignRentToOwner('2027-05');
+    editRent(owner, { amountMinor: 110000 }, '2027-06');
+    expect(calculateBalanceMinor('2027-06')).toBe(50000 + 55000);
+  });
+
+  it('stops accruing after the end month', () => {
+    assignRentToOwner('2027-02');
+    editRent(owner, { endMonth: '2027-03' }, '2027-03');
+    expect(calculateBalanceMinor('2027-12')).toBe(100000);
   });
 });
 

@@ -4,7 +4,7 @@ import type { Records } from '../../../services/store/records';
 import type { PlainMonth } from '../../../utils/dates';
 import { fixedCostKind, incomeKind, termsChangeKind } from '../kinds';
 import type { FixedCost, FixedCostFields, Income, IncomeFields, RecurringEntryFields, Terms } from '../kinds';
-import { changesByEntry } from '../rules/recurringEntries';
+import { changesByEntry, getTermsType, listChangedTerms } from '../rules/recurringEntries';
 
 export interface ChangePeriod {
   /** The first month of the new terms. */
@@ -21,13 +21,10 @@ export function saveFixedCost(
   period: ChangePeriod,
 ): string {
   if (!original || records.isDeleted(fixedCostKind, original.id)) return records.create(fixedCostKind, draft);
-  const { amountMinor, interval, categoryId, ...details } = draft;
+  const { name, startMonth, endMonth } = draft;
   return records.batch(() => {
-    const id = saveDraft(records, fixedCostKind, original, { ...original, ...details });
-    if (amountMinor !== original.amountMinor || interval !== original.interval) {
-      changeTerms(records, fixedCostKind, id, { amountMinor, interval }, period);
-    }
-    if (categoryId !== original.categoryId) changeTerms(records, fixedCostKind, id, { categoryId }, period);
+    const id = saveDraft(records, fixedCostKind, original, { ...original, name, startMonth, endMonth });
+    for (const terms of listChangedTerms(original, draft)) changeTerms(records, fixedCostKind, id, terms, period);
     return id;
   });
 }
@@ -62,16 +59,11 @@ function changeTerms(
 
   for (const change of records.where(changesByEntry, entryId)) {
     const isInPeriod = (isFromStart || change.fromMonth >= fromMonth) && change.fromMonth <= lastSupersededMonth;
-    const hasSameFields = isCategoryChange(change.terms) === isCategoryChange(terms);
-    if (isInPeriod && hasSameFields) records.remove(termsChangeKind, change.id);
+    if (isInPeriod && getTermsType(change.terms) === getTermsType(terms)) records.remove(termsChangeKind, change.id);
   }
 
   if (isFromStart) records.put(kind, entryId, { ...entry, ...terms });
   else records.create(termsChangeKind, { entryId, fromMonth, terms });
-}
-
-function isCategoryChange(terms: Terms): boolean {
-  return 'categoryId' in terms;
 }
 
 export function deleteRecurringEntry(records: Records, kind: Kind<RecurringEntryFields>, entryId: string): void {

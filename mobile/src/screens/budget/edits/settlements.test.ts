@@ -31,7 +31,11 @@ function addExpense(records, amountMinor, fields = {}) {
 }
 
 function readBalance(records, otherMemberId = partner.memberId) {
-  const data = { debtSums: records.getSums(debtSumsByPair), settlements: records.all(settlementKind) };
+  const data = {
+    debtSums: records.getSums(debtSumsByPair),
+    fixedCostDebts: [],
+    settlements: records.all(settlementKind),
+  };
   return calculateBalance(data, owner.memberId, otherMemberId);
 }
 

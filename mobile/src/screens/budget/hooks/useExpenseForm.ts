@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from 'react';
+import { useMemo, useState } from 'react';
 import { useSchemaForm, type SchemaForm } from '../../../components/form/useSchemaForm';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useHome } from '../../../context/HomeContext';
@@ -79,26 +79,5 @@ export function useExpenseForm({ expenseId, month, receipt }: ExpenseFormOptions
   const [defaults] = useState(getDefaults);
   const schema = useMemo(() => createExpenseFormSchema(decimalSeparator), [decimalSeparator]);
   const form = useSchemaForm({ schema, defaults, onSubmit: handleSubmit });
-  useCategorySuggestion(form, !original, otherCategory.id);
   return { ...form, original };
-}
-
-/** Keeps `categoryId` at the suggestion for `merchant` until the user selects another category. */
-function useCategorySuggestion(form: ExpenseSchemaForm, isEnabled: boolean, fallbackCategoryId: string): void {
-  const { records } = useHome();
-  const { getValues, setValue, subscribe } = form;
-
-  useEffect(() => {
-    if (!isEnabled) return;
-    let suggestedId = getValues('categoryId');
-    return subscribe({
-      name: 'merchant',
-      formState: { values: true },
-      callback({ values: { merchant, categoryId } }) {
-        if (categoryId !== suggestedId) return;
-        suggestedId = suggestCategory(records, merchant)?.id ?? fallbackCategoryId;
-        if (suggestedId !== categoryId) setValue('categoryId', suggestedId);
-      },
-    });
-  }, [isEnabled, records, fallbackCategoryId, getValues, setValue, subscribe]);
 }

@@ -1,7 +1,16 @@
 import { defineSumIndex } from '../../../services/store/sums';
+import type { PlainMonth } from '../../../utils/dates';
 import { sumAmounts } from '../../../utils/money';
 import { compareStrings } from '../../../utils/text';
-import { expenseKind, type ExpenseFields, type Settlement, type Split } from '../kinds';
+import {
+  expenseKind,
+  type ExpenseFields,
+  type FixedCost,
+  type Settlement,
+  type Split,
+  type TermsChange,
+} from '../kinds';
+import { listMonthlyCosts } from './recurringEntries';
 
 export const EVEN_PERCENT = 50;
 
@@ -14,6 +23,7 @@ export interface Debt {
 export interface BalanceData {
   /** The sums of `debtSumsByPair`. */
   debtSums: ReadonlyMap<string, number>;
+  fixedCostDebts: readonly Debt[];
   settlements: readonly Settlement[];
 }
 
@@ -41,6 +51,17 @@ export function calculateDebt({
   const debtorShare = split[0].memberId === paidBy ? split[1] : split[0];
   const debtMinor = Math.floor((amountMinor * debtorShare.percent + 49) / 100);
   return debtMinor > 0 ? { debtorId: debtorShare.memberId, creditorId: paidBy, amountMinor: debtMinor } : null;
+}
+
+/** One debt for each month, up to `currentMonth`, in which a member pays a shared fixed cost. */
+export function listFixedCostDebts(
+  fixedCosts: readonly FixedCost[],
+  changes: readonly TermsChange[],
+  currentMonth: PlainMonth,
+): Debt[] {
+  return fixedCosts
+    .flatMap((fixedCost) => listMonthlyCosts(fixedCost, changes, currentMonth))
+    .flatMap((monthlyCost) => calculateDebt(monthlyCost) ?? []);
 }
 
 const getPairKey = (debtorId: string, creditorId: string): string => `${debtorId}/${creditorId}`;
@@ -78,14 +99,15 @@ export function findDuplicateSettlementIds(settlements: readonly Settlement[]): 
 
 /** The net debt between two members, or null if it is exactly 0. */
 export function calculateBalance(
-  { debtSums, settlements }: BalanceData,
+  { debtSums, fixedCostDebts, settlements }: BalanceData,
   firstMemberId: string,
   secondMemberId: string,
 ): Debt | null {
   const duplicateIds = findDuplicateSettlementIds(settlements);
   const countedSettlements = settlements.filter(({ id }) => !duplicateIds.has(id));
   const calculateUnpaid = (debtorId: string, creditorId: string): number =>
-    (debtSums.get(getPairKey(debtorId, creditorId)) ?? 0) -
+    (debtSums.get(getPairKey(debtorId, creditorId)) ?? 0) +
+    sumAmounts(fixedCostDebts.filter((debt) => debt.debtorId === debtorId && debt.creditorId === creditorId)) -
     sumAmounts(filterPayments(countedSettlements, debtorId, creditorId));
 
   const netMinor = calculateUnpaid(firstMemberId, secondMemberId) - calculateUnpaid(secondMemberId, firstMemberId);

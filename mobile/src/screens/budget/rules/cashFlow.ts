@@ -1,7 +1,7 @@
 import { addMonths, type PlainMonth } from '../../../utils/dates';
 import { sumAmounts } from '../../../utils/money';
 import type { Category, FixedCost, Income, TermsChange } from '../kinds';
-import { calculateMonthlyAmount, resolveActiveEntries } from './recurringEntries';
+import { isActiveInMonth, resolveActiveEntries, resolveMonthlyCost } from './recurringEntries';
 
 const CHART_MONTH_COUNT = 12;
 
@@ -39,10 +39,9 @@ export interface CategoryTotal {
 
 /** The fixed costs active in `month`, with `amountMinor` replaced by the part that falls in it. */
 export function spreadFixedCosts({ fixedCosts, changes }: BudgetData, month: PlainMonth): FixedCost[] {
-  return resolveActiveEntries(fixedCosts, changes, month).map((fixedCost) => ({
-    ...fixedCost,
-    amountMinor: calculateMonthlyAmount(fixedCost, month),
-  }));
+  return fixedCosts
+    .filter((fixedCost) => isActiveInMonth(fixedCost, month))
+    .map((fixedCost) => resolveMonthlyCost(fixedCost, changes, month));
 }
 
 export function calculateCashFlow(data: BudgetData, month: PlainMonth): CashFlow {

@@ -25,7 +25,7 @@ export const DEFAULT_CATEGORIES: readonly DefaultCategory[] = [
     keywords: `restaurant, ristorante, café, caffè, coffee, bistro, brasserie, trattoria, pizza, pizzeria, burger, sushi,
       kebab, grill, diner, takeaway, mcdonald, starbucks`,
   },
-  { key: 'housing', name: 'Housing', icon: 'home', keywords: 'landlord, letting, mortgage, miete, loyer' },
+  { key: 'housing', name: 'Housing', icon: 'home', keywords: 'rent, landlord, letting, mortgage, miete, loyer' },
   {
     key: 'bills',
     name: 'Bills',

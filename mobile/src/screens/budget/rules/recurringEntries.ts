@@ -1,9 +1,18 @@
 import { defineIndex, type Stored } from '../../../services/store/kind';
-import type { PlainMonth } from '../../../utils/dates';
+import { addMonths, countMonthsBetween, type PlainMonth } from '../../../utils/dates';
 import { compareStrings } from '../../../utils/text';
-import { termsChangeKind, type Interval, type RecurringEntryFields, type TermsChange } from '../kinds';
+import {
+  termsChangeKind,
+  type FixedCost,
+  type FixedCostFields,
+  type Interval,
+  type RecurringEntryFields,
+  type Terms,
+  type TermsChange,
+} from '../kinds';
 
 type MonthRange = Pick<RecurringEntryFields, 'startMonth' | 'endMonth'>;
+type FixedCostTerms = Omit<FixedCostFields, 'name' | keyof MonthRange>;
 
 const MONTHS_PER_INTERVAL: Record<Interval, number> = { monthly: 1, quarterly: 3, yearly: 12 };
 
@@ -28,6 +37,24 @@ export function clampMonth({ startMonth, endMonth }: MonthRange, month: PlainMon
   return endMonth !== null && month > endMonth ? endMonth : month;
 }
 
+export function getTermsType(terms: Terms): 'amount' | 'category' | 'payer' {
+  if ('amountMinor' in terms) return 'amount';
+  return 'categoryId' in terms ? 'category' : 'payer';
+}
+
+/** The terms of `draft` that differ from `original`: at most one of each type. */
+export function listChangedTerms(original: FixedCostTerms, draft: FixedCostTerms): Terms[] {
+  const { amountMinor, interval, categoryId, paidBy, split } = draft;
+  const isSplitChanged = JSON.stringify(split) !== JSON.stringify(original.split);
+  const changedTerms: Terms[] = [];
+  if (amountMinor !== original.amountMinor || interval !== original.interval) {
+    changedTerms.push({ amountMinor, interval });
+  }
+  if (categoryId !== original.categoryId) changedTerms.push({ categoryId });
+  if (paidBy !== original.paidBy || isSplitChanged) changedTerms.push({ paidBy, split });
+  return changedTerms;
+}
+
 /** In the order of application. Of concurrent changes from the same month, the later one is applied last. */
 export function sortChanges(changes: readonly TermsChange[]): TermsChange[] {
   const getSortKey = ({ fromMonth, createdAt, id }: TermsChange): string => `${fromMonth}/${createdAt}/${id}`;
@@ -43,6 +70,30 @@ export function resolveTerms<Entry extends Stored<RecurringEntryFields>>(
   const activeMonth = clampMonth(entry, month);
   const applicable = changes.filter(({ entryId, fromMonth }) => entryId === entry.id && fromMonth <= activeMonth);
   return sortChanges(applicable).reduce((resolved, { terms }) => ({ ...resolved, ...terms }), entry);
+}
+
+/** The part of `fixedCost` that falls in each of its months up to `lastMonth`, with that month's terms. */
+export function listMonthlyCosts(
+  fixedCost: FixedCost,
+  changes: readonly TermsChange[],
+  lastMonth: PlainMonth,
+): FixedCost[] {
+  if (lastMonth < fixedCost.startMonth) return [];
+  const monthCount = countMonthsBetween(fixedCost.startMonth, clampMonth(fixedCost, lastMonth)) + 1;
+  const ownChanges = changes.filter(({ entryId }) => entryId === fixedCost.id);
+  return Array.from({ length: monthCount }, (_, index) =>
+    resolveMonthlyCost(fixedCost, ownChanges, addMonths(fixedCost.startMonth, index)),
+  );
+}
+
+/** `fixedCost` with the terms of `month`, and with `amountMinor` replaced by the part that falls in it. */
+export function resolveMonthlyCost(
+  fixedCost: FixedCost,
+  changes: readonly TermsChange[],
+  month: PlainMonth,
+): FixedCost {
+  const resolved = resolveTerms(fixedCost, changes, month);
+  return { ...resolved, amountMinor: calculateMonthlyAmount(resolved, month) };
 }
 
 export function resolveActiveEntries<Entry extends Stored<RecurringEntryFields>>(
