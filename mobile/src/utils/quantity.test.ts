@@ -108,6 +108,7 @@ describe('formatQuantity', () => {
 describe('roundQuantity', () => {
   test.each([
     ['500 g', 2 / 3, '333 g'],
+    ['750 ml', 2, '1.5 l'],
     ['5 g', 1 / 2, '2.5 g'],
     ['1 kg', 1 / 3, '0.333 kg'],
     ['0.33 cup', 3, '1 cup'],

@@ -22,6 +22,7 @@ const QUANTITY = `(?:[x×] ?)?(${NUMBER})(?: ?(?:[-–]|to) ?(${NUMBER}))?(?:(?:
 
 const WHOLE = new RegExp(`^${QUANTITY}$`, 'i');
 const LEADING = new RegExp(`^${QUANTITY}(?= \\S)`, 'i');
+const PREFIX = new RegExp(`^${QUANTITY}(?=$|[ ,;])`, 'i');
 const TRAILING = new RegExp(`([,:] | [-–] | \\(| )(${QUANTITY})(\\)?)$`, 'i');
 const NUMBERED_NAME = /^(?:7 up|5 spice|4 cheese|\d+ (?:in|for) \d+|\d+ (?:%|percent)|\d{4,})(?: |$)/i;
 const DENOMINATORS = [2, 3, 4, 6, 8, 16];
@@ -29,6 +30,7 @@ const DENOMINATORS = [2, 3, 4, 6, 8, 16];
 const FRACTION_TOLERANCE = 0.07;
 const MIN_WHOLE_METRIC_AMOUNT = 20;
 const MIN_AMOUNT = 0.001;
+const THOUSANDFOLD_UNITS: Partial<Record<string, string>> = { g: 'kg', ml: 'l' };
 
 /** Reads text that is nothing but a quantity: "2", "1,5 kg", "½ tsp", "2-4", "2 x 400 g". */
 export function parseQuantity(text: string): Quantity | null {
@@ -49,6 +51,13 @@ export function splitQuantity(line: string): Measured {
   return leadingQuantity(text) ?? trailingQuantity(text) ?? { name: text, quantity: null };
 }
 
+/** Parses the quantity at the start of `text`. `remainder` is the rest of `text`, unchanged and possibly empty. */
+export function matchQuantityPrefix(text: string): { quantity: Quantity; remainder: string } | null {
+  const [prefix = ''] = PREFIX.exec(text) ?? [];
+  const quantity = parseQuantity(prefix);
+  return quantity && { quantity, remainder: text.slice(prefix.length) };
+}
+
 /** Null if the units do not add up, like grams and cups. */
 export function addQuantities(first: Quantity, second: Quantity): Quantity | null {
   if (first.unit?.base !== second.unit?.base) return null;
@@ -66,7 +75,8 @@ export function scaleQuantity({ amount, upTo, unit }: Quantity, factor: number):
 }
 
 /** Rounds to what a kitchen can measure: 333.33 g to 333 g, and 1.02 cups to 1 cup. The result stays above zero. */
-export function roundQuantity({ amount, upTo, unit }: Quantity): Quantity {
+export function roundQuantity(quantity: Quantity): Quantity {
+  const { amount, upTo, unit } = convertThousands(quantity);
   const minimum = roundAmount(amount, unit);
   const maximum = roundAmount(upTo ?? amount, unit);
   return { amount: minimum, upTo: maximum > minimum ? maximum : null, unit };
@@ -77,6 +87,12 @@ export function formatQuantity({ amount, upTo, unit }: Quantity): string {
   const write = (value: number): string => (unit?.isMetric ? null : asFraction(value)) ?? asDecimal(value, unit);
   const number = upTo === null ? write(amount) : `${write(amount)}–${write(upTo)}`;
   return unit ? `${number} ${(upTo ?? amount) > 1 ? unit.plural : unit.singular}` : number;
+}
+
+/** Converts 1500 g to 1.5 kg and 1500 ml to 1.5 l. */
+function convertThousands(quantity: Quantity): Quantity {
+  const unit = unitSpelt(THOUSANDFOLD_UNITS[quantity.unit?.singular ?? ''] ?? '');
+  return unit && quantity.amount >= unit.size ? { ...scaleQuantity(quantity, 1 / unit.size), unit } : quantity;
 }
 
 function roundAmount(amount: number, unit: Unit | null): number {

@@ -11,6 +11,7 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { counted } from '../../utils/text';
 import { aisleChoiceKind, aisleFinder, AISLES } from '../lists/exports';
+import { ReviewRangeControl } from './components/ReviewRangeControl';
 import { ReviewRow } from './components/ReviewRow';
 import { addLinesToShopping } from './edits/shopping';
 import { useOpenShoppingItems } from './hooks/useOpenShoppingItems';
@@ -21,7 +22,8 @@ export function IngredientReviewScreen({ route: { params } }: ScreenProps<'Ingre
   const records = useRecords();
   const showToast = useToast();
   const { back } = useNavigate();
-  const lines = useReviewLines(params);
+  const [scope, setScope] = useState(params);
+  const lines = useReviewLines(scope);
   const sections = useAisleSections(lines);
   const findOpenItems = useOpenShoppingItems();
   const [overrides, setOverrides] = useState<ReadonlyMap<string, boolean>>(new Map());
@@ -64,6 +66,9 @@ export function IngredientReviewScreen({ route: { params } }: ScreenProps<'Ingre
   return (
     <Frame footer={footer}>
       <ModalHeader title="Add ingredients to list" onClose={back} />
+      {'weekStart' in scope && (
+        <ReviewRangeControl {...scope} onChange={(fromDate) => setScope({ ...scope, fromDate })} />
+      )}
       <ItemList
         sections={sections}
         keyOf={({ key }) => key}
@@ -75,7 +80,7 @@ export function IngredientReviewScreen({ route: { params } }: ScreenProps<'Ingre
           <ReviewRow
             line={line}
             openItems={findOpenItems(line.text)}
-            showsMealTitles={'weekStart' in params}
+            showsMealTitles={'weekStart' in scope}
             isSelected={isSelected(line)}
             onChange={(value) => setOverrides(new Map(overrides).set(line.key, value))}
           />

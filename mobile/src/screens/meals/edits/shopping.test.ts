@@ -10,8 +10,8 @@ import { addLinesToShopping, readIngredientSources } from './shopping';
 const WEEK = { weekStart: '2027-03-08' };
 const TUESDAY = { date: '2027-03-09', slot: 'dinner' };
 const FRIDAY = { date: '2027-03-12', slot: 'dinner' };
-const ONE_BATCH = ['2 onions', 'salt to taste', '500 g flour'];
-const TWO_BATCHES = ['4 onions', 'salt to taste', '1000 g flour'];
+const ONE_BATCH = ['2 onions', 'salt to taste', '400 g flour'];
+const TWO_BATCHES = ['4 onions', 'salt to taste', '800 g flour'];
 
 let owner, partner, meet, pie, tuesdaySlotId;
 
@@ -37,14 +37,21 @@ describe('addLinesToShopping', () => {
     setTuesdayServings(2);
     addPendingLines(owner);
 
-    expect(readList(owner)).toEqual(['1 onion', 'salt to taste', '250 g flour']);
+    expect(readList(owner)).toEqual(['1 onion', 'salt to taste', '200 g flour']);
   });
 
   it('merges with the open items', () => {
     addLines(owner, shoppingListId(owner), '3 Onions', '1 kg Flour');
     addPendingLines(owner);
 
-    expect(readList(owner)).toEqual(['5 Onions', 'salt to taste', '1.5 kg Flour']);
+    expect(readList(owner)).toEqual(['5 Onions', 'salt to taste', '1.4 kg Flour']);
+  });
+
+  it('omits the meals before fromDate', () => {
+    planRecipe(owner, FRIDAY, pie);
+    addPendingLines(owner, { ...WEEK, fromDate: FRIDAY.date });
+
+    expect(readList(owner)).toEqual(ONE_BATCH);
   });
 
   it('keeps an unselected line pending', () => {

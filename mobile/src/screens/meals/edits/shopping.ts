@@ -8,8 +8,9 @@ import { calculateScaleFactor } from '../rules/servings';
 import { comparePositions } from '../rules/slots';
 import { batchEdits, type Undo } from './undo';
 
-/** What a review covers: a week, one planned meal, or a recipe that is not planned. */
-export type ReviewScope = { weekStart: PlainDate } | { mealSlotId: string } | { recipeId: string; servings: number };
+/** What a review covers: a week (from `fromDate`, if set), one planned meal, or a recipe that is not planned. */
+export type ReviewScope =
+  { weekStart: PlainDate; fromDate?: PlainDate } | { mealSlotId: string } | { recipeId: string; servings: number };
 
 type ScaledMeal = Pick<MealSlot, 'mealId' | 'recipeId' | 'servings'>;
 
@@ -45,7 +46,13 @@ export function addLinesToShopping(records: Records, lines: readonly ReviewLine[
 }
 
 function readMeals(records: Records, scope: ReviewScope, today: PlainDate): ScaledMeal[] {
-  if ('weekStart' in scope) return [...records.where(mealsByWeek, scope.weekStart)].sort(comparePositions);
+  if ('weekStart' in scope) {
+    const { weekStart, fromDate = weekStart } = scope;
+    return records
+      .where(mealsByWeek, weekStart)
+      .filter(({ date }) => date >= fromDate)
+      .sort(comparePositions);
+  }
   if ('mealSlotId' in scope) {
     const meal = records.get(mealSlotKind, scope.mealSlotId);
     return meal ? [meal] : [];

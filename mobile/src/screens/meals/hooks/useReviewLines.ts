@@ -1,21 +1,17 @@
-import { useEffect, useState } from 'react';
-import { useRecords } from '../../../hooks/useRecords';
+import { useCallback } from 'react';
+import { useRecordsQuery } from '../../../hooks/useRecordsQuery';
 import { useToday } from '../../../hooks/useToday';
+import type { Records } from '../../../services/store/records';
 import { readIngredientSources, type ReviewScope } from '../edits/shopping';
 import { mealsKinds } from '../kinds';
 import { buildReviewLines, type ReviewLine } from '../rules/review';
 
 /** Follows the partner's edits, so that lines they add while this review is open are not added twice. */
 export function useReviewLines(scope: ReviewScope): ReviewLine[] {
-  const records = useRecords();
   const today = useToday();
-  const [lines, setLines] = useState(() => buildReviewLines(readIngredientSources(records, scope, today)));
-
-  useEffect(() => {
-    const updateLines = (): void => setLines(buildReviewLines(readIngredientSources(records, scope, today)));
-    const subscriptions = mealsKinds.map((kind) => records.subscribe(kind, updateLines));
-    return () => subscriptions.forEach((unsubscribe) => unsubscribe());
-  }, [records, scope, today]);
-
-  return lines;
+  const readLines = useCallback(
+    (records: Records) => buildReviewLines(readIngredientSources(records, scope, today)),
+    [scope, today],
+  );
+  return useRecordsQuery(mealsKinds, readLines);
 }

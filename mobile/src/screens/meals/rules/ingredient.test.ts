@@ -25,7 +25,8 @@ describe('scaleIngredient', () => {
     ['About 200g rice', '400 g rice'],
     ['Flour: 200 g', '400 g Flour'],
     ['2 EL Olivenöl', '4 EL Olivenöl'],
-    ['Juice of 1 lemon', '2 lemons, juice'],
+    ['Juice of 1 lemon', '2 lemons (Juice)'],
+    ['3/4 C oats', '1 1/2 cups oats'],
   ])('doubles the notation %j to %j', (line, expected) => {
     expect(scaleLine(line, 2)).toBe(expected);
   });
@@ -35,6 +36,11 @@ describe('scaleIngredient', () => {
     ['200g/7oz flour', '400 g / 14 oz flour'],
     ['1 cup plus 2 tbsp flour', '2 cups plus 4 tbsp flour'],
     ['2 leeks (about 300 g)', '4 leeks (about 600 g)'],
+    ['½ cup (1 stick/113 g) butter', '1 cup (2 sticks / 226 g) butter'],
+    ['1 cup celery (2 or 3 stalks)', '2 cups celery (4–6 stalks)'],
+    ['1 tbsp cornflour + 1 tbsp water', '2 tbsp cornflour + 2 tbsp water'],
+    ['1 chilli (or 1 tsp flakes)', '2 chillies (or 2 tsp flakes)'],
+    ['2 eggs plus 1 yolk', '4 eggs plus 2 yolks'],
   ])('also doubles the second amount in %j', (line, expected) => {
     expect(scaleLine(line, 2)).toBe(expected);
   });
@@ -44,6 +50,10 @@ describe('scaleIngredient', () => {
     ['2 steaks (200 g each)', '4 steaks (200 g each)'],
     ['2 (6 oz) fillets', '4 (6 oz) fillets'],
     ['100 g chocolate (70%)', '200 g chocolate (70%)'],
+    ['1 cup water (105 degrees F)', '2 cups water (105 degrees F)'],
+    ['500 g beef (2 cm cubes)', '1 kg beef (2 cm cubes)'],
+    ['1 lemon, cut into about 8 pieces', '2 lemons, cut into about 8 pieces'],
+    ['Mozzarella balls, each 25 g', 'Mozzarella balls, each 25 g'],
   ])('keeps the size in %j', (line, expected) => {
     expect(scaleLine(line, 2)).toBe(expected);
   });

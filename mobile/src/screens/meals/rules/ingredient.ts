@@ -1,12 +1,6 @@
-import {
-  formatQuantity,
-  parseQuantity,
-  roundQuantity,
-  scaleQuantity,
-  splitQuantity,
-  type Quantity,
-} from '../../../utils/quantity';
+import { formatQuantity, roundQuantity, scaleQuantity, splitQuantity, type Quantity } from '../../../utils/quantity';
 import { inflectCountNoun } from './countNouns';
+import { APPROXIMATION, CONTAINERS, scaleSecondaryAmounts } from './secondaryAmounts';
 
 /** One line of a recipe. Without a `quantity`, `description` is the whole line, unchanged. */
 export interface Ingredient {
@@ -14,62 +8,53 @@ export interface Ingredient {
   description: string;
 }
 
-const CONTAINERS = 'bag|block|bottle|box|can|carton|jar|package|packet|pack|pot|sachet|tin|tub|tube';
-const CONTAINER_UNIT = new RegExp(`^(?:${CONTAINERS}|x .*)$`);
-const SIZE_BEFORE_CONTAINER = new RegExp(`^([^a-z(]+)(\\([^()]+\\)) ((?:${CONTAINERS})(?:e?s)?) `, 'i');
-const CITRUS_PART = /^(?:the )?((?:finely |grated )*(?:juice|zest)(?: (?:and|&) (?:juice|zest))?) (?:of|from) (.+)$/i;
-const APPROXIMATION = /^(?:about|approx\.?|approximately|around|roughly|ca\.|~) ?/i;
+/** The notations of recipe sites, each with a replacement that `splitQuantity` parses. */
+const REWRITES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
+  [/\s+/g, ' '],
+  [APPROXIMATION, ''],
+  // "1 and 1/2 cups"
+  [/^(\d+) (?:and|&) (?=\d\/|[¼-¾⅐-⅞])/, '$1 '],
+  // "2 or 3 shallots"
+  [/\b(\d{1,3}) or (?=\d)/g, '$1-'],
+  // "200g/7oz flour"
+  [/([a-z]\.?) ?\/ ?(?=[\d¼-¾⅐-⅞])/gi, '$1 / '],
+  // "1 C oats". A lower-case "c." is a spoon in French.
+  [/^([\d¼-¾⅐-⅞/ ]{1,8})C\.? /, '$1 cup '],
+  // "1 leek ((sliced))" and "1 leek (, sliced)"
+  [/\(\(([^()]*)\)\)/g, '($1)'],
+  [/\(, ?/g, '('],
+  // "1 (400 g) can tomatoes"
+  [new RegExp(`^([^a-z(]+)(\\([^()]+\\)) ((?:${CONTAINERS})(?:e?s)?) `, 'i'), '$1$3 $2 '],
+  // "Juice of 1 lemon"
+  [/^(?:the )?((?:finely |grated )*(?:juice|zest)(?: (?:and|&) (?:juice|zest))?) (?:of|from) (.+)$/i, '$2 ($1)'],
+];
 
-/** Captures the connector and the remainder in "200 g / 7 oz flour" and "1 cup plus 2 tbsp flour". */
-export const SECOND_QUANTITY = /^(\/|or|plus|\+|and) (.+)$/i;
-export const PARENTHESES = /\(([^()]*)\)/g;
+const LONG_DECIMAL = /\b\d\.\d{4,}/g;
+/** Precedes a trailing amount that is a size: "mozzarella balls, each 25 g". */
+const SIZE_INTRODUCTION = /(?:^| )(?:à|each|je|per)$/i;
 
 /** True for a line such as "For the sauce:". */
 export function isGroupHeading(line: string): boolean {
   return /^\D.*:$/.test(line);
 }
 
-/** Parses `line` and multiplies its amounts by `factor`. The size of a container is not scaled. */
+/** Parses `line` and multiplies its amounts by `factor`. */
 export function scaleIngredient(line: string, factor: number): Ingredient {
   const { quantity, name } = splitQuantity(normalizeLine(line));
-  if (!quantity) return { quantity: null, description: line };
+  if (!quantity || (/^\D/.test(line) && SIZE_INTRODUCTION.test(name))) return { quantity: null, description: line };
 
   const scaled = scaleQuantity(quantity, factor);
-  const description = scaleSecondQuantity(name, factor).replace(PARENTHESES, (original, content: string) => {
-    const equivalent = parseEquivalent(content, quantity);
-    if (!equivalent) return original;
-    return `(${APPROXIMATION.exec(content)?.[0] ?? ''}${formatRounded(scaleQuantity(equivalent, factor))})`;
-  });
-  return { quantity: scaled, description: inflectCountNoun(description, scaled) };
-}
-
-/** Parses `text` as `quantity` in another unit, as in "1 cup (240 ml)". Null for a size, as in "2 tins (400 g)". */
-export function parseEquivalent(text: string, { unit }: Quantity): Quantity | null {
-  const isEquivalent = unit ? !CONTAINER_UNIT.test(unit.singular) : APPROXIMATION.test(text);
-  return isEquivalent ? parseQuantity(text.replace(APPROXIMATION, '')) : null;
+  return { quantity: scaled, description: inflectCountNoun(scaleSecondaryAmounts(name, quantity, factor), scaled) };
 }
 
 export function formatRounded(quantity: Quantity): string {
   return formatQuantity(roundQuantity(quantity));
 }
 
-function scaleSecondQuantity(description: string, factor: number): string {
-  const [, connector, remainder = ''] = SECOND_QUANTITY.exec(description) ?? [];
-  const { quantity, name } = splitQuantity(remainder);
-  return quantity ? `${connector} ${formatRounded(scaleQuantity(quantity, factor))} ${name}` : description;
-}
-
-/** Rewrites the notations of recipe sites into those that `splitQuantity` parses. */
 function normalizeLine(line: string): string {
-  return line
-    .replace(/\s+/g, ' ')
-    .replace(APPROXIMATION, '')
-    .replace(/\b\d\.\d{4,}/g, (decimal) => formatQuantity({ amount: Number(decimal), upTo: null, unit: null }))
-    .replace(/^(\d+) (?:and|&) (?=\d\/|[¼-¾⅐-⅞])/, '$1 ')
-    .replace(/^(\d+) or (?=\d)/, '$1-')
-    .replace(/^([^a-z]+[a-z]+\.?) ?\/ ?(?=[\d¼-¾⅐-⅞])/i, '$1 / ')
-    .replace(/\(\(([^()]*)\)\)/g, '($1)')
-    .replace(/\(, ?/g, '(')
-    .replace(SIZE_BEFORE_CONTAINER, '$1$3 $2 ')
-    .replace(CITRUS_PART, (_line, part: string, fruit: string) => `${fruit}, ${part.toLowerCase()}`);
+  let text = line.replace(LONG_DECIMAL, (decimal) =>
+    formatQuantity({ amount: Number(decimal), upTo: null, unit: null }),
+  );
+  for (const [pattern, replacement] of REWRITES) text = text.replace(pattern, replacement);
+  return text;
 }

@@ -1,6 +1,7 @@
 import { splitQuantity, type Measured, type Quantity } from '../../../utils/quantity';
 import { unitSpelt } from '../../../utils/units';
-import { PARENTHESES, parseEquivalent, SECOND_QUANTITY, type Ingredient } from './ingredient';
+import type { Ingredient } from './ingredient';
+import { isEquivalentAmount } from './secondaryAmounts';
 
 const PREPARATIONS =
   'beaten|chilled|chopped|cooked|cored|crumbled|crushed|cubed|cut|deseeded|diced|divided|drained|grated|halved|juiced|mashed|melted|minced|packed|peeled|pitted|pressed|quartered|rinsed|seeded|shredded|sifted|sliced|smashed|softened|thawed|toasted|torn|trimmed|washed|whisked|zested';
@@ -8,6 +9,10 @@ const ADVERBS = 'coarsely|finely|freshly|lightly|roughly|thickly|thinly|very';
 const REMARKS =
   'about|as needed|at room|for|juice|more|notes?|optional|or more|or to|plus|room temperature|see|to|zest';
 
+/** Captures the connector and the remainder in "200 g / 7 oz flour" and "1 cup plus 2 tbsp flour". */
+const SECOND_QUANTITY = /^(\/|or|plus|\+|and) (.+)$/i;
+const PARENTHESES = /\(([^()]*)\)/g;
+const COMMA_OUTSIDE_PARENTHESES = /, (?![^(]{0,200}\))/;
 const COOKING_NOTE = new RegExp(`^(?:${PREPARATIONS}|${ADVERBS}|${REMARKS})\\b`, 'i');
 const LEADING_PREPARATION = new RegExp(`^(?:${ADVERBS}) (?:${PREPARATIONS}) (?!and |or )`, 'i');
 const ENDS_WITH_ADJECTIVE = new RegExp(`\\b(?:${PREPARATIONS}|fresh|frozen|large|medium|raw|ripe|small)$`, 'i');
@@ -36,10 +41,11 @@ export function getProducts({ quantity, description }: Ingredient): Measured[] {
 function removeCookingNotes(description: string, quantity: Quantity): string {
   const clauses = description
     .replace(PARENTHESES, (original, content: string) =>
-      COOKING_NOTE.test(content) || parseEquivalent(content, quantity) ? '' : original,
+      COOKING_NOTE.test(content) || isEquivalentAmount(content, quantity) ? '' : original,
     )
-    .split(/, (?![^(]*\))/)
-    .map((clause) => clause.trim());
+    .split(COMMA_OUTSIDE_PARENTHESES)
+    .map((clause) => clause.trim())
+    .filter(Boolean);
   const noteIndex = clauses.findIndex(
     (clause, index) => index > 0 && COOKING_NOTE.test(clause) && !ENDS_WITH_ADJECTIVE.test(clauses[index - 1] ?? ''),
   );
@@ -47,7 +53,7 @@ function removeCookingNotes(description: string, quantity: Quantity): string {
     .join(', ')
     .replace(/ +/g, ' ')
     .replace(/^(\([^()]*\)) (.+)$/, '$2 $1')
-    .replace(/^of |,$/g, '')
+    .replace(/^(?:of|de|di) |,$/g, '')
     .replace(LEADING_PREPARATION, '');
   return name || description;
 }

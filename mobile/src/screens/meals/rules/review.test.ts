@@ -29,6 +29,7 @@ describe('buildReviewLines', () => {
     ['2 tbsp finely chopped parsley', '2 tbsp parsley'],
     ['1 (400 g) can chickpeas, drained', '1 can chickpeas (400 g)'],
     ['1 leek (, sliced)', '1 leek'],
+    ['½ cup (1 stick / 113 g) butter, (melted)', '1/2 cup butter'],
   ])('removes the cooking note from %j', (ingredient, expected) => {
     expect(reviewIngredients(ingredient)).toEqual([expected]);
   });
