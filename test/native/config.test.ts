@@ -37,6 +37,16 @@ describe('iOS', () => {
     });
   });
 
+  test('has a share extension that accepts only text and links', () => {
+    const { NSExtension } = project.plist('ios/SavetoTwofold/ShareExtension-Info.plist');
+
+    expect(NSExtension.NSExtensionAttributes.NSExtensionActivationRule).toEqual({
+      NSExtensionActivationSupportsText: true,
+      NSExtensionActivationSupportsWebPageWithMaxCount: 1,
+      NSExtensionActivationSupportsWebURLWithMaxCount: 1,
+    });
+  });
+
   test('opens its own scheme', () => {
     expect(info.CFBundleURLTypes.flatMap((type) => type.CFBundleURLSchemes)).toContain(APP_SCHEME);
   });
@@ -123,6 +133,12 @@ describe('Android', () => {
       'com.google.android.datatransport.runtime.scheduling.jobscheduling.JobInfoSchedulerService',
       'com.google.android.datatransport.runtime.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver',
     ]);
+  });
+
+  test('is a share target for plain text only', () => {
+    const sendFilters = filters.filter((filter) => filter.action.map(nameOf).includes('android.intent.action.SEND'));
+
+    expect(sendFilters.flatMap((filter) => filter.data)).toEqual([{ $: { 'android:mimeType': 'text/plain' } }]);
   });
 
   test('has room for years of records', () => {
