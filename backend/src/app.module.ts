@@ -14,6 +14,7 @@ import { LoggingModule } from './logging/logging.module';
 import { MediaModule } from './media/media.module';
 import { RateGuard } from './rates/rate.guard';
 import { RatesModule } from './rates/rates.module';
+import { RecoveryModule } from './recovery/recovery.module';
 import { RosterModule } from './roster/roster.module';
 import { SettingsModule } from './settings/settings.module';
 import { SyncModule } from './sync/sync.module';
@@ -30,6 +31,7 @@ import { DtoPipe } from './validation/dto.pipe';
     HealthModule,
     RosterModule,
     InvitesModule,
+    RecoveryModule,
     SyncModule,
     LiveModule,
     MediaModule,

@@ -8,6 +8,7 @@ const randomBytes = (count: number): Uint8Array<ArrayBuffer> => crypto.getRandom
 export const webCryptography: Cryptography = {
   randomBytes,
   randomId: () => crypto.randomUUID(),
+  computeSha256: async (bytes) => new Uint8Array(await crypto.subtle.digest('SHA-256', bytes.slice())),
   async cipherFor(keyBytes) {
     const key = await crypto.subtle.importKey('raw', keyBytes.slice(), 'AES-GCM', false, ['encrypt', 'decrypt']);
     return {

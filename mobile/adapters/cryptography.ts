@@ -3,6 +3,8 @@ import {
   aesEncryptAsync,
   AESEncryptionKey,
   AESSealedData,
+  CryptoDigestAlgorithm,
+  digest,
   getRandomValues,
   randomUUID,
 } from 'expo-crypto';
@@ -12,6 +14,7 @@ export const cryptography: Cryptography = {
   // Not getRandomBytes, which can fall back to Math.random in a development build.
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
   randomId: randomUUID,
+  computeSha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes.slice())),
   async cipherFor(keyBytes) {
     const key = await AESEncryptionKey.import(keyBytes);
     return {

@@ -8,6 +8,7 @@ export const LIMITS = {
   members: 2,
   inviteDays: 7,
   sealedInviteBytes: 4 * KIB,
+  sealedRecoveryBytes: KIB,
   /** One sealed record, before base64. */
   sealedRecordBytes: 128 * KIB,
   recordsPerPush: 500,

@@ -36,6 +36,17 @@ export interface InviteReply {
   expiresAt: string;
 }
 
+export interface RecoveryProofRequest {
+  /** 32 bytes derived from the recovery code, as unpadded base64url. It cannot decrypt `sealed`. */
+  proof: string;
+}
+
+export interface StoreRecoveryRequest extends RecoveryProofRequest, SealedBody {}
+
+export interface RecoveryReply extends HouseholdReply, SealedBody {
+  memberId: string;
+}
+
 export interface PullQuery {
   since?: string;
   head?: string;

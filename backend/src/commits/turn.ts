@@ -28,6 +28,11 @@ export class Turn {
   /** Its records, files, invites and commits go with it, and its keys count as removed. */
   async erase(): Promise<void> {
     await this.manager.delete(Household, this.household.id);
+    this.revalidateSockets();
+  }
+
+  /** After the transaction, closes the household's sockets whose device key is no longer valid. */
+  revalidateSockets(): void {
     this.news.push({ householdId: this.household.id, frame: null });
   }
 }

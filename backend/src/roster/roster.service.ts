@@ -9,6 +9,7 @@ import { codeOf, UNIQUE_VIOLATION } from '../database/failures';
 import { ApiError } from '../errors/api-error';
 import { Invite } from '../invites/invite.entity';
 import { Upload } from '../media/upload.entity';
+import { RecoveryEntry } from '../recovery/recovery-entry.entity';
 import { SealedRecord } from '../sync/sealed-record.entity';
 
 @Injectable()
@@ -61,6 +62,7 @@ export class RosterService {
     const { id: householdId, partnerId, recordBytes } = turn.household;
     if (!partnerId) return;
     await turn.manager.update(Device, { householdId, memberId: partnerId }, { householdId: null });
+    await turn.manager.delete(RecoveryEntry, { householdId, memberId: partnerId });
     const freedBytes = await erasePrivateRecords(turn, partnerId);
     await turn.commit({ partnerId: null, recordBytes: recordBytes - freedBytes });
   }

@@ -7,8 +7,9 @@ import { hasFile, readFile, storeFile } from './files';
 import { leave, registerHousehold, stopSharing } from './households';
 import { acceptInvite, createInvite, readInvite, withdrawInvite } from './invites';
 import { pull, push } from './records';
+import { claimRecovery, lookUpRecovery, storeRecovery } from './recovery';
 import { Sockets } from './sockets';
-import type { Database, Household, Quotas, World } from './state';
+import type { Database, Household, Member, Quotas, World } from './state';
 
 /** The server in memory, less its rate limits and format checks. The contract tests hold it to what the real one does. */
 export class MemoryServer implements World {
@@ -39,6 +40,9 @@ export class MemoryServer implements World {
       acceptInvite: (token, memberId) => call('acceptInvite', () => acceptInvite(this, key, token, memberId)),
       stopSharing: (householdId) => call('stopSharing', () => stopSharing(this, key, householdId)),
       leave: (householdId) => call('leave', () => leave(this, key, householdId)),
+      storeRecovery: (proof, sealed) => call('storeRecovery', () => storeRecovery(this, key, proof, sealed)),
+      lookUpRecovery: (proof) => call('lookUpRecovery', () => lookUpRecovery(this, key, proof)),
+      claimRecovery: (proof) => call('claimRecovery', () => claimRecovery(this, key, proof)),
       pull: (query) => call('pull', () => pull(this, key, query)),
       push: (request) => call('push', () => push(this, key, request)),
       listen: (listener) => this.sockets.listen(key, listener, (frame) => call('listen', frame)),
@@ -54,6 +58,10 @@ export class MemoryServer implements World {
     household.head = crypto.randomUUID();
     household.commits.add(household.head);
     this.sockets.announce(household, after, records);
+  }
+
+  closeSockets(member: Member): void {
+    this.sockets.closeForMember(member);
   }
 
   backUp(): Database {

@@ -2,7 +2,7 @@ import type { SocketListener } from '@twofold/mobile/src/services/ports/backend'
 import type { Unsubscribe } from '@twofold/mobile/src/services/ports/subscription';
 import type { Envelope, SyncFrame } from '@twofold/protocol';
 import { isVisibleTo } from './records';
-import { asMember, rosterOf, type Household, type Membership, type World } from './state';
+import { asMember, rosterOf, type Household, type Member, type Membership, type World } from './state';
 
 /** Takes one frame past the faults on its way. */
 type Carry = (frame: () => SyncFrame) => Promise<SyncFrame>;
@@ -47,6 +47,10 @@ export class Sockets {
       if (household.members.includes(socket.member)) socket.send(this.frame(household, after, visible));
       else socket.close();
     }
+  }
+
+  closeForMember(member: Member): void {
+    for (const socket of [...this.open.values()]) if (socket.member === member) socket.close();
   }
 
   closeAll(): void {

@@ -6,6 +6,7 @@ export interface Member {
   id: string;
   key: string;
   role: Role;
+  recovery?: { proof: string; sealed: string };
 }
 
 export interface Invite {
@@ -47,6 +48,7 @@ export interface World {
   quotas: Quotas;
   /** Starts a new `head` and tells the household's sockets. */
   commit(household: Household, records?: Envelope[]): void;
+  closeSockets(member: Member): void;
 }
 
 export interface Membership {

@@ -9,6 +9,7 @@ import {
   householdReply,
   inviteReply,
   pushReply,
+  recoveryReply,
   sealedBody,
   syncPage,
 } from './replies';
@@ -53,6 +54,15 @@ export function httpBackend({ WebSocket, fileMover }: Transport): ConnectBackend
       },
       async leave(householdId) {
         expectNoContent(await client.send('DELETE', path`/households/${householdId}/members/me`));
+      },
+      async storeRecovery(proof, sealed) {
+        expectNoContent(await client.send('PUT', '/recovery', { body: { proof, sealed } }));
+      },
+      async lookUpRecovery(proof) {
+        return expectBody(recoveryReply, await client.send('POST', '/recovery/lookup', { body: { proof } }));
+      },
+      async claimRecovery(proof) {
+        return expectBody(recoveryReply, await client.send('POST', '/recovery/claim', { body: { proof } }));
       },
       async pull(query) {
         return expectBody(syncPage, await client.send('GET', '/sync', { query }));

@@ -5,6 +5,7 @@ import {
   type HouseholdReply,
   type InviteReply,
   type PushReply,
+  type RecoveryReply,
   type SealedBody,
   type SyncFrame,
   type SyncPage,
@@ -25,6 +26,12 @@ const envelope = z.object({
 export const healthReply = z.object({ status: z.literal('ok') }) satisfies z.ZodType<HealthReply>;
 export const householdReply = z.object({ id: z.guid() }) satisfies z.ZodType<HouseholdReply>;
 export const sealedBody = z.object({ sealed: z.string() }) satisfies z.ZodType<SealedBody>;
+
+export const recoveryReply = z.object({
+  id: z.guid(),
+  memberId: z.guid(),
+  sealed: z.string(),
+}) satisfies z.ZodType<RecoveryReply>;
 
 export const inviteReply = z.object({
   url: z.string(),

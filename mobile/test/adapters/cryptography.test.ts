@@ -17,3 +17,7 @@ test('sealed bytes do not open under other additional data', async () => {
 
   await expect(cipher.open(await cipher.seal(plain, context), Uint8Array.of(8))).rejects.toThrow();
 });
+
+test('computes the same SHA-256 as Web Crypto', async () => {
+  expect([...(await cryptography.computeSha256(plain))]).toEqual([...(await webCryptography.computeSha256(plain))]);
+});

@@ -1,4 +1,4 @@
-import { createCipheriv, createDecipheriv, randomBytes, randomFillSync } from 'node:crypto';
+import { createCipheriv, createDecipheriv, createHash, randomBytes, randomFillSync } from 'node:crypto';
 
 // What the app uses of expo-crypto, on Node's AES, with the library's default nonce and tag lengths.
 const NONCE_BYTES = 12;
@@ -7,6 +7,10 @@ const TAG_BYTES = 16;
 export { randomUUID } from 'node:crypto';
 
 export const getRandomValues = (array) => randomFillSync(array);
+
+export const CryptoDigestAlgorithm = { SHA256: 'SHA-256' };
+
+export const digest = async (algorithm, bytes) => new Uint8Array(createHash(algorithm).update(bytes).digest()).buffer;
 
 export const AESEncryptionKey = { import: async (bytes) => ({ bytes }) };
 

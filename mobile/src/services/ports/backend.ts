@@ -1,4 +1,13 @@
-import type { ErrorCode, InviteReply, PullQuery, PushReply, PushRequest, SyncFrame, SyncPage } from '@twofold/protocol';
+import type {
+  ErrorCode,
+  InviteReply,
+  PullQuery,
+  PushReply,
+  PushRequest,
+  RecoveryReply,
+  SyncFrame,
+  SyncPage,
+} from '@twofold/protocol';
 import type { Unsubscribe } from './subscription';
 
 /** No answer that counts: no signal, a time-out, 429, a server fault, or a reply that is not our server's. */
@@ -47,6 +56,12 @@ export interface Backend {
   acceptInvite(token: string, memberId: string): Promise<string>;
   stopSharing(householdId: string): Promise<void>;
   leave(householdId: string): Promise<void>;
+  /** Replaces this member's recovery entry. */
+  storeRecovery(proof: string, sealed: string): Promise<void>;
+  /** Reads a recovery entry without claiming it. */
+  lookUpRecovery(proof: string): Promise<RecoveryReply>;
+  /** Moves the entry's member to this device key and revokes the previous key. */
+  claimRecovery(proof: string): Promise<RecoveryReply>;
   pull(query: PullQuery): Promise<SyncPage>;
   push(request: PushRequest): Promise<PushReply>;
   listen(listener: SocketListener): Unsubscribe;

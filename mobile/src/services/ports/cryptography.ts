@@ -9,5 +9,6 @@ export interface Cryptography {
   randomBytes(count: number): Uint8Array;
   /** A lower-case UUID. */
   randomId(): string;
+  computeSha256(bytes: Uint8Array): Promise<Uint8Array>;
   cipherFor(key: Uint8Array): Promise<Cipher>;
 }
