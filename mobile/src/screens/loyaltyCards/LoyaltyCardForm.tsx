@@ -30,11 +30,13 @@ export function LoyaltyCardForm({ route: { params } }: ScreenProps<'LoyaltyCardF
   const form = useCardForm(params?.cardId);
   const { control, record } = form;
   const [step, setStep] = useState<Step>(record ? 'fields' : 'scan');
+  const [isProgrammeOpen, setIsProgrammeOpen] = useState(false);
   usePreventRemove(step === 'rescan', () => setStep('fields'));
 
   function handleScan(code: ScannedCode): void {
     haptics.tick();
     form.applyChanges(getScanChanges(code));
+    setIsProgrammeOpen(form.getValues('programme') === '');
     setStep('fields');
   }
 
@@ -62,7 +64,7 @@ export function LoyaltyCardForm({ route: { params } }: ScreenProps<'LoyaltyCardF
       deleteLabel="Delete card"
       onDelete={record && (() => confirmDeletion(record))}
     >
-      <ProgrammeField form={form} />
+      <ProgrammeField form={form} isOpen={isProgrammeOpen} onOpenChange={setIsProgrammeOpen} />
       <BarcodeFields form={form} onScanPress={() => setStep('rescan')} />
       <PersonField control={control} name="ownerMemberId" label="Whose card" allowBoth />
       <CardColorField form={form} />

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { useController } from 'react-hook-form';
 import { Field } from '../../../components/form/Field';
 import { PickerBox } from '../../../components/form/PickerBox';
@@ -6,13 +6,18 @@ import type { CardForm } from '../hooks/useCardForm';
 import { getProgrammeChanges } from '../rules/cardForm';
 import { ProgrammeSheet } from './ProgrammeSheet';
 
-export function ProgrammeField({ form }: { form: CardForm }): ReactElement {
+interface ProgrammeFieldProps {
+  form: CardForm;
+  /** Whether the programme sheet is shown. */
+  isOpen: boolean;
+  onOpenChange: (isOpen: boolean) => void;
+}
+
+export function ProgrammeField({ form, isOpen, onOpenChange }: ProgrammeFieldProps): ReactElement {
   const { field, fieldState } = useController({ control: form.control, name: 'programme' });
-  // After a scan, the programme is the only missing value.
-  const [isOpen, setIsOpen] = useState(field.value === '' && form.getValues('isNumberScanned'));
 
   function handleSelect(name: string): void {
-    setIsOpen(false);
+    onOpenChange(false);
     form.applyChanges(getProgrammeChanges(form.getValues(), name));
   }
 
@@ -24,9 +29,9 @@ export function ProgrammeField({ form }: { form: CardForm }): ReactElement {
         text={field.value || undefined}
         placeholder="Choose or name one"
         invalid={fieldState.invalid}
-        onOpen={() => setIsOpen(true)}
+        onOpen={() => onOpenChange(true)}
       />
-      {isOpen && <ProgrammeSheet onSelect={handleSelect} onClose={() => setIsOpen(false)} />}
+      {isOpen && <ProgrammeSheet onSelect={handleSelect} onClose={() => onOpenChange(false)} />}
     </Field>
   );
 }
