@@ -24,6 +24,8 @@ export function useCardForm(cardId: string | undefined): CardForm {
     },
   });
   const { isSubmitted } = form.formState;
+  // Reading `isDirty` makes react-hook-form track it. A scan sets values before FormScreen mounts and reads it.
+  void form.formState.isDirty;
 
   function applyChanges(changes: CardFormChanges): void {
     for (const [name, value] of Object.entries(changes)) {
