@@ -2,7 +2,7 @@ import axios, { type AxiosResponse } from 'axios';
 import type { RawReply } from './fileMover';
 import { CALL_PATIENCE_MS, unlessStalled, type Guard } from './stallGuard';
 
-type Method = 'GET' | 'HEAD' | 'POST' | 'DELETE';
+type Method = 'GET' | 'HEAD' | 'POST' | 'PUT' | 'DELETE';
 
 interface Extras {
   query?: object;

@@ -2,7 +2,8 @@ import { isRejected, Rejected, Unreachable } from '../ports/backend';
 import { withAbandoned } from './abandoned';
 import { dropFirstRecords, keepFirstRecords, type Profile } from './firstRecords';
 import { inviteProblemOf, type Invitation, type InviteProblem } from './invitation';
-import { newKey, newSeat, type Keyring, type PendingJoin } from './keyring';
+import { createMembership, newKey, newSeat, type Keyring, type PendingJoin } from './keyring';
+import { createMergedMembership } from './reconnection';
 import type { SessionPorts } from './state';
 
 const FALLBACK_CURRENCY = 'EUR';
@@ -29,7 +30,7 @@ export async function saveNewHousehold(ports: SessionPorts, keyring: Keyring, de
     household: { id: cryptography.randomId(), fields },
   });
   await keyring.update(() => ({
-    membership: { ...seat, householdKey: newKey(cryptography), householdId: null, invite: null, parting: null },
+    membership: createMembership({ ...seat, householdKey: newKey(cryptography), householdId: null }),
     farewell: null,
   }));
 }
@@ -59,24 +60,28 @@ export async function savePendingJoin(
     member: { ...profile, role: 'partner' },
     household: null,
   });
-  await keyring.update(() => ({ joining: { ...seat, householdKey, token } }));
+  await keyring.update(() => ({ joining: { ...seat, householdKey, token, isMerging: false } }));
 }
 
 /** Gives what stopped it, if anything did. Only the server's yes gives up the household that was here before. */
 export async function sendPendingJoin(
   { connectBackend, storage }: SessionPorts,
   keyring: Keyring,
-  { token, ...seat }: PendingJoin,
+  { token, isMerging, ...seat }: PendingJoin,
 ): Promise<InviteProblem | 'offline' | null> {
   try {
     const householdId = await connectBackend(seat.serverUrl, seat.deviceKey).acceptInvite(token, seat.memberId);
-    await keyring.update((keys) => ({
-      membership: { ...seat, householdId, invite: null, parting: null },
-      joining: null,
-      abandoned: withAbandoned(keys, keys.membership && { ...keys.membership, token: null }),
-      isWiping: true,
-      farewell: null,
-    }));
+    await keyring.update((keys) => {
+      if (isMerging)
+        return { membership: createMergedMembership({ ...seat, householdId }, keys.membership), joining: null };
+      return {
+        membership: createMembership({ ...seat, householdId }),
+        joining: null,
+        abandoned: withAbandoned(keys, keys.membership && { ...keys.membership, token: null }),
+        isWiping: true,
+        farewell: null,
+      };
+    });
     return null;
   } catch (error) {
     if (!(error instanceof Rejected || error instanceof Unreachable)) throw error;

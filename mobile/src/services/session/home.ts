@@ -6,7 +6,9 @@ import type { Kind } from '../store/kind';
 import { Records } from '../store/records';
 import { Replica } from '../store/replica';
 import { LiveSync } from '../sync/liveSync';
-import { Syncer } from '../sync/syncer';
+import { Syncer, type ResendHooks } from '../sync/syncer';
+import { recoveryStatusKind } from './recoveryStatus';
+import { departuresKind, recordRosterChange } from './roster';
 
 export type HomePorts = Pick<Ports, 'clock' | 'cryptography' | 'fileStorage' | 'lifecycle' | 'network' | 'storage'>;
 
@@ -16,6 +18,7 @@ export interface HomeAccess {
   memberId: string;
   /** Runs before every sync call. It registers a household that was made with no signal. */
   prepare: () => Promise<void>;
+  resend?: ResendHooks;
 }
 
 /** A household that is open on this phone. */
@@ -33,17 +36,33 @@ export interface Home {
 /** Opens what the phone has stored, without touching the network. */
 export async function openHome(ports: HomePorts, kinds: readonly Kind[], access: HomeAccess): Promise<Home> {
   const { clock, cryptography, lifecycle, network, storage } = ports;
-  const { backend, memberId, prepare } = access;
+  const { backend, memberId, prepare, resend } = access;
   const cipher = await cryptography.cipherFor(access.householdKey);
-  const replica = await Replica.open(storage, [householdKind, memberKind, ...kinds]);
-  const onStartOver = (): Promise<void> => files.startOver();
-  const syncer = await Syncer.open({ backend, cipher, clock, replica, storage, prepare, onStartOver });
+  const replica = await Replica.open(storage, [
+    householdKind,
+    memberKind,
+    departuresKind,
+    recoveryStatusKind,
+    ...kinds,
+  ]);
+  const records = new Records(replica, memberId, ports);
+  const syncer = await Syncer.open({
+    backend,
+    cipher,
+    clock,
+    replica,
+    storage,
+    prepare,
+    resend,
+    onStartOver: () => files.startOver(),
+    onRosterChange: (previous, next) => recordRosterChange(records, previous, next),
+  });
   const files: Files = new Files({ ...ports, backend, cipher, replica, syncer });
   let liveSync: LiveSync | undefined;
 
   return {
     files,
-    records: new Records(replica, memberId, ports),
+    records,
     replica,
     syncer,
     keepInSync() {

@@ -3,16 +3,16 @@ import { z } from 'zod';
 import { isRejected, type Backend } from '../ports/backend';
 import type { Cryptography } from '../ports/cryptography';
 import { openJson, sealJson } from '../sync/sealing';
+import { householdSecretsSchema } from './identity';
 import type { InviteLink } from './inviteLink';
 import { newKey, type SentInvite } from './keyring';
 import type { SessionPorts } from './state';
 
 const SEAL_LABEL = 'invite';
 
-const contentsSchema = z.object({
-  householdKey: z.string().regex(/^[\w-]{43}$/),
+const contentsSchema = householdSecretsSchema.extend({
   householdName: z.string(),
-  inviter: z.object({ displayName: z.string(), color: z.string() }),
+  inviter: z.object({ id: z.string(), displayName: z.string(), color: z.string() }),
 });
 
 type InviteContents = z.infer<typeof contentsSchema>;

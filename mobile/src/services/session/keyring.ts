@@ -21,9 +21,18 @@ const membershipSchema = seatSchema.extend({
   invite: sentInviteSchema.nullable(),
   /** Set before asking to leave or erase, so that the 410 after a lost reply is understood. */
   parting: farewellSchema.nullable(),
+  /** `isRegistered` is false until the server is known to hold the entry for `code`. */
+  recovery: z.object({ code: z.string(), isRegistered: z.boolean() }).nullable().default(null),
+  /** Set by a reconnection, until all stored records and files have been queued again. */
+  needsResend: z.boolean().default(false),
 });
 
-const pendingJoinSchema = seatSchema.extend({ householdKey: z.string(), token: z.string() });
+const pendingJoinSchema = seatSchema.extend({
+  householdKey: z.string(),
+  token: z.string(),
+  /** The invite is to the household that this phone holds, so its data is kept. */
+  isMerging: z.boolean().default(false),
+});
 /** `token` is the invite that the seat came from; an owner's has none. */
 const abandonedSchema = seatSchema.extend({ token: z.string().nullable() });
 
@@ -43,6 +52,7 @@ export type Seat = z.infer<typeof seatSchema>;
 export type SentInvite = z.infer<typeof sentInviteSchema>;
 export type Farewell = z.infer<typeof farewellSchema>;
 export type Membership = z.infer<typeof membershipSchema>;
+export type MembershipKeys = Seat & Pick<Membership, 'householdKey' | 'householdId'>;
 export type PendingJoin = z.infer<typeof pendingJoinSchema>;
 export type Abandoned = z.infer<typeof abandonedSchema>;
 export type Keys = z.infer<typeof keysSchema>;
@@ -63,6 +73,10 @@ export function newKey(cryptography: Cryptography): string {
 
 export function newSeat(cryptography: Cryptography, serverUrl: string): Seat {
   return { serverUrl, deviceKey: newKey(cryptography), memberId: cryptography.randomId() };
+}
+
+export function createMembership(keys: MembershipKeys): Membership {
+  return { ...keys, invite: null, parting: null, recovery: null, needsResend: false };
 }
 
 /** The one keychain item. Each step of joining or leaving is a single write of it, so a kill cannot split one. */

@@ -8,9 +8,15 @@ import type { Outcome } from '../sync/syncer';
 import { hasPartner } from './contents';
 import { writeFirstRecords } from './firstRecords';
 import { openHome, type Home } from './home';
+import { createIdentity, getHouseholdFingerprint, writeIdentity, type HouseholdSecrets } from './identity';
 import { sendInvite } from './invitation';
 import type { Farewell, Keyring, Membership, SentInvite } from './keyring';
+import { generateRecoveryCode } from './recoveryCode';
+import { createRecoveryClient } from './recoveryEntry';
+import { setRecoveryCodeSaved } from './recoveryStatus';
 import { Registration } from './registration';
+import { isOwner, recordRosterChange, updateOwnRole } from './roster';
+import { revokeRestoredAccess } from './serverRepair';
 import type { SessionPorts } from './state';
 
 /** Asks whether to leave although this many changes and files have not reached the server. */
@@ -18,6 +24,8 @@ export type ConfirmLoss = (unsent: number) => Promise<boolean>;
 
 /** The open household together with this member's standing on its server. None of its calls is ever queued. */
 export class Residence {
+  private isIdentitySaved = false;
+
   private constructor(
     private readonly ports: SessionPorts,
     private readonly backend: Backend,
@@ -33,11 +41,20 @@ export class Residence {
   ): Promise<Residence> {
     const backend = ports.connectBackend(membership.serverUrl, membership.deviceKey);
     const registration = new Registration(backend, keyring, membership);
-    const home = await openHome(ports, kinds, {
+    const home: Home = await openHome(ports, kinds, {
       backend,
       householdKey: toUint8Array(membership.householdKey),
       memberId: membership.memberId,
       prepare: async () => void (await registration.householdId()),
+      resend: {
+        isRequired: () => registration.membership.needsResend,
+        async onRestored() {
+          await revokeRestoredAccess(backend, registration, home.records);
+          const { recovery } = registration.membership;
+          if (recovery) await registration.amend({ recovery: { ...recovery, isRegistered: false } });
+        },
+        onQueued: () => registration.amend({ needsResend: false }),
+      },
     });
     try {
       await writeFirstRecords(ports.storage, home);
@@ -59,7 +76,7 @@ export class Residence {
     // If the reply is lost, the server has still replaced the earlier link.
     await this.discardInvite();
     const invite = await sendInvite(this.backend, this.ports.cryptography, {
-      householdKey: this.membership.householdKey,
+      ...this.getSecrets(),
       householdName: householdOf(records).name,
       inviter: peopleFrom(records.all(memberKind), records.memberId, null).me,
     });
@@ -78,9 +95,49 @@ export class Residence {
     return this.registration.amend({ invite: null });
   }
 
-  stopSharing(): Promise<void> {
+  async stopSharing(): Promise<void> {
+    const { records, syncer } = this.home;
+    const previous = syncer.status.getState().roster;
     const call = async (): Promise<void> => this.backend.stopSharing(await this.registration.householdId());
-    return this.shutDoor(call, () => !hasPartner(this.home));
+    await this.shutDoor(call, () => !hasPartner(this.home));
+    if (!previous) return;
+    // The sync that reports the removal may have failed, or met a restore.
+    recordRosterChange(records, previous, { members: [{ id: records.memberId, role: 'owner' }], invite: 'none' });
+  }
+
+  /** The code is saved before it is sent, because after a lost response the server has already replaced the last one. */
+  async createRecoveryCode(): Promise<string> {
+    assertSynced(await this.home.syncer.sync());
+    const code = generateRecoveryCode(this.ports.cryptography);
+    setRecoveryCodeSaved(this.home.records, false);
+    await this.home.replica.save();
+    await this.registration.amend({ recovery: { code, isRegistered: false } });
+    await this.registerRecoveryCode(code);
+    return code;
+  }
+
+  /** Never rejects, so that a full disk cannot keep the household from opening. `reconcile` retries a failure. */
+  async saveIdentity(): Promise<void> {
+    if (this.isIdentitySaved) return;
+    const identity = createIdentity(this.home.records, this.membership.serverUrl);
+    const [result] = await Promise.allSettled([writeIdentity(this.ports.storage, identity)]);
+    this.isIdentitySaved = result.status === 'fulfilled';
+  }
+
+  /** Brings the keychain, the records and the server into agreement after a sync. Idempotent. */
+  async reconcile(): Promise<void> {
+    const { records, syncer } = this.home;
+    const { invite, recovery } = this.membership;
+    const { roster } = syncer.status.getState();
+    if (!roster) return;
+    await this.saveIdentity();
+    updateOwnRole(records, roster);
+    // An accepted invite would otherwise be shown as expired once the partner has left.
+    if (invite && hasPartner(this.home)) await this.discardInvite();
+    if (!invite && roster.invite === 'pending' && isOwner(roster, records.memberId))
+      await this.backend.withdrawInvite();
+    if (!recovery) setRecoveryCodeSaved(records, false);
+    else if (!recovery.isRegistered) await this.registerRecoveryCode(recovery.code);
   }
 
   /** Sends what is waiting, and says whether leaving may go ahead. */
@@ -108,6 +165,18 @@ export class Residence {
   /** The server still answers this member, so an attempt to part did not go through. */
   async stay(): Promise<void> {
     if (this.membership.parting) await this.registration.amend({ parting: null });
+  }
+
+  private getSecrets(): HouseholdSecrets {
+    return { householdKey: this.membership.householdKey, fingerprint: getHouseholdFingerprint(this.home.records) };
+  }
+
+  private async registerRecoveryCode(code: string): Promise<void> {
+    const client = await createRecoveryClient(this.backend, this.ports.cryptography, code);
+    await client.storeEntry({ ...this.getSecrets(), memberId: this.membership.memberId });
+    // Until `head` includes the entry's commit, a restore could lose the entry undetected.
+    assertSynced(await this.home.syncer.sync());
+    await this.registration.amend({ recovery: { code, isRegistered: true } });
   }
 
   // After a lost reply, the roster tells whether the call went through.

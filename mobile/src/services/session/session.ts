@@ -14,11 +14,20 @@ import {
   type NewHousehold,
 } from './entering';
 import type { Profile } from './firstRecords';
+import { readIdentity } from './identity';
 import { fetchInvitation, type Invitation, type InviteProblem } from './invitation';
 import type { InviteLink } from './inviteLink';
 import { Keyring, type Farewell, type Membership, type SentInvite } from './keyring';
 import { oneAtATime } from './oneAtATime';
 import { startProjections } from './projections';
+import {
+  claimMembership,
+  prepareReconnection,
+  findLocalMemberId,
+  registerStoredHousehold,
+  type RecoveryProblem,
+} from './reconnection';
+import type { RecoveryCredentials } from './recoveryCode';
 import { Residence, type ConfirmLoss } from './residence';
 import type { Module, SessionPorts, SessionState } from './state';
 import { wipePhone } from './wipe';
@@ -85,11 +94,17 @@ export class Session {
     const membership = this.residence?.membership;
     if (membership?.invite?.link.endsWith(`#${link.secret}`)) return 'own';
     const found = await fetchInvitation(this.ports, link);
-    return typeof found === 'object' && found.householdKey === membership?.householdKey ? 'own' : found;
+    return typeof found === 'object' && found.inviter.id === this.findLocalMemberId(found) ? 'own' : found;
   }
 
-  /** Replaces whatever the phone holds, so ask first. Once the join is saved, `state` tells how it goes. */
+  /** This phone's member id if `invitation` is to the household that it holds, otherwise null. */
+  findLocalMemberId(invitation: Invitation): string | null {
+    return findLocalMemberId(this.state.getState(), this.residence?.membership, invitation);
+  }
+
+  /** Merges into the household that the phone holds, and replaces any other, so confirm first. `state` has the result. */
   join(invitation: Invitation, profile: Profile): Promise<void> {
+    if (this.findLocalMemberId(invitation)) return this.rejoin(invitation);
     return this.inTurn(async () => {
       if ((await this.keyring.read()).joining) throw new Error('This phone is already joining a household.');
       const home = this.residence?.home;
@@ -97,6 +112,13 @@ export class Session {
       if (home && home.syncer.status.getState().roster?.invite !== 'none') await home.syncer.sync();
       if (home && hasPartner(home)) throw new Error('Leave your household or stop sharing it first.');
       await savePendingJoin(this.ports, this.keyring, invitation, profile);
+      await this.resume();
+    });
+  }
+
+  rejoin(invitation: Invitation): Promise<void> {
+    return this.inTurn(async () => {
+      await savePendingMerge(this.ports, this.keyring, this.state.getState(), invitation);
       await this.resume();
     });
   }
@@ -134,6 +156,28 @@ export class Session {
   /** An owner who is alone erases the household, on the server and then here. */
   erase(): Promise<void> {
     return this.atHome((residence) => this.part(residence, 'erased'));
+  }
+
+  /** Replaces any previous code. */
+  createRecoveryCode(): Promise<string> {
+    return this.atHome((residence) => residence.createRecoveryCode());
+  }
+
+  /** Makes this phone the member of `credentials.code`, merging any stored data. Null on success. */
+  recover(credentials: RecoveryCredentials): Promise<RecoveryProblem | null> {
+    return this.inTurn(async () => {
+      const problem = await claimMembership(this.ports, this.keyring, this.state.getState(), credentials);
+      if (!problem) await this.resume();
+      return problem;
+    });
+  }
+
+  /** Uploads the stored household to `serverUrl` as a new server household that this member owns. */
+  registerAfresh(serverUrl: string): Promise<void> {
+    return this.inTurn(async () => {
+      await registerStoredHousehold(this.ports, this.keyring, this.state.getState(), serverUrl);
+      await this.resume();
+    });
   }
 
   /** Clears a phone whose household cannot be opened, and tells no server. Ask first. */
@@ -183,14 +227,15 @@ export class Session {
 
     releaseAbandoned(this.keyring, this.ports.connectBackend).catch(() => undefined);
     if (membership) return this.openHome(membership);
-    this.show((await holdsRecords(this.ports.storage)) ? { stage: 'keysMissing' } : { stage: 'onboarding', farewell });
+    if (!(await holdsRecords(this.ports.storage))) return this.show({ stage: 'onboarding', farewell });
+    this.show({ stage: 'keysMissing', identity: await readIdentity(this.ports.storage) });
   }
 
   private async openHome(membership: Membership): Promise<void> {
     const kinds = this.modules.flatMap((module) => module.kinds);
     const residence = (this.residence = await Residence.open(this.ports, kinds, this.keyring, membership));
     const { home } = residence;
-    if (wasMadeHere(home) || hasArrived(home)) this.moveIn(residence);
+    if (wasMadeHere(home) || hasArrived(home)) await this.moveIn(residence);
     else this.show({ stage: 'firstSync', home });
 
     this.stopWatching = home.syncer.status.subscribe((status, before) => {
@@ -210,13 +255,13 @@ export class Session {
     for (const module of this.modules) module.onSynced?.(home.records, syncedAt);
     await residence.stay();
     const { stage } = this.state.getState();
-    // An accepted invite would otherwise be shown as expired once the partner has left.
-    if (stage === 'open' && membership.invite && hasPartner(home)) {
-      await residence.discardInvite();
-      this.showOpen(residence);
+    if (stage === 'open') {
+      // The next sync retries a failure.
+      await Promise.allSettled([residence.reconcile()]);
+      if (residence.membership !== membership) this.showOpen(residence);
     }
     if (stage !== 'firstSync') return;
-    if (hasArrived(home)) this.moveIn(residence);
+    if (hasArrived(home)) await this.moveIn(residence);
     else if (isVoid(home)) await this.wipe(null);
   }
 
@@ -229,14 +274,15 @@ export class Session {
     await residence?.home.close();
   }
 
-  private moveIn(residence: Residence): void {
+  private async moveIn(residence: Residence): Promise<void> {
+    await residence.saveIdentity();
     furnish(residence.home, this.modules);
     this.projectionRunners = startProjections(residence.home, this.ports, this.modules);
     this.showOpen(residence);
   }
 
-  private showOpen({ home, membership: { serverUrl, invite } }: Residence): void {
-    this.show({ stage: 'open', home, serverUrl, invite });
+  private showOpen({ home, membership: { serverUrl, invite, recovery } }: Residence): void {
+    this.show({ stage: 'open', home, serverUrl, invite, recoveryCode: recovery?.isRegistered ? recovery.code : null });
   }
 
   private show(state: SessionState): void {

@@ -3,6 +3,7 @@ import type { ReminderSource } from '../reminders/reminder';
 import type { Kind } from '../store/kind';
 import type { Records } from '../store/records';
 import type { Home, HomePorts } from './home';
+import type { Identity } from './identity';
 import type { InviteProblem } from './invitation';
 import type { Farewell, SentInvite } from './keyring';
 
@@ -26,10 +27,10 @@ export type SessionState =
   /** The keys or the data could not be read or written. Nothing is assumed about them; `start` tries again. */
   | { stage: 'failed'; error: unknown }
   | { stage: 'onboarding'; farewell: Farewell | null }
-  /** The phone holds a household's data but no keys. */
-  | { stage: 'keysMissing' }
+  /** The phone holds a household's data but no keys. `identity` is null if its first sync never finished. */
+  | { stage: 'keysMissing'; identity: Identity | null }
   /** An accepted invite is on its way to the server, unless `problem` says what stopped it. */
   | { stage: 'joining'; problem: InviteProblem | 'offline' | null }
   | { stage: 'firstSync'; home: Home }
-  /** The household's record and this member's are in `home`. */
-  | { stage: 'open'; home: Home; serverUrl: string; invite: SentInvite | null };
+  /** The household's record and this member's are in `home`. `recoveryCode` is null unless the server holds it. */
+  | { stage: 'open'; home: Home; serverUrl: string; invite: SentInvite | null; recoveryCode: string | null };

@@ -1,4 +1,4 @@
-import type { RefusalCode, SyncFrame, SyncPage } from '@twofold/protocol';
+import type { RefusalCode, Roster, SyncFrame, SyncPage } from '@twofold/protocol';
 import { createStore } from 'zustand/vanilla';
 import { isRejected, type Backend } from '../ports/backend';
 import type { Clock } from '../ports/clock';
@@ -16,6 +16,7 @@ export interface ExchangeParts {
   clock: Clock;
   intake: Intake;
   replica: Replica;
+  onRosterChange: (previous: Roster, next: Roster) => void;
 }
 
 export interface ExchangeStatus {
@@ -70,6 +71,11 @@ export class Exchange {
   private async takePage(page: SyncPage): Promise<void> {
     const { bookmark, intake } = this.parts;
     await bookmark.move({ head: page.head });
+    const { cursor, roster } = bookmark.current;
+    // Without a cursor, `roster` predates a restore or a reconnection. `receive` saves what the listener writes.
+    if (cursor !== null && roster && JSON.stringify(roster) !== JSON.stringify(page.household)) {
+      this.parts.onRosterChange(roster, page.household);
+    }
     await intake.receive(page.records);
     await bookmark.move({ cursor: page.cursor, cursorCommit: page.more ? null : page.head, roster: page.household });
     this.status.setState(({ received }) => ({ received: received + page.records.length }));

@@ -31,6 +31,15 @@ export interface SyncStatus {
   received: number;
 }
 
+export interface ResendHooks {
+  /** Whether a reconnection requires a full resend, although the server may know this phone's `head`. */
+  isRequired(): boolean;
+  /** Runs after a 409 `restored`, before anything is resent. If it rejects, the next call repeats it. */
+  onRestored(): Promise<void>;
+  /** Runs once all records and files are durably queued again. */
+  onQueued(): Promise<void>;
+}
+
 export interface SyncerParts {
   backend: Backend;
   cipher: Cipher;
@@ -41,6 +50,9 @@ export interface SyncerParts {
   prepare: () => Promise<void>;
   /** Queues everything else again that the server may have lost. Records follow once it resolves. */
   onStartOver: () => Promise<void>;
+  /** Called for a change within one server history, never for one caused by a restore. */
+  onRosterChange: (previous: Roster, next: Roster) => void;
+  resend?: ResendHooks;
 }
 
 /** Runs sync calls one at a time and sums up where things stand. Its calls never reject. */
@@ -110,15 +122,20 @@ export class Syncer {
   }
 
   private async attempt(step: () => Promise<void>): Promise<void> {
-    await this.parts.prepare();
+    const { prepare, resend, onStartOver } = this.parts;
+    await prepare();
     try {
-      await step();
+      if (!resend?.isRequired()) return await step();
+      // Detects a restore while the phone still has its `head`.
+      await this.exchange.pull();
     } catch (error) {
       if (!isRejected(error, 'restored')) throw error;
-      await this.parts.onStartOver();
-      await this.exchange.startOver();
-      await this.pushAndPull();
+      await resend?.onRestored();
     }
+    await onStartOver();
+    await this.exchange.startOver();
+    await resend?.onQueued();
+    await this.pushAndPull();
   }
 
   private async pushAndPull(): Promise<void> {
