@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { StarIcon } from '../../../components/StarIcon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { useRecords } from '../../../hooks/useRecords';
@@ -12,7 +13,6 @@ import { formatCardNumber, getBarcode } from '../rules/cards';
 import { getCardAppearance } from '../rules/colors';
 import { BarcodeView } from './BarcodeView';
 import { CardGradient } from './CardGradient';
-import { StarIcon } from './StarIcon';
 
 const CODE_HEIGHTS: Record<BarcodeShape, number> = { linear: 180, stacked: 160, square: 300 };
 const MAX_TITLE_SIZED_NUMBER_LENGTH = 22;

@@ -2,6 +2,7 @@ import { memo, type ReactElement } from 'react';
 import { Keyboard, View } from 'react-native';
 import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
+import { StarIcon } from '../../../components/StarIcon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
 import { usePeople } from '../../../hooks/usePeople';
@@ -11,7 +12,6 @@ import type { LoyaltyCard } from '../kinds';
 import { getOwnerName } from '../rules/cards';
 import { getCardAppearance } from '../rules/colors';
 import { CardGradient } from './CardGradient';
-import { StarIcon } from './StarIcon';
 
 interface CardTileProps {
   card: LoyaltyCard;
