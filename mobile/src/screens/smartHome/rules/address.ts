@@ -18,7 +18,8 @@ const LOCAL_HOST_PATTERNS = [
 export function parseAddress(input: string): ParsedAddress {
   const [, typedScheme, authority = ''] = /^(?:([a-z]+):\/\/)?([^/?#]*)/.exec(input.trim().toLowerCase()) ?? [];
   const address = parseServerAddress(`${typedScheme ?? 'https'}://${authority}`);
-  if (address === null || authority.endsWith(':')) return { error: 'invalid' };
+  const isMistypedScheme = /^https?:?$/.test(authority);
+  if (address === null || isMistypedScheme) return { error: 'invalid' };
 
   const { hostname } = new URL(address);
   const isLocal = LOCAL_HOST_PATTERNS.some((pattern) => pattern.test(hostname));
