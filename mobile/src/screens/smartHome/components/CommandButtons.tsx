@@ -8,6 +8,8 @@ import type { EntityControlProps } from './entityControlProps';
 interface CommandButton {
   action: ButtonAction;
   label: string;
+  /** Displayed instead of `label`, which would wrap in a row of three. */
+  shortLabel?: string;
   icon?: IconName;
 }
 
@@ -15,15 +17,15 @@ export const POWER_BUTTONS: readonly CommandButton[] = [
   { action: 'turnOn', label: 'Turn on' },
   { action: 'turnOff', label: 'Turn off' },
 ];
-export const MOVE_BUTTONS: readonly Required<CommandButton>[] = [
+export const MOVE_BUTTONS: readonly (CommandButton & { icon: IconName })[] = [
   { action: 'open', label: 'Open', icon: 'arrow-up' },
   { action: 'stop', label: 'Stop', icon: 'square' },
   { action: 'close', label: 'Close', icon: 'arrow-down' },
 ];
 export const TILT_BUTTONS: readonly CommandButton[] = [
-  { action: 'openTilt', label: 'Tilt open' },
-  { action: 'stopTilt', label: 'Stop tilt' },
-  { action: 'closeTilt', label: 'Tilt shut' },
+  { action: 'openTilt', label: 'Tilt open', shortLabel: 'Tilt', icon: 'arrow-up-right' },
+  { action: 'stopTilt', label: 'Stop tilt', shortLabel: 'Tilt', icon: 'square' },
+  { action: 'closeTilt', label: 'Tilt shut', shortLabel: 'Tilt', icon: 'arrow-down-left' },
 ];
 
 /** A row of those `buttons` that the entity supports. */
@@ -38,13 +40,13 @@ export function CommandButtons({
 
   return (
     <Columns>
-      {supportedButtons.map(({ action, label, icon }) => (
+      {supportedButtons.map(({ action, label, shortLabel, icon }) => (
         <Button
           key={action}
           compact
           variant="tinted"
           icon={icon}
-          label={label}
+          label={shortLabel ?? label}
           aria-label={`${label} ${entity.name}`}
           disabled={disabled}
           onPress={() => onCommand({ action })}
