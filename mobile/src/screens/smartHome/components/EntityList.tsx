@@ -20,11 +20,11 @@ const getKey = ({ id }: Entity): string => id;
 
 export function EntityList({ config, highlightId }: { config: SmartHomeConfig; highlightId?: string }): ReactElement {
   const styles = useStyles();
-  const { entitiesById, isLoading, errorCode, hasPendingCommand, sendCommand } = useEntities(config);
+  const { entities, getOptimisticEntity, isLoading, errorCode, hasPendingCommand, sendCommand } = useEntities(config);
   const { setFavourite } = useFavouriteEdits();
   const [query, setQuery] = useState('');
-  const sections = useMemo(() => groupEntities([...entitiesById.values()], query), [entitiesById, query]);
-  const isSearchable = entitiesById.size >= MIN_SEARCHABLE_COUNT || query !== '';
+  const sections = useMemo(() => groupEntities(entities, query), [entities, query]);
+  const isSearchable = entities.length >= MIN_SEARCHABLE_COUNT || query !== '';
 
   function renderEmptyState(): ReactElement | undefined {
     if (query !== '') return <EmptyState icon="search" message="Nothing matches. Try another word." />;
@@ -56,7 +56,7 @@ export function EntityList({ config, highlightId }: { config: SmartHomeConfig; h
         empty={renderEmptyState()}
         renderItem={(entity, highlighted) => (
           <EntityCard
-            entity={entity}
+            entity={getOptimisticEntity(entity)}
             disabled={errorCode !== null || !isAvailable(entity)}
             isFavourite={config.favourites.some(({ id }) => id === entity.id)}
             isPending={hasPendingCommand(entity.id)}

@@ -3,7 +3,7 @@ import { CardCarousel } from '../../../components/CardCarousel';
 import { Notice } from '../../../components/Notice';
 import { TodayCard } from '../../../components/TodayCard';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
-import { isAvailable } from '../../../services/smartHome/entities';
+import { findCurrentEntity, isAvailable } from '../../../services/smartHome/entities';
 import type { SmartHomeConfig } from '../../../services/smartHome/store';
 import { useEntities } from '../hooks/useEntities';
 import { useSmartHomeConfig } from '../hooks/useSmartHomeConfig';
@@ -29,7 +29,7 @@ export function SmartHomeTodayCard(): ReactElement | null {
 }
 
 function FavouriteCarousel({ config }: { config: SmartHomeConfig }): ReactElement {
-  const { entitiesById, errorCode, hasPendingCommand, sendCommand } = useEntities(config);
+  const { entities, getOptimisticEntity, errorCode, hasPendingCommand, sendCommand } = useEntities(config);
   const isLargeText = useIsLargeText();
 
   return (
@@ -37,7 +37,7 @@ function FavouriteCarousel({ config }: { config: SmartHomeConfig }): ReactElemen
       {errorCode && <Notice icon="alert-circle" message={getErrorText(errorCode).title} />}
       <CardCarousel
         label="favourites"
-        items={config.favourites.map((favourite) => entitiesById.get(favourite.id) ?? favourite)}
+        items={config.favourites.map((favourite) => getOptimisticEntity(findCurrentEntity(favourite, entities)))}
         columnCount={isLargeText || config.favourites.length === 1 ? 1 : 2}
         getKey={({ id }) => id}
         renderItem={(entity) => (
