@@ -22,9 +22,9 @@ import { oneAtATime } from './oneAtATime';
 import { startProjections } from './projections';
 import {
   claimMembership,
-  prepareReconnection,
   findLocalMemberId,
   registerStoredHousehold,
+  savePendingMerge,
   type RecoveryProblem,
 } from './reconnection';
 import type { RecoveryCredentials } from './recoveryCode';
