@@ -7,6 +7,9 @@ import { isSeeded, SEEDED_AT, type Kind, type RecordIndex, type Stored } from '.
 import type { Replica } from './replica';
 import type { SumIndex } from './sums';
 
+/** The day after `SEEDED_AT`, because `isSeeded` compares only the date. */
+const IMPORTED_AT = '1970-01-02T00:00:00.000Z';
+
 interface Revision {
   fields: object;
   deleted?: boolean;
@@ -95,6 +98,11 @@ export class Records {
       fields: { ...this.entry(kind, id)?.content.fields, ...kind.schema.parse(draft) },
       updatedAt,
     });
+  }
+
+  /** Creates an imported record, unless `id` has ever been used. Any edit wins over it, but it is not `isSeeded`. */
+  createImported<Draft>(kind: Kind<object, Draft>, id: string, draft: NoInfer<Draft>): void {
+    if (!this.entry(kind, id)) this.revise(kind, id, { fields: kind.schema.parse(draft), updatedAt: IMPORTED_AT });
   }
 
   /** Saves `changes` onto the newest version. False if the record is gone. */

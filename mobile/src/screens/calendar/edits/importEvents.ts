@@ -34,15 +34,15 @@ export function planCalendarImport(records: Records, file: ParsedCalendarFile): 
 }
 
 /**
- * Saves `drafts`, which may be a slice of a plan. The records are seeded, so importing the same file on the other
- * phone while offline cannot overwrite an edit.
+ * Saves `drafts`, which may be a slice of a plan. Importing the same file on the other phone while offline cannot
+ * overwrite an edit.
  */
 export function saveImportedEvents(records: Records, drafts: CalendarImportPlan['drafts']): void {
   records.batch(() => {
     for (const { id, fields, exceptions } of drafts) {
-      records.seed(eventKind, id, fields);
+      records.createImported(eventKind, id, fields);
       for (const { key, overrides } of exceptions) {
-        records.seed(eventExceptionKind, getExceptionId(records, id, key), {
+        records.createImported(eventExceptionKind, getExceptionId(records, id, key), {
           seriesId: id,
           key,
           isCancelled: false,

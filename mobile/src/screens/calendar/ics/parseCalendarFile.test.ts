@@ -6,8 +6,9 @@ import {
   listSummaries,
 } from '../../../../../dev/testing/calendar';
 import { openCouple } from '../../../../../dev/testing/couple';
+import { isSeeded } from '../../../services/store/kind';
 import { planCalendarImport, saveImportedEvents } from '../edits/importEvents';
-import { calendarKinds } from '../kinds';
+import { calendarKinds, eventKind } from '../kinds';
 import { MAX_CALENDAR_FILE_BYTES, parseCalendarFile } from './parseCalendarFile';
 
 let owner, partner, meet;
@@ -158,6 +159,11 @@ describe('invalid input', () => {
   ])('rejects a file with a message that matches %s', (pattern, text) => {
     expect(() => parseFile(text)).toThrow(pattern);
   });
+});
+
+it('does not mark imported events as seeded, which would make the household count as empty', () => {
+  importFile(createFile(createEvent(WEEKLY)));
+  expect(owner.all(eventKind).map(isSeeded)).toEqual([false]);
 });
 
 describe('importing twice', () => {
