@@ -35,6 +35,7 @@ import { browserStorage } from './stand-ins/browser/storage';
 import { createBrowserTextRecognizer } from './stand-ins/browser/textRecognizer';
 import { browserWakeLock } from './stand-ins/browser/wakeLock';
 import { createBrowserWebClient } from './stand-ins/browser/webClient';
+import { createBrowserWidgets, registerBrowserWidgetTasks } from './stand-ins/browser/widgets';
 import { webCryptography } from './stand-ins/webCryptography';
 
 const { phone, server = String(process.env.EXPO_PUBLIC_SERVER_URL ?? '') } = readAddress(location.search);
@@ -71,11 +72,14 @@ function standInsFor(device: Device): Ports {
     textRecognizer: createBrowserTextRecognizer(device),
     wakeLock: browserWakeLock(device),
     webClient: createBrowserWebClient(device),
+    widgets: createBrowserWidgets(device),
   };
 }
 
 function phonePage(device: Device): ComponentType {
-  return handset(device, createElement(App, { ports: standInsFor(device) }));
+  const ports = standInsFor(device);
+  registerBrowserWidgetTasks(device, ports);
+  return handset(device, createElement(App, { ports }));
 }
 
 registerRootComponent(phone ? phonePage(new Device(phone)) : frontPage(server));

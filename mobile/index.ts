@@ -32,6 +32,8 @@ import { sharing } from './adapters/sharing';
 import { openStorage } from './adapters/storage';
 import { textRecognizer } from './adapters/textRecognizer';
 import { wakeLock } from './adapters/wakeLock';
+import { createWidgets } from './adapters/widgets';
+import { registerAndroidWidgetTasks } from './adapters/widgets/androidTasks';
 import { App } from './src/App';
 import { areas } from './src/areas';
 import type { Ports } from './src/services/ports';
@@ -68,7 +70,9 @@ const ports: Ports = {
   textRecognizer,
   wakeLock,
   webClient: expoWebClient,
+  widgets: createWidgets(clock),
 };
 
 syncInBackground(() => sessionFor(ports, areas).syncOnce());
+registerAndroidWidgetTasks(ports);
 registerRootComponent(() => createElement(App, { ports }));

@@ -5,8 +5,13 @@ import { useSetting } from '../device/useSetting';
 import { clockOffset, timeZone } from '../stand-ins/browser/clock';
 
 export function useWallClock(device: Device): WallClock {
-  const [offset] = useSetting(device, clockOffset);
   const [zone] = useSetting(device, timeZone);
+  return wallClockAt(useDeviceTime(device), zone);
+}
+
+/** The device's Unix time in milliseconds, updated every second. */
+export function useDeviceTime(device: Device): number {
+  const [offset] = useSetting(device, clockOffset);
   const [now, setNow] = useState(Date.now);
 
   useEffect(() => {
@@ -14,5 +19,5 @@ export function useWallClock(device: Device): WallClock {
     return () => clearInterval(ticking);
   }, []);
 
-  return wallClockAt(now + offset, zone);
+  return now + offset;
 }

@@ -7,6 +7,7 @@ import { MemoryFileStorage } from '../stand-ins/memoryFileStorage';
 import { MemoryKeychain } from '../stand-ins/memoryKeychain';
 import { MemoryNotifications } from '../stand-ins/memoryNotifications';
 import { MemoryStorage } from '../stand-ins/memoryStorage';
+import { MemoryWidgets } from '../stand-ins/memoryWidgets';
 import { webCryptography } from '../stand-ins/webCryptography';
 
 export interface MemoryPorts extends Pick<Ports, 'connectBackend' | 'cryptography' | 'defaultServerUrl' | 'region'> {
@@ -20,6 +21,7 @@ export interface MemoryPorts extends Pick<Ports, 'connectBackend' | 'cryptograph
   network: ManualNetwork;
   notifications: MemoryNotifications;
   storage: MemoryStorage;
+  widgets: MemoryWidgets;
 }
 
 /** One phone without a screen. Opening the app on the same ports again is a relaunch. */
@@ -41,5 +43,6 @@ export function memoryPorts(server: Pick<MemoryServer, 'connect'>): MemoryPorts 
     notifications: new MemoryNotifications(),
     region: { locale: 'en-GB', country: 'DE', currency: 'EUR' },
     storage: new MemoryStorage(),
+    widgets: new MemoryWidgets(),
   };
 }

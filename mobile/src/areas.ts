@@ -11,17 +11,21 @@ import { smartHomeArea } from './screens/smartHome/area';
 import { specialDaysArea } from './screens/specialDays/area';
 import { tasksArea } from './screens/tasks/area';
 import { todayArea } from './screens/today/area';
+import { getBudgetWidgetBody } from './widgetSources/budget';
+import { getCountdownWidgetBody } from './widgetSources/countdown';
+import { getShoppingWidgetBody } from './widgetSources/shopping';
+import { getTasksWidgetBody } from './widgetSources/tasks';
 
 /** In the menu's order. */
 export const areas: readonly Area[] = [
   // The first five that are visible get a tab.
   todayArea,
-  listsArea,
+  { ...listsArea, getWidgetBody: getShoppingWidgetBody },
   calendarArea,
-  tasksArea,
-  budgetArea,
+  { ...tasksArea, getWidgetBody: getTasksWidgetBody },
+  { ...budgetArea, getWidgetBody: getBudgetWidgetBody },
   mealsArea,
-  specialDaysArea,
+  { ...specialDaysArea, getWidgetBody: getCountdownWidgetBody },
   plantsArea,
   documentsArea,
   loyaltyCardsArea,

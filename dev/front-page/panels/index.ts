@@ -7,6 +7,7 @@ import { PermissionsPanel } from './PermissionsPanel';
 import { ScreenLockPanel } from './ScreenLockPanel';
 import { SharePanel } from './SharePanel';
 import { SystemPanel } from './SystemPanel';
+import { WidgetsPanel } from './WidgetsPanel';
 
 export const panels: readonly Panel[] = [
   { title: 'System', icon: 'smartphone', startsOpen: true, Controls: SystemPanel },
@@ -14,6 +15,7 @@ export const panels: readonly Panel[] = [
   { title: 'Share into the app', icon: 'share', Controls: SharePanel },
   { title: 'Notifications', icon: 'bell', Controls: NotificationsPanel },
   { title: 'Home Assistant', icon: 'home', Controls: HomeAssistantPanel },
+  { title: 'Widgets', icon: 'grid', Controls: WidgetsPanel },
   { title: 'Clock', icon: 'clock', Controls: ClockPanel },
   { title: 'Screen lock', icon: 'lock', Controls: ScreenLockPanel },
   { title: 'Permissions', icon: 'shield', Controls: PermissionsPanel },

@@ -24,6 +24,7 @@ const RESOLVERS: Record<AppLinkName, (context: LinkContext) => Destination> = {
   budget: ({ today }) => ({ name: 'Budget', params: { month: getMonth(today) } }),
   'add-expense': () => ({ name: 'ExpenseForm' }),
   'loyalty-cards': () => ({ name: 'LoyaltyCards' }),
+  'smart-home': () => ({ name: 'SmartHome' }),
 };
 
 /** Resolved at the time of the tap, so a link holds no record id that could become outdated. */

@@ -63,6 +63,11 @@ jest.mock('@react-native-documents/viewer', () => ({
   viewDocument: jest.fn(async () => null),
 }));
 
+jest.mock('react-native-android-widget', () => ({
+  ...jest.requireActual('react-native-android-widget'),
+  requestWidgetUpdate: jest.fn(async () => undefined),
+}));
+
 jest.mock('expo-task-manager', () => ({ defineTask: jest.fn() }));
 
 jest.mock('expo-background-task', () => ({

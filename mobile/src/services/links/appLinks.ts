@@ -11,6 +11,7 @@ export const APP_LINK_NAMES = [
   'budget',
   'add-expense',
   'loyalty-cards',
+  'smart-home',
 ] as const;
 
 export type AppLinkName = (typeof APP_LINK_NAMES)[number];

@@ -27,6 +27,7 @@ import type { KeyValueStorage } from './storage';
 import type { TextRecognizer } from './textRecognizer';
 import type { WakeLock } from './wakeLock';
 import type { WebClient } from './webClient';
+import type { Widgets } from './widgets';
 
 /** Everything the app needs from outside itself. An entry point hands it in. */
 export interface Ports {
@@ -61,4 +62,5 @@ export interface Ports {
   textRecognizer: TextRecognizer;
   wakeLock: WakeLock;
   webClient: WebClient;
+  widgets: Widgets;
 }

@@ -14,6 +14,8 @@ export const UPDATE_DELAY_MS = 300;
 export interface Projection {
   /** The kinds that `update` reads. The household and member kinds are always included. */
   kinds: readonly Kind[];
+  /** Reports changes of an input that is not a record. */
+  subscribe?: (onChange: () => void) => Unsubscribe;
   /** Must be idempotent. Calls never overlap, and a rejected call is retried on the next trigger. */
   update(context: AreaContext): Promise<void>;
 }
@@ -49,6 +51,7 @@ export class ProjectionRunner {
         if (presence === 'active' || this.updateTimer !== undefined) this.scheduleUpdate();
       }),
     ];
+    if (projection.subscribe) this.subscriptions.push(projection.subscribe(() => this.scheduleUpdate()));
     this.resetClockTimer();
     this.scheduleUpdate();
   }

@@ -2,13 +2,14 @@ import type { Ports } from '../ports';
 import type { ReminderSource } from '../reminders/reminder';
 import type { Kind } from '../store/kind';
 import type { Records } from '../store/records';
+import type { WidgetSource } from '../widgets/content';
 import type { Home, HomePorts } from './home';
 import type { Identity } from './identity';
 import type { InviteProblem } from './invitation';
 import type { Farewell, SentInvite } from './keyring';
 
 export type SessionPorts = HomePorts &
-  Pick<Ports, 'connectBackend' | 'fileStorage' | 'keychain' | 'region'> & {
+  Pick<Ports, 'connectBackend' | 'fileStorage' | 'keychain' | 'region' | 'widgets'> & {
     notifications: Omit<Ports['notifications'], 'onTap'>;
   };
 
@@ -20,6 +21,7 @@ export interface Module {
   seed?: (records: Records) => void;
   onSynced?: (records: Records, syncedAt: number) => void;
   getReminders?: ReminderSource;
+  getWidgetBody?: WidgetSource;
 }
 
 export type SessionState =

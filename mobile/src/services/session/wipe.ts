@@ -12,6 +12,7 @@ const CLEAN_UPS: readonly ((ports: SessionPorts) => Promise<void>)[] = [
   ({ storage }) => clearStorage(storage),
   ({ fileStorage }) => fileStorage.removeAll(),
   ({ notifications }) => notifications.clearReminders(),
+  ({ widgets }) => widgets.clear(),
 ];
 
 export async function wipePhone(ports: SessionPorts): Promise<void> {
