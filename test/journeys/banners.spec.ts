@@ -38,7 +38,7 @@ test('a key that the server does not know gives a lasting error and wipes nothin
   await stack.sql(`UPDATE devices SET key_hash = reverse(key_hash)`);
   await renameHousehold(owner, 'The Old Mill');
   await expect(error).toContainText('The server does not recognise this phone.');
-  await button(owner, 'Reconnect').click();
+  await button(owner, 'Sync now').click();
   await expect(owner.page.getByText('The server still does not recognise this phone.')).toBeVisible();
 
   await owner.restart();

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useFilesStatus } from '../../hooks/useFile';
 import { useSyncNow } from '../../hooks/useSyncNow';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
+import { useNavigate } from '../../navigation/useNavigate';
 import { themedStyles } from '../../theme';
 import { Notice } from '../Notice';
 import { syncProblem } from './syncProblem';
@@ -13,14 +14,17 @@ export function SyncError(): ReactElement | null {
   const isFileStorageFull = useFilesStatus(({ isStorageFull }) => isStorageFull);
   const problem = useSyncStatus((status) => syncProblem(status, isFileStorageFull));
   const { syncNow, isSyncing } = useSyncNow();
+  const { open } = useNavigate();
   if (!problem) return null;
+  const { destination } = problem;
+  const handlePress = destination ? () => open(destination) : syncNow;
 
   return (
     <View style={styles.error}>
       <Notice
         variant="error"
         message={problem.message}
-        action={{ label: isSyncing ? 'Trying…' : problem.actionLabel, onPress: syncNow }}
+        action={{ label: isSyncing ? 'Trying…' : problem.actionLabel, onPress: handlePress }}
       />
     </View>
   );

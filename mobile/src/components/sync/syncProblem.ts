@@ -1,8 +1,11 @@
+import type { Destination } from '../../navigation/routes';
 import type { SyncStatus } from '../../services/sync/syncer';
 
 export interface SyncProblem {
   message: string;
   actionLabel: string;
+  /** The screen that the action opens. Without one, the action retries the sync. */
+  destination?: Destination;
 }
 
 const CANNOT_SAVE: SyncProblem = {
@@ -13,6 +16,7 @@ const CANNOT_SAVE: SyncProblem = {
 const UNAUTHORIZED: SyncProblem = {
   message: 'The server does not recognise this phone. Your changes stay here for now.',
   actionLabel: 'Reconnect',
+  destination: { name: 'Reconnect' },
 };
 
 const STORAGE_FULL: SyncProblem = {

@@ -5,6 +5,7 @@ import { useSession, useSessionState } from '../../context/SessionContext';
 import type { InviteLink } from '../../services/session/inviteLink';
 import { AcceptForm } from './components/AcceptForm';
 import { MessagePage, type Message } from './components/MessagePage';
+import { RejoinPage } from './components/RejoinPage';
 import { useSystemBack } from './hooks/useSystemBack';
 import { INVITE_PROBLEMS } from './inviteProblems';
 import { stakeOf } from './stake';
@@ -51,6 +52,9 @@ export function AcceptScreen({ link, onClose }: AcceptScreenProps): ReactElement
         <Button variant="plain" label="Cancel" onPress={onClose} />
       </MessagePage>
     );
+  }
+  if (typeof data !== 'string' && session.findLocalMemberId(data)) {
+    return <RejoinPage key={data.token} invitation={data} onClose={onClose} />;
   }
   if (typeof data === 'string' || stake === 'partner') {
     return (

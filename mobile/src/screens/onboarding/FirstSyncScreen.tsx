@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { useHome } from '../../context/HomeContext';
 import { useSyncStatus } from '../../hooks/useSyncStatus';
@@ -7,6 +7,7 @@ import type { Outcome } from '../../services/sync/syncer';
 import { counted } from '../../utils/text';
 import { MessagePage, type Message } from './components/MessagePage';
 import { StartAfreshButton } from './components/StartAfreshButton';
+import { ReconnectFlow } from './ReconnectFlow';
 
 const HOLD_UPS: Partial<Record<Outcome, Message>> = {
   offline: {
@@ -36,15 +37,21 @@ export function FirstSyncScreen(): ReactElement {
   const received = useSyncStatus((status) => status.received);
   const outcome = useSyncStatus((status) => status.outcome);
   const holdUp = outcome && !hasArrived(home) && HOLD_UPS[outcome];
+  const [isReconnecting, setIsReconnecting] = useState(false);
 
+  if (isReconnecting) return <ReconnectFlow reason="unauthorized" onClose={() => setIsReconnecting(false)} />;
   if (!holdUp) {
     const progress = received > 0 ? `${counted(received, 'entry', 'entries')} so far.` : 'This only takes a moment.';
     return <MessagePage title="Fetching your household" message={progress} />;
   }
   return (
     <MessagePage {...holdUp}>
-      <Button label="Try again" onPress={() => home.syncer.sync()} />
-      <StartAfreshButton loss="This phone will forget the household’s keys. Unless your partner can invite you again, you lose it for good." />
+      {outcome === 'unauthorized' ? (
+        <Button label="Reconnect" onPress={() => setIsReconnecting(true)} />
+      ) : (
+        <Button label="Try again" onPress={() => home.syncer.sync()} />
+      )}
+      <StartAfreshButton loss="This phone will forget the household’s keys. Without your recovery code or a new invite, you lose it for good." />
     </MessagePage>
   );
 }

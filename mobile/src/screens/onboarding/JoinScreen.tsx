@@ -1,34 +1,29 @@
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
-import { CodeScannerView } from '../../components/CodeScannerView';
-import { Columns } from '../../components/Columns';
 import { TextField } from '../../components/form/TextField';
 import { useSchemaForm } from '../../components/form/useSchemaForm';
 import { Notice } from '../../components/Notice';
-import { Sheet } from '../../components/Sheet';
-import { usePorts } from '../../context/PortsContext';
 import type { InviteLink } from '../../services/session/inviteLink';
+import { ScanOrPaste } from './components/ScanOrPaste';
 import { StepPage } from './components/StepPage';
 import { pastedInviteSchema } from './schemas';
 
 interface JoinScreenProps {
+  hint?: string;
   onBack: () => void;
   onInvite: (link: InviteLink) => void;
 }
 
-const QR_ONLY = ['qr'] as const;
+const DEFAULT_HINT = 'No invite yet? One of you creates the household, then chooses “Invite your partner” in Settings.';
 
-export function JoinScreen({ onBack, onInvite }: JoinScreenProps): ReactElement {
-  const { clipboard } = usePorts();
-  const [isScanning, setIsScanning] = useState(false);
+export function JoinScreen({ hint = DEFAULT_HINT, onBack, onInvite }: JoinScreenProps): ReactElement {
   const { control, setValue, submit } = useSchemaForm({
     schema: pastedInviteSchema,
     defaults: { link: '' },
     onSubmit: ({ link }) => onInvite(link),
   });
 
-  function take(text: string): Promise<void> {
-    setIsScanning(false);
+  function handleText(text: string): Promise<void> {
     setValue('link', text);
     return submit();
   }
@@ -40,10 +35,12 @@ export function JoinScreen({ onBack, onInvite }: JoinScreenProps): ReactElement 
       onBack={onBack}
       footer={<Button label="Continue" onPress={submit} />}
     >
-      <Columns>
-        <Button variant="tinted" icon="maximize" label="Scan code" onPress={() => setIsScanning(true)} />
-        <Button variant="tinted" icon="clipboard" label="Paste link" onPress={() => clipboard.paste().then(take)} />
-      </Columns>
+      <ScanOrPaste
+        pasteLabel="Paste link"
+        scannerTitle="Scan their code"
+        deniedHint="You can paste the link instead."
+        onText={handleText}
+      />
       <TextField
         control={control}
         name="link"
@@ -55,14 +52,7 @@ export function JoinScreen({ onBack, onInvite }: JoinScreenProps): ReactElement 
         enterKeyHint="go"
         onSubmitEditing={() => void submit()}
       />
-      <Notice message="No invite yet? One of you creates the household, then chooses “Invite your partner” in Settings." />
-      <Sheet visible={isScanning} title="Scan their code" onClose={() => setIsScanning(false)}>
-        <CodeScannerView
-          symbologies={QR_ONLY}
-          onScan={({ value }) => void take(value)}
-          deniedHint="You can paste the link instead."
-        />
-      </Sheet>
+      <Notice message={hint} />
     </StepPage>
   );
 }

@@ -13,6 +13,7 @@ interface WelcomeScreenProps {
   farewell: Farewell | null;
   onCreate: () => void;
   onJoin: () => void;
+  onRecover: () => void;
 }
 
 const FAREWELLS: Record<Farewell, string> = {
@@ -27,7 +28,7 @@ const PROMISES: readonly { icon: IconName; label: string }[] = [
   { icon: 'cloud-off', label: 'Works offline' },
 ];
 
-export function WelcomeScreen({ farewell, onCreate, onJoin }: WelcomeScreenProps): ReactElement {
+export function WelcomeScreen({ farewell, onCreate, onJoin, onRecover }: WelcomeScreenProps): ReactElement {
   const styles = useStyles();
   return (
     <Frame
@@ -35,6 +36,7 @@ export function WelcomeScreen({ farewell, onCreate, onJoin }: WelcomeScreenProps
         <>
           <Button label="Create a household" onPress={onCreate} />
           <Button variant="tinted" label="Join with an invite" onPress={onJoin} />
+          <Button variant="plain" label="I already use Twofold" onPress={onRecover} />
         </>
       }
     >

@@ -1,2 +1,3 @@
 export { ServerCheck } from './components/ServerCheck';
+export { ReconnectFlow } from './ReconnectFlow';
 export { SessionGate } from './SessionGate';

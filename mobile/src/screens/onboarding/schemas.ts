@@ -1,7 +1,9 @@
 import { z } from 'zod';
 import { householdSchema, memberSchema } from '../../services/household/kinds';
 import { findInviteLink } from '../../services/session/inviteLink';
+import { findRecoveryDetails, parseRecoveryCode } from '../../services/session/recoveryCode';
 import { parseServerAddress } from '../../services/session/serverAddress';
+import { formatRecoveryCodeError } from './recoveryMessages';
 
 function refuse(context: z.RefinementCtx, message: string): never {
   context.addIssue(message);
@@ -21,6 +23,14 @@ export const serverSchema = z.object({
     .transform(
       (typed, context) => parseServerAddress(typed) ?? refuse(context, 'Enter an address such as twofold.example.com.'),
     ),
+});
+
+export const recoverySchema = z.object({
+  code: z.string().transform((input, context) => {
+    const result = parseRecoveryCode(findRecoveryDetails(input)?.code ?? input);
+    return typeof result === 'string' ? result : refuse(context, formatRecoveryCodeError(result));
+  }),
+  serverUrl: serverSchema.shape.address,
 });
 
 export const pastedInviteSchema = z.object({

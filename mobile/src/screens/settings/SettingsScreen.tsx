@@ -3,6 +3,7 @@ import { Screen } from '../../components/Screen';
 import { HouseholdCard } from './components/HouseholdCard';
 import { PartingButton } from './components/PartingButton';
 import { PeopleCard } from './components/PeopleCard';
+import { RecoveryCard } from './components/RecoveryCard';
 import { SyncCard } from './components/SyncCard';
 
 export function SettingsScreen(): ReactElement {
@@ -10,6 +11,7 @@ export function SettingsScreen(): ReactElement {
     <Screen title="Settings">
       <HouseholdCard />
       <PeopleCard />
+      <RecoveryCard />
       <SyncCard />
       <PartingButton />
     </Screen>

@@ -1,5 +1,7 @@
 import type { Area } from '../../navigation/area';
+import { isRecoveryCodeSaved } from '../../services/session/recoveryStatus';
 import { InviteScreen } from '../invite/exports';
+import { MovePhoneScreen, ReconnectScreen, RecoveryCodeScreen } from '../recovery/exports';
 import { CurrencyScreen } from './CurrencyScreen';
 import { HouseholdNameForm } from './HouseholdNameForm';
 import { MemberForm } from './MemberForm';
@@ -12,6 +14,9 @@ declare module '../../navigation/routes' {
     Currency: undefined;
     Modules: undefined;
     Invite: undefined;
+    RecoveryCode: undefined;
+    MovePhone: undefined;
+    Reconnect: undefined;
     HouseholdNameForm: undefined;
     MemberForm: { memberId: string };
   }
@@ -23,8 +28,15 @@ export const settingsArea: Area = {
   icon: 'settings',
   isEssential: true,
   home: 'Settings',
-  pages: { Settings: SettingsScreen, Currency: CurrencyScreen, Modules: ModulesScreen, Invite: InviteScreen },
-  modals: { HouseholdNameForm, MemberForm },
+  pages: {
+    Settings: SettingsScreen,
+    Currency: CurrencyScreen,
+    Modules: ModulesScreen,
+    Invite: InviteScreen,
+    RecoveryCode: RecoveryCodeScreen,
+    MovePhone: MovePhoneScreen,
+  },
+  modals: { HouseholdNameForm, MemberForm, Reconnect: ReconnectScreen },
   kinds: [],
   setupSteps: [
     {
@@ -34,6 +46,13 @@ export const settingsArea: Area = {
       destination: () => ({ name: 'Invite' }),
       // A former partner counts, so that nobody is prompted again after parting.
       isDone: (_records, people) => people.byId.size > 1,
+    },
+    {
+      label: 'Save your recovery code',
+      hint: 'Your way back in on a new phone',
+      icon: 'key',
+      destination: () => ({ name: 'RecoveryCode' }),
+      isDone: isRecoveryCodeSaved,
     },
   ],
 };

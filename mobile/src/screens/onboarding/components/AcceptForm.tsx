@@ -1,19 +1,16 @@
 import type { ReactElement } from 'react';
-import { Avatar } from '../../../components/Avatar';
 import { Button } from '../../../components/Button';
-import { Card } from '../../../components/Card';
 import { ColorField } from '../../../components/form/ColorField';
 import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Notice } from '../../../components/Notice';
-import { Row } from '../../../components/Row';
 import { useConfirm, type Question } from '../../../context/ConfirmContext';
 import { useSession, useSessionState } from '../../../context/SessionContext';
 import { memberKind } from '../../../services/household/kinds';
 import type { Invitation } from '../../../services/session/invitation';
-import { serverLabel } from '../../../services/session/serverAddress';
 import { memberColors } from '../../../theme';
 import { profileSchema } from '../schemas';
+import { InviterCard } from './InviterCard';
 import { StepPage } from './StepPage';
 
 interface AcceptFormProps {
@@ -31,7 +28,7 @@ const REPLACE: Question = {
 };
 
 export function AcceptForm({ invitation, isReplacing, onClose }: AcceptFormProps): ReactElement {
-  const { householdName, inviter, serverUrl } = invitation;
+  const { householdName, inviter } = invitation;
   const session = useSession();
   const state = useSessionState();
   const confirm = useConfirm();
@@ -60,14 +57,7 @@ export function AcceptForm({ invitation, isReplacing, onClose }: AcceptFormProps
         </>
       }
     >
-      <Card variant="gradient">
-        <Row
-          strong
-          leading={<Avatar member={inviter} size="large" />}
-          title={`${inviter.displayName} invited you`}
-          subtitle={`On the server ${serverLabel(serverUrl)}`}
-        />
-      </Card>
+      <InviterCard invitation={invitation} />
       <TextField
         control={control}
         name="displayName"

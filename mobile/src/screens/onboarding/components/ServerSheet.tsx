@@ -1,10 +1,10 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
-import { TextField } from '../../../components/form/TextField';
 import { useSchemaForm } from '../../../components/form/useSchemaForm';
 import { Notice } from '../../../components/Notice';
 import { Sheet } from '../../../components/Sheet';
 import { serverSchema } from '../schemas';
+import { ServerField } from './ServerField';
 
 interface ServerSheetProps {
   serverUrl: string;
@@ -24,15 +24,10 @@ export function ServerSheet({ serverUrl, onChange, onClose }: ServerSheetProps):
 
   return (
     <Sheet title="Your server" onClose={onClose} footer={<Button label="Use this server" onPress={submit} />}>
-      <TextField
+      <ServerField
         control={control}
         name="address"
-        label="Server address"
         hint="Whoever hosts your Twofold server can tell you. Your partner gets it with the invite."
-        placeholder="twofold.example.com"
-        inputMode="url"
-        autoCapitalize="none"
-        autoCorrect={false}
         autoFocus
         selectTextOnFocus
         onSubmitEditing={() => void submit()}

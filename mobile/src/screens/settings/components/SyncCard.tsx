@@ -11,6 +11,7 @@ import { useTimeZone, useToday } from '../../../hooks/useToday';
 import { MINUTE_MS } from '../../../utils/dates';
 import { wallClockAt } from '../../../utils/zones';
 import { backlogLines } from '../backlog';
+import { SettingRow } from './SettingRow';
 
 export function SyncCard(): ReactElement {
   const session = useSessionState();
@@ -25,7 +26,9 @@ export function SyncCard(): ReactElement {
       link={{ label: isSyncing ? 'Syncing…' : 'Sync now', onPress: syncNow }}
       divided
     >
-      {session.stage === 'open' && <Row title="Server" subtitle={session.serverUrl} />}
+      {session.stage === 'open' && (
+        <SettingRow title="Server" subtitle={session.serverUrl} opens={{ name: 'Reconnect' }} />
+      )}
       <LastSyncedRow />
       {backlogLines(edits, files).map((line) => (
         <Row key={line.title} {...line} />

@@ -1,0 +1,19 @@
+import { useSchemaForm, type SchemaForm } from '../../../components/form/useSchemaForm';
+import { useSession } from '../../../context/SessionContext';
+import type { RecoveryCredentials } from '../../../services/session/recoveryCode';
+import { RECOVERY_PROBLEM_MESSAGES } from '../recoveryMessages';
+import { recoverySchema } from '../schemas';
+
+export type RecoveryForm = SchemaForm<RecoveryCredentials, RecoveryCredentials>;
+
+export function useRecoveryForm(defaultServerUrl: string): RecoveryForm {
+  const session = useSession();
+  return useSchemaForm<RecoveryCredentials, RecoveryCredentials>({
+    schema: recoverySchema,
+    defaults: { code: '', serverUrl: defaultServerUrl },
+    async onSubmit(credentials) {
+      const problem = await session.recover(credentials);
+      if (problem) throw new Error(RECOVERY_PROBLEM_MESSAGES[problem]);
+    },
+  });
+}

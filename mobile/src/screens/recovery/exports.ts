@@ -1,0 +1,3 @@
+export { MovePhoneScreen } from './MovePhoneScreen';
+export { ReconnectScreen } from './ReconnectScreen';
+export { RecoveryCodeScreen } from './RecoveryCodeScreen';
