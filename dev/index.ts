@@ -28,6 +28,7 @@ import { browserNetwork } from './stand-ins/browser/network';
 import { createBrowserNotifications } from './stand-ins/browser/notifications';
 import { createBrowserPhoneCalendar } from './stand-ins/browser/phoneCalendar';
 import { browserPhotos } from './stand-ins/browser/photos';
+import { browserPrinter } from './stand-ins/browser/printer';
 import { createBrowserScreenProtection } from './stand-ins/browser/screenLock';
 import { openSettingsApp } from './stand-ins/browser/settingsApp';
 import { browserSharing } from './stand-ins/browser/sharing';
@@ -65,6 +66,7 @@ function standInsFor(device: Device): Ports {
     PdfView: BrowserPdfView,
     phoneCalendar: createBrowserPhoneCalendar(device),
     photos: browserPhotos(device),
+    printer: browserPrinter,
     region: readRegion(),
     screenProtection: createBrowserScreenProtection(device),
     sharing: browserSharing(device),

@@ -26,6 +26,7 @@ import { createNotifications } from './adapters/notifications';
 import { PdfView } from './adapters/PdfView';
 import { phoneCalendar } from './adapters/phoneCalendar';
 import { photos } from './adapters/photos';
+import { printer } from './adapters/printer';
 import { readRegion } from './adapters/region';
 import { screenProtection } from './adapters/screenProtection';
 import { sharing } from './adapters/sharing';
@@ -63,6 +64,7 @@ const ports: Ports = {
   PdfView,
   phoneCalendar,
   photos,
+  printer,
   region: readRegion(),
   screenProtection,
   sharing,

@@ -20,6 +20,7 @@ import type { Notifications } from './notifications';
 import type { PdfView } from './pdfView';
 import type { PhoneCalendar } from './phoneCalendar';
 import type { Photos } from './photos';
+import type { Printer } from './printer';
 import type { Region } from './region';
 import type { ScreenProtection } from './screenProtection';
 import type { Sharing } from './sharing';
@@ -55,6 +56,7 @@ export interface Ports {
   PdfView: PdfView;
   phoneCalendar: PhoneCalendar;
   photos: Photos;
+  printer: Printer;
   region: Region;
   screenProtection: ScreenProtection;
   sharing: Sharing;
