@@ -12,22 +12,21 @@ describe('quotas', () => {
   const sized = (bytes: number, fields = {}) => envelope({ sealed: sealedOf(bytes), ...fields });
 
   it('refuse the whole of a push that would pass them', async () => {
-    const [owner, first] = [await ownerOn(server), sized(900)];
+    const [owner, first] = [await ownerOn(server), sized(700)];
     await owner.push([first]).expect(200);
-    await owner.push([sized(50), sized(51)]).expect(error('storage_full'));
+    await owner.push([sized(150), sized(151)]).expect(error('storage_full'));
     expect((await owner.page()).records).toEqual([first]);
-    await owner.push([sized(100)]).expect(200);
+    await owner.push([sized(300)]).expect(200);
   });
 
   it('always let through what only deletes or does not grow, and deleting makes room', async () => {
     const [owner, full] = [await ownerOn(server), sized(1000)];
     await owner.push([full]).expect(200);
-    await owner.push([full, sized(40, { deleted: true })]).expect(200);
     await owner.push([sized(1000, { id: full.id, updatedAt: day(2) })]).expect(200);
     await owner.push([sized(1)]).expect(error('storage_full'));
 
     await owner.push([sized(40, { id: full.id, deleted: true })]).expect(200);
-    await owner.push([sized(920)]).expect(200);
+    await owner.push([sized(872)]).expect(200);
   });
 
   it('count files apart from records, and free them with their record', async () => {
@@ -39,6 +38,33 @@ describe('quotas', () => {
 
     await owner.push([sized(40, { id: record.id, deleted: true })]).expect(200);
     await owner.upload(randomUUID(), randomUUID(), Buffer.alloc(1000)).expect(204);
+  });
+
+  it('charge a minimum for each record', async () => {
+    const owner = await ownerOn(server);
+    await owner.push(several(7, () => sized(1))).expect(200);
+    await owner.push([sized(1)]).expect(error('storage_full'));
+  });
+
+  it('charge a minimum for each file', async () => {
+    const owner = await ownerOn(server);
+    await Promise.all(several(3, () => owner.upload(randomUUID(), randomUUID(), Buffer.alloc(1)).expect(204)));
+    await owner.upload(randomUUID(), randomUUID(), Buffer.alloc(1)).expect(error('storage_full'));
+  });
+
+  it("refund the full charge of a departed partner's private records", async () => {
+    const { owner, partner } = await coupleOn(server);
+    await partner.push([sized(1, { privateTo: partner.memberId })]).expect(200);
+    await partner.leave().expect(204);
+    await owner.push([sized(1000)]).expect(200);
+  });
+
+  it('refuse a tombstone that would enlarge its record past the margin', async () => {
+    const [owner, record] = [await ownerOn(server), sized(1000)];
+    await owner.push([record]).expect(200);
+    const { body } = await owner.push([sized(1101, { id: record.id, deleted: true })]).expect(200);
+    expect(body.refused).toEqual([{ id: record.id, code: 'storage_full' }]);
+    expect((await owner.page()).records).toEqual([record]);
   });
 
   it('hold in a race', async () => {

@@ -9,11 +9,14 @@ export interface ServerOptions {
   databaseUrl: string;
   /** The server's ordinary settings. Give an earlier server's `PORT` to come back at its address. */
   settings?: Record<string, string | number>;
+  /** The directory that holds `main.js`. Defaults to the output of `npm run build`. */
+  directory?: string;
 }
 
 export interface RunningServer {
   url: string;
   port: number;
+  pid: number | undefined;
   /** Everything that it has printed so far. */
   log: () => string;
   /** Asks it to shut down, and waits until it has. */
@@ -22,12 +25,13 @@ export interface RunningServer {
   kill: () => Promise<void>;
 }
 
-/** Starts the production server that `npm run build` made, on a free loopback port. */
-export async function startServer({ databaseUrl, settings = {} }: ServerOptions): Promise<RunningServer> {
+/** Starts the production server on a free loopback port. */
+export async function startServer(options: ServerOptions): Promise<RunningServer> {
+  const { databaseUrl, settings = {}, directory = join(repositoryRoot, 'backend/dist') } = options;
   const port = await findFreePort(Number(settings.PORT ?? 0));
   const url = `http://${LOOPBACK}:${port}`;
   const child = spawn(process.execPath, ['main.js'], {
-    cwd: join(repositoryRoot, 'backend/dist'),
+    cwd: directory,
     stdio: ['ignore', 'pipe', 'pipe'],
     env: {
       NODE_ENV: 'production',
@@ -55,7 +59,9 @@ export async function startServer({ databaseUrl, settings = {} }: ServerOptions)
 
   if (!(await waitUntilServing(child, `${url}/health`))) {
     await closed;
+    // Another process can take the port between the probe and the server's bind.
+    if (!settings.PORT && log.includes('EADDRINUSE')) return startServer(options);
     throw new Error(`The server did not start:\n${log}`);
   }
-  return { url, port, log: () => log, stop: () => end('SIGTERM'), kill: () => end('SIGKILL') };
+  return { url, port, pid: child.pid, log: () => log, stop: () => end('SIGTERM'), kill: () => end('SIGKILL') };
 }

@@ -25,7 +25,11 @@ export class SessionPhone {
   session: Session;
   private life = { stepsLeft: Infinity };
 
-  constructor(server: MemoryServer) {
+  constructor(
+    server: Pick<MemoryServer, 'connect'>,
+    /** Read at each launch, so replacing them before one simulates an app update. */
+    public modules: readonly Module[] = [notesModule],
+  ) {
     this.ports = memoryPorts(server);
     // No polls and no socket: it syncs only after an edit or when told to.
     this.ports.lifecycle.set('background');
@@ -105,7 +109,7 @@ export class SessionPhone {
       keychain: mortal(keychain, life),
       storage: mortal(storage, life),
     };
-    return new Session({ ...this.ports, ...mortalPorts }, [notesModule]);
+    return new Session({ ...this.ports, ...mortalPorts }, this.modules);
   }
 }
 

@@ -30,4 +30,4 @@ export interface ErrorBody {
 }
 
 /** Why one record of a push was not taken. */
-export type RefusalCode = Extract<ErrorCode, 'forbidden' | 'too_large'>;
+export type RefusalCode = Extract<ErrorCode, 'forbidden' | 'too_large' | 'storage_full'>;

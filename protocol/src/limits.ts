@@ -19,6 +19,11 @@ export const LIMITS = {
   pageBytes: MIB,
   /** One file, before sealing. */
   fileBytes: 25 * MIB,
+  /** The minimum that a record or a file counts against its quota, so that a quota also bounds the row count. */
+  minChargedRecordBytes: 128,
+  minChargedFileBytes: 256,
+  /** The fraction by which tombstones may exceed the record quota. */
+  tombstoneQuotaMargin: 0.1,
 } as const;
 
 /** Whoever hosts a server can change these through its settings. */

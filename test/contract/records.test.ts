@@ -123,4 +123,17 @@ describe.each(servers)('$name', ({ single, couple }) => {
     await owner.push({ records: [edited(second, { deleted: true, sealed: sealedOf(40) })] });
     expect(await outcomeOf(owner.push({ records: [envelope()] }))).toBe('ok');
   });
+
+  it("refuses only the tombstones that grow the household once they exceed the quota's margin", async () => {
+    const { owner } = await single();
+    const batches = [largest(4), largest(4), largest(4), largest(4)];
+    for (const records of batches) await owner.push({ records });
+    const growing = largest(4).map((record) => ({ ...record, deleted: true }));
+    const shrinking = edited(batches[0][0], { deleted: true, sealed: sealedOf(40) });
+
+    const { refused } = await owner.push({ records: [...growing, shrinking] });
+
+    expect(refused).toEqual(growing.map(({ id }) => ({ id, code: 'storage_full' })));
+    expect(await outcomeOf(owner.push({ records: [envelope()] }))).toBe('ok');
+  });
 });

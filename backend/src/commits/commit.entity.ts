@@ -2,7 +2,7 @@ import { Column, Entity, ForeignKey, PrimaryColumn } from 'typeorm';
 import { BigCount } from '../database/big-count';
 import { Household } from '../roster/household.entity';
 
-/** Kept as long as the household: a phone that names a commit which is not here has seen more than this database. */
+/** A phone whose `head` has no row here resends everything, since the database may have been restored. */
 @Entity('commits')
 export class Commit {
   @PrimaryColumn({ name: 'household_id', type: 'uuid' })

@@ -68,7 +68,7 @@ export class UploadService {
 
   private begin(member: Member, upload: Upload, bytes: number): Promise<boolean> {
     return this.commits.inTurnOf(member, async ({ manager }) => {
-      if (!(await this.isWanted(manager, member, { ...upload, bytes }))) return false;
+      if (!(await this.shouldStore(manager, member, { ...upload, bytes }))) return false;
       const underWay = await manager.countBy(Upload, {
         householdId: upload.householdId,
         unfinishedSince: Not(IsNull()),
@@ -94,7 +94,7 @@ export class UploadService {
   private finish(member: Member, upload: Upload, bytes: number): Promise<void> {
     return this.commits.inTurnOf(member, async (turn) => {
       const { manager } = turn;
-      if (!(await this.isWanted(manager, member, { ...upload, bytes }))) return;
+      if (!(await this.shouldStore(manager, member, { ...upload, bytes }))) return;
       const { affected } = await manager.update(Upload, upload.id, { bytes, unfinishedSince: null });
       if (affected === 0) throw droppedMeanwhile();
       // So that phones notice a restore from a backup that lacks only this file.
@@ -102,8 +102,8 @@ export class UploadService {
     });
   }
 
-  /** False if the file is already here, since files never change. Throws if it may not be stored. */
-  private async isWanted(manager: EntityManager, member: Member, upload: Upload): Promise<boolean> {
+  /** False if `upload.fileId` is already stored, since files are immutable. Throws if it is not permitted. */
+  private async shouldStore(manager: EntityManager, member: Member, upload: Upload): Promise<boolean> {
     const { householdId, fileId, recordId, bytes } = upload;
     const record = await manager.findOne(SealedRecord, {
       select: { id: true, deleted: true, privateTo: true },
@@ -113,10 +113,20 @@ export class UploadService {
     if (record?.deleted) throw new ApiError('record_deleted');
     if (await manager.existsBy(Upload, { householdId, fileId, unfinishedSince: IsNull() })) return false;
 
-    const usedBytes = (await manager.sum(Upload, 'bytes', { householdId })) ?? 0;
-    if (usedBytes + bytes > this.settings.FILE_QUOTA_BYTES) throw new ApiError('storage_full');
+    const chargedBytes = (await sumChargedBytes(manager, householdId)) + Math.max(bytes, LIMITS.minChargedFileBytes);
+    if (chargedBytes > this.settings.FILE_QUOTA_BYTES) throw new ApiError('storage_full');
     return true;
   }
+}
+
+async function sumChargedBytes(manager: EntityManager, householdId: string): Promise<number> {
+  const row = await manager
+    .createQueryBuilder(Upload, 'upload')
+    .select('sum(greatest(upload.bytes, :minBytes))', 'bytes')
+    .where({ householdId, unfinishedSince: IsNull() })
+    .setParameter('minBytes', LIMITS.minChargedFileBytes)
+    .getRawOne<{ bytes: string | null }>();
+  return Number(row?.bytes ?? 0);
 }
 
 function assertFits(sealedBytes: number): void {

@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import { LIMITS } from '@twofold/protocol';
 import { Any, IsNull, Not } from 'typeorm';
 import { AccessService } from '../access/access.service';
 import { Device } from '../access/device.entity';
@@ -68,7 +69,7 @@ export class RosterService {
   }
 }
 
-/** Nobody else could ever read or delete them. Gives how many bytes they took. */
+/** No other member can read or delete them. Returns the bytes that they counted against the quota. */
 async function erasePrivateRecords({ household, manager }: Turn, memberId: string): Promise<number> {
   const result = await manager
     .createQueryBuilder()
@@ -79,5 +80,5 @@ async function erasePrivateRecords({ household, manager }: Turn, memberId: strin
     .execute();
   const erased = result.raw as { id: string; bytes: number }[];
   await manager.delete(Upload, { householdId: household.id, recordId: Any(erased.map(({ id }) => id)) });
-  return erased.reduce((sum, { bytes }) => sum + bytes, 0);
+  return erased.reduce((sum, { bytes }) => sum + Math.max(bytes, LIMITS.minChargedRecordBytes), 0);
 }

@@ -13,6 +13,7 @@ interface Merge {
   before: Omit<HouseholdState, 'inviteExpiresAt'> & { inviteExpiresAt: string | null };
   takenIds: string[];
   forbiddenIds: string[];
+  overQuotaIds: string[];
   superseded: Envelope[];
 }
 type MergeOutcome = Merge | { error: 'removed' | 'storage_full' };
@@ -30,7 +31,7 @@ export class PushService {
 
     const commitId = randomUUID();
     const offered = bestOfEach(records.filter(fits));
-    const { before, takenIds, forbiddenIds, superseded } = await this.merge(member, offered, commitId);
+    const { before, takenIds, forbiddenIds, overQuotaIds, superseded } = await this.merge(member, offered, commitId);
 
     const taken = new Set(takenIds);
     if (taken.size > 0) {
@@ -43,14 +44,18 @@ export class PushService {
     const refused = [
       ...records.filter((record) => !fits(record)).map(({ id }) => ({ id, code: 'too_large' as const })),
       ...forbiddenIds.map((id) => ({ id, code: 'forbidden' as const })),
+      ...overQuotaIds.map((id) => ({ id, code: 'storage_full' as const })),
     ];
     return { superseded, refused, head: taken.size > 0 ? commitId : before.head };
   }
 
   private async merge({ id, household }: Member, envelopes: Envelope[], commitId: string): Promise<Merge> {
+    const quotaBytes = this.settings.RECORD_QUOTA_BYTES;
+    const tombstoneQuotaBytes = Math.floor(quotaBytes * (1 + LIMITS.tombstoneQuotaMargin));
+    const limits = [quotaBytes, tombstoneQuotaBytes, LIMITS.minChargedRecordBytes, LIMITS.pageBytes];
     const [{ outcome }] = await this.database.query<[{ outcome: MergeOutcome }]>(
-      'SELECT push_records($1, $2, $3, $4, $5, $6) AS outcome',
-      [household.id, id, JSON.stringify(envelopes), commitId, this.settings.RECORD_QUOTA_BYTES, LIMITS.pageBytes],
+      'SELECT push_records($1, $2, $3, $4, $5, $6, $7, $8) AS outcome',
+      [household.id, id, JSON.stringify(envelopes), commitId, ...limits],
     );
     if ('error' in outcome) throw new ApiError(outcome.error);
     return outcome;

@@ -18,8 +18,9 @@ export function storeFile(world: World, key: string, fileId: string, recordId: s
   if (record?.deleted) reject('record_deleted');
   if (household.files.has(fileId)) return;
 
-  const used = [...household.files.values()].reduce((sum, file) => sum + file.sealed.length, 0);
-  if (used + sealed.length > world.quotas.fileQuotaBytes) reject('storage_full');
+  const files = [...household.files.values(), { sealed }];
+  const chargedBytes = files.reduce((sum, file) => sum + Math.max(file.sealed.length, LIMITS.minChargedFileBytes), 0);
+  if (chargedBytes > world.quotas.fileQuotaBytes) reject('storage_full');
   household.files.set(fileId, { recordId, sealed: new Uint8Array(sealed) });
   world.commit(household);
 }

@@ -24,7 +24,7 @@ export function pull(world: World, key: string, { since = '0', head }: PullQuery
   let [cursor, bytes] = [Number(since), 0];
   for (const { position, envelope } of household.records.values()) {
     if (position <= cursor || !isVisibleTo(member, envelope)) continue;
-    bytes += sizeOf(envelope);
+    bytes += decodedLength(envelope.sealed);
     if (records.length === LIMITS.recordsPerPage || bytes > LIMITS.pageBytes) {
       return { ...page, records, cursor: String(cursor), more: true };
     }
@@ -53,6 +53,11 @@ export function push(world: World, key: string, request: PushRequest): PushReply
     else if (stored && beats(stored, envelope)) superseded.set(id, stored);
   }
 
+  for (const { id } of findExcessTombstones(world, household, [...winners.values()])) {
+    winners.delete(id);
+    refused.push({ id, code: 'storage_full' });
+  }
+
   store(world, household, [...winners.values()]);
   return { superseded: [...superseded.values()].filter(({ id }) => !winners.has(id)), refused, head: household.head };
 }
@@ -61,14 +66,14 @@ export function erasePrivateRecords(household: Household, member: Member): void 
   for (const { envelope } of household.records.values()) {
     if (envelope.privateTo !== member.id) continue;
     household.records.delete(envelope.id);
-    household.recordBytes -= sizeOf(envelope);
+    household.recordBytes -= getChargedBytes(envelope);
   }
 }
 
 function store(world: World, household: Household, winners: Envelope[]): void {
   if (winners.length === 0) return;
   const { records, files } = household;
-  const growth = winners.reduce((sum, winner) => sum + sizeOf(winner) - sizeOf(records.get(winner.id)?.envelope), 0);
+  const growth = calculateGrowth(household, winners);
   const isOverQuota = growth > 0 && household.recordBytes + growth > world.quotas.recordQuotaBytes;
   if (isOverQuota && !winners.every(({ deleted }) => deleted)) reject('storage_full');
 
@@ -81,15 +86,30 @@ function store(world: World, household: Household, winners: Envelope[]): void {
   world.commit(household, winners);
 }
 
+/** The tombstones that grow the household, if `winners` are all tombstones and exceed the quota's margin. */
+function findExcessTombstones({ quotas }: World, household: Household, winners: Envelope[]): Envelope[] {
+  const limitBytes = quotas.recordQuotaBytes * (1 + LIMITS.tombstoneQuotaMargin);
+  const isOverLimit = household.recordBytes + calculateGrowth(household, winners) > limitBytes;
+  if (!isOverLimit || !winners.every(({ deleted }) => deleted)) return [];
+  return winners.filter((winner) => calculateGrowth(household, [winner]) > 0);
+}
+
+function calculateGrowth({ records }: Household, winners: Envelope[]): number {
+  return winners.reduce(
+    (sum, winner) => sum + getChargedBytes(winner) - getChargedBytes(records.get(winner.id)?.envelope),
+    0,
+  );
+}
+
+function getChargedBytes(envelope: Envelope | undefined): number {
+  return envelope ? Math.max(decodedLength(envelope.sealed), LIMITS.minChargedRecordBytes) : 0;
+}
+
 function refusalOf(member: Member, envelope: Envelope, stored: Envelope | undefined): RefusalCode | null {
   if (!isVisibleTo(member, envelope) || (stored && stored.privateTo !== envelope.privateTo)) return 'forbidden';
-  return sizeOf(envelope) > LIMITS.sealedRecordBytes ? 'too_large' : null;
+  return decodedLength(envelope.sealed) > LIMITS.sealedRecordBytes ? 'too_large' : null;
 }
 
 function assertKnown({ commits }: Household, head: string | undefined): void {
   if (head !== undefined && !commits.has(head)) reject('restored');
-}
-
-function sizeOf(envelope: Envelope | undefined): number {
-  return envelope ? decodedLength(envelope.sealed) : 0;
 }

@@ -54,7 +54,7 @@ export const syncFrame = syncPage.extend({ after: z.string().nullable() }) satis
 
 export const pushReply = z.object({
   superseded: z.array(envelope),
-  refused: z.array(z.object({ id: z.string(), code: z.enum(['forbidden', 'too_large']) })),
+  refused: z.array(z.object({ id: z.string(), code: z.enum(['forbidden', 'too_large', 'storage_full']) })),
   head: z.string(),
 }) satisfies z.ZodType<PushReply>;
 
