@@ -1,35 +1,45 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
 import { Row } from '../../../components/Row';
 import { StarIcon } from '../../../components/StarIcon';
 import { Touchable } from '../../../components/Touchable';
-import { isAvailable } from '../../../services/smartHome/entities';
+import { isAvailable, type Entity } from '../../../services/smartHome/entities';
 import { formatEntityState } from '../../../services/smartHome/labels';
 import { themedStyles, useTheme } from '../../../theme';
+import type { SendCommand } from '../hooks/useCommands';
 import { CommandButtons, MOVE_BUTTONS, POWER_BUTTONS, TILT_BUTTONS } from './CommandButtons';
 import type { EntityControlProps } from './entityControlProps';
 import { EntityIcon } from './EntityIcon';
 import { LightToggle } from './LightToggle';
 import { PercentSlider } from './PercentSlider';
 
-interface EntityCardProps extends EntityControlProps {
+interface EntityCardProps {
+  entity: Entity;
+  disabled: boolean;
   isFavourite: boolean;
   isPending: boolean;
   highlighted: boolean;
-  onFavouriteChange: (isFavourite: boolean) => void;
+  onCommand: SendCommand;
+  onFavouriteChange: (entity: Entity, isFavourite: boolean) => void;
 }
 
-export function EntityCard({
+export const EntityCard = memo(function EntityCard({
+  entity,
+  disabled,
   isFavourite,
   isPending,
   highlighted,
+  onCommand,
   onFavouriteChange,
-  ...controlProps
 }: EntityCardProps): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
-  const { entity, disabled, onCommand } = controlProps;
+  const controlProps: EntityControlProps = {
+    entity,
+    disabled,
+    onCommand: (command) => void onCommand(entity, command),
+  };
 
   return (
     <Card>
@@ -50,14 +60,14 @@ export function EntityCard({
                 label="Activate"
                 aria-label={`Activate ${entity.name}`}
                 disabled={disabled || isPending}
-                onPress={() => onCommand({ action: 'activate' })}
+                onPress={() => controlProps.onCommand({ action: 'activate' })}
               />
             )}
             <Touchable
               role="checkbox"
               aria-label={`Favourite ${entity.name}`}
               aria-checked={isFavourite}
-              onPress={() => onFavouriteChange(!isFavourite)}
+              onPress={() => onFavouriteChange(entity, !isFavourite)}
               style={styles.star}
             >
               <StarIcon size={21} color={isFavourite ? colors.accent : colors.outline} isFilled={isFavourite} />
@@ -70,7 +80,7 @@ export function EntityCard({
       {entity.domain === 'cover' && <CoverControls key={entity.id} {...controlProps} />}
     </Card>
   );
-}
+});
 
 function LightControls(props: EntityControlProps): ReactElement {
   const { entity, disabled, onCommand } = props;

@@ -61,8 +61,8 @@ export function EntityList({ config, highlightId }: { config: SmartHomeConfig; h
             isFavourite={config.favourites.some(({ id }) => id === entity.id)}
             isPending={hasPendingCommand(entity.id)}
             highlighted={highlighted}
-            onCommand={(command) => void sendCommand(entity, command)}
-            onFavouriteChange={(isFavourite) => setFavourite(entity, isFavourite)}
+            onCommand={sendCommand}
+            onFavouriteChange={setFavourite}
           />
         )}
       />

@@ -1,4 +1,5 @@
-import { useMutation, useMutationState, useQueryClient } from '@tanstack/react-query';
+import { useMutation, useMutationState, useQueryClient, type Mutation } from '@tanstack/react-query';
+import { useCallback } from 'react';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { usePorts } from '../../../context/PortsContext';
 import { useToast } from '../../../context/ToastContext';
@@ -20,6 +21,11 @@ interface PendingCommand {
 export type SendCommand = (entity: Entity, command: Command) => Promise<void>;
 
 const MUTATION_KEY = ['smartHome', 'command'];
+const PENDING_FILTER = { mutationKey: MUTATION_KEY, status: 'pending' } as const;
+
+function getPendingCommand({ state }: Mutation): PendingCommand {
+  return state.variables as PendingCommand;
+}
 
 /** `pendingCommands` covers all screens. A command leaves it when it ends, which rolls back a failed one. */
 export function useCommands(): { pendingCommands: readonly PendingCommand[]; sendCommand: SendCommand } {
@@ -28,10 +34,7 @@ export function useCommands(): { pendingCommands: readonly PendingCommand[]; sen
   const confirm = useConfirm();
   const showToast = useToast();
 
-  const pendingCommands = useMutationState({
-    filters: { mutationKey: MUTATION_KEY, status: 'pending' },
-    select: ({ state }) => state.variables as PendingCommand,
-  });
+  const pendingCommands = useMutationState({ filters: PENDING_FILTER, select: getPendingCommand });
 
   const { mutate } = useMutation({
     mutationKey: MUTATION_KEY,
@@ -51,13 +54,18 @@ export function useCommands(): { pendingCommands: readonly PendingCommand[]; sen
     },
   });
 
-  async function sendCommand(entity: Entity, command: Command): Promise<void> {
-    if (isConfirmationRequired(entity, command) && !(await confirm(createConfirmation(entity, command)))) return;
-    for (const pending of pendingCommands) if (pending.entity.id === entity.id) pending.controller.abort();
-    const reported = getCachedEntities(queryClient).find(({ id }) => id === entity.id) ?? entity;
-    ports.haptics.tick();
-    mutate({ entity: reported, command, controller: new AbortController() });
-  }
+  const sendCommand = useCallback<SendCommand>(
+    async (entity, command) => {
+      if (isConfirmationRequired(entity, command) && !(await confirm(createConfirmation(entity, command)))) return;
+      for (const pending of queryClient.getMutationCache().findAll(PENDING_FILTER).map(getPendingCommand)) {
+        if (pending.entity.id === entity.id) pending.controller.abort();
+      }
+      const reported = getCachedEntities(queryClient).find(({ id }) => id === entity.id) ?? entity;
+      ports.haptics.tick();
+      mutate({ entity: reported, command, controller: new AbortController() });
+    },
+    [confirm, mutate, ports, queryClient],
+  );
 
   return { pendingCommands, sendCommand };
 }

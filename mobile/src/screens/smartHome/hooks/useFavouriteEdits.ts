@@ -1,3 +1,4 @@
+import { useMemo } from 'react';
 import { usePorts } from '../../../context/PortsContext';
 import { useToast } from '../../../context/ToastContext';
 import type { Entity } from '../../../services/smartHome/entities';
@@ -11,10 +12,13 @@ interface FavouriteEdits {
 export function useFavouriteEdits(): FavouriteEdits {
   const store = getSmartHomeStore(usePorts());
   const showToast = useToast();
-  const handleError = (): void => showToast('Your favourites couldn’t be saved. Is your phone’s storage full?');
 
-  return {
-    setFavourite: (entity, isFavourite) => void store.setFavourite(entity, isFavourite).catch(handleError),
-    setFavouriteLight: (light) => void store.setFavouriteLight(light).catch(handleError),
-  };
+  return useMemo(() => {
+    const handleError = (): void => showToast('Your favourites couldn’t be saved. Is your phone’s storage full?');
+
+    return {
+      setFavourite: (entity, isFavourite) => void store.setFavourite(entity, isFavourite).catch(handleError),
+      setFavouriteLight: (light) => void store.setFavouriteLight(light).catch(handleError),
+    };
+  }, [showToast, store]);
 }
