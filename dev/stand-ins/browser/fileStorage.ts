@@ -27,7 +27,9 @@ export function browserFileStorage(device: Device): FileStorage {
       await set(fileId, new Uint8Array(await source.arrayBuffer()), store);
     },
     async uriOf(fileId) {
-      const uri = uris.get(fileId) ?? URL.createObjectURL(new Blob([await read(fileId)]));
+      const bytes = await read(fileId);
+      // The cache is checked after the read, so that concurrent calls share one object URL.
+      const uri = uris.get(fileId) ?? URL.createObjectURL(new Blob([bytes]));
       uris.set(fileId, uri);
       return uri;
     },
