@@ -1,7 +1,7 @@
 import { incomingShare, launchShare } from '@twofold/dev/stand-ins/browser/incomingShares';
 import { RECIPE_SITE_URLS } from '@twofold/dev/stand-ins/recipeSite';
 import { expect, test } from '../support';
-import { getButton, getHeading, getTextbox } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
 import { getSheetButton, MONDAY_DINNER, NOW, openLibrary } from '../support/meals';
 
 const TITLE = 'Roast tomato & basil soup';
@@ -60,4 +60,25 @@ test('text pasted from an empty slot is saved as a recipe in that slot', async (
   await getButton(owner, 'Save').click();
 
   await expect(getButton(owner, MONDAY_DINNER)).toContainText(/Omelette.*2 servings/);
+});
+
+test('closing a recipe that was read from text asks first', async ({ couple: { owner } }) => {
+  await owner.send(incomingShare, 'Omelette\n3 eggs');
+  await expect(getTextbox(owner, 'Title')).toHaveValue('Omelette');
+  await getButton(owner, 'Close').click();
+  await confirmDialog(owner, 'Discard');
+
+  await expect(getHeading(owner, 'Today at home')).toBeVisible();
+});
+
+test("the preview's panel shares its example page", async ({ openPreview }) => {
+  const page = await openPreview({}, { viewport: { width: 1440, height: 900 } });
+  const station = page.getByRole('region', { name: 'Left phone' });
+  const app = station.locator('iframe').contentFrame();
+  await page.getByRole('button', { name: 'Load a sample household' }).click();
+  await expect(app.getByRole('heading', { name: 'Today at home' })).toBeVisible();
+  await station.getByRole('heading', { name: 'Share into the app' }).click();
+  await station.getByRole('button', { name: 'Share with the app closed' }).click();
+
+  await expect(app.getByRole('textbox', { name: 'Title' })).toHaveValue(TITLE);
 });

@@ -2,6 +2,7 @@ import { useQuery } from '@tanstack/react-query';
 import { useState, type ReactElement } from 'react';
 import { useFormState } from 'react-hook-form';
 import { FormScreen } from '../../components/form/FormScreen';
+import { useDiscardGuard } from '../../components/form/useDiscardGuard';
 import { Frame } from '../../components/Frame';
 import { ModalHeader } from '../../components/ModalHeader';
 import { Notice } from '../../components/Notice';
@@ -60,6 +61,8 @@ interface ImportReviewProps {
 function ImportReview({ result: { draft, problem, canRetry }, position, onRetry }: ImportReviewProps): ReactElement {
   const form = useRecipeForm({ draft, position });
   const { isDirty } = useFormState({ control: form.control });
+  // `FormScreen` guards edits only. A recipe from pasted text has no link from which to import it again.
+  useDiscardGuard(!isDirty && !draft.sourceUrl && problem === null, () => form.latch.current.isLocked);
   const records = useRecords();
   // Read once, so that saving this recipe does not report it as its own duplicate.
   const [duplicate] = useState(() => records.where(recipesBySourceUrl, draft.sourceUrl ?? '')[0]);

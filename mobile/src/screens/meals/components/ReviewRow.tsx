@@ -22,7 +22,7 @@ export function ReviewRow({ line, openItems, showsMealTitles, isSelected, onChan
     <Row
       title={line.text}
       subtitle={details.filter(Boolean).join(' · ')}
-      value={line.quantity}
+      value={line.quantity && openItems.length > 0 ? `+ ${line.quantity}` : line.quantity}
       tone={isSelected ? undefined : 'muted'}
       leading={<Checkbox label={label} checked={isSelected} onChange={onChange} />}
       onPress={() => onChange(!isSelected)}

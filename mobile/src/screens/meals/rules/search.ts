@@ -1,4 +1,4 @@
-import { fold } from '../../../utils/text';
+import { compareStrings, fold } from '../../../utils/text';
 import type { Recipe } from '../kinds';
 
 export interface RecipeMatch {
@@ -41,7 +41,5 @@ export function searchRecipes(recipes: readonly Recipe[], query: string): Recipe
 }
 
 function compareTitles(first: Recipe, second: Recipe): number {
-  const [firstTitle, secondTitle] = [foldTitle(first), foldTitle(second)];
-  if (firstTitle === secondTitle) return first.id < second.id ? -1 : 1;
-  return firstTitle < secondTitle ? -1 : 1;
+  return compareStrings(foldTitle(first), foldTitle(second)) || compareStrings(first.id, second.id);
 }
