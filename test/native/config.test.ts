@@ -1,18 +1,14 @@
 import { APP_SCHEME } from '@twofold/protocol';
 import { describe, expect, test } from 'vitest';
 import { appFolder, run } from './expo';
-import { filesUnder, libraryManifests, prebuild } from './prebuild';
+import { filesUnder, libraryManifests } from './prebuild';
+import { application, getAndroidName, info, manifest, project } from './project';
 
-const project = await prebuild('https://twofold.example');
-const info = project.plist('ios/Twofold/Info.plist');
-const { manifest } = await project.xml('android/app/src/main/AndroidManifest.xml');
-
-const nameOf = (element) => element.$['android:name'];
-const removed = (elements) => elements.filter((element) => element.$['tools:node'] === 'remove').map(nameOf);
+const removed = (elements) => elements.filter((element) => element.$['tools:node'] === 'remove').map(getAndroidName);
 
 const asked = [manifest, ...(await libraryManifests())].flatMap((each) => each['uses-permission'] ?? []);
 const blocked = removed(manifest['uses-permission']);
-const androidPermissions = [...new Set(asked.map(nameOf))].filter((name) => !blocked.includes(name)).sort();
+const androidPermissions = [...new Set(asked.map(getAndroidName))].filter((name) => !blocked.includes(name)).sort();
 const iosPrompts = Object.keys(info)
   .filter((key) => key.endsWith('UsageDescription'))
   .sort();
@@ -79,7 +75,6 @@ describe('iOS', () => {
 });
 
 describe('Android', () => {
-  const [application] = manifest.application;
   const filters = application.activity.flatMap((activity) => activity['intent-filter'] ?? []);
 
   test("holds exactly these permissions once its libraries' are merged in", () => {
@@ -112,7 +107,9 @@ describe('Android', () => {
   });
 
   test('reaches shared storage only up to Android 9', () => {
-    const permission = manifest['uses-permission'].find((each) => nameOf(each).endsWith('WRITE_EXTERNAL_STORAGE'));
+    const permission = manifest['uses-permission'].find((each) =>
+      getAndroidName(each).endsWith('WRITE_EXTERNAL_STORAGE'),
+    );
 
     expect(permission.$).toMatchObject({ 'android:maxSdkVersion': '28', 'tools:replace': 'android:maxSdkVersion' });
   });
@@ -136,7 +133,9 @@ describe('Android', () => {
   });
 
   test('is a share target for plain text only', () => {
-    const sendFilters = filters.filter((filter) => filter.action.map(nameOf).includes('android.intent.action.SEND'));
+    const sendFilters = filters.filter((filter) =>
+      filter.action.map(getAndroidName).includes('android.intent.action.SEND'),
+    );
 
     expect(sendFilters.flatMap((filter) => filter.data)).toEqual([{ $: { 'android:mimeType': 'text/plain' } }]);
   });

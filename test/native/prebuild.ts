@@ -18,7 +18,8 @@ export function prebuild(serverUrl: string) {
     }
     await run('expo', ['prebuild', '--no-install'], { cwd: copy, serverUrl });
 
-    const files = new Map([...(await filesUnder(copy, 'ios')), ...(await filesUnder(copy, 'android'))]);
+    const filesByDirectory = await Promise.all(['ios', 'android', 'targets'].map((name) => filesUnder(copy, name)));
+    const files = new Map(filesByDirectory.flat());
     const text = (path: string) => {
       if (!files.has(path)) throw new Error(`Prebuild made no ${path}.`);
       return files.get(path).toString();

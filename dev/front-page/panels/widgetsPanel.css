@@ -15,9 +15,16 @@
   color: white;
 }
 
+/* From this width the panels are narrow columns beside the phones. */
 @media (min-width: 1280px) {
   .preview .home-screen {
-    zoom: 0.66;
+    zoom: 0.5;
+  }
+}
+
+@media (min-width: 1440px) {
+  .preview .home-screen {
+    zoom: 0.63;
   }
 }
 
