@@ -9,6 +9,7 @@ import { readAddress } from './device/address';
 import { Device } from './device/device';
 import { handset } from './device/handset';
 import { frontPage } from './front-page/frontPage';
+import { blobFileStreams } from './stand-ins/blobFileStreams';
 import { browserBackend } from './stand-ins/browser/backend';
 import { createBrowserBrightness } from './stand-ins/browser/brightness';
 import { BrowserDatePicker } from './stand-ins/browser/BrowserDatePicker';
@@ -55,6 +56,7 @@ function standInsFor(device: Device): Ports {
     filePicker: browserFilePicker,
     fileSharing: browserFileSharing,
     fileStorage: browserFileStorage(device),
+    fileStreams: blobFileStreams,
     haptics,
     incomingShares: createBrowserIncomingShares(device),
     homeAssistant: createBrowserHomeAssistant(device),

@@ -14,6 +14,7 @@ import { expoWebClient } from './adapters/expoWebClient';
 import { filePicker } from './adapters/filePicker';
 import { fileSharing } from './adapters/fileSharing';
 import { openFileStorage } from './adapters/fileStorage';
+import { fileStreams } from './adapters/fileStreams';
 import { haptics } from './adapters/haptics';
 import { createHomeAssistant } from './adapters/homeAssistant';
 import { httpBackend } from './adapters/httpBackend';
@@ -53,6 +54,7 @@ const ports: Ports = {
   filePicker,
   fileSharing,
   fileStorage: openFileStorage(),
+  fileStreams,
   haptics,
   incomingShares: createIncomingShares(),
   homeAssistant: createHomeAssistant(),

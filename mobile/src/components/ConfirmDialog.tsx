@@ -16,7 +16,12 @@ interface ConfirmDialogProps {
 export function ConfirmDialog({ question, onAnswer }: ConfirmDialogProps): ReactElement {
   const styles = useStyles();
   const fadeIn = useFadeIn();
-  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive } = question;
+  const { title, message, confirmLabel, cancelLabel = 'Cancel', destructive, alternative } = question;
+
+  function handleAlternative(): void {
+    onAnswer(false);
+    alternative?.onPress();
+  }
 
   return (
     <Overlay label={title} onDismiss={() => onAnswer(false)}>
@@ -28,6 +33,7 @@ export function ConfirmDialog({ question, onAnswer }: ConfirmDialogProps): React
             </Text>
             <Text tone="muted">{message}</Text>
           </ScrollView>
+          {alternative && <Button label={alternative.label} onPress={handleAlternative} />}
           <Button variant={destructive ? 'danger' : 'primary'} label={confirmLabel} onPress={() => onAnswer(true)} />
           <Button variant="tinted" label={cancelLabel} onPress={() => onAnswer(false)} />
         </Animated.View>

@@ -8,6 +8,8 @@ export interface Question {
   confirmLabel: string;
   cancelLabel?: string;
   destructive?: boolean;
+  /** A safer action, shown first. Choosing it answers false and then calls `onPress`. */
+  alternative?: { label: string; onPress: () => void };
 }
 
 export type Confirm = (question: Question) => Promise<boolean>;

@@ -2,10 +2,7 @@ import { useState, type ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { usePeople } from '../../hooks/usePeople';
 import { BOTH, type Who } from '../../services/household/people';
-import { Avatar } from '../Avatar';
-import { Chip } from '../Chip';
-import { ChoiceGroup } from '../ChoiceGroup';
-import { Field } from './Field';
+import { MemberChoice } from '../MemberChoice';
 import { useField, type FieldProps } from './useField';
 
 interface PersonFieldProps<Values extends FieldValues> extends FieldProps<Values, Who> {
@@ -26,19 +23,12 @@ export function PersonField<Values extends FieldValues>({
   const members = original && !current.some(({ id }) => id === original.id) ? [...current, original] : current;
 
   return (
-    <Field {...caption}>
-      <ChoiceGroup label={field.label}>
-        {members.map((member) => (
-          <Chip
-            key={member.id}
-            label={member.displayName}
-            leading={<Avatar member={member} />}
-            selected={value === member.id}
-            onPress={() => onChange(member.id)}
-          />
-        ))}
-        {allowBoth && <Chip label={bothLabel} icon="users" selected={value === BOTH} onPress={() => onChange(BOTH)} />}
-      </ChoiceGroup>
-    </Field>
+    <MemberChoice
+      {...caption}
+      members={members}
+      otherOption={allowBoth ? { value: BOTH, label: bothLabel, icon: 'users' } : undefined}
+      value={value}
+      onChange={onChange}
+    />
   );
 }

@@ -1,4 +1,4 @@
 export { budgetKinds, expenseKind, type Category, type Expense } from './kinds';
 export { readCashFlow, readCategorizedExpenses } from './queries';
 export { getBudgetStatus, type BudgetStatus, type CashFlow } from './rules/cashFlow';
-export { getPayerName } from './rules/labels';
+export { describeSplit, getPayerName } from './rules/labels';

@@ -9,6 +9,7 @@ import { useOpenedLink } from './hooks/useOpenedLink';
 import { useRecoveryForm } from './hooks/useRecoveryForm';
 import { JoinScreen } from './JoinScreen';
 import { RecoverScreen } from './RecoverScreen';
+import { RestoreScreen } from './RestoreScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
 interface FirstRunProps {
@@ -17,7 +18,7 @@ interface FirstRunProps {
 }
 
 export function FirstRun({ farewell, onInvite }: FirstRunProps): ReactElement {
-  const [step, setStep] = useState<'welcome' | 'create' | 'join' | 'recover'>('welcome');
+  const [step, setStep] = useState<'welcome' | 'create' | 'join' | 'recover' | 'restore'>('welcome');
   // The forms are owned here, so that going back keeps their values.
   const createForm = useCreateForm();
   const recoveryForm = useRecoveryForm(usePorts().defaultServerUrl);
@@ -34,12 +35,14 @@ export function FirstRun({ farewell, onInvite }: FirstRunProps): ReactElement {
   if (step === 'create') return <CreateScreen form={createForm} onBack={goBack} />;
   if (step === 'join') return <JoinScreen onBack={goBack} onInvite={onInvite} />;
   if (step === 'recover') return <RecoverScreen form={recoveryForm} onBack={goBack} />;
+  if (step === 'restore') return <RestoreScreen onBack={goBack} />;
   return (
     <WelcomeScreen
       farewell={farewell}
       onCreate={() => setStep('create')}
       onJoin={() => setStep('join')}
       onRecover={() => setStep('recover')}
+      onRestore={() => setStep('restore')}
     />
   );
 }

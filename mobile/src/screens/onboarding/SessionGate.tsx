@@ -13,6 +13,7 @@ import { useSessionUpkeep } from './hooks/useSessionUpkeep';
 import { JoiningScreen } from './JoiningScreen';
 import { KeysMissingScreen } from './KeysMissingScreen';
 import { LaunchFailedScreen } from './LaunchFailedScreen';
+import { RestoringScreen } from './RestoringScreen';
 
 // At any other stage an opened link waits.
 const STAGES_THAT_TAKE_INVITES: readonly SessionState['stage'][] = ['onboarding', 'keysMissing', 'firstSync', 'open'];
@@ -36,6 +37,8 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
         return <KeysMissingScreen />;
       case 'joining':
         return <JoiningScreen problem={state.problem} />;
+      case 'restoring':
+        return <RestoringScreen progress={state.progress} />;
       case 'firstSync':
       case 'open':
         return (

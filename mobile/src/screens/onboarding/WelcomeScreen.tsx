@@ -14,12 +14,15 @@ interface WelcomeScreenProps {
   onCreate: () => void;
   onJoin: () => void;
   onRecover: () => void;
+  onRestore: () => void;
 }
 
 const FAREWELLS: Record<Farewell, string> = {
   removed: 'Your partner stopped sharing the household, so it has been removed from this phone.',
   left: 'You have left the household. Nothing of it remains on this phone.',
   erased: 'Your household has been erased, on this phone and on the server.',
+  restoreFailed:
+    'The restore did not finish, so nothing was added. Check that this phone has enough free space, and try again.',
 };
 
 const PROMISES: readonly { icon: IconName; label: string }[] = [
@@ -28,7 +31,7 @@ const PROMISES: readonly { icon: IconName; label: string }[] = [
   { icon: 'cloud-off', label: 'Works offline' },
 ];
 
-export function WelcomeScreen({ farewell, onCreate, onJoin, onRecover }: WelcomeScreenProps): ReactElement {
+export function WelcomeScreen({ farewell, onCreate, onJoin, onRecover, onRestore }: WelcomeScreenProps): ReactElement {
   const styles = useStyles();
   return (
     <Frame
@@ -36,7 +39,10 @@ export function WelcomeScreen({ farewell, onCreate, onJoin, onRecover }: Welcome
         <>
           <Button label="Create a household" onPress={onCreate} />
           <Button variant="tinted" label="Join with an invite" onPress={onJoin} />
-          <Button variant="plain" label="I already use Twofold" onPress={onRecover} />
+          <View>
+            <Button variant="plain" label="I already use Twofold" onPress={onRecover} />
+            <Button variant="plain" label="Restore an export" onPress={onRestore} />
+          </View>
         </>
       }
     >

@@ -5,6 +5,7 @@ import { PartingButton } from './components/PartingButton';
 import { PeopleCard } from './components/PeopleCard';
 import { RecoveryCard } from './components/RecoveryCard';
 import { SyncCard } from './components/SyncCard';
+import { TransferCard } from './components/TransferCard';
 
 export function SettingsScreen(): ReactElement {
   return (
@@ -12,6 +13,7 @@ export function SettingsScreen(): ReactElement {
       <HouseholdCard />
       <PeopleCard />
       <RecoveryCard />
+      <TransferCard />
       <SyncCard />
       <PartingButton />
     </Screen>

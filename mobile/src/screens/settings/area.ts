@@ -2,6 +2,7 @@ import type { Area } from '../../navigation/area';
 import { isRecoveryCodeSaved } from '../../services/session/recoveryStatus';
 import { InviteScreen } from '../invite/exports';
 import { MovePhoneScreen, ReconnectScreen, RecoveryCodeScreen } from '../recovery/exports';
+import { ExportScreen, ImportScreen } from '../transfer/exports';
 import { CurrencyScreen } from './CurrencyScreen';
 import { HouseholdNameForm } from './HouseholdNameForm';
 import { MemberForm } from './MemberForm';
@@ -17,6 +18,8 @@ declare module '../../navigation/routes' {
     RecoveryCode: undefined;
     MovePhone: undefined;
     Reconnect: undefined;
+    Export: undefined;
+    Import: undefined;
     HouseholdNameForm: undefined;
     MemberForm: { memberId: string };
   }
@@ -36,7 +39,7 @@ export const settingsArea: Area = {
     RecoveryCode: RecoveryCodeScreen,
     MovePhone: MovePhoneScreen,
   },
-  modals: { HouseholdNameForm, MemberForm, Reconnect: ReconnectScreen },
+  modals: { HouseholdNameForm, MemberForm, Reconnect: ReconnectScreen, Export: ExportScreen, Import: ImportScreen },
   kinds: [],
   setupSteps: [
     {

@@ -9,6 +9,7 @@ import type { DeviceAuthentication } from './deviceAuthentication';
 import type { FilePicker } from './filePicker';
 import type { FileSharing } from './fileSharing';
 import type { FileStorage } from './fileStorage';
+import type { FileStreams } from './fileStreams';
 import type { Haptics } from './haptics';
 import type { IncomingShares } from './incomingShares';
 import type { HomeAssistant } from './homeAssistant';
@@ -45,6 +46,7 @@ export interface Ports {
   filePicker: FilePicker;
   fileSharing: FileSharing;
   fileStorage: FileStorage;
+  fileStreams: FileStreams;
   haptics: Haptics;
   incomingShares: IncomingShares;
   homeAssistant: HomeAssistant;

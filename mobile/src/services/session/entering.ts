@@ -1,9 +1,11 @@
 import { isRejected, Rejected, Unreachable } from '../ports/backend';
 import { withAbandoned } from './abandoned';
+import { hasPartner } from './contents';
 import { dropFirstRecords, keepFirstRecords, type Profile } from './firstRecords';
 import { inviteProblemOf, type Invitation, type InviteProblem } from './invitation';
 import { createMembership, newKey, newSeat, type Keyring, type PendingJoin } from './keyring';
 import { createMergedMembership } from './reconnection';
+import type { Residence } from './residence';
 import type { SessionPorts } from './state';
 
 const FALLBACK_CURRENCY = 'EUR';
@@ -47,14 +49,22 @@ export function saveOtherServer({ cryptography }: SessionPorts, keyring: Keyring
   });
 }
 
+/** Rejects with a user-facing message if a join is pending or the phone shares a household. */
+export async function assertCanJoin(keyring: Keyring, residence: Residence | null): Promise<void> {
+  if ((await keyring.read()).joining) throw new Error('This phone is already joining a household.');
+  await residence?.refreshRoster();
+  if (residence && hasPartner(residence.home)) throw new Error('Leave your household or stop sharing it first.');
+}
+
 /** The keys are stored before the server hears of them, so that no kill or lost reply can strand a seat. */
 export async function savePendingJoin(
   { cryptography, storage }: SessionPorts,
   keyring: Keyring,
-  { serverUrl, householdKey, token }: Invitation,
+  { serverUrl, householdKey, token, invitee }: Invitation,
   profile: Profile,
 ): Promise<void> {
   const seat = newSeat(cryptography, serverUrl);
+  if (invitee) seat.memberId = invitee.id;
   await keepFirstRecords(storage, {
     memberId: seat.memberId,
     member: { ...profile, role: 'partner' },

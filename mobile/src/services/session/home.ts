@@ -10,6 +10,9 @@ import { Syncer, type ResendHooks } from '../sync/syncer';
 import { recoveryStatusKind } from './recoveryStatus';
 import { departuresKind, recordRosterChange } from './roster';
 
+/** The kinds that belong to no area. */
+export const SESSION_KINDS: readonly Kind[] = [householdKind, memberKind, departuresKind, recoveryStatusKind];
+
 export type HomePorts = Pick<Ports, 'clock' | 'cryptography' | 'fileStorage' | 'lifecycle' | 'network' | 'storage'>;
 
 export interface HomeAccess {
@@ -38,13 +41,7 @@ export async function openHome(ports: HomePorts, kinds: readonly Kind[], access:
   const { clock, cryptography, lifecycle, network, storage } = ports;
   const { backend, memberId, prepare, resend } = access;
   const cipher = await cryptography.cipherFor(access.householdKey);
-  const replica = await Replica.open(storage, [
-    householdKind,
-    memberKind,
-    departuresKind,
-    recoveryStatusKind,
-    ...kinds,
-  ]);
+  const replica = await Replica.open(storage, [...SESSION_KINDS, ...kinds]);
   const records = new Records(replica, memberId, ports);
   const syncer = await Syncer.open({
     backend,

@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { derivedId } from '../household/household';
+import { derivedId, householdOf } from '../household/household';
 import type { KeyValueStorage } from '../ports/storage';
 import type { Records } from '../store/records';
 
@@ -20,7 +20,7 @@ export type HouseholdSecrets = z.infer<typeof householdSecretsSchema>;
 
 /** Identifies a household across servers and household keys. A server cannot compute it, so it cannot forge a match. */
 export function getHouseholdFingerprint(records: Records): string {
-  return derivedId(records, 'householdFingerprint');
+  return derivedId(records, 'householdFingerprint', householdOf(records).id);
 }
 
 export function createIdentity(records: Records, serverUrl: string): Identity {

@@ -10,9 +10,13 @@ import type { SessionPorts } from './state';
 
 const SEAL_LABEL = 'invite';
 
+const personSchema = z.object({ id: z.string(), displayName: z.string(), color: z.string() });
+
 const contentsSchema = householdSecretsSchema.extend({
   householdName: z.string(),
-  inviter: z.object({ id: z.string(), displayName: z.string(), color: z.string() }),
+  inviter: personSchema,
+  /** The former member whose id the accepting phone takes, and with it their history. Null for a new member. */
+  invitee: personSchema.nullable().default(null),
 });
 
 type InviteContents = z.infer<typeof contentsSchema>;

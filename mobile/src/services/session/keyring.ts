@@ -12,7 +12,7 @@ const KEY_BYTES = 32;
 /** A device key and the one server that it is ever sent to. */
 const seatSchema = z.object({ serverUrl: z.string(), deviceKey: z.string(), memberId: z.string() });
 const sentInviteSchema = z.object({ link: z.string(), expiresAt: z.string() });
-const farewellSchema = z.enum(['removed', 'left', 'erased']);
+const farewellSchema = z.enum(['removed', 'left', 'erased', 'restoreFailed']);
 
 const membershipSchema = seatSchema.extend({
   householdKey: z.string(),

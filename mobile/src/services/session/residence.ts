@@ -70,7 +70,7 @@ export class Residence {
   }
 
   /** Syncs first, so that whoever accepts finds the household there. */
-  async invite(): Promise<SentInvite> {
+  async invite(formerMemberId?: string): Promise<SentInvite> {
     const { records, syncer } = this.home;
     assertSynced(await syncer.sync());
     // If the reply is lost, the server has still replaced the earlier link.
@@ -79,10 +79,17 @@ export class Residence {
       ...this.getSecrets(),
       householdName: householdOf(records).name,
       inviter: peopleFrom(records.all(memberKind), records.memberId, null).me,
+      invitee: records.all(memberKind).find(({ id }) => id === formerMemberId) ?? null,
     });
     await this.registration.amend({ invite });
     await syncer.sync();
     return invite;
+  }
+
+  /** Syncs if someone may have accepted this phone's invite since the last sync. */
+  async refreshRoster(): Promise<void> {
+    const { syncer } = this.home;
+    if (syncer.status.getState().roster?.invite !== 'none') await syncer.sync();
   }
 
   withdrawInvite(): Promise<void> {

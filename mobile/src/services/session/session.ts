@@ -4,8 +4,9 @@ import type { ProjectionRunner } from '../projections/projectionRunner';
 import type { Outcome } from '../sync/syncer';
 import { releaseAbandoned } from './abandoned';
 import { furnish, hasArrived, isVoid, wasMadeHere } from './arrival';
-import { hasPartner, holdsRecords } from './contents';
+import { holdsRecords } from './contents';
 import {
+  assertCanJoin,
   cancelPendingJoin,
   saveNewHousehold,
   saveOtherServer,
@@ -29,6 +30,7 @@ import {
 } from './reconnection';
 import type { RecoveryCredentials } from './recoveryCode';
 import { Residence, type ConfirmLoss } from './residence';
+import { beginRestore, restoreHousehold, type RestoreRequest } from './restoration';
 import type { Module, SessionPorts, SessionState } from './state';
 import { wipePhone } from './wipe';
 
@@ -81,6 +83,19 @@ export class Session {
     });
   }
 
+  /** Rejects if nothing was changed. After a later failure, `state` is onboarding with `restoreFailed`. */
+  restore(request: RestoreRequest): Promise<void> {
+    return this.inTurn(async () => {
+      await beginRestore(this.keyring, this.residence, this.state.getState(), request);
+      this.show({ stage: 'restoring', progress: 0 });
+      await this.closeHome();
+      await Promise.allSettled([
+        restoreHousehold(this.ports, this.keyring, this.modules, request, this.show.bind(this)),
+      ]);
+      await this.resume();
+    });
+  }
+
   /** Mends the address of a household that has never reached its server. */
   changeServer(serverUrl: string): Promise<void> {
     return this.atHome(async () => {
@@ -106,11 +121,7 @@ export class Session {
   join(invitation: Invitation, profile: Profile): Promise<void> {
     if (this.findLocalMemberId(invitation)) return this.rejoin(invitation);
     return this.inTurn(async () => {
-      if ((await this.keyring.read()).joining) throw new Error('This phone is already joining a household.');
-      const home = this.residence?.home;
-      // Someone may have accepted this phone's own invite a moment ago.
-      if (home && home.syncer.status.getState().roster?.invite !== 'none') await home.syncer.sync();
-      if (home && hasPartner(home)) throw new Error('Leave your household or stop sharing it first.');
+      await assertCanJoin(this.keyring, this.residence);
       await savePendingJoin(this.ports, this.keyring, invitation, profile);
       await this.resume();
     });
@@ -132,9 +143,9 @@ export class Session {
     });
   }
 
-  /** Replaces any earlier invite. It stays in `state`, to be shown again. */
-  invite(): Promise<SentInvite> {
-    return this.atHome((residence) => residence.invite());
+  /** Replaces any earlier invite, and stays in `state`. Whoever accepts it becomes `formerMemberId`, if given. */
+  invite(formerMemberId?: string): Promise<SentInvite> {
+    return this.atHome((residence) => residence.invite(formerMemberId));
   }
 
   withdrawInvite(): Promise<void> {

@@ -33,6 +33,8 @@ export type SessionState =
   | { stage: 'keysMissing'; identity: Identity | null }
   /** An accepted invite is on its way to the server, unless `problem` says what stopped it. */
   | { stage: 'joining'; problem: InviteProblem | 'offline' | null }
+  /** An export is being copied in. `progress` is from 0 to 1. */
+  | { stage: 'restoring'; progress: number }
   | { stage: 'firstSync'; home: Home }
   /** The household's record and this member's are in `home`. `recoveryCode` is null unless the server holds it. */
   | { stage: 'open'; home: Home; serverUrl: string; invite: SentInvite | null; recoveryCode: string | null };

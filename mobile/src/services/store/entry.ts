@@ -1,4 +1,4 @@
-import type { Stamp } from '@twofold/protocol';
+import { LIMITS, SEAL_OVERHEAD_BYTES, type Stamp } from '@twofold/protocol';
 import { z } from 'zod';
 
 /** What is sealed inside an envelope. Loose, so that what a newer app adds is carried along. */
@@ -11,6 +11,11 @@ export const contentSchema = z.looseObject({
 });
 
 export type Content = z.infer<typeof contentSchema>;
+
+/** Whether `content` fits the server's limit for one record. */
+export function isSealable(content: Content): boolean {
+  return new TextEncoder().encode(JSON.stringify(content)).length + SEAL_OVERHEAD_BYTES <= LIMITS.sealedRecordBytes;
+}
 
 /** One version of a record, unsealed. */
 export interface Edit extends Stamp {

@@ -1,8 +1,8 @@
-import { ID_PATTERN, LIMITS, SEAL_OVERHEAD_BYTES } from '@twofold/protocol';
+import { ID_PATTERN } from '@twofold/protocol';
 import type { Clock } from '../ports/clock';
 import type { Cryptography } from '../ports/cryptography';
 import type { Unsubscribe } from '../ports/subscription';
-import type { Content, Entry } from './entry';
+import { isSealable, type Content, type Entry } from './entry';
 import { isSeeded, SEEDED_AT, type Kind, type RecordIndex, type Stored } from './kind';
 import type { Replica } from './replica';
 import type { SumIndex } from './sums';
@@ -173,6 +173,5 @@ function assertValidId(id: string): void {
 }
 
 function assertSealable(content: Content): void {
-  const bytes = new TextEncoder().encode(JSON.stringify(content)).length + SEAL_OVERHEAD_BYTES;
-  if (bytes > LIMITS.sealedRecordBytes) throw new Error('This is too long to save. Shorten it and try again.');
+  if (!isSealable(content)) throw new Error('This is too long to save. Shorten it and try again.');
 }

@@ -70,6 +70,18 @@ export class Replica {
     });
   }
 
+  /** Queues `edits` from an export with their stamps unchanged. Those that fail their kind's schema are held. */
+  importEdits(edits: readonly Edit[]): void {
+    this.batch(() => {
+      for (const edit of edits) this.write(this.table(edit.content.kind).check(edit));
+    });
+  }
+
+  /** Every record and tombstone, grouped by kind, including those that this version cannot read. */
+  listEdits(): Edit[] {
+    return this.listEntries().map(({ unsent, held, ...edit }) => edit);
+  }
+
   /** Announces and saves all the edits of `work` as one change. */
   batch<Result>(work: () => Result): Result {
     this.batchDepth++;
@@ -106,10 +118,7 @@ export class Replica {
 
   /** Queues every record and tombstone again, whoever wrote it. */
   async markAllUnsent(): Promise<void> {
-    for (const kindName of [...this.tables.keys(), ...this.unparsed.keys()]) {
-      const entries: Entry[] = [...this.table(kindName).shelf.entries()];
-      for (const entry of entries) this.changeTable(entry).setUnsent(entry, true);
-    }
+    for (const entry of this.listEntries()) this.changeTable(entry).setUnsent(entry, true);
     this.count();
     await this.save();
   }
@@ -134,6 +143,11 @@ export class Replica {
     const lastSave = this.save();
     this.isClosed = true;
     await Promise.allSettled([lastSave]);
+  }
+
+  private listEntries(): Entry[] {
+    const kindNames = [...this.tables.keys(), ...this.unparsed.keys()];
+    return kindNames.flatMap((kindName) => [...this.table(kindName).shelf.entries()]);
   }
 
   private changeTable({ content }: Edit): Table {

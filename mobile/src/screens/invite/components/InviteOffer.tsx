@@ -1,8 +1,9 @@
 import { useMutation } from '@tanstack/react-query';
 import { LIMITS } from '@twofold/protocol';
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Card } from '../../../components/Card';
+import { MemberChoice } from '../../../components/MemberChoice';
 import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { Screen } from '../../../components/Screen';
@@ -22,6 +23,8 @@ const EARLIER_INVITES = {
   unknown: 'Pending, but its link was lost',
 };
 
+const NEW_MEMBER = 'new';
+
 export function InviteOffer({ earlier }: { earlier: keyof typeof EARLIER_INVITES }): ReactElement {
   const { sharing } = usePorts();
   const session = useSession();
@@ -29,21 +32,23 @@ export function InviteOffer({ earlier }: { earlier: keyof typeof EARLIER_INVITES
   const hasNeverSynced = useSyncStatus(({ roster }) => roster === null);
   const confirm = useConfirm();
   const { me, byId } = usePeople();
+  const [inviteeId, setInviteeId] = useState(NEW_MEMBER);
   const invite = useMutation({
-    mutationFn: () => session.invite(),
+    mutationFn: () => session.invite(inviteeId === NEW_MEMBER ? undefined : inviteeId),
     onSuccess: ({ link }) => sharing.shareText(inviteMessage(link)),
   });
-  const formerNames = new Set([...byId.values()].filter(({ id }) => id !== me.id).map((member) => member.displayName));
+  const formerMembers = [...byId.values()].filter(({ id }) => id !== me.id);
 
-  async function create(): Promise<void> {
-    const isWanted =
-      formerNames.size === 0 ||
+  async function createInvite(): Promise<void> {
+    const otherNames = new Set(formerMembers.filter(({ id }) => id !== inviteeId).map((member) => member.displayName));
+    const isConfirmed =
+      otherNames.size === 0 ||
       (await confirm({
         title: 'Share your history too?',
-        message: `Whoever accepts will see everything in this household, including what you shared with ${[...formerNames].join(' and ')}. Delete anything that should stay private first.`,
+        message: `Whoever accepts will see everything in this household, including what you shared with ${[...otherNames].join(' and ')}. Delete anything that should stay private first. To invite ${[...otherNames].join(' or ')} back instead, cancel and choose their name.`,
         confirmLabel: 'Invite anyway',
       }));
-    if (isWanted) invite.mutate();
+    if (isConfirmed) invite.mutate();
   }
 
   return (
@@ -52,11 +57,21 @@ export function InviteOffer({ earlier }: { earlier: keyof typeof EARLIER_INVITES
       footer={
         <>
           {invite.error && <Notice variant="error" message={invite.error.message} />}
-          <Button icon="user-plus" label="Create invite" busy={invite.isPending} onPress={create} />
+          <Button icon="user-plus" label="Create invite" busy={invite.isPending} onPress={createInvite} />
         </>
       }
     >
       <Pair title="Room for one more" status={EARLIER_INVITES[earlier]} />
+      {formerMembers.length > 0 && (
+        <MemberChoice
+          label="Who are you inviting?"
+          hint="Someone who comes back gets their tasks, events and balance back. Someone new starts afresh."
+          members={formerMembers}
+          otherOption={{ value: NEW_MEMBER, label: 'Someone new', icon: 'user-plus' }}
+          value={inviteeId}
+          onChange={setInviteeId}
+        />
+      )}
       {hasNeverSynced && state.stage === 'open' && (
         <ServerCheck serverUrl={state.serverUrl} onChange={(serverUrl) => session.changeServer(serverUrl)} />
       )}

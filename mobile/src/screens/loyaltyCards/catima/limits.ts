@@ -1,20 +1,15 @@
 const MEGABYTE = 1024 * 1024;
 
-/** The zip also holds card images, which are never inflated. */
-export const CATIMA_LIMITS = { zipBytes: 200 * MEGABYTE, csvBytes: 2 * MEGABYTE, cardCount: 2000 } as const;
+export const CATIMA_LIMITS = { csvBytes: 2 * MEGABYTE, cardCount: 2000 } as const;
 
 /** User-facing reasons for rejecting a whole file. */
 export const CATIMA_ERRORS = {
   empty: 'This file is empty. Export your cards from Catima again.',
   notCatima: 'This is not a Catima export: it has no table with “store” and “cardid” columns.',
   notText: 'This is not a Catima export: it is neither a zip nor UTF-8 text.',
-  missingCsv: 'This is not a Catima export: the zip holds no catima.csv.',
-  encrypted: 'This export is protected by a password. Export your cards from Catima again without one.',
-  damagedZip: 'This zip is damaged or incomplete. Export your cards from Catima again.',
   damagedCsv:
     'This file is damaged or incomplete: a quotation mark is not closed. Export your cards from Catima again.',
   newerVersion: 'This export is in a newer Catima format than Twofold can read.',
-  oversizedZip: `This zip is too large: the limit is ${CATIMA_LIMITS.zipBytes / MEGABYTE} MB. Unpack it and choose the catima.csv inside.`,
   oversizedCsv: `This list of cards is too large: the limit is ${CATIMA_LIMITS.csvBytes / MEGABYTE} MB.`,
   tooManyCards: `This export has too many cards: the limit is ${CATIMA_LIMITS.cardCount}.`,
 } as const;

@@ -1,12 +1,10 @@
 import { BOTH } from '../../../services/household/people';
-import { counted } from '../../../utils/text';
 import { MAX_TEXT_LENGTH } from '../../../utils/validation';
 import { loyaltyCardSchema, MAX_NOTE_LENGTH, type LoyaltyCardFields } from '../kinds';
 import { getCardIdentity } from '../rules/cards';
 import { getDefaultColor } from '../rules/colors';
 import { findProgramme } from '../rules/programmes';
 import { convertToSingleLine } from '../rules/scannedCode';
-import { isZip, readArchive } from './archive';
 import { parseBarcode } from './barcode';
 import { parseCardTable, type CatimaRow } from './cardTable';
 import { CATIMA_ERRORS, CATIMA_LIMITS } from './limits';
@@ -32,9 +30,8 @@ export interface CardImport {
   skipped: SkippedCard[];
 }
 
-/** Parses a Catima export, zip or CSV. If the whole file is unusable, throws an error with a user-facing message. */
-export function parseCatimaExport(bytes: Uint8Array, context: DateContext): CardImport {
-  const { csv, imageCount } = isZip(bytes) ? readArchive(bytes) : { csv: bytes, imageCount: 0 };
+/** Parses the CSV of a Catima export. If the whole file is unusable, throws an error with a user-facing message. */
+export function parseCatimaExport(csv: Uint8Array, context: DateContext): CardImport {
   const rows = parseCardTable(decodeCsv(csv));
   const cardsByIdentity = new Map<string, ImportedCard>();
   const skipped: SkippedCard[] = [];
@@ -46,9 +43,6 @@ export function parseCatimaExport(bytes: Uint8Array, context: DateContext): Card
     else if (cardsByIdentity.has(result.identity)) skipped.push({ title, reason: 'It is in the file twice.' });
     else cardsByIdentity.set(result.identity, result);
   });
-  if (imageCount > 0) {
-    skipped.push({ title: counted(imageCount, 'card picture'), reason: 'Pictures are not imported.' });
-  }
   return { cards: [...cardsByIdentity.values()], skipped };
 }
 

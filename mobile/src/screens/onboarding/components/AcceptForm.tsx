@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { ColorField } from '../../../components/form/ColorField';
 import { TextField } from '../../../components/form/TextField';
@@ -7,8 +7,11 @@ import { Notice } from '../../../components/Notice';
 import { useConfirm, type Question } from '../../../context/ConfirmContext';
 import { useSession, useSessionState } from '../../../context/SessionContext';
 import { memberKind } from '../../../services/household/kinds';
+import type { Home } from '../../../services/session/home';
 import type { Invitation } from '../../../services/session/invitation';
 import { memberColors } from '../../../theme';
+import { ExportFlow } from '../../transfer/exports';
+import { useSystemBack } from '../hooks/useSystemBack';
 import { profileSchema } from '../schemas';
 import { InviterCard } from './InviterCard';
 import { StepPage } from './StepPage';
@@ -27,12 +30,19 @@ const REPLACE: Question = {
   destructive: true,
 };
 
+function ExportStep({ home, onBack }: { home: Home; onBack: () => void }): ReactElement {
+  useSystemBack(onBack);
+  return <ExportFlow home={home} onClose={onBack} />;
+}
+
 export function AcceptForm({ invitation, isReplacing, onClose }: AcceptFormProps): ReactElement {
-  const { householdName, inviter } = invitation;
+  const { householdName, inviter, invitee } = invitation;
   const session = useSession();
   const state = useSessionState();
   const confirm = useConfirm();
-  const me = state.stage === 'open' ? state.home.records.get(memberKind, state.home.records.memberId) : undefined;
+  const [isExporting, setIsExporting] = useState(false);
+  const home = state.stage === 'open' ? state.home : undefined;
+  const me = invitee ?? home?.records.get(memberKind, home.records.memberId);
 
   const { control, failure, submit } = useSchemaForm({
     schema: profileSchema,
@@ -41,9 +51,12 @@ export function AcceptForm({ invitation, isReplacing, onClose }: AcceptFormProps
       color: [me?.color, ...memberColors.map(({ value }) => value)].find((color) => color && color !== inviter.color),
     },
     async onSubmit(profile) {
-      if (!isReplacing || (await confirm(REPLACE))) await session.join(invitation, profile);
+      const alternative = home && { label: 'Export first', onPress: () => setIsExporting(true) };
+      if (!isReplacing || (await confirm({ ...REPLACE, alternative }))) await session.join(invitation, profile);
     },
   });
+
+  if (isExporting && home) return <ExportStep home={home} onBack={() => setIsExporting(false)} />;
 
   return (
     <StepPage
@@ -58,6 +71,12 @@ export function AcceptForm({ invitation, isReplacing, onClose }: AcceptFormProps
       }
     >
       <InviterCard invitation={invitation} />
+      {invitee && (
+        <Notice
+          icon="user-check"
+          message={`You come back as ${invitee.displayName}, with your tasks, events and expenses. Not you? Ask for a new invite.`}
+        />
+      )}
       <TextField
         control={control}
         name="displayName"

@@ -8,12 +8,14 @@ import { useSession } from '../../../context/SessionContext';
 import { useHousehold } from '../../../hooks/useHousehold';
 import { usePeople } from '../../../hooks/usePeople';
 import { useSyncStatus } from '../../../hooks/useSyncStatus';
+import { useNavigate } from '../../../navigation/useNavigate';
 import { getDataLossQuestion, getExitQuestion, getMembershipState, type MembershipState } from '../membership';
 
 /** Stop sharing, Leave or Erase household. */
 export function PartingButton(): ReactElement {
   const session = useSession();
   const confirm = useConfirm();
+  const { open } = useNavigate();
   const household = useHousehold();
   const { me, partner } = usePeople();
   const state = useSyncStatus(({ roster }) => getMembershipState(me, roster));
@@ -27,8 +29,11 @@ export function PartingButton(): ReactElement {
   // The state that was asked about is passed in: if the partner leaves meanwhile, Stop sharing must not erase.
   const parting = useMutation({ mutationFn: (asked: MembershipState) => exitActions[asked]() });
 
-  async function askAndPart(): Promise<void> {
-    if (await confirm(question)) parting.mutate(state);
+  async function confirmExit(): Promise<void> {
+    const exportFirst = { label: 'Export first', onPress: () => open({ name: 'Export' }) };
+    // An owner who stops sharing keeps all data.
+    const alternative = state === 'ownerSharing' ? undefined : exportFirst;
+    if (await confirm({ ...question, alternative })) parting.mutate(state);
   }
 
   return (
@@ -38,7 +43,7 @@ export function PartingButton(): ReactElement {
         variant="danger"
         label={question.confirmLabel}
         busy={parting.isPending}
-        onPress={() => void askAndPart()}
+        onPress={() => void confirmExit()}
       />
     </>
   );

@@ -1,0 +1,1 @@
+export { plantKind } from './kinds';

@@ -1,0 +1,54 @@
+import { useEffect, useRef, useState } from 'react';
+import { failureMessage } from '../../../components/form/failureMessage';
+import { usePorts } from '../../../context/PortsContext';
+import type { Home } from '../../../services/session/home';
+import { authenticateForDocuments } from '../../documents/exports';
+import { exportHousehold, type HouseholdExport } from '../exporting/exportHousehold';
+
+interface ExportTask {
+  /** From 0 to 1 while the zip is being written. */
+  progress: number | null;
+  result: HouseholdExport | null;
+  error: string | null;
+  /** Never rejects. */
+  startExport: () => Promise<void>;
+  cancelExport: () => void;
+}
+
+/** Unmounting aborts the export and deletes the zip, which is not encrypted. */
+export function useExport(home: Home): ExportTask {
+  const ports = usePorts();
+  const [progress, setProgress] = useState<number | null>(null);
+  const [result, setResult] = useState<HouseholdExport | null>(null);
+  const [error, setError] = useState<string | null>(null);
+  const controller = useRef<AbortController>(null);
+  useEffect(() => () => controller.current?.abort(), []);
+  useEffect(() => result?.dispose, [result]);
+
+  async function startExport(): Promise<void> {
+    controller.current = new AbortController();
+    const { signal } = controller.current;
+    function onProgress(fraction: number | null): void {
+      if (!signal.aborted) setProgress(fraction);
+    }
+
+    setError(null);
+    try {
+      if (!(await authenticateForDocuments(ports.deviceAuthentication, 'Unlock to export your household'))) return;
+      onProgress(0);
+      const exported = await exportHousehold(home, ports, { onProgress, signal });
+      if (signal.aborted) exported.dispose();
+      else setResult(exported);
+    } catch (cause) {
+      if (!signal.aborted) setError(failureMessage(cause));
+    }
+    onProgress(null);
+  }
+
+  function cancelExport(): void {
+    controller.current?.abort();
+    setProgress(null);
+  }
+
+  return { progress, result, error, startExport, cancelExport };
+}
