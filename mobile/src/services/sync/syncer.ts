@@ -114,11 +114,18 @@ export class Syncer {
   private run(step: () => Promise<void>): Promise<Outcome> {
     return this.enqueue(async () => {
       if (this.isClosed) return 'offline';
+      await this.retryFailedSave();
       const outcome = await this.attempt(step).then((): Outcome => 'synced', outcomeOf);
       this.outcome = outcome;
       this.status.setState(this.summary());
       return outcome;
     });
+  }
+
+  /** Offline, nothing else writes until the next edit. A further failure shows in `isSaveFailing` and blocks no push. */
+  private async retryFailedSave(): Promise<void> {
+    const { replica } = this.parts;
+    if (replica.status.getState().isSaveFailing) await replica.save().catch(() => undefined);
   }
 
   private async attempt(step: () => Promise<void>): Promise<void> {
