@@ -17,6 +17,7 @@ services:
     image: &postgres-image postgres:17
     environment:
       POSTGRES_USER: twofold
+      POSTGRES_INITDB_ARGS: --data-checksums
       POSTGRES_PASSWORD: *password
     volumes: ['database:/var/lib/postgresql/data']
     networks: [storage]

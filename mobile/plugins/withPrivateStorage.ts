@@ -9,7 +9,7 @@ import {
 } from 'expo/config-plugins';
 
 // A ceiling, not a reservation. Android's default of 6 MB would fill within a year or two.
-const DATABASE_MEGABYTES = 1024;
+export const DATABASE_MEGABYTES = 1024;
 
 const ANDROID_9 = '28';
 

@@ -6,7 +6,7 @@ import { inspect } from 'node:util';
 import { afterEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { WebSocketServer } from 'ws';
 import { envelope, listenTo, newKey, outcomeOf, unwatched } from './fixtures';
-import { connectOverHttp } from './httpTransport';
+import { connectOverHttp } from '@twofold/dev/testing/httpTransport';
 
 const [KEY, ID] = [newKey(), randomUUID()];
 const FILE_HEADERS = { 'Content-Type': 'application/octet-stream', 'Content-Length': 3 };

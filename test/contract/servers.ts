@@ -4,7 +4,7 @@ import { MemoryServer } from '@twofold/dev/stand-ins/memoryBackend';
 import { randomUUID } from 'node:crypto';
 import { inject } from 'vitest';
 import { newKey, sealedOf } from './fixtures';
-import { connectOverHttp } from './httpTransport';
+import { connectOverHttp } from '@twofold/dev/testing/httpTransport';
 
 const real = inject('realServer');
 const clock = new ManualClock();

@@ -1,0 +1,4 @@
+export * from './convergence';
+export * from './phone';
+export * from './server';
+export * from './tempDirectory';
