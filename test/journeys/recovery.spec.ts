@@ -1,9 +1,10 @@
 import { documentsSample } from '@twofold/dev/sample/documents';
+import { createRecoveryLink } from '@twofold/mobile/src/services/session/recoveryCode';
 import { expect, test } from '../support';
 import { DocumentsPage } from '../support/documents';
 import { createHousehold, openInvitePage } from '../support/household';
 import { createShoppingSample, ListPage } from '../support/lists';
-import { confirmDialog, getButton, getHeading } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
 import { readDiskWithoutKeys, saveRecoveryCode, scanQrCode, submitRecoveryCode } from '../support/recovery';
 
 const expectToday = (phone) => expect(getHeading(phone, 'Today at home')).toBeVisible();
@@ -30,7 +31,7 @@ test('the QR code moves a member to a new phone with records and files', async (
   await expectItems(phone, 'Milk');
   const expectedFileCount = await new DocumentsPage(partner).countStoredFiles();
   await expect.poll(() => new DocumentsPage(phone).countStoredFiles()).toBe(expectedFileCount);
-  await expect(partner.page.getByText('you can delete Twofold here')).toBeVisible();
+  await expect(getButton(partner, 'Erase this phone’s copy')).toBeVisible();
 });
 
 test('the printed page recovers the household', async ({ phone, newPhone }) => {
@@ -62,6 +63,28 @@ test('a typed code reports a typing error, then no connection, then succeeds', a
   await getButton(replacement, 'Recover my household').click();
   await replacement.openModule('Settings');
   await expect(getButton(replacement, 'Recovery code Saved')).toBeVisible();
+});
+
+test('a recovery link that launches the app prefills the form', async ({ phone, newPhone, stack }) => {
+  await createHousehold(phone);
+  const link = createRecoveryLink({ serverUrl: stack.serverUrl, code: await saveRecoveryCode(phone) });
+  const replacement = await newPhone();
+  await replacement.restart(link);
+  await getButton(replacement, 'Recover my household').click();
+  await expectToday(replacement);
+});
+
+test('uploading to a server that lost the household resends its files', async ({ newCouple, stack }) => {
+  const { owner } = await newCouple({ samples: [documentsSample] });
+  const fileCount = await new DocumentsPage(owner).countStoredFiles();
+  await stack.sql('DELETE FROM devices');
+  await stack.sql('DELETE FROM households');
+  await owner.restart();
+
+  for (const name of ['Reconnect', /^Upload this phone’s copy/, 'Upload household'])
+    await getButton(owner, name).click();
+  await confirmDialog(owner, 'Upload');
+  await expect.poll(() => stack.sql('SELECT FROM uploads WHERE unfinished_since IS NULL')).toHaveLength(fileCount);
 });
 
 test('the code stays hidden when device authentication fails', async ({ phone }) => {
@@ -103,7 +126,10 @@ test('a phone without keys uploads its copy, and the other phone merges into it'
   const [, link] = (await restored.lastSharedText()).split('\n');
 
   await owner.setAirplaneMode(false);
-  await owner.openLink(link);
+  await owner.openModule('Settings');
+  for (const name of [/^Server/, /^Use an invite/]) await getButton(owner, name).click();
+  await getTextbox(owner, 'Invite link').fill(link);
+  await getButton(owner, 'Continue').click();
   await getButton(owner, 'Rejoin and merge').click();
   await expectToday(owner);
   for (const phone of [owner, restored]) await expectItems(phone, 'Milk', 'Bread');

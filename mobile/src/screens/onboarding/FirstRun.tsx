@@ -2,35 +2,31 @@ import { useState, type ReactElement } from 'react';
 import { usePorts } from '../../context/PortsContext';
 import type { InviteLink } from '../../services/session/inviteLink';
 import type { Farewell } from '../../services/session/keyring';
-import { findRecoveryDetails } from '../../services/session/recoveryCode';
+import type { RecoveryCredentials } from '../../services/session/recoveryCode';
 import { CreateScreen } from './CreateScreen';
 import { useCreateForm } from './hooks/useCreateForm';
-import { useOpenedLink } from './hooks/useOpenedLink';
 import { useRecoveryForm } from './hooks/useRecoveryForm';
 import { JoinScreen } from './JoinScreen';
 import { RecoverScreen } from './RecoverScreen';
 import { RestoreScreen } from './RestoreScreen';
 import { WelcomeScreen } from './WelcomeScreen';
 
+type Step = 'welcome' | 'create' | 'join' | 'recover' | 'restore';
+
 interface FirstRunProps {
   farewell: Farewell | null;
+  /** Read once: starts at the recovery step with these values. */
+  recovery: RecoveryCredentials | null;
   onInvite: (link: InviteLink) => void;
 }
 
-export function FirstRun({ farewell, onInvite }: FirstRunProps): ReactElement {
-  const [step, setStep] = useState<'welcome' | 'create' | 'join' | 'recover' | 'restore'>('welcome');
+export function FirstRun({ farewell, recovery, onInvite }: FirstRunProps): ReactElement {
+  const { defaultServerUrl } = usePorts();
+  const [step, setStep] = useState<Step>(recovery ? 'recover' : 'welcome');
   // The forms are owned here, so that going back keeps their values.
   const createForm = useCreateForm();
-  const recoveryForm = useRecoveryForm(usePorts().defaultServerUrl);
+  const recoveryForm = useRecoveryForm(recovery ?? { code: '', serverUrl: defaultServerUrl });
   const goBack = (): void => setStep('welcome');
-
-  // The system camera opens a recovery QR code as a link. Any app can send one, so it is never submitted automatically.
-  useOpenedLink((url) => {
-    const details = findRecoveryDetails(url);
-    if (!details?.serverUrl) return;
-    recoveryForm.reset({ code: details.code, serverUrl: details.serverUrl });
-    setStep('recover');
-  });
 
   if (step === 'create') return <CreateScreen form={createForm} onBack={goBack} />;
   if (step === 'join') return <JoinScreen onBack={goBack} onInvite={onInvite} />;

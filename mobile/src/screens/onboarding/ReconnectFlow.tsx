@@ -18,7 +18,7 @@ export function ReconnectFlow({ reason, onClose }: { reason: ReconnectReason; on
   const { defaultServerUrl } = usePorts();
   const identity = getIdentity(useSessionState());
   const serverUrl = identity?.serverUrl ?? defaultServerUrl;
-  const recoveryForm = useRecoveryForm(serverUrl);
+  const recoveryForm = useRecoveryForm({ code: '', serverUrl });
   const [method, setMethod] = useState<ReconnectMethod | null>(null);
   const [link, setLink] = useState<InviteLink | null>(null);
   const handleBack = (): void => setMethod(null);

@@ -9,6 +9,7 @@ import { AcceptScreen } from './AcceptScreen';
 import { FirstRun } from './FirstRun';
 import { FirstSyncScreen } from './FirstSyncScreen';
 import { useOpenedInvite } from './hooks/useOpenedInvite';
+import { useOpenedRecoveryLink } from './hooks/useOpenedRecoveryLink';
 import { useSessionUpkeep } from './hooks/useSessionUpkeep';
 import { JoiningScreen } from './JoiningScreen';
 import { KeysMissingScreen } from './KeysMissingScreen';
@@ -23,6 +24,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
   useSessionUpkeep();
   const state = useSessionState();
   const [link, setLink] = useOpenedInvite();
+  const recovery = useOpenedRecoveryLink();
   const isAccepting = link !== null && STAGES_THAT_TAKE_INVITES.includes(state.stage);
 
   function stageScreen(): ReactElement {
@@ -32,7 +34,7 @@ export function SessionGate({ children }: { children: ReactNode }): ReactElement
       case 'failed':
         return <LaunchFailedScreen error={state.error} />;
       case 'onboarding':
-        return <FirstRun farewell={state.farewell} onInvite={setLink} />;
+        return <FirstRun key={recovery?.code} farewell={state.farewell} recovery={recovery} onInvite={setLink} />;
       case 'keysMissing':
         return <KeysMissingScreen />;
       case 'joining':

@@ -13,12 +13,16 @@ import { createRecoveryLink } from '../../services/session/recoveryCode';
 import { counted } from '../../utils/text';
 import { CodeGroups } from './components/CodeGroups';
 import { RevealButton } from './components/RevealButton';
+import { SignedOutPage } from './components/SignedOutPage';
 import { useRevealedCode } from './hooks/useRevealedCode';
 
 export function MovePhoneScreen(): ReactElement {
   const code = useRevealedCode();
   const [isTextShown, setIsTextShown] = useState(false);
+  const isUnauthorized = useSyncStatus(({ outcome }) => outcome === 'unauthorized');
+  const [wasAuthorized] = useState(!isUnauthorized);
   const { credentials } = code;
+  if (isUnauthorized) return <SignedOutPage hasMoved={wasAuthorized} />;
 
   return (
     <Screen
@@ -60,7 +64,6 @@ export function MovePhoneScreen(): ReactElement {
 function MoveStatus(): ReactElement {
   const { syncNow, isSyncing } = useSyncNow();
   const unsentCount = useSyncStatus(({ unsent }) => unsent) + useFilesStatus(({ toUpload }) => toUpload);
-  const isUnauthorized = useSyncStatus(({ outcome }) => outcome === 'unauthorized');
 
   if (unsentCount > 0) {
     return (
@@ -71,8 +74,5 @@ function MoveStatus(): ReactElement {
       />
     );
   }
-  const message = isUnauthorized
-    ? 'This phone is signed out. Once the new one shows your household, you can delete Twofold here.'
-    : 'Everything on this phone has synced.';
-  return <Notice variant="success" message={message} />;
+  return <Notice variant="success" message="Everything on this phone has synced." />;
 }

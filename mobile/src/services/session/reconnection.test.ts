@@ -88,6 +88,14 @@ describe('recovery on a new phone', () => {
     await expectConvergence(['Default', 'Milk', 'Unsent']);
   });
 
+  it('lets only the previous phone erase its copy locally', async () => {
+    const newPhone = new SessionPhone(server);
+    await recover(newPhone);
+    await partner.session.syncOnce();
+    for (const phone of [partner, newPhone]) await phone.session.startAfresh();
+    expect([partner.state.stage, await newPhone.session.syncOnce()]).toEqual(['onboarding', 'synced']);
+  });
+
   it('withdraws the invite that only the previous phone holds', async () => {
     await owner.session.stopSharing();
     const [link, newPhone] = [await owner.invite(), new SessionPhone(server)];

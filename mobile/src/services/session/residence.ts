@@ -112,13 +112,11 @@ export class Residence {
     recordRosterChange(records, previous, { members: [{ id: records.memberId, role: 'owner' }], invite: 'none' });
   }
 
-  /** The code is saved before it is sent, because after a lost response the server has already replaced the last one. */
   async createRecoveryCode(): Promise<string> {
     assertSynced(await this.home.syncer.sync());
     const code = generateRecoveryCode(this.ports.cryptography);
     setRecoveryCodeSaved(this.home.records, false);
     await this.home.replica.save();
-    await this.registration.amend({ recovery: { code, isRegistered: false } });
     await this.registerRecoveryCode(code);
     return code;
   }
@@ -179,6 +177,9 @@ export class Residence {
   }
 
   private async registerRecoveryCode(code: string): Promise<void> {
+    // Saved first, because after a lost response the server has already replaced the previous code. It also stops a
+    // retry early while the keychain fails, whose own sync would otherwise trigger the next retry.
+    await this.registration.amend({ recovery: { code, isRegistered: false } });
     const client = await createRecoveryClient(this.backend, this.ports.cryptography, code);
     await client.storeEntry({ ...this.getSecrets(), memberId: this.membership.memberId });
     // Until `head` includes the entry's commit, a restore could lose the entry undetected.

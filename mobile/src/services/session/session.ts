@@ -191,11 +191,12 @@ export class Session {
     });
   }
 
-  /** Clears a phone whose household cannot be opened, and tells no server. Ask first. */
+  /** Wipes a phone whose household cannot be opened or whose key is rejected, without a server call. Confirm first. */
   startAfresh(): Promise<void> {
     return this.inTurn(async () => {
       const { stage } = this.state.getState();
-      if (stage === 'keysMissing' || stage === 'firstSync') await this.wipe(null);
+      const isKeyRejected = this.residence?.home.syncer.status.getState().outcome === 'unauthorized';
+      if (stage === 'keysMissing' || stage === 'firstSync' || isKeyRejected) await this.wipe(null);
     });
   }
 

@@ -5,6 +5,7 @@ import { Notice } from '../../../components/Notice';
 import { Row } from '../../../components/Row';
 import { useSessionState } from '../../../context/SessionContext';
 import type { IconName } from '../../../theme';
+import { EraseCopyButton } from './EraseCopyButton';
 import { ReclaimButton } from './ReclaimButton';
 import { StepPage } from './StepPage';
 
@@ -45,10 +46,12 @@ const OPTIONS: readonly { method: ReconnectMethod; icon: IconName; title: string
 export function ReconnectOptions({ reason, hasLocalData, onSelect, onBack }: ReconnectOptionsProps): ReactElement {
   const state = useSessionState();
   const options = OPTIONS.filter(({ method }) => hasLocalData || method !== 'register');
-  const footer =
-    reason === 'unauthorized' && state.stage === 'open' && state.recoveryCode ? (
-      <ReclaimButton serverUrl={state.serverUrl} code={state.recoveryCode} />
-    ) : null;
+  const footer = reason === 'unauthorized' && state.stage === 'open' && (
+    <>
+      {state.recoveryCode !== null && <ReclaimButton serverUrl={state.serverUrl} code={state.recoveryCode} />}
+      <EraseCopyButton />
+    </>
+  );
 
   return (
     <StepPage {...HEADINGS[reason]} onBack={onBack} footer={footer}>

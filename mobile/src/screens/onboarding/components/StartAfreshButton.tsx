@@ -3,15 +3,15 @@ import { Button } from '../../../components/Button';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { useSession } from '../../../context/SessionContext';
 
-/** The way out of a household that will not open. `loss` says what goes with it. */
-export function StartAfreshButton({ loss }: { loss: string }): ReactElement {
+/** Wipes the phone after a confirmation whose message is `loss`. */
+export function StartAfreshButton({ label = 'Start afresh', loss }: { label?: string; loss: string }): ReactElement {
   const session = useSession();
   const confirm = useConfirm();
 
   async function startAfresh(): Promise<void> {
-    const question = { title: 'Start afresh?', message: loss, confirmLabel: 'Erase and start afresh' };
+    const question = { title: `${label}?`, message: loss, confirmLabel: 'Erase and start afresh' };
     if (await confirm({ ...question, destructive: true })) await session.startAfresh();
   }
 
-  return <Button variant="plain" label="Start afresh" onPress={startAfresh} />;
+  return <Button variant="plain" label={label} onPress={startAfresh} />;
 }

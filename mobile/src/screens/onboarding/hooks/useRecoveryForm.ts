@@ -6,11 +6,11 @@ import { recoverySchema } from '../schemas';
 
 export type RecoveryForm = SchemaForm<RecoveryCredentials, RecoveryCredentials>;
 
-export function useRecoveryForm(defaultServerUrl: string): RecoveryForm {
+export function useRecoveryForm(defaults: RecoveryCredentials): RecoveryForm {
   const session = useSession();
   return useSchemaForm<RecoveryCredentials, RecoveryCredentials>({
     schema: recoverySchema,
-    defaults: { code: '', serverUrl: defaultServerUrl },
+    defaults,
     async onSubmit(credentials) {
       const problem = await session.recover(credentials);
       if (problem) throw new Error(RECOVERY_PROBLEM_MESSAGES[problem]);
