@@ -35,6 +35,7 @@ import { openSettingsApp } from './stand-ins/browser/settingsApp';
 import { browserSharing } from './stand-ins/browser/sharing';
 import { browserStorage } from './stand-ins/browser/storage';
 import { createBrowserTextRecognizer } from './stand-ins/browser/textRecognizer';
+import { createBrowserVoice } from './stand-ins/browser/voice';
 import { browserWakeLock } from './stand-ins/browser/wakeLock';
 import { createBrowserWebClient } from './stand-ins/browser/webClient';
 import { createBrowserWidgets, registerBrowserWidgetTasks } from './stand-ins/browser/widgets';
@@ -74,6 +75,7 @@ function standInsFor(device: Device): Ports {
     sharing: browserSharing(device),
     storage: browserStorage(device),
     textRecognizer: createBrowserTextRecognizer(device),
+    voice: createBrowserVoice(device),
     wakeLock: browserWakeLock(device),
     webClient: createBrowserWebClient(device),
     widgets: createBrowserWidgets(device),

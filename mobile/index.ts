@@ -33,6 +33,7 @@ import { screenProtection } from './adapters/screenProtection';
 import { sharing } from './adapters/sharing';
 import { openStorage } from './adapters/storage';
 import { textRecognizer } from './adapters/textRecognizer';
+import { createVoice } from './adapters/voice';
 import { wakeLock } from './adapters/wakeLock';
 import { createWidgets } from './adapters/widgets';
 import { registerAndroidWidgetTasks } from './adapters/widgets/androidTasks';
@@ -72,6 +73,7 @@ const ports: Ports = {
   sharing,
   storage: openStorage(),
   textRecognizer,
+  voice: createVoice(),
   wakeLock,
   webClient: expoWebClient,
   widgets: createWidgets(clock),

@@ -7,6 +7,7 @@ import { MemoryFileStorage } from '../stand-ins/memoryFileStorage';
 import { MemoryKeychain } from '../stand-ins/memoryKeychain';
 import { MemoryNotifications } from '../stand-ins/memoryNotifications';
 import { MemoryStorage } from '../stand-ins/memoryStorage';
+import { MemoryVoice } from '../stand-ins/memoryVoice';
 import { MemoryWidgets } from '../stand-ins/memoryWidgets';
 import { webCryptography } from '../stand-ins/webCryptography';
 
@@ -21,12 +22,14 @@ export interface MemoryPorts extends Pick<Ports, 'connectBackend' | 'cryptograph
   network: ManualNetwork;
   notifications: MemoryNotifications;
   storage: MemoryStorage;
+  voice: MemoryVoice;
   widgets: MemoryWidgets;
 }
 
 /** One phone without a screen. Opening the app on the same ports again is a relaunch. */
 export function memoryPorts(server: Pick<MemoryServer, 'connect'>): MemoryPorts {
   const faults = new Faults();
+  const lifecycle = new ManualLifecycle();
   const network = new ManualNetwork();
   network.onChange((isConnected) => faults.set(isConnected ? {} : { error: 'unreachable' }));
 
@@ -38,11 +41,12 @@ export function memoryPorts(server: Pick<MemoryServer, 'connect'>): MemoryPorts 
     faults,
     fileStorage: new MemoryFileStorage(),
     keychain: new MemoryKeychain(),
-    lifecycle: new ManualLifecycle(),
+    lifecycle,
     network,
     notifications: new MemoryNotifications(),
     region: { locale: 'en-GB', country: 'DE', currency: 'EUR' },
     storage: new MemoryStorage(),
+    voice: new MemoryVoice(lifecycle),
     widgets: new MemoryWidgets(),
   };
 }

@@ -1,6 +1,7 @@
 import { Directory, File, Paths } from 'expo-file-system';
 import { Image } from 'expo-image';
 import type { FileStorage } from '../src/services/ports/fileStorage';
+import { deleteIfExists, runAsync } from './fileOperations';
 import { deleteTemporaryFiles } from './temporaryFiles';
 import { writeWhole } from './writeWhole';
 
@@ -48,13 +49,4 @@ export function openFileStorage(): FileStorage {
       await Image.clearDiskCache();
     },
   };
-}
-
-function deleteIfExists(entry: File | Directory): void {
-  if (entry.exists) entry.delete();
-}
-
-/** Much of expo-file-system is synchronous. This converts an exception from `call` into a rejection. */
-function runAsync<Result>(call: () => Result): Promise<Result> {
-  return Promise.resolve().then(call);
 }

@@ -7,6 +7,7 @@ import { withoutMetrics } from './withoutMetrics';
 import { withoutPush } from './withoutPush';
 import { withPrivateStorage } from './withPrivateStorage';
 import { withUniqueAppGroups } from './withUniqueAppGroups';
+import { withVoice } from './withVoice';
 
 /** Stays first in app.json: Expo runs the first plugin's changes last, and several of these undo what libraries add. */
 const withTwofold: ConfigPlugin = (config) =>
@@ -19,6 +20,7 @@ const withTwofold: ConfigPlugin = (config) =>
     withoutPush,
     withPrivateStorage,
     withUniqueAppGroups,
+    withVoice,
   ]);
 
 export default withTwofold;

@@ -3,6 +3,8 @@ import { readSoonestPinned } from '../screens/specialDays/exports';
 import type { AppLink, AppLinkName } from '../services/links/appLinks';
 import type { Records } from '../services/store/records';
 import { getMonth, type PlainDate } from '../utils/dates';
+import { collapseWhitespace } from '../utils/text';
+import { MAX_TEXT_LENGTH } from '../utils/validation';
 import type { Destination } from './routes';
 
 interface LinkContext {
@@ -14,7 +16,11 @@ interface LinkContext {
 const RESOLVERS: Record<AppLinkName, (context: LinkContext) => Destination> = {
   today: () => ({ name: 'Today' }),
   shopping: ({ records }) => ({ name: 'List', params: { listId: shoppingListId(records) } }),
-  'add-item': ({ records }) => ({ name: 'List', params: { listId: shoppingListId(records), startTyping: true } }),
+  'add-item'({ records, query }) {
+    // One bounded line, so that a link cannot hide further items below the visible part of the field.
+    const draftText = collapseWhitespace(query.get('text') ?? '').slice(0, MAX_TEXT_LENGTH);
+    return { name: 'List', params: { listId: shoppingListId(records), startTyping: true, draftText } };
+  },
   tasks: () => ({ name: 'Tasks', params: {} }),
   'add-task': () => ({ name: 'TaskForm' }),
   countdown({ records, today }) {

@@ -3,6 +3,7 @@ import type { People } from '../services/household/people';
 import type { ReminderSource } from '../services/reminders/reminder';
 import type { Kind } from '../services/store/kind';
 import type { Records } from '../services/store/records';
+import type { VoiceTarget } from '../services/voice/target';
 import type { WidgetSource } from '../services/widgets/content';
 import type { IconName } from '../theme/icons';
 import type { Destination, PlainRouteName, Screens } from './routes';
@@ -52,6 +53,7 @@ export interface Area {
   /** Renders a `TodayCard`, or null while the household has never used the area. */
   DashboardCard?: ComponentType;
   getReminders?: ReminderSource;
+  voiceTarget?: VoiceTarget;
   /** The content of the widget that `WIDGET_CATALOG` assigns to this area. */
   getWidgetBody?: WidgetSource;
   /** The modal that opens a link or text shared by another app. */

@@ -9,6 +9,11 @@ export function fold(text: string): string {
     .trim();
 }
 
+/** Trims `text` and replaces each run of whitespace, line breaks included, with one space. */
+export function collapseWhitespace(text: string): string {
+  return text.replace(/\s+/g, ' ').trim();
+}
+
 /** "1 day", "2 days". */
 export function counted(count: number, singular: string, plural = `${singular}s`): string {
   return `${count} ${count === 1 ? singular : plural}`;

@@ -53,7 +53,7 @@ function OpenList({ list, params }: { list: List; params: Routes['List'] }): Rea
       title={list.name}
       scroll={false}
       actions={<ListMenu list={list} items={items} />}
-      footer={<QuickAdd listId={list.id} field={field} onAdded={handleAdded} />}
+      footer={<QuickAdd params={params} field={field} onAdded={handleAdded} />}
     >
       <ListProgress list={list} items={items} />
       {items.length > 0 ? (

@@ -1,5 +1,6 @@
 import type { Area, Shortcut } from '../../navigation/area';
 import { seedShoppingList, shoppingListId } from './edits/lists';
+import { removeRedundantSpokenItems, shoppingVoiceTarget } from './edits/voice';
 import { listItemKind, listsKinds, pastItemKind } from './kinds';
 import { ListForm } from './ListForm';
 import { ListItemForm } from './ListItemForm';
@@ -9,7 +10,7 @@ import { ListsScreen } from './ListsScreen';
 declare module '../../navigation/routes' {
   interface Routes {
     Lists: undefined;
-    List: { listId: string; startTyping?: boolean; highlightId?: string };
+    List: { listId: string; startTyping?: boolean; draftText?: string; highlightId?: string };
     ListForm: { listId: string } | undefined;
     ListItemForm: { itemId: string };
   }
@@ -29,6 +30,8 @@ export const listsArea: Area = {
   modals: { ListForm, ListItemForm },
   kinds: listsKinds,
   seed: seedShoppingList,
+  onSynced: removeRedundantSpokenItems,
+  voiceTarget: shoppingVoiceTarget,
   quickActions: [{ label: 'Add to list', icon: 'plus', destination: addToShopping, isFeatured: true }],
   setupSteps: [
     {

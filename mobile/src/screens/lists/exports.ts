@@ -1,4 +1,4 @@
-export { addEntries, addToShoppingOnce, undoAdditions } from './edits/adding';
+export { addEntries, undoAdditions } from './edits/adding';
 export { readItems, readOpenShopping, shoppingListId } from './edits/lists';
 export { aisleChoiceKind, listItemKind, pastItemKind, type ListItem } from './kinds';
 export { aisleFinder, AISLES } from './rules/aisles';

@@ -27,6 +27,7 @@ import type { ScreenProtection } from './screenProtection';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
 import type { TextRecognizer } from './textRecognizer';
+import type { Voice } from './voice';
 import type { WakeLock } from './wakeLock';
 import type { WebClient } from './webClient';
 import type { Widgets } from './widgets';
@@ -64,6 +65,7 @@ export interface Ports {
   sharing: Sharing;
   storage: KeyValueStorage;
   textRecognizer: TextRecognizer;
+  voice: Voice;
   wakeLock: WakeLock;
   webClient: WebClient;
   widgets: Widgets;

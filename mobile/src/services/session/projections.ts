@@ -1,5 +1,6 @@
 import { ProjectionRunner, type Projection } from '../projections/projectionRunner';
 import { createReminderProjection } from '../reminders/reconciler';
+import { createVoiceProjections } from '../voice/projections';
 import { createWidgetProjection } from '../widgets/projection';
 import type { Home } from './home';
 import type { Module, SessionPorts } from './state';
@@ -8,6 +9,7 @@ import type { Module, SessionPorts } from './state';
 export function startProjections(home: Home, ports: SessionPorts, modules: readonly Module[]): ProjectionRunner[] {
   const projections: Projection[] = [
     createReminderProjection(ports, modules),
+    ...createVoiceProjections(home, ports, modules),
     createWidgetProjection(ports, modules, home.syncer),
   ];
   return projections.map((projection) => new ProjectionRunner(projection, home, ports));

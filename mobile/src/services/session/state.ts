@@ -2,6 +2,7 @@ import type { Ports } from '../ports';
 import type { ReminderSource } from '../reminders/reminder';
 import type { Kind } from '../store/kind';
 import type { Records } from '../store/records';
+import type { VoiceTarget } from '../voice/target';
 import type { WidgetSource } from '../widgets/content';
 import type { Home, HomePorts } from './home';
 import type { Identity } from './identity';
@@ -9,7 +10,7 @@ import type { InviteProblem } from './invitation';
 import type { Farewell, SentInvite } from './keyring';
 
 export type SessionPorts = HomePorts &
-  Pick<Ports, 'connectBackend' | 'fileStorage' | 'keychain' | 'region' | 'widgets'> & {
+  Pick<Ports, 'connectBackend' | 'fileStorage' | 'keychain' | 'region' | 'voice' | 'widgets'> & {
     notifications: Omit<Ports['notifications'], 'onTap'>;
   };
 
@@ -21,6 +22,7 @@ export interface Module {
   seed?: (records: Records) => void;
   onSynced?: (records: Records, syncedAt: number) => void;
   getReminders?: ReminderSource;
+  voiceTarget?: VoiceTarget;
   getWidgetBody?: WidgetSource;
 }
 

@@ -12,6 +12,7 @@ const CLEAN_UPS: readonly ((ports: SessionPorts) => Promise<void>)[] = [
   ({ storage }) => clearStorage(storage),
   ({ fileStorage }) => fileStorage.removeAll(),
   ({ notifications }) => notifications.clearReminders(),
+  ({ voice }) => voice.clear(),
   ({ widgets }) => widgets.clear(),
 ];
 

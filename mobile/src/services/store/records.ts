@@ -83,9 +83,10 @@ export class Records {
     if (!entry?.deleted) this.revise(kind, id, { fields: { ...entry?.content.fields, ...kind.schema.parse(draft) } });
   }
 
-  /** Creates what the app makes by itself, unless that id has ever been used. */
-  seed<Draft>(kind: Kind<object, Draft>, id: string, draft: NoInfer<Draft>): void {
-    if (!this.entry(kind, id)) this.revise(kind, id, { fields: kind.schema.parse(draft), updatedAt: SEEDED_AT });
+  /** Creates a record that loses to any member's edit. A no-op if `id` has ever been used. */
+  seed<Draft>(kind: Kind<object, Draft>, id: string, draft: NoInfer<Draft>, { createdAt = SEEDED_AT } = {}): void {
+    if (this.entry(kind, id)) return;
+    this.revise(kind, id, { fields: kind.schema.parse(draft), updatedAt: SEEDED_AT, createdAt });
   }
 
   /** Like `seed`, but also overwrites a record that no member has edited. A concurrent real edit still wins. */

@@ -4,12 +4,13 @@ import { Field } from '../../../components/form/Field';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
+import type { Routes } from '../../../navigation/routes';
 import { themedStyles } from '../../../theme';
 import { useQuickAdd } from '../hooks/useQuickAdd';
 import { Suggestions } from './Suggestions';
 
 interface QuickAddProps {
-  listId: string;
+  params: Routes['List'];
   field: RefObject<TextInput | null>;
   onAdded: (itemId: string) => void;
 }
@@ -17,13 +18,19 @@ interface QuickAddProps {
 const MAX_LINES_SHOWN = 4;
 const CHARACTERS_A_LINE = 26;
 
-export function QuickAdd({ listId, field, onAdded }: QuickAddProps): ReactElement {
+export function QuickAdd({ params, field, onAdded }: QuickAddProps): ReactElement {
+  const { listId } = params;
   const styles = useStyles();
-  const { text, problem, type, submit, add } = useQuickAdd(listId, (itemId) => {
+  const { text, problem, type, submit, add, appendLine } = useQuickAdd(listId, (itemId) => {
     field.current?.focus();
     onAdded(itemId);
   });
   useDiscardGuard(text.trim() !== '');
+
+  // Depends on `params`, which is a new object on each visit, so that the same link also works a second time.
+  useEffect(() => {
+    if (params.draftText) appendLine(params.draftText);
+  }, [params, appendLine]);
 
   // Not ended by a blur, which can come between pressing a suggestion and letting go of it.
   const [isTyping, setIsTyping] = useState(false);

@@ -5,7 +5,7 @@ import type { Entry } from '../rules/entry';
 import { keyOf } from '../rules/names';
 import { findReuse, type Addition } from '../rules/reuse';
 import { forgetUse, rememberUse } from './history';
-import { readItems, shoppingListId } from './lists';
+import { readItems } from './lists';
 
 /** `id` is used if the entry becomes a new item. It must be unused, and defaults to a random id. */
 type NewEntry = Entry & { id?: string };
@@ -51,18 +51,5 @@ export function undoAdditions(records: Records, additions: readonly Addition[]):
       const { quantity, checked, checkedBy } = before;
       records.update(listItemKind, after.id, checked ? { quantity, checked, checkedBy } : { quantity });
     }
-  });
-}
-
-/**
- * Adds to Shopping what may already have been sent under `id` from outside the app. It appears once, and it is
- * seeded, so that whatever the partner has done to it meanwhile wins.
- */
-export function addToShoppingOnce(records: Records, id: string, entry: Entry): void {
-  if (records.get(listItemKind, id) || records.isDeleted(listItemKind, id)) return;
-  const listId = shoppingListId(records);
-  records.batch(() => {
-    records.seed(listItemKind, id, { ...entry, listId, order: orderAfter(readItems(records, listId)) });
-    rememberUse(records, entry.text, listId);
   });
 }

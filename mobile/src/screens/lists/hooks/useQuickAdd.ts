@@ -1,4 +1,4 @@
-import { useState } from 'react';
+import { useCallback, useState } from 'react';
 import { useToast } from '../../../context/ToastContext';
 import { useRecords } from '../../../hooks/useRecords';
 import { addEntries, undoAdditions } from '../edits/adding';
@@ -13,12 +13,21 @@ interface QuickAdd {
   submit: () => void;
   /** Adds these in place of what is typed. */
   add: (entries: readonly Entry[]) => void;
+  /** Appends `line` to the field's text, unless the text already has that line. */
+  appendLine: (line: string) => void;
 }
 
 export function useQuickAdd(listId: string, onAdded: (itemId: string) => void): QuickAdd {
   const records = useRecords();
   const toast = useToast();
   const [{ text, problem }, setField] = useState<{ text: string; problem?: string }>({ text: '' });
+
+  const appendLine = useCallback((line: string) => {
+    setField((field) => {
+      const lines = field.text.split('\n').filter(Boolean);
+      return lines.includes(line) ? field : { text: [...lines, line].join('\n') };
+    });
+  }, []);
 
   function add(entries: readonly Entry[]): void {
     const additions = addEntries(records, listId, entries);
@@ -36,5 +45,12 @@ export function useQuickAdd(listId: string, onAdded: (itemId: string) => void): 
     else setField({ text, problem: reading.problem });
   }
 
-  return { text, problem, type: (next) => (isReturn(text, next) ? submit() : setField({ text: next })), submit, add };
+  return {
+    text,
+    problem,
+    type: (next) => (isReturn(text, next) ? submit() : setField({ text: next })),
+    submit,
+    add,
+    appendLine,
+  };
 }

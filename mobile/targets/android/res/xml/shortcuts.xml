@@ -40,4 +40,14 @@
       android:targetClass="app.twofold.system.ShortcutActivity"
       android:targetPackage="${applicationId}" />
   </shortcut>
+  <capability android:name="actions.intent.UPDATE_ITEM_LIST">
+    <intent
+      android:action="android.intent.action.VIEW"
+      android:targetClass="app.twofold.system.VoiceActivity"
+      android:targetPackage="${applicationId}">
+      <parameter
+        android:name="itemList.itemListElement.name"
+        android:key="itemName" />
+    </intent>
+  </capability>
 </shortcuts>
