@@ -9,7 +9,9 @@ const getCheckbox = ({ page }, name) => page.getByRole('checkbox', { name, exact
 const getRadio = ({ page }, name) => page.getByRole('radio', { name, exact: true });
 const getSwitch = ({ page }, name) => page.getByRole('switch', { name });
 const openTasks = (...phones) => Promise.all(phones.map((phone) => phone.openModule('Tasks')));
-const getReminderTitles = async (phone) => (await phone.get(scheduledReminders)).map(({ title }) => title);
+const getReminderTitles = async (phone) => [
+  ...new Set((await phone.get(scheduledReminders)).map(({ title }) => title)),
+];
 
 test('completing a task that takes turns moves it and its reminder to the partner', async ({ newCouple }) => {
   const { owner, partner } = await newCouple({ now: WEDNESDAY });

@@ -14,6 +14,7 @@ import { createAnchoredRule, type RecurrenceRule, type RepeatFrequency } from '.
 // matches nothing. This expansion visits only the periods inside the range. Its tests compare it with rrule.
 
 const HOUR_MS = 60 * MINUTE_MS;
+const MAX_DATE = '9999-12-31';
 
 /** The days, weeks, months or years of a series. Period 0 contains its start. */
 interface Periods {
@@ -129,15 +130,18 @@ export function* expandRule(rule: RecurrenceRule, start: LocalDateTime, range: D
   }
 }
 
-/** The first date later than `afterDate` in a series that starts on `anchorDate`. See `createAnchoredRule`. */
+/**
+ * The first date later than `afterDate` in a series that starts on `anchorDate`, or null if there is none before
+ * `MAX_DATE`. See `createAnchoredRule`.
+ */
 export function getNextOccurrenceDate(
   frequency: RepeatFrequency,
   anchorDate: PlainDate,
   afterDate: PlainDate,
-): PlainDate {
-  if (anchorDate > afterDate) return anchorDate;
-  const range = { from: addDays(afterDate, 1), toExclusive: addDays(afterDate, 368) };
-  const [next] = expandRule(createAnchoredRule(frequency, anchorDate), createLocalDateTime(anchorDate), range);
-  if (!next) throw new Error(`No ${frequency} occurrence of anchorDate ${anchorDate} within a year of ${afterDate}`);
-  return getDatePart(next);
+  interval = 1,
+): PlainDate | null {
+  const rule = { ...createAnchoredRule(frequency, anchorDate), interval };
+  const range = { from: addDays(afterDate, 1), toExclusive: MAX_DATE };
+  const [next] = expandRule(rule, createLocalDateTime(anchorDate), range);
+  return next ? getDatePart(next) : null;
 }

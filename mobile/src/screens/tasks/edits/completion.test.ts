@@ -101,6 +101,19 @@ describe('concurrent completion', () => {
     expect(countTasks(owner)).toEqual({ done: 2, open: 1 });
   });
 
+  it.each([
+    ['tick', { done: 1, open: 1 }],
+    ['edit', { done: 0, open: 1 }],
+  ])('leaves one open instance when the %s is the later of a concurrent tick and edit', (laterAction, expected) => {
+    const id = createTask();
+    if (laterAction === 'edit') tickTask(owner, id);
+    clock.advance(1000);
+    partner.update(taskKind, id, { title: 'Glass' });
+    if (laterAction === 'tick') tickTask(owner, id);
+    sync();
+    expect([owner, partner].map(countTasks)).toEqual([expected, expected]);
+  });
+
   it('never ends the series, in any order of ticks, unticks and syncs', async () => {
     const steps = fc.array(fc.tuple(fc.boolean(), fc.constantFrom('tick', 'untick', 'sync')), {
       minLength: 6,
@@ -191,6 +204,16 @@ describe('deletion', () => {
     tickTask(owner, id);
     deleteTask(owner, id);
     expect(countTasks(owner)).toEqual({ done: 0, open: 1 });
+  });
+
+  it('does not duplicate the series when a past instance whose successor was deleted is completed again', () => {
+    const firstId = createTask();
+    const second = tickTask(owner, firstId);
+    const fourth = tickTask(owner, tickTask(owner, second.id).id);
+    deleteTask(owner, second.id);
+    untickTask(owner, firstId);
+    tickTask(owner, firstId);
+    expect(getOpenTasks(owner)).toEqual([fourth]);
   });
 
   it('continues the series after an undo', () => {

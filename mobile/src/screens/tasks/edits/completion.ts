@@ -2,7 +2,8 @@ import type { AreaContext } from '../../../services/household/areaContext';
 import { isSeeded } from '../../../services/store/kind';
 import type { Records } from '../../../services/store/records';
 import { taskKind, type Task } from '../kinds';
-import { buildNextInstance, getCutoffDate, getInstanceId } from '../rules/series';
+import { isSuperseded, listOpenTasks } from '../rules/queries';
+import { buildNextInstance, getCutoffDate, getInstanceId, getTodayInTaskZone } from '../rules/series';
 import { listHiddenSuccessors } from './deletion';
 
 type CompletionContext = Pick<AreaContext, 'records' | 'people' | 'now' | 'zone'>;
@@ -10,7 +11,7 @@ type CompletionContext = Pick<AreaContext, 'records' | 'people' | 'now' | 'zone'
 /** The next instance already exists if `task` was completed and reopened before. */
 function writeNextInstance(context: CompletionContext, task: Task): Task | undefined {
   const { records, people } = context;
-  const cutoffDate = getCutoffDate(task, context);
+  const cutoffDate = getCutoffDate(task, getTodayInTaskZone(task, context));
   const fields = buildNextInstance(task, cutoffDate, people);
   if (!fields) {
     for (const { id } of listHiddenSuccessors(records, task)) records.remove(taskKind, id);
@@ -29,12 +30,13 @@ function writeNextInstance(context: CompletionContext, task: Task): Task | undef
 
 /** Marks the task as done by this device's member, and returns its next instance if that is open. */
 export function completeTask(context: CompletionContext, taskId: string): Task | undefined {
-  const { records, now } = context;
+  const { records, now, zone } = context;
   const task = records.get(taskKind, taskId);
   if (!task || task.doneAt) return undefined;
+  const isPastInstance = isSuperseded(task, listOpenTasks(records, zone));
   return records.batch(() => {
     records.update(taskKind, taskId, { doneAt: new Date(now).toISOString(), doneBy: records.memberId });
-    return writeNextInstance(context, task);
+    return isPastInstance ? undefined : writeNextInstance(context, task);
   });
 }
 

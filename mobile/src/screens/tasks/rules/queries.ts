@@ -2,6 +2,7 @@ import { BOTH, involves } from '../../../services/household/people';
 import { defineIndex } from '../../../services/store/kind';
 import type { Records } from '../../../services/store/records';
 import type { DateRange } from '../../../utils/recurrence';
+import { compareStrings } from '../../../utils/text';
 import type { WallClock } from '../../../utils/zones';
 import { taskKind, type Task } from '../kinds';
 import { getLocalDue, isOverdue, type LocalDue } from './due';
@@ -31,11 +32,6 @@ export interface TaskGroups {
   later: Task[];
 }
 
-function compareStrings(left: string, right: string): number {
-  if (left === right) return 0;
-  return left < right ? -1 : 1;
-}
-
 /** Orders by date with undated tasks last, then by time with untimed tasks last, then by age. */
 function getSortKey({ task, due }: OpenTask): string {
   return `${due?.date ?? '9999-99-99'} ${due?.time ?? '99:99'} ${task.createdAt} ${task.id}`;
@@ -53,6 +49,13 @@ export function selectVisibleTasks(openTasks: readonly Task[], zone: string): Op
 /** The open tasks, soonest first, with their due dates in `zone`. */
 export function listOpenTasks(records: Records, zone: string): OpenTask[] {
   return selectVisibleTasks(records.where(openTasksIndex, OPEN_KEY), zone);
+}
+
+/** Whether `task` is a reopened past instance: `visibleTasks` holds a later one, which continues the series. */
+export function isSuperseded(task: Task, visibleTasks: readonly OpenTask[]): boolean {
+  return visibleTasks.some(
+    ({ task: other }) => other.seriesIndex > task.seriesIndex && getSeriesId(other) === getSeriesId(task),
+  );
 }
 
 export function listTasksDueInRange(records: Records, range: DateRange, zone: string): DueTask[] {

@@ -1,20 +1,47 @@
 import type { AreaContext } from '../../../services/household/areaContext';
 import { involves } from '../../../services/household/people';
 import { getDefaultReminderTime, type Reminder } from '../../../services/reminders/reminder';
+import { addDays, type PlainDate } from '../../../utils/dates';
 import { instantOf } from '../../../utils/zones';
+import type { Task } from '../kinds';
 import { getTaskDestination } from '../routes';
-import { listOpenTasks } from './queries';
+import { getLocalDue } from './due';
+import { isSuperseded, listOpenTasks } from './queries';
+import { getCutoffDate, getNextDueDate, getTodayInTaskZone } from './series';
 
-export function getTaskReminders({ records, zone, formats }: AreaContext): Reminder[] {
-  return listOpenTasks(records, zone).flatMap(({ task, due }) => {
-    const { dueDate: date, dueTime: time } = task;
-    if (!date || !task.hasReminder || !involves(task.assignee, records.memberId)) return [];
-    return {
-      key: `task/${task.id}`,
-      triggerAt: time ? instantOf({ date, time }, task.zone ?? zone) : getDefaultReminderTime(date, zone),
-      title: task.title,
-      body: due?.time ? `Due at ${formats.time(due.time)}` : 'Due today',
-      destination: getTaskDestination(task.id),
-    };
+/** Limits one task's share of `MAX_REMINDERS`. Each reconciliation moves this window forward. */
+const FOLLOW_UP_COUNT = 7;
+
+/** The occurrences from today on which a repeating `task` reminds again if it is still open. */
+function listFollowUpDates(task: Task, context: AreaContext): PlainDate[] {
+  const yesterday = addDays(getTodayInTaskZone(task, context), -1);
+  const dates: PlainDate[] = [];
+  let date = getNextDueDate(task, getCutoffDate(task, yesterday));
+  while (date && dates.length < FOLLOW_UP_COUNT) {
+    dates.push(date);
+    date = getNextDueDate(task, date);
+  }
+  return dates;
+}
+
+function createReminder(task: Task, date: PlainDate, { zone, formats }: AreaContext): Reminder {
+  const { id, title, dueTime: time } = task;
+  const localTime = getLocalDue({ ...task, dueDate: date }, zone)?.time;
+  return {
+    key: date === task.dueDate ? `task/${id}` : `task/${id}/${date}`,
+    triggerAt: time ? instantOf({ date, time }, task.zone ?? zone) : getDefaultReminderTime(date, zone),
+    title,
+    body: localTime ? `Due at ${formats.time(localTime)}` : 'Due today',
+    destination: getTaskDestination(id),
+  };
+}
+
+export function getTaskReminders(context: AreaContext): Reminder[] {
+  const { records, zone } = context;
+  const openTasks = listOpenTasks(records, zone);
+  return openTasks.flatMap(({ task }) => {
+    if (!task.dueDate || !task.hasReminder || !involves(task.assignee, records.memberId)) return [];
+    const followUpDates = task.repeat && !isSuperseded(task, openTasks) ? listFollowUpDates(task, context) : [];
+    return [task.dueDate, ...followUpDates].map((date) => createReminder(task, date, context));
   });
 }

@@ -2,12 +2,10 @@ import { derivedId } from '../../../services/household/household';
 import type { AreaContext } from '../../../services/household/areaContext';
 import type { People } from '../../../services/household/people';
 import type { Records } from '../../../services/store/records';
-import { addDays, type PlainDate } from '../../../utils/dates';
-import { createAnchoredRule, createLocalDateTime, expandRule, getDatePart } from '../../../utils/recurrence';
+import type { PlainDate } from '../../../utils/dates';
+import { getNextOccurrenceDate } from '../../../utils/recurrence';
 import { wallClockAt } from '../../../utils/zones';
 import { taskKind, taskSchema, type Task, type TaskFields } from '../kinds';
-
-const MAX_DATE = '9999-12-31';
 
 export function getSeriesId(task: Task): string {
   return task.seriesId ?? task.id;
@@ -24,22 +22,23 @@ export function getInstanceId(records: Records, task: Task, seriesIndex: number)
   return id;
 }
 
-/** The latest of `dueDate`, `originalDueDate` and today in the task's zone. The next instance is due after it. */
-export function getCutoffDate(task: Task, { now, zone }: Pick<AreaContext, 'now' | 'zone'>): PlainDate {
-  const today = wallClockAt(now, task.zone ?? zone).date;
+export function getTodayInTaskZone(task: Task, { now, zone }: Pick<AreaContext, 'now' | 'zone'>): PlainDate {
+  return wallClockAt(now, task.zone ?? zone).date;
+}
+
+/** The latest of `dueDate`, `originalDueDate` and `minDate`. The next occurrence is after it. */
+export function getCutoffDate(task: Task, minDate: PlainDate): PlainDate {
   return [task.dueDate, task.originalDueDate].reduce<PlainDate>(
     (latest, date) => (date && date > latest ? date : latest),
-    today,
+    minDate,
   );
 }
 
-function getNextDueDate({ repeat, repeatInterval, ...task }: Task, cutoffDate: PlainDate): PlainDate | null {
+/** The first occurrence after `cutoffDate`, or null if `task` does not repeat. */
+export function getNextDueDate(task: Task, cutoffDate: PlainDate): PlainDate | null {
   const anchorDate = task.anchorDate ?? task.dueDate;
-  if (!repeat || !anchorDate) return null;
-  const rule = { ...createAnchoredRule(repeat, anchorDate), interval: repeatInterval };
-  const range = { from: addDays(cutoffDate, 1), toExclusive: MAX_DATE };
-  const [occurrence] = expandRule(rule, createLocalDateTime(anchorDate), range);
-  return occurrence ? getDatePart(occurrence) : null;
+  if (!task.repeat || !anchorDate) return null;
+  return getNextOccurrenceDate(task.repeat, anchorDate, cutoffDate, task.repeatInterval);
 }
 
 /** Turns alternate whoever completes the task, and end when either member has left the household. */
