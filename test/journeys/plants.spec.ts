@@ -47,6 +47,18 @@ test('a double tap waters one plant, and Undo reverts it', async ({ newCouple })
   await expectLevel(owner, 'Fern', 25);
 });
 
+test('a later tap on the same day offers no Undo that would erase the first watering', async ({ newCouple }) => {
+  const { owner } = await newCouple({ now, samples: [plantsSample] });
+  await owner.openModule('Plants');
+  await getButton(owner, 'Watered Fern').click();
+  await owner.setClock('2027-03-10T20:00:00+01:00');
+
+  await getButton(owner, 'Watered Fern').click();
+
+  await expect(owner.page.getByText('Already watered today')).toBeVisible();
+  await expect(getButton(owner, 'Undo')).toBeHidden();
+});
+
 test('Water all due waters only the due plants', async ({ newCouple }) => {
   const { owner } = await newCouple({ now, samples: [plantsSample] });
   await owner.openModule('Plants');

@@ -19,6 +19,10 @@ function writeOwnDates(records: Records, plantId: string, dates: PlainDate[]): v
   records.put(wateringLogKind, getOwnLogId(records, plantId), { plantId, memberId: records.memberId, dates });
 }
 
+export function hasOwnWatering(records: Records, plantId: string, date: PlainDate): boolean {
+  return readOwnDates(records, plantId).includes(date);
+}
+
 /** Adds `date` to this member's log. Adding the same date twice has no further effect. */
 export function addWatering(records: Records, plantId: string, date: PlainDate, today: PlainDate): void {
   const maxDate = getMaxWateringDate(today);

@@ -1,26 +1,37 @@
+import { useRef } from 'react';
 import { usePorts } from '../../../context/PortsContext';
 import { useToast } from '../../../context/ToastContext';
 import { useRecords } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
-import { addWatering, removeWatering } from '../edits/plants';
+import { addWatering, hasOwnWatering, removeWatering } from '../edits/plants';
 import type { PlantStatus } from '../rules/status';
+
+const DOUBLE_TAP_MS = 1500;
 
 export type WaterPlants = (statuses: readonly PlantStatus[]) => void;
 
-/** Returns a function that logs a watering for today and shows a toast with Undo. */
+/** Returns a function that logs a watering for today. Its toast's Undo removes only the waterings that it added. */
 export function useWaterPlants(): WaterPlants {
   const records = useRecords();
   const today = useToday();
   const showToast = useToast();
-  const { haptics } = usePorts();
+  const { clock, haptics } = usePorts();
+  const lastWateredAt = useRef(0);
 
   return (statuses) => {
-    const [first] = statuses;
-    if (!first) return;
-    records.batch(() => statuses.forEach(({ plant }) => addWatering(records, plant.id, today, today)));
+    const plants = statuses.map(({ plant }) => plant).filter(({ id }) => !hasOwnWatering(records, id, today));
+    const [first] = plants;
+    if (!first) {
+      // The second tap of a double tap must not replace the toast that offers Undo.
+      if (clock.now() - lastWateredAt.current > DOUBLE_TAP_MS) showToast('Already watered today');
+      return;
+    }
+
+    lastWateredAt.current = clock.now();
+    records.batch(() => plants.forEach(({ id }) => addWatering(records, id, today, today)));
     haptics.tick();
-    showToast(statuses.length === 1 ? `Watered ${first.plant.name}` : `Watered ${statuses.length} plants`, {
-      onUndo: () => records.batch(() => statuses.forEach(({ plant }) => removeWatering(records, plant.id, today))),
+    showToast(plants.length === 1 ? `Watered ${first.name}` : `Watered ${plants.length} plants`, {
+      onUndo: () => records.batch(() => plants.forEach(({ id }) => removeWatering(records, id, today))),
     });
   };
 }
