@@ -39,6 +39,7 @@ export function EventsCard(): ReactElement | null {
   const destination: Destination = { name: 'Calendar', params: { date: today } };
   const visibleEntries = entries.length > MAX_ROWS ? entries.slice(0, MAX_ROWS - 1) : entries;
   const overflowCount = entries.length - visibleEntries.length;
+  const is12HourClock = !formats.time('13:00').includes('13');
 
   return (
     <TodayCard
@@ -55,7 +56,7 @@ export function EventsCard(): ReactElement | null {
           key={entry.key}
           title={entry.title}
           leading={
-            <Text variant="caption" tone="muted" style={styles.time}>
+            <Text variant="caption" tone="muted" style={[styles.time, is12HourClock && styles.wideTime]}>
               {describeStartOnDate(entry.span, today, formats)}
             </Text>
           }
@@ -70,4 +71,4 @@ export function EventsCard(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ time: { minWidth: 42, pointerEvents: 'none' } });
+const styles = StyleSheet.create({ time: { minWidth: 42, pointerEvents: 'none' }, wideTime: { minWidth: 62 } });
