@@ -1,6 +1,7 @@
 import { plantsSample } from '@twofold/dev/sample/plants';
-import { pendingTap, scheduledReminders } from '@twofold/dev/stand-ins/browser/notifications';
+import { deliveredReminders, pendingTap, scheduledReminders } from '@twofold/dev/stand-ins/browser/notifications';
 import { expect, test } from '../support';
+import { CalendarPage } from '../support/calendar';
 import { getButton, getHeading } from '../support/locators';
 import { Phone } from '../support/phone';
 import { listScheduledReminders } from '../support/reminders';
@@ -58,6 +59,28 @@ test('a tap opens the item on a cold start', async ({ newCouple, openPreview }) 
   await stoppedPhone.switchOn(disk);
 
   await expect(getHeading(stoppedPhone, 'Fern')).toBeVisible();
+});
+
+test('a repeating event is reminded at its wall-clock time, and a tap opens that occurrence', async ({ newCouple }) => {
+  const { owner, partner } = await newCouple({ now: '2027-03-24T09:00:00+01:00' });
+  const calendar = await CalendarPage.open(owner);
+  await calendar.openNewEvent('Climbing');
+  await calendar.pickValue('Start time', '19:00');
+  await calendar.selectOption('Weekly');
+  await calendar.getButton(/^Reminder,/).click();
+  await calendar.getButton('30 minutes before').click();
+  await calendar.getButton('Save').click();
+  await expect
+    .poll(async () => (await listScheduledReminders(partner)).slice(0, 2))
+    .toEqual(['2027-03-24T17:30Z Climbing', '2027-03-31T16:30Z Climbing']);
+
+  await partner.setClock('2027-03-31T18:30:00+02:00');
+  const delivered = await partner.get(deliveredReminders);
+  expect(delivered.map(({ body }) => body)).toEqual(['Today · 19:00 – 20:00', 'Today · 19:00 – 20:00']);
+  await partner.set(pendingTap, delivered[0].destination);
+
+  await expect(getHeading(partner, 'Climbing')).toBeVisible();
+  await expect(partner.page.getByText(/24 March/)).toBeVisible();
 });
 
 test('the hint for a denied permission opens the settings, and granting it schedules the reminders', async ({
