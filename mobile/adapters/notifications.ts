@@ -1,3 +1,5 @@
+import Constants from 'expo-constants';
+import { ActivityAction, startActivityAsync } from 'expo-intent-launcher';
 import {
   addNotificationResponseReceivedListener,
   AndroidImportance,
@@ -24,6 +26,9 @@ import type { Reminder } from '../src/services/reminders/reminder';
 // Android stores the user's channel settings under this id, so it must not change.
 const CHANNEL_ID = 'reminders';
 
+/** From Android 14, `SCHEDULE_EXACT_ALARM` is denied by default. */
+const ANDROID_14_API_LEVEL = 34;
+
 type Payload = {
   /** iOS converts a date trigger to a relative interval, so the instant can only be read back from here. */
   triggerAt: number;
@@ -38,7 +43,20 @@ export function createNotifications(): Notifications {
       Promise.resolve({ shouldShowBanner: true, shouldShowList: true, shouldPlaySound: true, shouldSetBadge: false }),
   });
 
+  // expo-notifications still lists a reminder after Android has cancelled its alarm (on a force stop, or when exact
+  // alarms are revoked), and an inexact alarm stays inexact after exact alarms are allowed.
+  let areAlarmsStale = Platform.OS === 'android';
+
+  async function openExactAlarmSettings(): Promise<void> {
+    const packageName = Constants.expoConfig?.android?.package ?? '';
+    await startActivityAsync(ActivityAction.REQUEST_SCHEDULE_EXACT_ALARM, { data: `package:${packageName}` });
+    areAlarmsStale = true;
+  }
+
+  const needsExactAlarmConsent = Platform.OS === 'android' && Platform.Version >= ANDROID_14_API_LEVEL;
+
   return {
+    openExactAlarmSettings: needsExactAlarmConsent ? openExactAlarmSettings : undefined,
     async getPermission() {
       const { status, granted, canAskAgain } = await getPermissionsAsync();
       if (status === PermissionStatus.GRANTED) return 'granted';
@@ -50,16 +68,15 @@ export function createNotifications(): Notifications {
       const { status } = await requestPermissionsAsync({ ios: { allowAlert: true, allowSound: true } });
       return status === PermissionStatus.GRANTED ? 'granted' : 'denied';
     },
-    getScheduledReminders: async () => (await getAllScheduledNotificationsAsync()).map(parseRequest),
-    async scheduleReminder({ key, triggerAt, title, body, destination }) {
-      const data: Payload = { triggerAt, destinationJson: JSON.stringify(destination) };
-      await createChannel();
-      await scheduleNotificationAsync({
-        identifier: key,
-        content: { title, body, sound: true, data },
-        trigger: { type: SchedulableTriggerInputTypes.DATE, date: triggerAt, channelId: CHANNEL_ID },
-      });
+    async getScheduledReminders() {
+      const reminders = (await getAllScheduledNotificationsAsync()).map(parseRequest);
+      if (areAlarmsStale) {
+        areAlarmsStale = false;
+        await Promise.allSettled(reminders.filter(({ triggerAt }) => triggerAt > Date.now()).map(scheduleReminder));
+      }
+      return reminders;
     },
+    scheduleReminder,
     cancelReminder: cancelScheduledNotificationAsync,
     async clearReminders() {
       clearLastNotificationResponse();
@@ -78,6 +95,16 @@ export function createNotifications(): Notifications {
       return () => subscription.remove();
     },
   };
+}
+
+async function scheduleReminder({ key, triggerAt, title, body, destination }: Reminder): Promise<void> {
+  const data: Payload = { triggerAt, destinationJson: JSON.stringify(destination) };
+  await createChannel();
+  await scheduleNotificationAsync({
+    identifier: key,
+    content: { title, body, sound: true, data },
+    trigger: { type: SchedulableTriggerInputTypes.DATE, date: triggerAt, channelId: CHANNEL_ID },
+  });
 }
 
 /** Idempotent. Android 13+ shows the permission prompt only after a channel exists. */

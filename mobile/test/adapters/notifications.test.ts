@@ -49,6 +49,30 @@ test('getScheduledReminders returns a scheduled reminder unchanged', async () =>
   expect(await notifications.getScheduledReminders()).toEqual([reminder]);
 });
 
+describe('stale alarms', () => {
+  const expectedCount = Platform.OS === 'android' ? 1 : 0;
+
+  /** Reads one pending reminder, and returns how many times that scheduled it again. */
+  async function countReschedules(adapter, triggerAt = Date.now() + 60_000) {
+    await adapter.scheduleReminder({ ...reminder, triggerAt });
+    const [request] = ExpoNotifications.scheduleNotificationAsync.mock.lastCall;
+    ExpoNotifications.scheduleNotificationAsync.mockClear();
+    ExpoNotifications.getAllScheduledNotificationsAsync.mockResolvedValueOnce([request]);
+    await adapter.getScheduledReminders();
+    return ExpoNotifications.scheduleNotificationAsync.mock.calls.length;
+  }
+
+  test('are rescheduled once per launch, on Android only', async () => {
+    const adapter = createNotifications();
+
+    expect([await countReschedules(adapter), await countReschedules(adapter)]).toEqual([expectedCount, 0]);
+  });
+
+  test('exclude a reminder that is awaiting late delivery', async () => {
+    expect(await countReschedules(createNotifications(), Date.now() - 1)).toBe(0);
+  });
+});
+
 test('clearReminders removes scheduled and delivered notifications', async () => {
   await notifications.clearReminders();
 

@@ -18,6 +18,11 @@ jest.mock('expo-secure-store', () => {
 
 jest.mock('expo-crypto', () => jest.requireActual('./expoCrypto'));
 
+jest.mock('expo-intent-launcher', () => ({
+  ActivityAction: { REQUEST_SCHEDULE_EXACT_ALARM: 'android.settings.REQUEST_SCHEDULE_EXACT_ALARM' },
+  startActivityAsync: jest.fn(async () => ({ resultCode: 0 })),
+}));
+
 jest.mock('expo-mlkit-ocr', () => ({ recognizeText: jest.fn() }));
 
 jest.mock('expo-network', () => ({ addNetworkStateListener: jest.fn(() => ({ remove() {} })) }));

@@ -17,6 +17,8 @@ export interface Notifications {
   cancelReminder(key: string): Promise<void>;
   /** Removes all scheduled and all delivered notifications. */
   clearReminders(): Promise<void>;
+  /** Defined only where the system delays reminders until the user allows exact alarms. Resolves on return. */
+  openExactAlarmSettings?: () => Promise<void>;
   /** Reports each tap once, including a tap that preceded the subscription, such as the one that launched the app. */
   onTap(listener: (destination: Destination) => void): Unsubscribe;
 }
