@@ -59,6 +59,8 @@ export function ItemList<Item>({
     return () => clearTimeout(timer);
   }, [targetKey]);
 
+  const generation = useItemTypeGeneration(entries.length === 0);
+
   function renderEntry({ item: entry }: { item: ListEntry<Item> }): ReactElement {
     if (entry.type === 'item')
       return <View style={styles.item}>{renderItem(entry.item, entry.key === tintedKey)}</View>;
@@ -75,7 +77,7 @@ export function ItemList<Item>({
       data={entries}
       renderItem={renderEntry}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => type}
+      getItemType={({ type }) => `${type}/${generation}`}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
@@ -86,6 +88,17 @@ export function ItemList<Item>({
       contentContainerStyle={styles.content}
     />
   );
+}
+
+/**
+ * A counter that increases whenever `isEmpty` changes. As part of the item types, it resets FlashList's estimated row
+ * heights. Rows of a hidden screen measure 0, and rounding can leave their running average just below 0. FlashList 2.0
+ * never renders a row of negative height, so a list without another row to measure would stay blank.
+ */
+function useItemTypeGeneration(isEmpty: boolean): number {
+  const [state, setState] = useState({ isEmpty, generation: 0 });
+  if (state.isEmpty !== isEmpty) setState({ isEmpty, generation: state.generation + 1 });
+  return state.generation;
 }
 
 const useStyles = themedStyles(({ spacing }) => ({
