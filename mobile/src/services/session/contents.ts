@@ -3,9 +3,17 @@ import type { KeyValueStorage } from '../ports/storage';
 import { isSeeded } from '../store/kind';
 import { readPages } from '../store/pageWriter';
 import type { Home } from './home';
+import { readIdentity } from './identity';
+import type { Farewell } from './keyring';
+import type { SessionState } from './state';
 
 export async function holdsRecords(storage: KeyValueStorage): Promise<boolean> {
   return (await readPages(storage)).size > 0;
+}
+
+export async function readStateWithoutKeys(storage: KeyValueStorage, farewell: Farewell | null): Promise<SessionState> {
+  if (!(await holdsRecords(storage))) return { stage: 'onboarding', farewell };
+  return { stage: 'keysMissing', identity: await readIdentity(storage) };
 }
 
 /** Nothing would be missed: the household holds only its names, a personal layout and what the app made by itself. */

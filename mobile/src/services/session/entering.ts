@@ -2,11 +2,12 @@ import { isRejected, Rejected, Unreachable } from '../ports/backend';
 import { withAbandoned } from './abandoned';
 import { hasPartner } from './contents';
 import { dropFirstRecords, keepFirstRecords, type Profile } from './firstRecords';
-import { inviteProblemOf, type Invitation, type InviteProblem } from './invitation';
-import { createMembership, newKey, newSeat, type Keyring, type PendingJoin } from './keyring';
-import { createMergedMembership } from './reconnection';
+import { fetchInvitation, inviteProblemOf, type Invitation, type InviteProblem } from './invitation';
+import type { InviteLink } from './inviteLink';
+import { createMembership, newKey, newSeat, type Keyring, type Membership, type PendingJoin } from './keyring';
+import { createMergedMembership, findLocalMemberId } from './reconnection';
 import type { Residence } from './residence';
-import type { SessionPorts } from './state';
+import type { SessionPorts, SessionState } from './state';
 
 const FALLBACK_CURRENCY = 'EUR';
 
@@ -54,6 +55,19 @@ export async function assertCanJoin(keyring: Keyring, residence: Residence | nul
   if ((await keyring.read()).joining) throw new Error('This phone is already joining a household.');
   await residence?.refreshRoster();
   if (residence && hasPartner(residence.home)) throw new Error('Leave your household or stop sharing it first.');
+}
+
+/** Like `fetchInvitation`, but returns `own` for an invite that this member made. */
+export async function readInvitation(
+  ports: SessionPorts,
+  state: SessionState,
+  membership: Membership | undefined,
+  link: InviteLink,
+): Promise<Invitation | InviteProblem> {
+  if (membership?.invite?.link.endsWith(`#${link.secret}`)) return 'own';
+  const result = await fetchInvitation(ports, link);
+  if (typeof result === 'string') return result;
+  return result.inviter.id === findLocalMemberId(state, membership, result) ? 'own' : result;
 }
 
 /** The keys are stored before the server hears of them, so that no kill or lost reply can strand a seat. */

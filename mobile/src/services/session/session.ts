@@ -4,10 +4,11 @@ import type { ProjectionRunner } from '../projections/projectionRunner';
 import type { Outcome } from '../sync/syncer';
 import { releaseAbandoned } from './abandoned';
 import { furnish, hasArrived, isVoid, wasMadeHere } from './arrival';
-import { holdsRecords } from './contents';
+import { readStateWithoutKeys } from './contents';
 import {
   assertCanJoin,
   cancelPendingJoin,
+  readInvitation,
   saveNewHousehold,
   saveOtherServer,
   savePendingJoin,
@@ -15,8 +16,7 @@ import {
   type NewHousehold,
 } from './entering';
 import type { Profile } from './firstRecords';
-import { readIdentity } from './identity';
-import { fetchInvitation, type Invitation, type InviteProblem } from './invitation';
+import type { Invitation, InviteProblem } from './invitation';
 import type { InviteLink } from './inviteLink';
 import { Keyring, type Farewell, type Membership, type SentInvite } from './keyring';
 import { oneAtATime } from './oneAtATime';
@@ -105,11 +105,8 @@ export class Session {
   }
 
   /** Rejects only if the link's server gives no answer. */
-  async readInvite(link: InviteLink): Promise<Invitation | InviteProblem> {
-    const membership = this.residence?.membership;
-    if (membership?.invite?.link.endsWith(`#${link.secret}`)) return 'own';
-    const found = await fetchInvitation(this.ports, link);
-    return typeof found === 'object' && found.inviter.id === this.findLocalMemberId(found) ? 'own' : found;
+  readInvite(link: InviteLink): Promise<Invitation | InviteProblem> {
+    return readInvitation(this.ports, this.state.getState(), this.residence?.membership, link);
   }
 
   /** This phone's member id if `invitation` is to the household that it holds, otherwise null. */
@@ -239,8 +236,7 @@ export class Session {
 
     releaseAbandoned(this.keyring, this.ports.connectBackend).catch(() => undefined);
     if (membership) return this.openHome(membership);
-    if (!(await holdsRecords(this.ports.storage))) return this.show({ stage: 'onboarding', farewell });
-    this.show({ stage: 'keysMissing', identity: await readIdentity(this.ports.storage) });
+    this.show(await readStateWithoutKeys(this.ports.storage, farewell));
   }
 
   private async openHome(membership: Membership): Promise<void> {
