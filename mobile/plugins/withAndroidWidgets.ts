@@ -50,10 +50,10 @@ const withLightTile: ConfigPlugin = (config) =>
       'android:permission': 'android.permission.BIND_QUICK_SETTINGS_TILE',
     } as const;
     const tileFilter = { action: [{ $: { 'android:name': 'android.service.quicksettings.action.QS_TILE' } }] };
-    (AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults).service ??= []).push(
-      { $: tileAttributes, 'intent-filter': [tileFilter] },
-      { $: { 'android:name': `${KOTLIN_PACKAGE}.SwitchLightService`, 'android:exported': 'false' } },
-    );
+    (AndroidConfig.Manifest.getMainApplicationOrThrow(manifest.modResults).service ??= []).push({
+      $: tileAttributes,
+      'intent-filter': [tileFilter],
+    });
     return manifest;
   });
 

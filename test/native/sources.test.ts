@@ -1,4 +1,5 @@
 import { APP_GROUP } from '@twofold/mobile/adapters/appGroup';
+import { SWITCH_LIGHT_ACTION } from '@twofold/mobile/adapters/widgets/clickActions';
 import { createAppLink, parseAppLink } from '@twofold/mobile/src/services/links/appLinks';
 import { CREDENTIALS_ITEM_NAME, getSmartHomeStore } from '@twofold/mobile/src/services/smartHome/exports';
 import { WIDGET_CATALOG } from '@twofold/mobile/src/services/widgets/catalog';
@@ -126,6 +127,7 @@ test.each([
   [APP_GROUP, 'targets/widget-common/SharedFiles.swift'],
   [APP_GROUP, 'targets/widgets/CredentialsStore.swift'],
   [CREDENTIALS_ITEM_NAME, 'targets/widgets/CredentialsStore.swift'],
+  [SWITCH_LIGHT_ACTION, `${KOTLIN_DIRECTORY}/LightTileService.kt`],
   [STALE_MESSAGE, 'targets/widget-common/SnapshotProvider.swift'],
 ])('the constant %j has the same value in %s', (value, path) => {
   expect(readSource(path)).toContain(`"${value}"`);
@@ -136,8 +138,15 @@ test.each([
   ['light-reports.json', 'adapters/widgets/sharedFiles.ts', 'targets/widget-common/SharedFiles.swift'],
   ['widget-snapshot.json', 'adapters/widgets/sharedFiles.ts', 'targets/widget-common/SharedFiles.swift'],
   ['widget-snapshot.json', 'adapters/widgets/sharedFiles.ts', `${KOTLIN_DIRECTORY}/LightTileService.kt`],
-  ['SwitchLight', 'adapters/widgets/androidTasks.ts', `${KOTLIN_DIRECTORY}/SwitchLightService.kt`],
 ])('the name %j is used by both %s and %s', (name, typeScriptPath, nativePath) => {
   expect(readSource(typeScriptPath)).toContain(`'${name}'`);
   expect(readSource(nativePath)).toContain(`${name}"`);
+});
+
+test.each(['clickAction', 'clickActionData'])("the widget library reads the tile's extra %s", (name) => {
+  const receiverPath =
+    '../node_modules/react-native-android-widget/android/src/main/java/com/reactnativeandroidwidget/RNWidgetProvider.java';
+
+  expect(readSource(`${KOTLIN_DIRECTORY}/LightTileService.kt`)).toContain(`putExtra("${name}"`);
+  expect(readSource(receiverPath)).toContain(`Extra("${name}")`);
 });

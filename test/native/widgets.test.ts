@@ -147,8 +147,8 @@ describe('Android', () => {
     expect(tile.$['android:permission']).toBe('android.permission.BIND_QUICK_SETTINGS_TILE');
   });
 
-  test('other apps cannot start the service that switches lights', () => {
-    expect(findComponent('service', 'app.twofold.system.SwitchLightService').$['android:exported']).toBe('false');
+  test('other apps cannot send the click that switches a light', () => {
+    expect(findComponent('receiver', '.widget.SmartHomeWidget').$['android:exported']).toBe('false');
   });
 
   test("the restricted image provider replaces the library's", () => {

@@ -99,9 +99,3 @@ test('a click on a light that is off switches it on', async () => {
 
   expect(switchLightFromWidget).toHaveBeenCalledWith(ports, 'light.hall', true);
 });
-
-test("the tile's task switches the light", async () => {
-  await tasks.get('SwitchLight')({ entityId: 'light.hall', isOn: false });
-
-  expect(switchLightFromWidget).toHaveBeenCalledWith(ports, 'light.hall', false);
-});
