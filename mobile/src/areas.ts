@@ -11,21 +11,17 @@ import { smartHomeArea } from './screens/smartHome/area';
 import { specialDaysArea } from './screens/specialDays/area';
 import { tasksArea } from './screens/tasks/area';
 import { todayArea } from './screens/today/area';
-import { getBudgetWidgetBody } from './widgetSources/budget';
-import { getCountdownWidgetBody } from './widgetSources/countdown';
-import { getShoppingWidgetBody } from './widgetSources/shopping';
-import { getTasksWidgetBody } from './widgetSources/tasks';
 
 /** In the menu's order. */
 export const areas: readonly Area[] = [
   // The first five that are visible get a tab.
   todayArea,
-  { ...listsArea, getWidgetBody: getShoppingWidgetBody },
+  listsArea,
   calendarArea,
-  { ...tasksArea, getWidgetBody: getTasksWidgetBody },
-  { ...budgetArea, getWidgetBody: getBudgetWidgetBody },
+  tasksArea,
+  budgetArea,
   mealsArea,
-  { ...specialDaysArea, getWidgetBody: getCountdownWidgetBody },
+  specialDaysArea,
   plantsArea,
   documentsArea,
   loyaltyCardsArea,

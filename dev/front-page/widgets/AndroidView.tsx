@@ -1,6 +1,13 @@
 import type { ClickAction } from '@twofold/mobile/adapters/widgets/clickActions';
 import { Children, isValidElement, type CSSProperties, type MouseEvent, type ReactNode } from 'react';
-import { FlexWidget, TextWidget, type FlexWidgetStyle, type TextWidgetProps } from 'react-native-android-widget';
+import {
+  FlexWidget,
+  SvgWidget,
+  TextWidget,
+  type FlexWidgetStyle,
+  type SvgWidgetProps,
+  type TextWidgetProps,
+} from 'react-native-android-widget';
 
 interface AndroidViewProps {
   children: ReactNode;
@@ -16,6 +23,7 @@ export function AndroidView({ children, onClick }: AndroidViewProps): ReactNode 
   return Children.map(children, (element) => {
     if (!isValidElement(element)) return null;
     if (element.type === TextWidget) return renderText(element.props as TextWidgetProps);
+    if (element.type === SvgWidget) return renderSvg(element.props as SvgWidgetProps);
     if (element.type === FlexWidget) return renderFlex(element.props as FlexProps, onClick);
     const renderComponent = element.type as (props: unknown) => ReactNode;
     return <AndroidView onClick={onClick}>{renderComponent(element.props)}</AndroidView>;
@@ -32,6 +40,10 @@ function renderText({ text, maxLines = 1, style = {} }: TextWidgetProps): ReactN
       {text}
     </span>
   );
+}
+
+function renderSvg({ svg, style = {} }: SvgWidgetProps): ReactNode {
+  return <img alt="" src={`data:image/svg+xml,${encodeURIComponent(svg)}`} width={style.width} height={style.height} />;
 }
 
 function renderFlex(props: FlexProps, onClick: AndroidViewProps['onClick']): ReactNode {

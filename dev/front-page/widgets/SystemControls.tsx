@@ -26,7 +26,7 @@ export function SystemControls({ light, onClick }: SystemControlsProps): ReactEl
   return (
     <div className="system-controls" role="group" aria-label="Controls">
       <button type="button" role="switch" aria-checked={light?.isOn ?? false} onClick={() => onClick(lightAction)}>
-        <Icon name="sun" />
+        <Icon name="power" />
         <span className="single-line">{light ? `${light.name} · ${light.statusLabel}` : 'Favourite light'}</span>
       </button>
       {OPENING_CONTROLS.map(({ label, icon, linkName }) => (

@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
-import { FlexWidget } from 'react-native-android-widget';
+import { FlexWidget, SvgWidget } from 'react-native-android-widget';
 import { createAppLink } from '../../../src/services/links/appLinks';
 import type { WidgetDevice } from '../../../src/services/widgets/snapshot';
-import type { IconName } from '../../../src/theme/icons';
+import { DEVICE_ICON_PATHS } from '../../../src/theme/deviceIcons';
 import { createLightAction, createLinkAction } from '../clickActions';
 import type { Layout } from './layout';
-import { Glyph, Label } from './primitives';
+import { Label } from './primitives';
 
 const TILE_HEIGHT = 46;
 const GAP = 8;
-const ICONS: Record<WidgetDevice['domain'], IconName> = { light: 'sun', cover: 'align-justify', scene: 'play' };
 
 export function DeviceGrid({ devices, layout }: { devices: readonly WidgetDevice[]; layout: Layout }): ReactElement {
   const columnCount = layout.isMedium ? 2 : 1;
@@ -51,11 +50,18 @@ function DeviceTile({ device, width, layout }: { device: WidgetDevice; width: nu
         backgroundColor: isOn ? layout.colors.accent : layout.colors.tint,
       }}
     >
-      <Glyph layout={layout} name={ICONS[domain]} size={16} tone={isOn ? 'onAccent' : 'accent'} />
+      <DeviceIcon domain={domain} color={isOn ? layout.colors.onAccent : layout.colors.accent} />
       <FlexWidget style={{ flex: 1, width: 0 }}>
         <Label layout={layout} text={name} size={13} tone={isOn ? 'onAccent' : 'text'} isBold />
         <Label layout={layout} text={statusLabel} size={11} tone={isOn ? 'onAccent' : 'muted'} />
       </FlexWidget>
     </FlexWidget>
   );
+}
+
+function DeviceIcon({ domain, color }: { domain: WidgetDevice['domain']; color: string }): ReactElement {
+  const stroke = `fill="none" stroke="${color}" stroke-width="2" stroke-linecap="round" stroke-linejoin="round"`;
+  const path = `<path d="${DEVICE_ICON_PATHS[domain]}" ${stroke}/>`;
+  const svg = `<svg xmlns="http://www.w3.org/2000/svg" viewBox="0 0 24 24">${path}</svg>`;
+  return <SvgWidget svg={svg} style={{ width: 18, height: 18 }} />;
 }

@@ -15,6 +15,7 @@ import { budgetKinds, expenseKind, fixedCostKind, incomeKind } from './kinds';
 import { ReceiptScanScreen } from './ReceiptScanScreen';
 import { SettlementForm } from './SettlementForm';
 import { SplitForm } from './SplitForm';
+import { getBudgetWidgetBody } from './widget';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -65,4 +66,5 @@ export const budgetArea: Area = {
     },
   ],
   DashboardCard: BudgetCard,
+  getWidgetBody: getBudgetWidgetBody,
 };

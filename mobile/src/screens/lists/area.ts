@@ -6,6 +6,7 @@ import { ListForm } from './ListForm';
 import { ListItemForm } from './ListItemForm';
 import { ListScreen } from './ListScreen';
 import { ListsScreen } from './ListsScreen';
+import { getShoppingWidgetBody } from './widget';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -42,4 +43,5 @@ export const listsArea: Area = {
       isDone: (records) => records.hasAny(listItemKind) || records.hasAny(pastItemKind),
     },
   ],
+  getWidgetBody: getShoppingWidgetBody,
 };

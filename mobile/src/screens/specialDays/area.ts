@@ -5,6 +5,7 @@ import { getSpecialDayReminders } from './rules/reminders';
 import { SpecialDayForm } from './SpecialDayForm';
 import { SpecialDayScreen } from './SpecialDayScreen';
 import { SpecialDaysScreen } from './SpecialDaysScreen';
+import { getCountdownWidgetBody } from './widget';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -34,4 +35,5 @@ export const specialDaysArea: Area = {
   ],
   DashboardCard: SpecialDaysTodayCard,
   getReminders: getSpecialDayReminders,
+  getWidgetBody: getCountdownWidgetBody,
 };

@@ -4,6 +4,7 @@ import { taskKind } from './kinds';
 import { getTaskReminders } from './rules/reminders';
 import { TaskForm } from './TaskForm';
 import { TasksScreen } from './TasksScreen';
+import { getTasksWidgetBody } from './widget';
 
 export const tasksArea: Area = {
   id: 'tasks',
@@ -25,4 +26,5 @@ export const tasksArea: Area = {
   ],
   DashboardCard: DueTasksCard,
   getReminders: getTaskReminders,
+  getWidgetBody: getTasksWidgetBody,
 };

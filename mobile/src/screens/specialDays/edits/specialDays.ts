@@ -22,7 +22,9 @@ export function setPinned(records: Records, specialDayId: string, pinned: boolea
 }
 
 export function readSoonestPinned(records: Records, today: PlainDate): Countdown | undefined {
-  return findSoonestPinned(listCountdowns(records.all(specialDayKind), records.all(specialDayPinKind), today));
+  const pins = records.all(specialDayPinKind).filter(({ pinned }) => pinned);
+  const pinnedDays = pins.flatMap(({ specialDayId }) => records.get(specialDayKind, specialDayId) ?? []);
+  return findSoonestPinned(listCountdowns(pinnedDays, pins, today));
 }
 
 /** Returns the input for `restoreSpecialDay`, or null if the record no longer exists. */

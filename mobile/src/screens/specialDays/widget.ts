@@ -1,6 +1,7 @@
-import { formatYearCount, readSoonestPinned } from '../screens/specialDays/exports';
-import type { WidgetBody, WidgetContext } from '../services/widgets/content';
-import type { WidgetFigure } from '../services/widgets/snapshot';
+import type { WidgetBody, WidgetContext } from '../../services/widgets/content';
+import type { WidgetFigure } from '../../services/widgets/snapshot';
+import { readSoonestPinned } from './edits/specialDays';
+import { formatYearCount } from './rules/labels';
 
 export function getCountdownWidgetBody({ records, today, formats }: WidgetContext): WidgetBody {
   const countdown = readSoonestPinned(records, today);

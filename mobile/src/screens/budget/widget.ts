@@ -1,8 +1,9 @@
-import { getBudgetStatus, readCashFlow } from '../screens/budget/exports';
-import { householdOf } from '../services/household/household';
-import type { WidgetBody, WidgetContext } from '../services/widgets/content';
-import { getMonth } from '../utils/dates';
-import { getMoneyFormat } from '../utils/money';
+import { householdOf } from '../../services/household/household';
+import type { WidgetBody, WidgetContext } from '../../services/widgets/content';
+import { getMonth } from '../../utils/dates';
+import { getMoneyFormat } from '../../utils/money';
+import { readCashFlow } from './queries';
+import { getBudgetStatus } from './rules/cashFlow';
 
 export function getBudgetWidgetBody({ records, today, formats, locale }: WidgetContext): WidgetBody {
   const cashFlow = readCashFlow(records, getMonth(today));

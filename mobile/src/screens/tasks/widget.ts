@@ -1,6 +1,7 @@
-import { formatDue, listOpenTasks } from '../screens/tasks/exports';
-import { involves } from '../services/household/people';
-import { MAX_ROW_COUNT, type WidgetBody, type WidgetContext } from '../services/widgets/content';
+import { involves } from '../../services/household/people';
+import { MAX_ROW_COUNT, type WidgetBody, type WidgetContext } from '../../services/widgets/content';
+import { formatDue } from './rules/labels';
+import { listOpenTasks } from './rules/queries';
 
 /** Lists the tasks of this member and of both. A task of `today` shows its time, and becomes overdue at midnight. */
 export function getTasksWidgetBody({ records, today, zone, formats }: WidgetContext): WidgetBody {

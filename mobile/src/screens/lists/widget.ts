@@ -1,5 +1,5 @@
-import { readOpenShopping } from '../screens/lists/exports';
-import { MAX_ROW_COUNT, type WidgetBody, type WidgetContext } from '../services/widgets/content';
+import { MAX_ROW_COUNT, type WidgetBody, type WidgetContext } from '../../services/widgets/content';
+import { readOpenShopping } from './edits/lists';
 
 /** A quantity is free text, and a longer one would leave no room for the item's name. */
 const MAX_QUANTITY_LENGTH = 10;
