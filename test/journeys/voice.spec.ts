@@ -91,11 +91,14 @@ test('a link fills the field after the typed text, and only a tap adds it', asyn
   await expect(list.getCheckbox('oat milk')).toBeVisible();
 });
 
-test('the preview’s panel sends a phrase to its phone', async ({ openPreview }) => {
+test('without a household, a phrase from the preview’s panel gets the setup reply', async ({ openPreview }) => {
   const page = await openPreview({}, { viewport: { width: 1500, height: 1000 } });
   await expect(page.frameLocator('iframe').first().getByRole('heading').first()).toBeVisible();
   await page.getByText('Say a phrase').first().click();
 
+  await page.getByRole('button', { name: 'Say it' }).click();
+  await expect(page.getByLabel('Spoken reply')).toHaveText('“What would you like to add?”');
+  await page.getByRole('textbox', { name: 'Phrase' }).fill('eggs');
   await page.getByRole('button', { name: 'Say it' }).click();
 
   await expect(page.getByLabel('Spoken reply')).toHaveText('“Open Twofold to set up your household first.”');

@@ -5,25 +5,16 @@ import { parseAppLink } from '@twofold/mobile/src/services/links/appLinks';
 import { MAX_ITEM_NAMES } from '@twofold/mobile/src/services/voice/catalogue';
 import { inboxEntrySchema } from '@twofold/mobile/src/services/voice/inbox';
 import { VOICE_REPLIES } from '@twofold/mobile/src/services/voice/replies';
-import { readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { describe, expect, test } from 'vitest';
-import { appFolder } from './expo';
-import { prebuild } from './prebuild';
+import { application, getAndroidName, project } from './project';
+import { readSource, readSwiftStructs } from './syntax';
 
 const MAX_PHRASE_COUNT = 1000;
 const VOICE_ACTIVITY = 'app.twofold.system.VoiceActivity';
 
-const project = await prebuild('https://twofold.example');
-const { manifest } = await project.xml('android/app/src/main/AndroidManifest.xml');
-
-const readSource = (path) => readFileSync(join(appFolder, path), 'utf8');
 const findCaptures = (text, pattern) => [...text.matchAll(pattern)].map(([, capture]) => capture);
-
-function readSwiftFieldNames(fileName, structName) {
-  const [body] = findCaptures(readSource(`app-intents/${fileName}`), new RegExp(`struct ${structName}:([^}]+)}`, 'g'));
-  return findCaptures(body, /let (\w+):/g);
-}
+const readSwiftFieldNames = (fileName, structName) =>
+  Object.keys(readSwiftStructs(`app-intents/${fileName}`)[structName]);
 
 describe('iOS', () => {
   const phrases = findCaptures(readSource('app-intents/TwofoldShortcuts.swift'), /^ +"(.+)",?$/gm);
@@ -113,7 +104,7 @@ describe('Android', () => {
   });
 
   test('VoiceActivity is exported without an intent filter, so no link matches it', () => {
-    const activity = manifest.application[0].activity.find(({ $ }) => $['android:name'] === VOICE_ACTIVITY);
+    const activity = application.activity.find((element) => getAndroidName(element) === VOICE_ACTIVITY);
 
     expect(activity).toEqual({ $: expect.objectContaining({ 'android:exported': 'true' }) });
   });
