@@ -1,5 +1,5 @@
 import { defineConfig } from '@playwright/test';
-import { chromiumOptions } from './support/chromium';
+import { getChromiumOptions } from '@twofold/dev/chromium';
 
 export default defineConfig({
   testDir: 'journeys',
@@ -13,7 +13,7 @@ export default defineConfig({
   timeout: 120_000,
   expect: { timeout: 15_000 },
   use: {
-    launchOptions: chromiumOptions(),
+    launchOptions: getChromiumOptions(),
     actionTimeout: 20_000,
     viewport: { width: 390, height: 844 },
     hasTouch: true,

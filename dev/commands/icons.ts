@@ -1,6 +1,7 @@
 import { chromium } from '@playwright/test';
 import { readFileSync } from 'node:fs';
 import { join } from 'node:path';
+import { getChromiumOptions } from '../chromium';
 import { repositoryRoot } from '../environment';
 
 interface Picture {
@@ -36,7 +37,7 @@ const pageFor = ({ share, folds, background = 'none' }: Picture): string => `<!d
   ${mark}`;
 
 async function drawIcons(): Promise<void> {
-  const browser = await chromium.launch({ executablePath: '/usr/bin/chromium' });
+  const browser = await chromium.launch(getChromiumOptions());
   try {
     for (const [name, picture] of Object.entries(pictures)) {
       const page = await browser.newPage({ viewport: { width: picture.pixels, height: picture.pixels } });

@@ -3,13 +3,13 @@ import { type PreviewAddress, writeAddress } from '@twofold/dev/device/address';
 import { BLANK_DISK, type DiskImage } from '@twofold/dev/device/disk';
 import { pairPhones } from '@twofold/dev/sample/pairPhones';
 import type { Sample } from '@twofold/dev/sample/sample';
+import { type Stack, withStack } from '@twofold/dev/server/stack';
 import { axiosFileMover } from '@twofold/dev/stand-ins/axiosFileMover';
 import { ManualClock } from '@twofold/dev/stand-ins/manualClock';
 import { httpBackend } from '@twofold/mobile/adapters/httpBackend';
 import { WebSocket } from 'ws';
 import { collectErrors } from './consoleErrors';
 import { Phone } from './phone';
-import { type Stack, withStack } from './stack';
 
 /** Playwright's own options, such as `locale`, `timezoneId`, `colorScheme` and `viewport`, work too. */
 interface PhoneOptions extends BrowserContextOptions {

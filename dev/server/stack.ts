@@ -1,13 +1,14 @@
-import { createThrowawayDatabase, runSql } from '@twofold/dev/database';
-import { repositoryRoot } from '@twofold/dev/environment';
-import { LOOPBACK, startServer } from '@twofold/dev/server';
 import express from 'express';
 import { once } from 'node:events';
 import type { AddressInfo } from 'node:net';
 import { join } from 'node:path';
 import type { QueryResultRow } from 'pg';
+import { createThrowawayDatabase, runSql } from '../database';
+import { repositoryRoot } from '../environment';
+import { LOOPBACK } from './ports';
+import { startServer } from './startServer';
 
-/** The exported preview, the production server and its database. The tests of one worker share them. */
+/** The exported preview, the production server and its database. */
 export interface Stack {
   previewUrl: string;
   serverUrl: string;
@@ -17,22 +18,23 @@ export interface Stack {
 }
 
 // Every test phone calls from one address, and faster than a person would.
-const SETTINGS = { CALLS_PER_KEY_PER_MINUTE: 100_000, OPEN_CALLS_PER_ADDRESS_PER_MINUTE: 100_000, LOG_LEVEL: 'trace' };
+const SETTINGS = { CALLS_PER_KEY_PER_MINUTE: 100_000, OPEN_CALLS_PER_ADDRESS_PER_MINUTE: 100_000 };
 
-export async function withStack(use: (stack: Stack) => Promise<void>) {
+export async function withStack<Result>(
+  run: (stack: Stack) => Promise<Result>,
+  { previewDirectory = join(repositoryRoot, 'dev/dist'), logLevel = 'trace' } = {},
+): Promise<Result> {
   const database = await createThrowawayDatabase();
-  const site = express()
-    .use(express.static(join(repositoryRoot, 'dev/dist')))
-    .listen(0, LOOPBACK);
+  const site = express().use(express.static(previewDirectory)).listen(0, LOOPBACK);
 
   try {
     await once(site, 'listening');
     const previewUrl = `http://${LOOPBACK}:${(site.address() as AddressInfo).port}`;
     const server = await startServer({
       databaseUrl: database.url,
-      settings: { ...SETTINGS, CORS_ORIGINS: previewUrl },
+      settings: { ...SETTINGS, CORS_ORIGINS: previewUrl, LOG_LEVEL: logLevel },
     });
-    await use({
+    return await run({
       previewUrl,
       serverUrl: server.url,
       databaseUrl: database.url,

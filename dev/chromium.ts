@@ -1,19 +1,19 @@
 import type { LaunchOptions } from '@playwright/test';
-import { readEnvironment } from '@twofold/dev/environment';
 import { existsSync } from 'node:fs';
 import { delimiter, join } from 'node:path';
+import { readEnvironment } from './environment';
 
 const NAMES = ['chromium', 'chromium-browser', 'google-chrome'];
 
 function findChromium(): string {
   const { CHROMIUM_PATH, PATH = '' } = readEnvironment();
-  const onPath = NAMES.flatMap((name) => PATH.split(delimiter).map((folder) => join(folder, name)));
+  const onPath = NAMES.flatMap((name) => PATH.split(delimiter).map((directory) => join(directory, name)));
   const found = (CHROMIUM_PATH ? [CHROMIUM_PATH] : onPath).find((path) => existsSync(path));
   if (!found) throw new Error('Chromium was not found. Put it on PATH, or set CHROMIUM_PATH to its program file.');
   return found;
 }
 
-export function chromiumOptions(): LaunchOptions {
+export function getChromiumOptions(): LaunchOptions {
   return {
     executablePath: findChromium(),
     // Neither Chromium's own services nor a page can reach anything but this machine.
