@@ -27,7 +27,7 @@ const MONTH_NAMES = [
 ];
 
 const MONTH = `(?:${MONTH_NAMES.join('|')})[a-z]{0,7}`;
-const GAP = '(?: de |[-/., ]{0,2})';
+const GAP = '(?: ?del? ?|[-/., ]{0,2})';
 /** A recogniser may drop the space before the time, as in `21.01.202315:11`. */
 const END = '(?=$|[^\\d:]|: |\\d{1,2}:\\d{2})(?![-/.]\\d+(?![\\d:]))';
 const YEAR = `'?(20\\d{2}|\\d{2})${END}`;
@@ -38,10 +38,17 @@ const YEAR_FIRST = new RegExp(`${START}(20\\d{2})([-/.])(\\d{1,2}|${MONTH})\\2(\
 const NUMERIC = new RegExp(`${START}(\\d{1,2}) ?([-/.]) ?(\\d{1,2}) ?\\2 ?${YEAR}`, 'g');
 /** Distinctive enough to be found directly after other digits. */
 const NUMERIC_IN_FULL = /(\d{2})([-/.])(\d{2})\2(20\d{2})(?!:\d)/g;
-const DAY_THEN_NAME = new RegExp(`(?<!\\d)(\\d{1,2})(?:st|nd|rd|th|er)?${GAP}(${MONTH})${GAP}${YEAR}`, 'g');
+/** A time on either side identifies a date that has lost the space between it and a code. */
+const NUMERIC_BEFORE_TIME = /(\d{2})([-/.])(\d{2})\2(\d{2})(?= ?\d{2}:[0-5]\d)/g;
+const NUMERIC_AFTER_TIME = /(?<=\d:[0-5]\d)(\d{1,2})([-/.])(\d{1,2})\2(20\d{2}|\d{2})/g;
+const DAY_THEN_NAME = new RegExp(
+  `((?<!\\d)\\d{1,2}|\\d{2}(?=[a-z]+20\\d{2}))(?:st|nd|rd|th|er)?${GAP}(${MONTH})${GAP}${YEAR}`,
+  'g',
+);
 const NAME_THEN_DAY = new RegExp(`(${MONTH})${GAP}(\\d{1,2})(?:st|nd|rd|th)?(?:[-/., ]{1,2}|(?='|20))${YEAR}`, 'g');
 const COMPACT_AFTER_LABEL = /(?:date|datum|data|fecha)\D{0,9}(20\d{2})(\d{2})(\d{2})/g;
 
+const DOTS_READ_AS_COMMAS = /(\d{2})[.,](\d{2})[.,](20\d{2})/;
 const TIME_OR_DATE_LABEL = /\d[:h][0-5]\d|date|datum|data|fecha/;
 /** Matches the text before a deadline, with its spaces removed. */
 const DEADLINE = new RegExp(
@@ -77,6 +84,8 @@ function findMatches(row: string, isMonthFirst: boolean): { index: number; readi
     ...matchPattern(YEAR_FIRST, (year, _separator, month, day) => [[year, month, day]]),
     ...matchPattern(NUMERIC_IN_FULL, getNumericReadings),
     ...matchPattern(NUMERIC, getNumericReadings),
+    ...matchPattern(NUMERIC_BEFORE_TIME, getNumericReadings),
+    ...matchPattern(NUMERIC_AFTER_TIME, getNumericReadings),
     ...matchPattern(DAY_THEN_NAME, (day, month, year) => [[year, month, day]]),
     ...matchPattern(NAME_THEN_DAY, (month, day, year) => [[year, month, day]]),
     ...matchPattern(COMPACT_AFTER_LABEL, (year, month, day) => [[year, month, day]]),
@@ -89,7 +98,7 @@ export function findDate(rows: readonly string[], { locale, today }: DateOptions
   const latestDate = addDays(today, 1);
   const isPlausible = (date: string): boolean =>
     plainDateSchema.safeParse(date).success && date >= EARLIEST_DATE && date <= latestDate;
-  const foldedRows = rows.map(fold);
+  const foldedRows = rows.map((row) => fold(row).replace(DOTS_READ_AS_COMMAS, '$1.$2.$3'));
 
   for (const row of [...foldedRows.filter((text) => TIME_OR_DATE_LABEL.test(text)), ...foldedRows]) {
     for (const { index, readings } of findMatches(row, MONTH_FIRST_LOCALE.test(locale))) {

@@ -11,8 +11,8 @@ export const AMOUNT_DUE = matchAny(`
 `);
 
 export const TOTAL = matchAny(`
-  t[oq]taa?[li] ^tota$ ^tot(eur|euro|ttc)?$ ^balance$ ^nett?(amount|amt)?.{0,3}$ ^(sale|purchase)?amount.{0,3}$
-  su[mn]{2}e gesa[mn]t ^betrag ^montant ^importo ^importe ^bedrag
+  t[oq]taa?[li] ^(iotal|toial) ^tota?(eur|euro|chf|ttc)?$ ^balance$ ^nett?(amount|amt)?.{0,3}$ ^(sale|purchase)?amount.{0,3}$
+  su[mnh]{2}e gesa[mnh]t ^betrag ^montant ^importo ^importe ^bedrag
 `);
 
 /** A sum of something other than the whole purchase. */
@@ -20,14 +20,15 @@ export const PARTIAL_SUM = matchAny(`
   s[uv]b.?t[oq]t zwischen soustotal tussentot parziale imponib netto(?!t|a|da) totalht$ horstax excl before totalnet$
   saving saved discount disc$ coupon voucher promo rabatt erspar gespart remise reduction avantage economi
   sconto risparm descuento ahorr korting voordeel bespaar
-  points punkte punti puntos punten qty quantity totalitem itemcount numberof
+  points punkte punti puntos punten (this|per)(year|month) todate ^ytd parcouvert perperson
+  qty quantity itemcount numberof
   suggest ^percent (tip|gratuity).*total
 `);
 
 export const TAX = matchAny('tax(?!i) (?<!pri)vat gst hst mwst ust$ steuer tva iva$ ^iva btw');
 
 /** Marks a total as the one with tax or discounts applied. */
-export const INCLUSIVE = matchAny('inc(?!e) inkl after with(tax|vat|gst) ttc brutto compres coniva');
+export const INCLUSIVE = matchAny('inc(?!e) inkl after w(ith)?(tax|vat|gst) mitmwst ttc brutto compres coniva');
 
 export const ROUNDING = matchAny(
   '(?<![gr])round(ing|ed|adj|off|.?total|$) ^rnd rundung gerundet arrondi arrotond redonde afrond afgerond',
@@ -36,15 +37,18 @@ export const ROUNDING = matchAny(
 export const TIP = matchAny('^tips?(amount)?$ gratuity trinkgeld pourboire mancia propina fooi');
 
 export const CHANGE = matchAny(`
-  (?<!ex)change cashback ruckgeld wechselgeld zuruck retour rendu monnaie ^resto cambio devol wisselgeld terug
+  (?<!ex)change cashback r[uie]+ckge[li]d wechselgeld restgeld zurue?ck retour rendu monnaie ^resto cambio devol wisselgeld terug
 `);
 
-export const CARD = matchAny(
-  'card visa master maestro amex debit credit contactless karte carte ^cb bancomat tarjeta ^pin(nen)?$',
-);
+export const CARD = matchAny(`
+  card(?!i) visa master maestro amex debit credit contactless karte twint carte ^cb bancomat tarjeta ^pin(nen)?$
+`);
+
+/** A payment by an unnamed method. Unless change is given, it is exact, like a card payment. */
+export const PAID = matchAny('paid payment bezahlt paiement pagamento pagato pagado betaald');
 
 /** Money handed over, which may exceed the total. */
 export const CASH = matchAny(`
-  cash(?!ier|ew) tend(?!erloin) paid payment received ^bar(geld|zahlung)?(eur|euro|chf)?$ ^geg especes recu paiement
-  contant pagamento pagato efectivo entrega betaald
+  cash(?!ier|ew) tend(?!erloin) received ^bar(geld|zahlung)?(eur|euro|chf)?$ ^geg gegeben especes recu
+  contant efectivo entrega
 `);

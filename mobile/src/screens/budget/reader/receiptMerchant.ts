@@ -6,14 +6,17 @@ const GREETING_PREFIX =
 
 // These two match a line's letters in lower case, without accents or spaces.
 const GREETING =
-  /^(us$|hello|please|thank|vielendank|danke|herzlich|merci|bonjour|grazie|gracias|bedankt)|welcome|willkommen|bienven|benvenut|welkom|feedback|survey/;
+  /^(us$|hello|please|thank|vielendank|danke|herzlich|gruezi|grussgott|gutentag|merci|bonjour|grazie|gracias|bedankt|towin)|welcome|willkommen|bienven|benvenut|welkom|feedback|survey|(your|of|this)receipt|yourchance/;
 const HEADING = new RegExp(
   '^(your|ihre?|tax|cash|sales?|customer|merchant|official|simplified|original|duplicate|copy|reprint|receipt|invoice|' +
+    'tel|phone|id|no|nr|vat|order|check|table|guest|store|' +
     'bill|kunden|kassen|beleg|bon|zettel|quittung|rechnung|kopie|ticket|de|caisse|client|facture|recu|documento|' +
-    'commerciale|scontrino|fiscale|factura|simplificada|kassabon|klantenbon|factuur)+$',
+    'commerciale|divenditaoprestazione|scontrino|fiscale|factura|simplificada|kassabon|klantenbon|factuur)+$',
 );
 
-const REGISTRATION_NUMBER = /\([^()]*\d{4}[^()]*\)$/;
+/** A company, tax or phone number after the name. */
+const TRAILING_NUMBER = /\([^()]*\d{4}[^()]*\)$|(\b[a-z]-?)?\d[\d -]{6,}$/i;
+const ARTICLE = /^(the|le|la|les|el|il|de|het|der|die|das)$/i;
 const COMPANY_FORM = /gmbh|sdn\W*bhd|\b(ltd|limited|plc|llc|inc|bhd|ohg|sarl|s\.?r\.?l|s\.p\.a|s\.[al]|b\.v)\.?$/i;
 const HEADER_NAME_COUNT = 3;
 
@@ -22,7 +25,7 @@ function removeDecoration(text: string): string {
 }
 
 function cleanName(line: string): string {
-  return removeDecoration(removeDecoration(line).replace(GREETING_PREFIX, '').replace(REGISTRATION_NUMBER, ''));
+  return removeDecoration(removeDecoration(line).replace(GREETING_PREFIX, '').replace(TRAILING_NUMBER, ''));
 }
 
 function getLetters(text: string): string {
@@ -48,6 +51,8 @@ function isCompanyName(text: string): boolean {
 export function findMerchant(lines: readonly string[]): string | null {
   const [firstName, ...nextNames] = lines.map(cleanName).filter(isShopName).slice(0, HEADER_NAME_COUNT);
   if (!firstName) return null;
+  // A logo may print each word on its own line.
+  if (ARTICLE.test(firstName) && nextNames[0]) return `${firstName} ${nextNames[0]}`;
   const firstLetters = getLetters(firstName);
 
   const isMonogram = firstLetters.length <= 3;

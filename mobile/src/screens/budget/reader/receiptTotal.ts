@@ -1,5 +1,17 @@
 import { fold } from '../../../utils/text';
-import { AMOUNT_DUE, CARD, CASH, CHANGE, INCLUSIVE, PARTIAL_SUM, ROUNDING, TAX, TIP, TOTAL } from './receiptKeywords';
+import {
+  AMOUNT_DUE,
+  CARD,
+  CASH,
+  CHANGE,
+  INCLUSIVE,
+  PAID,
+  PARTIAL_SUM,
+  ROUNDING,
+  TAX,
+  TIP,
+  TOTAL,
+} from './receiptKeywords';
 
 type RowType = 'amountDue' | 'total' | 'adjustment' | 'cash' | 'card' | 'change' | 'other';
 
@@ -16,9 +28,21 @@ const TOTAL_TYPES: RowType[] = ['total', 'amountDue'];
 const MAX_ROUNDING_MINOR = 99;
 const CURRENCY_ONLY = /^([a-z]{0,3}|euros?)$/;
 
+/** The notations of tills, each with a replacement that `MONEY` matches. */
+const AMOUNT_REWRITES: readonly (readonly [pattern: RegExp, replacement: string])[] = [
+  // "total....23.40" and "fr.23.40"
+  [/\.{2,}|(?<=[a-z])\.(?=\d+[.,])/g, ' '],
+  // "1’249.50"
+  [/[’‘`]/g, "'"],
+  // "48.-"
+  [/(?<=\d)[.,][-–—]{1,2}(?![-\d])/g, '.00'],
+  // "18€35" and "12'75"
+  [/(?<=\d)[€'](?=\d{2}(?![\d.,]))/g, '.'],
+];
+
 function findAmounts(row: string): number[] {
-  // A dot after a word, or a row of leader dots, would hide the amount that follows it.
-  const text = fold(row).replace(/\.{2,}|(?<=[a-z])\.(?=\d+[.,])/g, ' ');
+  let text = fold(row);
+  for (const [pattern, replacement] of AMOUNT_REWRITES) text = text.replace(pattern, replacement);
   return [...text.matchAll(MONEY)].map(([amount]) => Number(amount.replace(/\D/g, '')));
 }
 
@@ -26,6 +50,7 @@ function getLabel(row: string): string {
   return fold(row)
     .replace(/^\W*\d+ ?%/, 'percent')
     .replace(/(?<=[a-z])0(?=[a-z])/g, 'o')
+    .replace(/(?<=[a-z])1(?=[a-z ])/g, 'l')
     .replace(/[^a-z]/g, '');
 }
 
@@ -36,6 +61,7 @@ function classifyRow(label: string, amountMinor: number): RowType {
   if (AMOUNT_DUE.test(label)) return 'amountDue';
   if (CARD.test(label)) return 'card';
   if (CASH.test(label)) return 'cash';
+  if (PAID.test(label)) return 'card';
   if (TOTAL.test(label)) return ROUNDING.test(label) ? 'amountDue' : 'total';
   // Some tills print the rounded total, not the difference, in the rounding row.
   if (ROUNDING.test(label) && amountMinor > MAX_ROUNDING_MINOR) return 'amountDue';
@@ -59,6 +85,21 @@ function getAmounts(rows: readonly AmountRow[], ...types: RowType[]): number[] {
   return rows.filter((row) => types.includes(row.type) && row.amountMinor > 0).map((row) => row.amountMinor);
 }
 
+/** The totals that differ from an earlier total by exactly the tip or rounding in the row above them. */
+function findAdjustedTotals(rows: readonly AmountRow[]): number[] {
+  const earlierTotals = new Set<number>();
+  const adjustedTotals: number[] = [];
+  for (const [index, { type, amountMinor }] of rows.entries()) {
+    if (!TOTAL_TYPES.includes(type)) continue;
+    const [adjustment] = getAmounts(rows.slice(index - 1, index), 'adjustment');
+    if (adjustment && (earlierTotals.has(amountMinor - adjustment) || earlierTotals.has(amountMinor + adjustment))) {
+      adjustedTotals.push(amountMinor);
+    }
+    earlierTotals.add(amountMinor);
+  }
+  return adjustedTotals;
+}
+
 /** The amount paid, in hundredths. Null if `rows` hold no number shaped like money. */
 export function findTotal(rows: readonly string[]): number | null {
   const amountRows = listAmountRows(rows);
@@ -72,14 +113,17 @@ export function findTotal(rows: readonly string[]): number | null {
   const paymentIndex = amountRows.findIndex(({ type }, index) => index > totalIndex && PAYMENT_TYPES.includes(type));
   const billRows = paymentIndex === -1 ? amountRows : amountRows.slice(0, paymentIndex);
   const adjustmentIndex = billRows.findLastIndex(({ type }) => type === 'adjustment');
+  // After a card payment, a smaller total is a net amount.
+  const earlierCardPayments = change > 0 ? [] : getAmounts(amountRows.slice(0, totalIndex), 'card');
+  const exactPayments = change > 0 ? netPayments : getAmounts(amountRows, 'card');
 
   const candidatesByConfidence = [
+    findAdjustedTotals(amountRows),
     totals.filter((amount) => netPayments.has(amount)),
     adjustmentIndex === -1 ? [] : getAmounts(billRows.slice(adjustmentIndex), ...TOTAL_TYPES).slice(0, 1),
     getAmounts(billRows, 'amountDue'),
-    // After a card payment, a smaller sum is a net amount.
-    totalIndex === -1 ? [] : [largestTotal, ...getAmounts(amountRows.slice(0, totalIndex), 'card')],
-    [...getAmounts(amountRows, 'other', 'card'), ...(change > 0 ? netPayments : [])].filter((amount) => amount > 0),
+    totalIndex === -1 ? [] : [largestTotal, ...earlierCardPayments],
+    [...getAmounts(amountRows, 'other'), ...exactPayments].filter((amount) => amount > 0),
   ];
   const candidates = candidatesByConfidence.find((amounts) => amounts.length > 0);
   return candidates ? Math.max(...candidates) : null;
