@@ -73,6 +73,7 @@ describe('JSON-LD', () => {
   it.each([
     ['salt &amp;amp; pepper', ['salt & pepper']],
     ['- 2&nbsp;leeks , sliced ((white part))', ['2 leeks, sliced (white part)']],
+    [{ 0: '2 leeks', 2: '1 l stock' }, ['2 leeks', '1 l stock']],
     ['<1 tsp salt', ['<1 tsp salt']],
     ['2 leeks, sliced, 1,5 l stock', ['2 leeks, sliced', '1,5 l stock']],
     [{ '@type': 'PropertyValue', value: '3/4', unitCode: 'G21', name: 'sugar' }, ['3/4 cup sugar']],
@@ -125,6 +126,46 @@ it("reads microdata without taking a nested item's name", () => {
   expect(parsePage(html)).toEqual(EXPECTED);
 });
 
+describe('irregular microdata', () => {
+  const scope = '<div itemscope itemtype="https://schema.org/Recipe">';
+  const item = '<li itemprop="recipeIngredient">2 leeks</li>';
+
+  it.each([
+    ['a wrapper with the same property', `${scope}<ul itemprop="recipeIngredient">${item}</ul></div>`],
+    ['a property after the end of the recipe', `${scope}</div>${item}`],
+  ])('reads the ingredient once with %s', (_name, html) => {
+    expect(parsePage(html).ingredients).toEqual(['2 leeks']);
+  });
+
+  it("reads the yield from an input's value", () => {
+    expect(parsePage(`${scope}${item}<input itemprop="recipeYield" value="4">`).servings).toBe(4);
+  });
+});
+
+it.each([[''], ['Leek soup | Soup site']])('replaces the title %j with the heading', (name) => {
+  expect(parseJsonLd({ ...SOUP, name }, '<h1>Soup site</h1><h1>Leek soup</h1>').title).toBe('Leek soup');
+});
+
+it('resolves at most ten references to one node', () => {
+  const recipeIngredient = Array(50).fill({ name: { '@id': '#leek' } });
+  expect(
+    parseJsonLd([
+      { ...SOUP, recipeIngredient },
+      { '@id': '#leek', text: '1 leek' },
+    ]).ingredients,
+  ).toHaveLength(10);
+});
+
+it.each([
+  ['in the same line', '<li>2 leeks<li>salt<li>1 l stock', ['2 leeks', 'salt', '1 l stock']],
+  ['before the names', '<p>2<p>leeks<p>salt<p>1 l<p>stock', ['2 leeks', 'salt', '1 l stock']],
+  ['after the names', '<p>4 servings<p>leeks<p>2<p>salt<p>stock<p>1 l', ['leeks 2', 'salt', 'stock 1 l']],
+  ['of another recipe', '<li>2 leeks<li>3 eggs', ['leeks', 'salt', 'stock']],
+])('reads bare ingredient names with visible amounts %s', (_name, list, expected) => {
+  const recipe = { ...SOUP, recipeIngredient: ['leeks', 'salt', 'stock'] };
+  expect(parseJsonLd(recipe, `<h2>Ingredients</h2>${list}`).ingredients).toEqual(expected);
+});
+
 describe('visible text', () => {
   const step = 'Chop the leeks and simmer them in the stock.';
   const body = `<b>Ingredients</b><ul><li>Fish<li>Meat</ul><p>Serves 2</p>
@@ -152,6 +193,10 @@ it.each([
   ['an empty page', ''],
   ['a recipe with only a title', createScript('{"@type":"Recipe","name":"Soup"}')],
   ['damaged JSON', createScript('{"@type": ]]')],
+  [
+    'deeply nested sections',
+    createScript(`{"@type":"Recipe","step":${'{"item":'.repeat(20_000)}1${'}'.repeat(20_001)}`),
+  ],
   ['deeply nested elements', '<div>'.repeat(500_000)],
   ['deeply nested JSON', createScript('['.repeat(50_000) + ']'.repeat(50_000))],
 ])('returns null for %s', (_name, html) => {

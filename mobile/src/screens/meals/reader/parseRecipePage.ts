@@ -3,14 +3,16 @@ import type { ParsedRecipe, RecipeContent } from './parsedRecipe';
 import { readRecipeFields } from './recipeFields';
 import { scanPage } from './scanPage';
 import { isRecipeNode } from './schemaNode';
-import { readVisibleRecipe } from './visibleRecipe';
+import { hasAmounts, readVisibleBlocks, readVisibleRecipe, restoreAmounts } from './visibleRecipe';
 
 /** Collection pages list many recipes, and the page's own comes first. */
 const MAX_CANDIDATE_COUNT = 20;
+/** " | Site" or " - site.example". Other text after a dash is a subtitle. */
+const SITE_NAME = / \| | - \w+\.\w/;
 
 /** Reads the schema.org Recipe in a page's JSON-LD or microdata. Null if the page has none. */
 export function parseRecipePage(html: string, url: string): ParsedRecipe | null {
-  const { jsonLdScripts, microdataItems, openGraph } = scanPage(html);
+  const { jsonLdScripts, microdataItems, openGraph, heading } = scanPage(html);
   const nodes = [...listJsonLdNodes(jsonLdScripts), ...microdataItems].filter(isRecipeNode);
   const candidates = nodes.slice(0, MAX_CANDIDATE_COUNT).map(readRecipeFields);
   let recipe = candidates.find(({ ingredients }) => ingredients.length > 0) ?? candidates[0];
@@ -18,21 +20,33 @@ export function parseRecipePage(html: string, url: string): ParsedRecipe | null 
 
   // Some pages describe one recipe twice, each time in part.
   for (const candidate of candidates) {
-    if (candidate.title === recipe.title) recipe = fillMissingFields(recipe, candidate);
+    if (candidate.title === recipe.title || !candidate.title) recipe = fillMissingFields(recipe, candidate);
   }
-  if (!isComplete(recipe)) recipe = fillMissingFields(recipe, readVisibleRecipe(html));
+  if (!isComplete(recipe)) {
+    const blocks = readVisibleBlocks(html);
+    const ingredients = hasAmounts(recipe.ingredients)
+      ? recipe.ingredients
+      : restoreAmounts(recipe.ingredients, blocks);
+    recipe = fillMissingFields({ ...recipe, ingredients }, readVisibleRecipe(blocks));
+  }
   if (recipe.ingredients.length === 0 && recipe.steps.length === 0) return null;
 
   const imageUrl = recipe.imageUrl ?? openGraph.get('og:image');
   return {
     ...recipe,
-    title: recipe.title || (openGraph.get('og:title') ?? ''),
+    title: selectTitle(recipe.title, heading) || (openGraph.get('og:title') ?? ''),
     imageUrl: imageUrl ? resolveHttpUrl(imageUrl, url) : null,
   };
 }
 
+/** Prefers `heading` if `title` is missing, or is `heading` followed by the site's name. */
+function selectTitle(title: string, heading: string): string {
+  const hasSiteSuffix = heading !== '' && title.startsWith(heading) && SITE_NAME.test(title.slice(heading.length));
+  return title === '' || hasSiteSuffix ? heading : title;
+}
+
 function isComplete({ ingredients, steps, servings }: ParsedRecipe): boolean {
-  return ingredients.length > 0 && steps.length > 0 && servings !== null;
+  return hasAmounts(ingredients) && steps.length > 0 && servings !== null;
 }
 
 function fillMissingFields(recipe: ParsedRecipe, source: RecipeContent): ParsedRecipe {

@@ -3,6 +3,10 @@ import { parseServings, type ParsedRecipe } from './parsedRecipe';
 import { cleanIngredients, cleanSteps } from './recipeLines';
 import { getValues, isSchemaNode, type SchemaNode } from './schemaNode';
 
+const MAX_LIST_DEPTH = 10;
+/** Several times what a stored recipe can hold. */
+const MAX_VALUE_LENGTH = 500_000;
+
 /** The UN/CEFACT codes that schema.org's `unitCode` uses for kitchen units. */
 const UNITS_BY_CODE = new Map(
   Object.entries({
@@ -34,10 +38,12 @@ export function readRecipeFields(recipe: SchemaNode): ParsedRecipe {
 
 function readLines(value: unknown): string[] {
   const content = isSchemaNode(value) ? (getValues(value, 'text', 'value', '@value', 'name')[0] ?? value) : value;
-  if (typeof content === 'string' || typeof content === 'number') return extractLines(String(content));
+  if (typeof content === 'string' || typeof content === 'number') {
+    return extractLines(String(content).slice(0, MAX_VALUE_LENGTH));
+  }
   const html = isSchemaNode(content) ? content['@html'] : null;
   // A line break in a page's source is only white space.
-  return typeof html === 'string' ? extractLines(html.replace(/\s+/g, ' ')) : [];
+  return typeof html === 'string' ? extractLines(html.slice(0, MAX_VALUE_LENGTH).replace(/\s+/g, ' ')) : [];
 }
 
 function readText(value: unknown): string {
@@ -54,13 +60,17 @@ function readUrl(image: unknown): string {
 }
 
 /** Replaces each HowToSection, ItemList and ListItem with its elements. `visited` stops cyclic references. */
-function flattenLists(values: readonly unknown[], visited = new Set<SchemaNode>()): unknown[] {
+function flattenLists(values: readonly unknown[], visited = new Set<SchemaNode>(), depth = 0): unknown[] {
   return values.flatMap((value) => {
     if (!isSchemaNode(value)) return [value];
-    if (visited.has(value)) return [];
+    if (visited.has(value) || depth > MAX_LIST_DEPTH) return [];
     visited.add(value);
-    const elements = getValues(value, 'itemlistelement', 'item', 'steps', 'ingredients');
-    return elements.length > 0 ? flattenLists(elements, visited) : [value];
+    // PHP encodes an array with gaps in its indexes as an object.
+    const isIndexed = Object.keys(value).every((key) => /^\d+$/.test(key));
+    const elements = isIndexed
+      ? Object.values(value)
+      : getValues(value, 'itemlistelement', 'item', 'steps', 'ingredients');
+    return elements.length > 0 ? flattenLists(elements, visited, depth + 1) : [value];
   });
 }
 

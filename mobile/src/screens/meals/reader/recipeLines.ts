@@ -1,5 +1,7 @@
 const BULLET = /^(?:(?:[•·▢□☐▪◦●✅✔🔸🔹]\uFE0F?|\[ ?\])\s*|[-–*]\s+|-(?=\w))/u;
 const STEP_NUMBER = /^(?:step\s*\d{1,2}\b[.:)]?|\d{1,2}[.)、](?!\d)|\d\uFE0F?\u20E3)\s*/i;
+/** Stops at the next "((", so that no part of a line is scanned twice. */
+const DOUBLED_PARENTHESES = /\(\(((?:(?!\(\().){0,500})\)\)/;
 const LETTER_OR_DIGIT = /[\p{L}\p{N}]/u;
 
 export function removeListMarker(line: string): string {
@@ -12,10 +14,7 @@ export function hasStepNumber(line: string): boolean {
 
 /** Removes what templates add when they join an ingredient's parts: bullets, doubled brackets and stray spaces. */
 function cleanIngredient(line: string): string {
-  return line
-    .replace(BULLET, '')
-    .replaceAll(' ,', ',')
-    .replace(/\(\((.{0,500})\)\)/, '($1)');
+  return line.replace(BULLET, '').replaceAll(' ,', ',').replace(DOUBLED_PARENTHESES, '($1)');
 }
 
 export function cleanIngredients(lines: readonly string[]): string[] {
