@@ -26,6 +26,12 @@ describe('scaleIngredient', () => {
     ['Flour: 200 g', '400 g Flour'],
     ['2 EL Olivenöl', '4 EL Olivenöl'],
     ['Juice of 1 lemon', '2 lemons (Juice)'],
+    ['1 lb 2 oz beef', '36 oz beef'],
+    ['1 000 g flour', '2 kg flour'],
+    ['1.125 g flour', '2.25 kg flour'],
+    ['1.333 onions', '2 2/3 onions'],
+    ['250 g - 300 g pasta', '500–600 g pasta'],
+    ['1 cup to 1 1/2 cups water', '2–3 cups water'],
     ['3/4 C oats', '1 1/2 cups oats'],
   ])('doubles the notation %j to %j', (line, expected) => {
     expect(scaleLine(line, 2)).toBe(expected);
@@ -48,6 +54,7 @@ describe('scaleIngredient', () => {
   it.each([
     ['1 (400 g) can tomatoes', '2 cans (400 g) tomatoes'],
     ['2 steaks (200 g each)', '4 steaks (200 g each)'],
+    ['9 inch pie crust', '9 inch pie crust'],
     ['2 (6 oz) fillets', '4 (6 oz) fillets'],
     ['100 g chocolate (70%)', '200 g chocolate (70%)'],
     ['1 cup water (105 degrees F)', '2 cups water (105 degrees F)'],

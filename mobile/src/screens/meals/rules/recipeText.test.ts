@@ -42,6 +42,10 @@ describe('parseRecipeText', () => {
     expect(parseRecipeText('15 minute noodles\n200 g noodles').title).toBe('15 minute noodles');
   });
 
+  it('does not read a preparation time as an ingredient', () => {
+    expect(parseRecipeText('Soup\nPrep time: 10 min\n2 leeks').ingredients).toEqual(['2 leeks']);
+  });
+
   it('does not read a decimal as a step number', () => {
     expect(parseRecipeText('Soup\n1.5 l stock').ingredients).toEqual(['1.5 l stock']);
   });

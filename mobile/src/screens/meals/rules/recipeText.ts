@@ -9,6 +9,8 @@ const HASHTAGS = /^#[^\s#]+(?: #[^\s#]+)*$/;
 const MARKDOWN = /^#+ |\*\*|__/g;
 /** Matches the title "15 minute noodles" and the value of "Preparation: 10 min". */
 const DURATION = /^\d+[ -]?(?:min|mins|minutes?|minuten|h|hours?)\b/i;
+/** "Prep time: 10 min" */
+const TIME_LABEL = /^\D+\d+ ?(?:mins?|minutes?|minuten|h|hrs?|hours?|std)\b/i;
 const SENTENCE_END = /[.!]$/;
 const MAX_INGREDIENT_WORD_COUNT = 6;
 
@@ -95,6 +97,7 @@ function classifyLine(
 ): RecipeSection {
   if (section === 'steps') return 'steps';
   if (section === 'ingredients' && headedSections.has('steps')) return 'ingredients';
+  if (section === null && TIME_LABEL.test(line)) return 'steps';
   // An introduction above the ingredients is kept with the steps.
   if (section === null && headedSections.has('ingredients')) return 'steps';
 
