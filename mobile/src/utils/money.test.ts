@@ -20,6 +20,8 @@ describe.each(['.', ','])('parseAmount with decimalSeparator "%s"', (decimalSepa
     ['Fr. 12.–', 1200],
     ['1.200,-', 120000],
     ['12 EUR', 1200],
+    ['12€50', 1250],
+    ['\u200e5.00', 500],
     ['US$3', 300],
     ['١٢٫٥٠', 1250],
     ['1.000.000', MAX_AMOUNT_MINOR],

@@ -52,10 +52,12 @@ export function parseAmount(text: string, decimalSeparator: DecimalSeparator = '
   return { amountMinor };
 }
 
-/** Removes the currency and the dash of "12.–", and maps digits and separators to ASCII. */
+/** Removes invisible marks, the currency and the dash of "12.–". Maps digits and separators, as in "12€50", to ASCII. */
 function normalizeNumeral(text: string): string {
   return text
     .normalize('NFKC')
+    .replace(/\p{Cf}/gu, '')
+    .replace(/(\d) ?€ ?(?=\d{2}\s*$)/, '$1,')
     .trim()
     .replace(CURRENCY_AFFIX, '')
     .trim()
