@@ -45,7 +45,7 @@ export interface Area {
   /** Creates its defaults with `records.seed`. Runs each time the household opens. */
   seed?: (records: Records) => void;
   /** Maintenance that needs current records. Runs after every successful sync, so it must be cheap. */
-  onSynced?: (records: Records, syncedAt: number) => void;
+  onSynced?: (records: Records, syncedAt: number, zone: string) => void;
   /** Listed in the "More actions" sheet on Today. */
   quickActions?: readonly QuickAction[];
   /** Its rows in the checklist that Today shows a new household. */

@@ -6,6 +6,7 @@ import { CategoriesScreen } from './CategoriesScreen';
 import { CategoryForm } from './CategoryForm';
 import { BudgetCard } from './components/BudgetCard';
 import { seedCategories } from './edits/categories';
+import { endSplitsWithFormerPartners } from './edits/formerPartners';
 import { ExpenseForm } from './ExpenseForm';
 import { FixedCostForm } from './FixedCostForm';
 import type { RecurringEntryParams } from './hooks/useRecurringEntry';
@@ -52,6 +53,7 @@ export const budgetArea: Area = {
   },
   kinds: budgetKinds,
   seed: seedCategories,
+  onSynced: endSplitsWithFormerPartners,
   quickActions: [
     { label: 'Scan receipt', icon: 'camera', destination: () => ({ name: 'ReceiptScan' }), isFeatured: true },
     { label: 'Add expense', icon: 'credit-card', destination: () => ({ name: 'ExpenseForm' }) },

@@ -47,6 +47,6 @@ function getMemberIds({ members }: Roster): string[] {
   return members.map(({ id }) => id);
 }
 
-function getDepartedIds(records: Records): string[] {
+export function getDepartedIds(records: Records): string[] {
   return records.all(departuresKind).flatMap(({ memberIds }) => memberIds);
 }

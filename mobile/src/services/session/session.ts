@@ -260,7 +260,7 @@ export class Session {
     const { outcome, syncedAt } = home.syncer.status.getState();
     if (outcome === 'removed') return this.wipe(membership.parting ?? 'removed');
     if (outcome !== 'synced' || syncedAt === null) return;
-    for (const module of this.modules) module.onSynced?.(home.records, syncedAt);
+    for (const module of this.modules) module.onSynced?.(home.records, syncedAt, this.ports.clock.timeZone());
     await residence.stay();
     const { stage } = this.state.getState();
     if (stage === 'open') {

@@ -20,7 +20,7 @@ export interface Module {
   id?: string;
   kinds: readonly Kind[];
   seed?: (records: Records) => void;
-  onSynced?: (records: Records, syncedAt: number) => void;
+  onSynced?: (records: Records, syncedAt: number, zone: string) => void;
   getReminders?: ReminderSource;
   voiceTarget?: VoiceTarget;
   getWidgetBody?: WidgetSource;

@@ -1,10 +1,12 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { openCouple } from '../../../../../dev/testing/couple';
+import { recordRosterChange } from '../../../services/session/roster';
 import { budgetKinds, fixedCostKind, incomeKind, termsChangeKind } from '../kinds';
 import { readCashFlow } from '../queries';
 import { calculateBalance, createSplit, listFixedCostDebts } from '../rules/balance';
 import { resolveTerms } from '../rules/recurringEntries';
 import { getDefaultCategoryId } from './categories';
+import { endSplitsWithFormerPartners } from './formerPartners';
 import { deleteRecurringEntry, saveFixedCost, saveIncome } from './recurringEntries';
 
 let owner, partner, clock, meet, rentId;
@@ -139,6 +141,30 @@ describe('the balance of a fixed cost', () => {
     assignRentToOwner('2027-02');
     editRent(owner, { endMonth: '2027-03' }, '2027-03');
     expect(calculateBalanceMinor('2027-12')).toBe(100000);
+  });
+
+  describe('after the partner has left on 30 April', () => {
+    const endSplits = (instant = '2027-05-01T02:00:00Z') =>
+      endSplitsWithFormerPartners(owner, Date.parse(instant), 'America/Los_Angeles');
+
+    beforeEach(() => recordRosterChange(owner, { members: [{ id: partner.memberId }] }, { members: [] }));
+
+    it.each([
+      ['2027-02', 150000],
+      ['2027-05', 0],
+      ['2027-08', 0],
+    ])('with a split from %s stays at %i', (fromMonth, expected) => {
+      assignRentToOwner(fromMonth);
+      endSplits();
+      expect(calculateBalanceMinor('2027-12')).toBe(expected);
+    });
+
+    it('is changed only by the first sync', () => {
+      assignRentToOwner('2027-02');
+      endSplits();
+      endSplits('2027-09-15T12:00:00Z');
+      expect(owner.all(termsChangeKind)).toHaveLength(1);
+    });
   });
 });
 
