@@ -1,6 +1,7 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
+import { useRouteParams } from '../hooks/useRouteParams';
 import { themedStyles } from '../theme';
 import { listEntries, type ListEntry, type Section } from './listEntries';
 import { SectionHeading } from './SectionHeading';
@@ -45,19 +46,27 @@ export function ItemList<Item>({
   const [isLaidOut, setIsLaidOut] = useState(false);
   const [tintedKey, setTintedKey] = useState<string | null>(null);
 
+  // Navigating to the same row again gives new parameters, which repeat the highlight.
+  const params = useRouteParams();
+  const highlightParams = params && 'highlightId' in params ? params : null;
   const targetKey = isLaidOut && highlightKey && entries.some(({ key }) => key === highlightKey) ? highlightKey : null;
-  const scrollToTarget = useEffectEvent(() => {
+  const scrollToTarget = useEffectEvent(async () => {
     const index = entries.findIndex(({ key }) => key === targetKey);
-    void list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
+    await list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
   });
 
   useEffect(() => {
     setTintedKey(targetKey);
     if (!targetKey) return;
-    scrollToTarget();
+    let isCancelled = false;
+    // The first scroll uses estimated row heights, so it can stop short of the target.
+    void scrollToTarget().then(() => (isCancelled ? undefined : scrollToTarget()));
     const timer = setTimeout(() => setTintedKey(null), HIGHLIGHT_MS);
-    return () => clearTimeout(timer);
-  }, [targetKey]);
+    return () => {
+      isCancelled = true;
+      clearTimeout(timer);
+    };
+  }, [targetKey, highlightParams]);
 
   const generation = useItemTypeGeneration(entries.length === 0);
 

@@ -47,7 +47,12 @@ export function Row({
 
   return (
     <View style={[styles.row, styles[setting]]}>
-      {(highlighted || isPressed) && <View style={[styles.tint, setting === 'alone' ? styles.rounded : styles.bled]} />}
+      {(highlighted || isPressed) && (
+        <View
+          testID={highlighted ? 'highlight' : undefined}
+          style={[styles.tint, setting === 'alone' ? styles.rounded : styles.bled]}
+        />
+      )}
       {/* Takes the taps that land around the text, so that the controls beside it need not sit inside a button. */}
       {onPress && <Pressable aria-hidden accessible={false} tabIndex={-1} {...press} style={StyleSheet.absoluteFill} />}
       {leading ? <View style={styles.side}>{leading}</View> : null}

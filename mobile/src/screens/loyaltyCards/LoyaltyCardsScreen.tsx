@@ -1,10 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button, type Action } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ItemList } from '../../components/ItemList';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useFilterQuery } from '../../hooks/useFilterQuery';
 import { usePeople } from '../../hooks/usePeople';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
@@ -28,8 +29,7 @@ export function LoyaltyCardsScreen({ route: { params } }: ScreenProps<'LoyaltyCa
   return (
     <Screen title="Loyalty cards" scroll={false} footer={cards.length > 0 && <Button {...addAction} />}>
       {cards.length > 0 ? (
-        // The key resets the search, which could hide the highlighted card.
-        <CardGrid key={highlightId} cards={cards} favouriteIds={favouriteIds} highlightId={highlightId} />
+        <CardGrid cards={cards} favouriteIds={favouriteIds} highlightId={highlightId} />
       ) : (
         <EmptyState
           icon="credit-card"
@@ -50,7 +50,7 @@ interface CardGridProps {
 function CardGrid({ cards, favouriteIds, highlightId }: CardGridProps): ReactElement {
   const styles = useStyles();
   const people = usePeople();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterQuery();
   const pairs = useMemo(() => groupCardsInPairs(filterCards(cards, query, people)), [cards, query, people]);
   const highlightedPair = highlightId ? pairs.find((pair) => pair.some((card) => card?.id === highlightId)) : undefined;
 

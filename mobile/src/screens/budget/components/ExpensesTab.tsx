@@ -1,10 +1,11 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { ItemList } from '../../../components/ItemList';
 import { SearchField } from '../../../components/SearchField';
 import { SwipeToDelete } from '../../../components/SwipeToDelete';
 import { Text } from '../../../components/Text';
+import { useFilterQuery } from '../../../hooks/useFilterQuery';
 import { useFormats } from '../../../hooks/useFormats';
 import { useRecordsWhere } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
@@ -30,7 +31,7 @@ export function ExpensesTab({ month, highlightId }: { month: PlainMonth; highlig
   const { getCategory } = useCategories();
   const deleteExpense = useDeleteExpense();
   const expenses = useRecordsWhere(expensesByMonth, month);
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterQuery();
 
   const matches = useMemo(() => filterExpenses(expenses, query, getCategory), [expenses, query, getCategory]);
   const sections = useMemo(

@@ -59,7 +59,7 @@ export const CardTile = memo(function CardTile({ card, isFavourite, isHighlighte
           {isFavourite && <StarIcon size={16} color={textColor} isFilled />}
         </View>
       </CardGradient>
-      {isHighlighted && <View style={styles.highlight} />}
+      {isHighlighted && <View testID="highlight" style={styles.highlight} />}
     </Touchable>
   );
 });

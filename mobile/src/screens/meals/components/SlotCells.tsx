@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
 import { Touchable } from '../../../components/Touchable';
@@ -9,7 +10,13 @@ import type { MealSlot, SlotPosition } from '../kinds';
 import { formatServings } from '../rules/servings';
 import { formatPosition, SLOT_LABELS } from '../rules/slots';
 
-export function MealCell({ meal, onPress }: { meal: MealSlot; onPress: () => void }): ReactElement {
+interface MealCellProps {
+  meal: MealSlot;
+  isHighlighted: boolean;
+  onPress: () => void;
+}
+
+export function MealCell({ meal, isHighlighted, onPress }: MealCellProps): ReactElement {
   const styles = useStyles();
   const formats = useFormats();
   const { title, recipe } = useMeal(meal);
@@ -21,6 +28,7 @@ export function MealCell({ meal, onPress }: { meal: MealSlot; onPress: () => voi
       onPress={onPress}
       style={[styles.cell, styles.filled]}
     >
+      {isHighlighted && <View testID="highlight" style={[StyleSheet.absoluteFill, styles.highlight]} />}
       <Text variant="label" numberOfLines={2}>
         {title}
       </Text>
@@ -61,5 +69,6 @@ const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
     borderRadius: radii.card,
   },
   filled: { backgroundColor: colors.card },
+  highlight: { borderRadius: radii.card - 1, backgroundColor: colors.tint },
   empty: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs, borderStyle: 'dashed' },
 }));

@@ -6,7 +6,7 @@ import { useFormats } from '../../../hooks/useFormats';
 import { useRecordsWhere } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 import { themedStyles } from '../../../theme';
-import { getDayOfMonth, listDates, type PlainDate } from '../../../utils/dates';
+import { getDayOfMonth, getWeekStart, listDates, type PlainDate } from '../../../utils/dates';
 import { mealsByWeek, SLOTS, type MealSlot, type SlotPosition } from '../kinds';
 import { isSamePosition } from '../rules/slots';
 import { EmptySlotCell, MealCell } from './SlotCells';
@@ -19,29 +19,41 @@ interface WeekGridProps {
 /** Monday to Sunday, with a lunch and a dinner slot for each day. */
 export function WeekGrid({ weekStart, onSelect }: WeekGridProps): ReactElement {
   const styles = useStyles();
+  return (
+    <View style={styles.grid}>
+      {listDates(weekStart, 7).map((date, weekdayIndex) => (
+        <DayRow key={weekdayIndex} date={date} onSelect={onSelect} />
+      ))}
+    </View>
+  );
+}
+
+interface DayRowProps extends Pick<WeekGridProps, 'onSelect'> {
+  date: PlainDate;
+  highlightId?: string;
+}
+
+export function DayRow({ date, highlightId, onSelect }: DayRowProps): ReactElement {
+  const styles = useStyles();
   const today = useToday();
-  const meals = useRecordsWhere(mealsByWeek, weekStart);
+  const meals = useRecordsWhere(mealsByWeek, getWeekStart(date));
 
   function renderCell(position: SlotPosition): ReactElement {
     const meal = meals.find((candidate) => isSamePosition(candidate, position));
     const handlePress = (): void => onSelect(position, meal);
     return meal ? (
-      <MealCell key={position.slot} meal={meal} onPress={handlePress} />
+      <MealCell key={position.slot} meal={meal} isHighlighted={meal.id === highlightId} onPress={handlePress} />
     ) : (
       <EmptySlotCell key={position.slot} position={position} onPress={handlePress} />
     );
   }
 
   return (
-    <View style={styles.grid}>
-      {listDates(weekStart, 7).map((date, weekdayIndex) => (
-        <View key={weekdayIndex} style={styles.row}>
-          <DayLabel date={date} isToday={date === today} />
-          <View style={styles.cells}>
-            <Columns>{SLOTS.map((slot) => renderCell({ date, slot }))}</Columns>
-          </View>
-        </View>
-      ))}
+    <View style={styles.row}>
+      <DayLabel date={date} isToday={date === today} />
+      <View style={styles.cells}>
+        <Columns>{SLOTS.map((slot) => renderCell({ date, slot }))}</Columns>
+      </View>
     </View>
   );
 }

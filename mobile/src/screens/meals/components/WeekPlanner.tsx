@@ -1,19 +1,18 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
+import { ItemList } from '../../../components/ItemList';
 import { Notice } from '../../../components/Notice';
-import { Scroller } from '../../../components/Scroller';
 import { useToast } from '../../../context/ToastContext';
 import { useRecords, useRecordsWhere } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
-import { themedStyles } from '../../../theme';
-import { addDays, getWeekStart } from '../../../utils/dates';
+import { addDays, getWeekStart, listDates } from '../../../utils/dates';
 import { copyPreviousWeek, swapMeals } from '../edits/plan';
 import { mealsByWeek, type MealSlot, type SlotPosition } from '../kinds';
 import { isSamePosition } from '../rules/slots';
 import { MealPickerSheet } from './MealPickerSheet';
 import { MealSheet } from './MealSheet';
 import { SlotPickerSheet } from './SlotPickerSheet';
-import { WeekGrid } from './WeekGrid';
+import { DayRow } from './WeekGrid';
 import { WeekSwitcher, type WeekSwitcherProps } from './WeekSwitcher';
 
 interface OpenSheet {
@@ -21,8 +20,11 @@ interface OpenSheet {
   position: SlotPosition;
 }
 
-export function WeekPlanner({ weekStart, onWeekChange }: WeekSwitcherProps): ReactElement {
-  const styles = useStyles();
+interface WeekPlannerProps extends WeekSwitcherProps {
+  highlightId?: string;
+}
+
+export function WeekPlanner({ weekStart, highlightId, onWeekChange }: WeekPlannerProps): ReactElement {
   const records = useRecords();
   const showToast = useToast();
   const currentWeekStart = getWeekStart(useToday());
@@ -46,23 +48,35 @@ export function WeekPlanner({ weekStart, onWeekChange }: WeekSwitcherProps): Rea
 
   return (
     <>
-      <Scroller contentContainerStyle={styles.content}>
-        <WeekSwitcher weekStart={weekStart} onWeekChange={onWeekChange} />
-        {meals.length === 0 && (
-          <Notice
-            icon="coffee"
-            message="Tap a lunch or dinner to plan it."
-            action={hasPreviousMeals ? { label: 'Copy previous week', onPress: handleCopy } : undefined}
+      <ItemList
+        items={listDates(weekStart, 7)}
+        keyOf={(date) => date}
+        highlightKey={meals.find(({ id }) => id === highlightId)?.date}
+        header={
+          <>
+            <WeekSwitcher weekStart={weekStart} onWeekChange={onWeekChange} />
+            {meals.length === 0 && (
+              <Notice
+                icon="coffee"
+                message="Tap a lunch or dinner to plan it."
+                action={hasPreviousMeals ? { label: 'Copy previous week', onPress: handleCopy } : undefined}
+              />
+            )}
+          </>
+        }
+        renderItem={(date, isHighlighted) => (
+          <DayRow
+            date={date}
+            highlightId={isHighlighted ? highlightId : undefined}
+            onSelect={(position, meal) => setSheet({ type: meal ? 'details' : 'choose', position })}
           />
         )}
-        <WeekGrid
-          weekStart={weekStart}
-          onSelect={(position, meal) => setSheet({ type: meal ? 'details' : 'choose', position })}
-        />
-        {weekStart !== currentWeekStart && (
-          <Button variant="plain" label="Back to this week" onPress={() => onWeekChange(currentWeekStart)} />
-        )}
-      </Scroller>
+        footer={
+          weekStart === currentWeekStart ? null : (
+            <Button variant="plain" label="Back to this week" onPress={() => onWeekChange(currentWeekStart)} />
+          )
+        }
+      />
       {sheet?.type === 'choose' && (
         <MealPickerSheet position={sheet.position} isReplacing={Boolean(selectedMeal)} onClose={closeSheet} />
       )}
@@ -80,7 +94,3 @@ export function WeekPlanner({ weekStart, onWeekChange }: WeekSwitcherProps): Rea
     </>
   );
 }
-
-const useStyles = themedStyles(({ spacing }) => ({
-  content: { gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-}));

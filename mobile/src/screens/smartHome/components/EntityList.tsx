@@ -1,9 +1,10 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { ItemList } from '../../../components/ItemList';
 import { SearchField } from '../../../components/SearchField';
 import { Skeleton } from '../../../components/Skeleton';
+import { useFilterQuery } from '../../../hooks/useFilterQuery';
 import { isAvailable, type Entity } from '../../../services/smartHome/entities';
 import type { SmartHomeConfig } from '../../../services/smartHome/store';
 import { themedStyles } from '../../../theme';
@@ -22,7 +23,7 @@ export function EntityList({ config, highlightId }: { config: SmartHomeConfig; h
   const styles = useStyles();
   const { entities, getOptimisticEntity, isLoading, errorCode, hasPendingCommand, sendCommand } = useEntities(config);
   const { setFavourite } = useFavouriteEdits();
-  const [query, setQuery] = useState('');
+  const [query, setQuery] = useFilterQuery();
   const sections = useMemo(() => groupEntities(entities, query), [entities, query]);
   const isSearchable = entities.length >= MIN_SEARCHABLE_COUNT || query !== '';
 
