@@ -1,3 +1,4 @@
+import { ReadState } from '../alerts/readState';
 import { Files } from '../files/files';
 import { householdKind, memberKind } from '../household/kinds';
 import type { Ports } from '../ports';
@@ -27,6 +28,7 @@ export interface HomeAccess {
 /** A household that is open on this phone. */
 export interface Home {
   files: Files;
+  readState: ReadState;
   records: Records;
   replica: Replica;
   syncer: Syncer;
@@ -43,6 +45,7 @@ export async function openHome(ports: HomePorts, kinds: readonly Kind[], access:
   const cipher = await cryptography.cipherFor(access.householdKey);
   const replica = await Replica.open(storage, [...SESSION_KINDS, ...kinds]);
   const records = new Records(replica, memberId, ports);
+  const readState = await ReadState.open(storage, memberId);
   const syncer = await Syncer.open({
     backend,
     cipher,
@@ -55,10 +58,15 @@ export async function openHome(ports: HomePorts, kinds: readonly Kind[], access:
     onRosterChange: (previous, next) => recordRosterChange(records, previous, next),
   });
   const files: Files = new Files({ ...ports, backend, cipher, replica, syncer });
+  replica.onMerge((edits) => {
+    // The first sync of a phone delivers the household's history, which is not new.
+    if (syncer.status.getState().syncedAt !== null) readState.markUnseen(edits);
+  });
   let liveSync: LiveSync | undefined;
 
   return {
     files,
+    readState,
     records,
     replica,
     syncer,
@@ -69,7 +77,7 @@ export async function openHome(ports: HomePorts, kinds: readonly Kind[], access:
     async close() {
       liveSync?.stop();
       await Promise.all([syncer.close(), files.close()]);
-      await replica.close();
+      await Promise.all([replica.close(), readState.close()]);
     },
   };
 }

@@ -28,6 +28,7 @@ export class Replica {
   readonly status = createStore<ReplicaStatus>(() => ({ unsent: 0, held: 0, isSaveFailing: false }));
   private readonly tables = new Map<string, Table>();
   private readonly listeners = new Set<(change: Change) => void>();
+  private readonly mergeListeners = new Set<(edits: readonly Edit[]) => void>();
   private readonly editedKinds = new Set<string>();
   private batchDepth = 0;
   private isClosed = false;
@@ -60,6 +61,12 @@ export class Replica {
   onChange(listener: (change: Change) => void): Unsubscribe {
     this.listeners.add(listener);
     return () => this.listeners.delete(listener);
+  }
+
+  /** `listener` receives the edits of each `merge` that replaced the local version or had none. */
+  onMerge(listener: (edits: readonly Edit[]) => void): Unsubscribe {
+    this.mergeListeners.add(listener);
+    return () => this.mergeListeners.delete(listener);
   }
 
   /** Takes an edit made on this phone. */
@@ -98,17 +105,19 @@ export class Replica {
 
   /** Merges edits that the server holds. One that this phone has queued is thereby acknowledged. */
   merge(edits: readonly Edit[]): void {
-    const kindNames = new Set<string>();
+    const appliedEdits: Edit[] = [];
     for (const edit of edits) {
       const table = this.table(edit.content.kind);
       const mine = table.shelf.get(edit.id);
       if (!mine || beats(edit, mine)) {
         this.changeTable(edit).put(table.check(edit));
-        kindNames.add(edit.content.kind);
+        appliedEdits.push(edit);
       } else if (mine.unsent && mine.rev === edit.rev) {
         this.changeTable(edit).setUnsent(mine, false);
       }
     }
+    if (appliedEdits.length > 0) for (const listener of this.mergeListeners) listener(appliedEdits);
+    const kindNames = new Set(appliedEdits.map(({ content }) => content.kind));
     if (edits.length > 0) this.publish({ kindNames, origin: 'remote' });
   }
 
