@@ -1,29 +1,43 @@
-import { useState, type ReactElement, type ReactNode } from 'react';
-import { View } from 'react-native';
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
-import { SideMenu } from '../navigation/SideMenu';
+import type { ReactElement, ReactNode } from 'react';
+import { useWindowDimensions, View } from 'react-native';
+import { HeaderButtons } from '../navigation/HeaderButtons';
 import { useNavigate } from '../navigation/useNavigate';
 import { themedStyles } from '../theme';
+import { sizes } from '../theme/measures';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
+
+/** Back, Alerts, Search, Help and Menu. */
+const STANDARD_BUTTON_COUNT = 5;
+const MIN_TITLE_WIDTH = 125;
+const MAX_FONT_SCALE = 1.4;
 
 export interface ScreenHeaderProps {
   /** Text stands beside a back button. An element takes the place of both. */
   title: string | ReactElement;
-  /** The screen's own `IconButton`s. */
+  /** The screen's own `IconButton`. There is room for one. */
   actions?: ReactNode;
 }
 
 export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const { back } = useNavigate();
+  const { width, fontScale } = useWindowDimensions();
+  const titleWidth = width - (STANDARD_BUTTON_COUNT + (actions ? 1 : 0)) * sizes.target;
+  const isCompact = typeof title === 'string' && titleWidth < MIN_TITLE_WIDTH * Math.min(fontScale, MAX_FONT_SCALE);
 
   return (
     <View style={styles.header}>
       {typeof title === 'string' ? (
         <>
           <IconButton icon="chevron-left" label="Back" onPress={back} />
-          <Text role="heading" variant="heading" numberOfLines={1} maxFontSizeMultiplier={1.4} style={styles.title}>
+          <Text
+            role="heading"
+            variant="heading"
+            numberOfLines={1}
+            maxFontSizeMultiplier={MAX_FONT_SCALE}
+            style={styles.title}
+          >
             {title}
           </Text>
         </>
@@ -31,25 +45,12 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElemen
         <View style={styles.custom}>{title}</View>
       )}
       {actions}
-      <MenuButton />
+      <HeaderButtons isCompact={isCompact} />
     </View>
   );
 }
 
-function MenuButton(): ReactElement {
-  const [isOpen, setIsOpen] = useState(false);
-  // A link or a notification can bring another screen to the front.
-  if (!useIsScreenFocused() && isOpen) setIsOpen(false);
-
-  return (
-    <>
-      <IconButton icon="menu" label="Menu" onPress={() => setIsOpen(true)} />
-      {isOpen && <SideMenu onClose={() => setIsOpen(false)} />}
-    </>
-  );
-}
-
-const useStyles = themedStyles(({ sizes, spacing }) => ({
+const useStyles = themedStyles(({ spacing }) => ({
   header: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },
   // The title tucks into the back button's target, and lets its taps through.
   title: { flex: 1, marginLeft: -spacing.sm, pointerEvents: 'none' },

@@ -1,3 +1,4 @@
+import { useRoute } from '@react-navigation/native';
 import { useMemo } from 'react';
 import { requiredContext } from '../context/requiredContext';
 import { useHousehold } from '../hooks/useHousehold';
@@ -11,4 +12,12 @@ export function useVisibleAreas(): readonly Area[] {
   const areas = useAreas();
   const { hiddenModules } = useHousehold();
   return useMemo(() => visibleAreas(areas, hiddenModules), [areas, hiddenModules]);
+}
+
+/** The area of the calling screen. */
+export function useCurrentArea(): Area {
+  const routeName = useRoute().name;
+  const area = useAreas().find(({ pages, modals = {} }) => routeName in pages || routeName in modals);
+  if (!area) throw new Error(`routeName must be a screen of an area, got "${routeName}"`);
+  return area;
 }

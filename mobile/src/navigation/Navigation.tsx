@@ -1,6 +1,7 @@
 import { DefaultTheme, NavigationContainer, type Theme as NavigationTheme } from '@react-navigation/native';
 import { useMemo, useState, type ReactElement } from 'react';
 import { useTheme, type Theme } from '../theme';
+import { UnreadAreasProvider } from './alerts/UnreadAreasProvider';
 import { AppLinkHandler } from './AppLinkHandler';
 import { RootFlow } from './flows/RootFlow';
 import { NotificationTapHandler } from './NotificationTapHandler';
@@ -14,7 +15,9 @@ export function Navigation({ pendingAppLink }: { pendingAppLink: PendingAppLink 
 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }} onReady={() => setIsReady(true)}>
-      <RootFlow />
+      <UnreadAreasProvider>
+        <RootFlow />
+      </UnreadAreasProvider>
       {isReady && <NotificationTapHandler />}
       {isReady && <AppLinkHandler {...pendingAppLink} />}
     </NavigationContainer>

@@ -1,4 +1,3 @@
-import { useRoute } from '@react-navigation/native';
 import { useEffect, type ReactElement } from 'react';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import Animated, { Easing, useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -9,22 +8,28 @@ import { Overlay } from '../components/Overlay';
 import { Text } from '../components/Text';
 import { Touchable } from '../components/Touchable';
 import { useHousehold } from '../hooks/useHousehold';
-import { themedStyles } from '../theme';
+import { themedStyles, type IconName } from '../theme';
 import type { Area } from './area';
-import { useVisibleAreas } from './AreasContext';
+import { useCurrentArea, useVisibleAreas } from './AreasContext';
 import { useNavigate } from './useNavigate';
 
 const WIDTH_SHARE = 0.76;
 const MAX_WIDTH = 380;
 const SLIDE = { duration: 220, easing: Easing.out(Easing.cubic) };
 
+interface SideMenuProps {
+  /** Adds a Help row, for a header that has no room for that button. */
+  onHelp?: () => void;
+  onClose: () => void;
+}
+
 /** Every visible area. It is open for as long as it is mounted. */
-export function SideMenu({ onClose }: { onClose: () => void }): ReactElement {
+export function SideMenu({ onHelp, onClose }: SideMenuProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const areas = useVisibleAreas();
   const household = useHousehold();
-  const page = useRoute().name;
+  const currentArea = useCurrentArea();
   const { open } = useNavigate();
 
   const width = Math.min(useWindowDimensions().width * WIDTH_SHARE, MAX_WIDTH);
@@ -32,7 +37,7 @@ export function SideMenu({ onClose }: { onClose: () => void }): ReactElement {
   useEffect(() => offset.set(withTiming(0, SLIDE)), [offset]);
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
-  function choose(area: Area): void {
+  function openArea(area: Area): void {
     onClose();
     open({ name: area.home });
   }
@@ -44,8 +49,15 @@ export function SideMenu({ onClose }: { onClose: () => void }): ReactElement {
           <ModalHeader title={household.name} onClose={onClose} />
         </View>
         <ScrollView alwaysBounceVertical={false} contentContainerStyle={styles.rows}>
+          {onHelp && <MenuRow title="Help" icon="help-circle" isCurrent={false} onPress={onHelp} />}
           {areas.map((area) => (
-            <MenuRow key={area.id} area={area} isCurrent={page in area.pages} onPress={() => choose(area)} />
+            <MenuRow
+              key={area.id}
+              title={area.title}
+              icon={area.icon}
+              isCurrent={area === currentArea}
+              onPress={() => openArea(area)}
+            />
           ))}
         </ScrollView>
       </Animated.View>
@@ -53,18 +65,25 @@ export function SideMenu({ onClose }: { onClose: () => void }): ReactElement {
   );
 }
 
-function MenuRow({ area, isCurrent, onPress }: { area: Area; isCurrent: boolean; onPress: () => void }): ReactElement {
+interface MenuRowProps {
+  title: string;
+  icon: IconName;
+  isCurrent: boolean;
+  onPress: () => void;
+}
+
+function MenuRow({ title, icon, isCurrent, onPress }: MenuRowProps): ReactElement {
   const styles = useStyles();
   return (
     <Touchable
-      aria-label={area.title}
+      aria-label={title}
       aria-selected={isCurrent}
       onPress={onPress}
       style={[styles.row, isCurrent && styles.current]}
     >
-      <Icon name={area.icon} tone={isCurrent ? 'onAccent' : 'accent'} />
+      <Icon name={icon} tone={isCurrent ? 'onAccent' : 'accent'} />
       <Text variant={isCurrent ? 'strong' : 'body'} tone={isCurrent ? 'onAccent' : 'text'} style={styles.title}>
-        {area.title}
+        {title}
       </Text>
     </Touchable>
   );

@@ -6,7 +6,11 @@ import type { Records } from '../services/store/records';
 import type { VoiceTarget } from '../services/voice/target';
 import type { WidgetSource } from '../services/widgets/content';
 import type { IconName } from '../theme/icons';
+import type { ChangeSource } from './alerts/changeSource';
+import type { Guide } from './help/guide';
 import type { Destination, PlainRouteName, Screens } from './routes';
+import type { SearchContext, SearchEntry } from './search/searchIndex';
+import type { Summary, SummaryContext } from './summary';
 
 /** A way from Today straight to one of an area's screens. */
 export interface Shortcut {
@@ -58,4 +62,10 @@ export interface Area {
   getWidgetBody?: WidgetSource;
   /** The modal that opens a link or text shared by another app. */
   getSharedTextDestination?: (text: string) => Destination;
+  guide: Guide;
+  /** Use a generator for a kind that grows, so that the index can be built in slices. */
+  listSearchEntries?: (context: SearchContext) => Iterable<SearchEntry>;
+  /** What this member needs to do now, listed first in Alerts. */
+  listDueItems?: (context: SummaryContext) => readonly Summary[];
+  changeSources?: readonly ChangeSource[];
 }

@@ -1,5 +1,6 @@
 import type { Area } from '../../navigation/area';
 import type { PlainMonth } from '../../utils/dates';
+import { changeSources } from './alerts';
 import { BalanceScreen } from './BalanceScreen';
 import { BudgetScreen } from './BudgetScreen';
 import { CategoriesScreen } from './CategoriesScreen';
@@ -9,11 +10,13 @@ import { seedCategories } from './edits/categories';
 import { endSplitsWithFormerPartners } from './edits/formerPartners';
 import { ExpenseForm } from './ExpenseForm';
 import { FixedCostForm } from './FixedCostForm';
+import { guide } from './guide';
 import type { RecurringEntryParams } from './hooks/useRecurringEntry';
 import { IncomeForm } from './IncomeForm';
 import { IncomeScreen } from './IncomeScreen';
 import { budgetKinds, expenseKind, fixedCostKind, incomeKind } from './kinds';
 import { ReceiptScanScreen } from './ReceiptScanScreen';
+import { listSearchEntries } from './search';
 import { SettlementForm } from './SettlementForm';
 import { SplitForm } from './SplitForm';
 import { getBudgetWidgetBody } from './widget';
@@ -69,4 +72,7 @@ export const budgetArea: Area = {
   ],
   DashboardCard: BudgetCard,
   getWidgetBody: getBudgetWidgetBody,
+  guide,
+  listSearchEntries,
+  changeSources,
 };

@@ -1,11 +1,14 @@
 import type { Area } from '../../navigation/area';
+import { changeSources, listDueItems } from './alerts';
 import { CalendarScreen } from './CalendarScreen';
 import { EventsCard } from './components/EventsCard';
 import { EditEventForm } from './EditEventForm';
 import { EventScreen } from './EventScreen';
+import { guide } from './guide';
 import { calendarKinds, eventKind } from './kinds';
 import { NewEventForm } from './NewEventForm';
 import { getEventReminders } from './rules/reminders';
+import { listSearchEntries } from './search';
 
 export const calendarArea: Area = {
   id: 'calendar',
@@ -27,4 +30,8 @@ export const calendarArea: Area = {
   ],
   DashboardCard: EventsCard,
   getReminders: getEventReminders,
+  guide,
+  listSearchEntries,
+  listDueItems,
+  changeSources,
 };

@@ -7,6 +7,7 @@ import { DocumentScanForm } from './DocumentScanForm';
 import { DocumentsScreen } from './DocumentsScreen';
 import { DocumentViewer } from './DocumentViewer';
 import { purgeExpiredDocuments } from './edits/documents';
+import { guide } from './guide';
 import { documentsKinds } from './kinds';
 import { withLock } from './lock/withLock';
 
@@ -48,4 +49,5 @@ export const documentsArea: Area = {
       destination: () => ({ name: 'DocumentScanForm', params: { folderId: null } }),
     },
   ],
+  guide,
 };

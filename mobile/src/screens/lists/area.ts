@@ -1,12 +1,15 @@
 import type { Area, Shortcut } from '../../navigation/area';
+import { changeSources } from './alerts';
 import { seedShoppingList, shoppingListId } from './edits/lists';
 import { removeRedundantSpokenItems, shoppingVoiceTarget } from './edits/voice';
+import { guide } from './guide';
 import { listItemKind, listsKinds, pastItemKind } from './kinds';
 import { ListForm } from './ListForm';
 import { ListItemForm } from './ListItemForm';
 import { ListScreen } from './ListScreen';
 import { ListsScreen } from './ListsScreen';
 import { getShoppingWidgetBody } from './widget';
+import { listSearchEntries } from './search';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -44,4 +47,7 @@ export const listsArea: Area = {
     },
   ],
   getWidgetBody: getShoppingWidgetBody,
+  guide,
+  listSearchEntries,
+  changeSources,
 };

@@ -1,9 +1,12 @@
 import type { Area } from '../../navigation/area';
+import { changeSources } from './alerts';
 import { LoyaltyCardsTodayCard } from './components/LoyaltyCardsTodayCard';
+import { guide } from './guide';
 import { loyaltyCardsKinds } from './kinds';
 import { LoyaltyCardForm } from './LoyaltyCardForm';
 import { LoyaltyCardScreen } from './LoyaltyCardScreen';
 import { LoyaltyCardsScreen } from './LoyaltyCardsScreen';
+import { listSearchEntries } from './search';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -23,4 +26,7 @@ export const loyaltyCardsArea: Area = {
   kinds: loyaltyCardsKinds,
   quickActions: [{ label: 'Show a loyalty card', icon: 'credit-card', destination: () => ({ name: 'LoyaltyCards' }) }],
   DashboardCard: LoyaltyCardsTodayCard,
+  guide,
+  listSearchEntries,
+  changeSources,
 };

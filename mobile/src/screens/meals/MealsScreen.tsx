@@ -25,6 +25,7 @@ export function MealsScreen({ route: { params } }: ScreenProps<'Meals'>): ReactE
   const today = useToday();
   const [view, setView] = useState<'week' | 'recipes'>('week');
   const [selectedDate, setSelectedDate] = useState<PlainDate | undefined>(params?.date);
+  const [highlightId, setHighlightId] = useState(params?.highlightId);
   const weekStart = getWeekStart(selectedDate ?? today);
   const hasPlannedRecipe = useRecordsWhere(mealsByWeek, weekStart).some(({ recipeId }) => recipeId !== null);
 
@@ -33,7 +34,18 @@ export function MealsScreen({ route: { params } }: ScreenProps<'Meals'>): ReactE
     if (!params) return;
     setView('week');
     setSelectedDate(params.date);
+    setHighlightId(params.highlightId);
   }, [params]);
+
+  function handleViewChange(nextView: typeof view): void {
+    setView(nextView);
+    setHighlightId(undefined);
+  }
+
+  function handleWeekChange(date: PlainDate): void {
+    setSelectedDate(date);
+    setHighlightId(undefined);
+  }
 
   const weekFooter = hasPlannedRecipe && (
     <Button
@@ -46,9 +58,13 @@ export function MealsScreen({ route: { params } }: ScreenProps<'Meals'>): ReactE
   return (
     <Screen title="Meals" scroll={false} footer={view === 'week' ? weekFooter : <NewRecipeButtons onOpen={open} />}>
       <View style={styles.views}>
-        <SegmentedControl label="View" options={VIEWS} value={view} onChange={setView} />
+        <SegmentedControl label="View" options={VIEWS} value={view} onChange={handleViewChange} />
       </View>
-      {view === 'week' ? <WeekPlanner weekStart={weekStart} onWeekChange={setSelectedDate} /> : <RecipeLibrary />}
+      {view === 'week' ? (
+        <WeekPlanner weekStart={weekStart} highlightId={highlightId} onWeekChange={handleWeekChange} />
+      ) : (
+        <RecipeLibrary />
+      )}
     </Screen>
   );
 }

@@ -1,7 +1,9 @@
 import type { Area } from '../../navigation/area';
 import type { PlainDate } from '../../utils/dates';
+import { changeSources } from './alerts';
 import { MealsCard } from './components/MealsCard';
 import type { ReviewScope } from './edits/shopping';
+import { guide } from './guide';
 import { IngredientReviewScreen } from './IngredientReviewScreen';
 import { mealsKinds, mealSlotKind, type SlotPosition } from './kinds';
 import { MealsScreen } from './MealsScreen';
@@ -9,11 +11,12 @@ import { RecipeForm } from './RecipeForm';
 import { RecipeImportScreen } from './RecipeImportScreen';
 import { RecipePasteForm } from './RecipePasteForm';
 import { RecipeScreen } from './RecipeScreen';
+import { listSearchEntries } from './search';
 
 declare module '../../navigation/routes' {
   interface Routes {
-    /** Shows the week that contains `date`. */
-    Meals: { date: PlainDate } | undefined;
+    /** Shows the week that contains `date`. `highlightId` is a meal slot in that week. */
+    Meals: { date: PlainDate; highlightId?: string } | undefined;
     /** With `mealSlotId`, the recipe is shown for that meal's servings. */
     Recipe: { recipeId: string; mealSlotId?: string };
     /** With `position`, a new recipe is planned in that slot once it is saved. */
@@ -44,4 +47,7 @@ export const mealsArea: Area = {
   ],
   DashboardCard: MealsCard,
   getSharedTextDestination: (text) => ({ name: 'RecipeImport', params: { text } }),
+  guide,
+  listSearchEntries,
+  changeSources,
 };

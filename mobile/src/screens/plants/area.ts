@@ -1,10 +1,13 @@
 import type { Area } from '../../navigation/area';
+import { changeSources, listDueItems } from './alerts';
 import { PlantsTodayCard } from './components/PlantsTodayCard';
+import { guide } from './guide';
 import { plantsKinds } from './kinds';
 import { PlantForm } from './PlantForm';
 import { PlantScreen } from './PlantScreen';
 import { PlantsScreen } from './PlantsScreen';
 import { getPlantReminders } from './rules/reminders';
+import { listSearchEntries } from './search';
 
 declare module '../../navigation/routes' {
   interface Routes {
@@ -24,4 +27,8 @@ export const plantsArea: Area = {
   kinds: plantsKinds,
   DashboardCard: PlantsTodayCard,
   getReminders: getPlantReminders,
+  guide,
+  listSearchEntries,
+  listDueItems,
+  changeSources,
 };

@@ -4,6 +4,7 @@ import { InviteScreen } from '../invite/exports';
 import { MovePhoneScreen, ReconnectScreen, RecoveryCodeScreen } from '../recovery/exports';
 import { ExportScreen, ImportScreen } from '../transfer/exports';
 import { CurrencyScreen } from './CurrencyScreen';
+import { guide } from './guide';
 import { HouseholdNameForm } from './HouseholdNameForm';
 import { MemberForm } from './MemberForm';
 import { ModulesScreen } from './ModulesScreen';
@@ -58,4 +59,5 @@ export const settingsArea: Area = {
       isDone: isRecoveryCodeSaved,
     },
   ],
+  guide,
 };

@@ -1,5 +1,7 @@
 import type { Area } from '../../navigation/area';
 import { SmartHomeTodayCard } from './components/SmartHomeTodayCard';
+import { guide } from './guide';
+import { listSearchEntries } from './search';
 import { SmartHomeForm } from './SmartHomeForm';
 import { SmartHomeScreen } from './SmartHomeScreen';
 import { SmartHomeSettingsScreen } from './SmartHomeSettingsScreen';
@@ -21,4 +23,6 @@ export const smartHomeArea: Area = {
   modals: { SmartHomeForm },
   kinds: [],
   DashboardCard: SmartHomeTodayCard,
+  guide,
+  listSearchEntries,
 };

@@ -1,7 +1,10 @@
 import type { Area } from '../../navigation/area';
+import { changeSources, listDueItems } from './alerts';
 import { SpecialDaysTodayCard } from './components/SpecialDaysTodayCard';
+import { guide } from './guide';
 import { specialDayKind, specialDaysKinds } from './kinds';
 import { getSpecialDayReminders } from './rules/reminders';
+import { listSearchEntries } from './search';
 import { SpecialDayForm } from './SpecialDayForm';
 import { SpecialDayScreen } from './SpecialDayScreen';
 import { SpecialDaysScreen } from './SpecialDaysScreen';
@@ -36,4 +39,8 @@ export const specialDaysArea: Area = {
   DashboardCard: SpecialDaysTodayCard,
   getReminders: getSpecialDayReminders,
   getWidgetBody: getCountdownWidgetBody,
+  guide,
+  listSearchEntries,
+  listDueItems,
+  changeSources,
 };

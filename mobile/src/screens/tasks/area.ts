@@ -1,7 +1,10 @@
 import type { Area } from '../../navigation/area';
+import { changeSources, listDueItems } from './alerts';
 import { DueTasksCard } from './components/DueTasksCard';
+import { guide } from './guide';
 import { taskKind } from './kinds';
 import { getTaskReminders } from './rules/reminders';
+import { listSearchEntries } from './search';
 import { TaskForm } from './TaskForm';
 import { TasksScreen } from './TasksScreen';
 import { getTasksWidgetBody } from './widget';
@@ -27,4 +30,8 @@ export const tasksArea: Area = {
   DashboardCard: DueTasksCard,
   getReminders: getTaskReminders,
   getWidgetBody: getTasksWidgetBody,
+  guide,
+  listSearchEntries,
+  listDueItems,
+  changeSources,
 };

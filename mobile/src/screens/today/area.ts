@@ -1,5 +1,6 @@
 import type { Area } from '../../navigation/area';
 import { EditTodayScreen } from './EditTodayScreen';
+import { guide } from './guide';
 import { dashboardLayoutKind } from './kinds';
 import { TodayScreen } from './TodayScreen';
 
@@ -17,4 +18,5 @@ export const todayArea: Area = {
   home: 'Today',
   pages: { Today: TodayScreen, EditToday: EditTodayScreen },
   kinds: [dashboardLayoutKind],
+  guide,
 };
