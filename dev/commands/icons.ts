@@ -20,6 +20,9 @@ const ADAPTIVE_SHARE = 0.4;
 
 const pictures: Record<string, Picture> = {
   icon: { pixels: 1024, share: 0.6, folds: ON_ACCENT, background: '#B4451D' },
+  // iOS draws its own background behind the dark icon, and tints the other by its grey levels.
+  'dark-icon': { pixels: 1024, share: 0.6, folds: ON_ACCENT },
+  'tinted-icon': { pixels: 1024, share: 0.6, folds: ['white', 'darkgray'], background: 'black' },
   'adaptive-icon': { pixels: 1024, share: ADAPTIVE_SHARE, folds: ON_ACCENT },
   'monochrome-icon': { pixels: 1024, share: ADAPTIVE_SHARE, folds: SILHOUETTE },
   'notification-icon': { pixels: 96, share: 0.88, folds: SILHOUETTE },
