@@ -33,7 +33,7 @@ export const documentsSample: Sample = {
 
     const cottageId = createFolder('The cottage');
     await addPdf(owner, { name: 'Tenancy agreement', folderId: cottageId, ageDays: 400 }, [
-      'Property: Rose Cottage; Tenants: Ada and Ben; Rent: 1,150.00 a month; Deposit: 2,300.00',
+      'Property: Rose Cottage; Tenants: Ada and Ben; Rent: 1,350.00 a month; Deposit: 2,700.00',
       'Notice period: Three months; Pets: By agreement; Garden: Kept by the tenants',
       'Keys handed over: Three; Electricity meter: 20,418 kWh; Water meter: 612 m3',
     ]);

@@ -1,3 +1,5 @@
+import { STAND_IN_URL } from '../stand-ins/homeAssistant/url';
+import { alertsSample } from './alerts';
 import { budgetSample } from './budget';
 import { documentsSample } from './documents';
 import { calendarSample } from './calendar';
@@ -6,6 +8,7 @@ import { loyaltyCardsSample } from './loyaltyCards';
 import { mealsSample } from './meals';
 import { plantsSample } from './plants';
 import type { Sample } from './sample';
+import { createSmartHomeSample } from './smartHome';
 import { specialDaysSample } from './specialDays';
 import { tasksSample } from './tasks';
 
@@ -20,4 +23,6 @@ export const samples: readonly Sample[] = [
   plantsSample,
   loyaltyCardsSample,
   documentsSample,
+  ...(STAND_IN_URL ? [createSmartHomeSample(STAND_IN_URL)] : []),
+  alertsSample,
 ];

@@ -44,7 +44,7 @@ export async function pairPhones(
 
   const today = wallClockAt(clock.now(), clock.timeZone()).date;
   for (const sample of samples) {
-    await sample.fill({ owner: phoneOf(owner), partner: phoneOf(partner), clock, today, sync });
+    await sample.fill({ owner: createSamplePhone(owner), partner: createSamplePhone(partner), clock, today, sync });
     await sync();
   }
   return { owner: await shutDown(owner), partner: await shutDown(partner) };
@@ -65,8 +65,9 @@ function opened({ session }: Runner): Extract<SessionState, { stage: 'open' }> {
   return state;
 }
 
-function phoneOf(runner: Runner): SamplePhone {
-  return { ...opened(runner).home, fileStorage: runner.ports.fileStorage };
+function createSamplePhone(runner: Runner): SamplePhone {
+  const { fileStorage, keychain, storage } = runner.ports;
+  return { ...opened(runner).home, fileStorage, keychain, storage };
 }
 
 async function shutDown(runner: Runner): Promise<DiskImage> {

@@ -1,10 +1,11 @@
+import type { Ports } from '@twofold/mobile/src/services/ports';
 import type { Clock } from '@twofold/mobile/src/services/ports/clock';
 import type { Home } from '@twofold/mobile/src/services/session/home';
 import type { Module } from '@twofold/mobile/src/services/session/state';
 import type { PlainDate } from '@twofold/mobile/src/utils/dates';
 import type { MemoryFileStorage } from '../stand-ins/memoryFileStorage';
 
-export interface SamplePhone extends Home {
+export interface SamplePhone extends Home, Pick<Ports, 'keychain' | 'storage'> {
   /** Its `pick` turns bytes into a picked file. */
   fileStorage: MemoryFileStorage;
 }

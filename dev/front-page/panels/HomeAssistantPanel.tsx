@@ -1,8 +1,7 @@
 import type { ReactElement } from 'react';
 import { TEST_TOKEN } from '../../stand-ins/homeAssistant/token';
+import { STAND_IN_URL } from '../../stand-ins/homeAssistant/url';
 import { Button } from '../../ui/Button';
-
-const STAND_IN_URL = String(process.env.EXPO_PUBLIC_HOME_ASSISTANT_URL ?? '');
 
 export function HomeAssistantPanel(): ReactElement {
   if (!STAND_IN_URL) return <p className="hint">Start the preview with “npm run dev” to get a stand-in server.</p>;
