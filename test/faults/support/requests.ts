@@ -24,12 +24,20 @@ export function sendRequest(server: TestServer, { method, path, headers, body = 
   });
 }
 
-/** Writes all of `chunks` even after a response arrives, and returns what the server sent before the socket closed. */
-export function sendBytes(server: TestServer, chunks: Iterable<string | Uint8Array>) {
+/**
+ * Writes all of `chunks` even after a response arrives, and returns what the server sent before the socket closed.
+ * `waitForResponse` delays the half-close, which would abort a request that has no response yet.
+ */
+export function sendBytes(server: TestServer, chunks: Iterable<string | Uint8Array>, { waitForResponse = false } = {}) {
   const socket = connect(server.process.port, LOOPBACK);
   let response = '';
   socket.on('data', (bytes) => (response += bytes.toString('latin1'))).on('error', () => socket.destroy());
-  Readable.from(chunks).pipe(socket);
+
+  const source = Readable.from(chunks).on('end', () => {
+    if (waitForResponse && response === '') socket.once('data', () => socket.end());
+    else socket.end();
+  });
+  source.pipe(socket, { end: false });
   return new Promise<string>((resolve) => socket.on('close', () => resolve(response)));
 }
 
