@@ -1,4 +1,4 @@
-import { beats } from '@twofold/protocol';
+import { beats, LIMITS } from '@twofold/protocol';
 import { randomBytes, randomUUID } from 'node:crypto';
 import { MIGRATIONS } from '../src/migrations';
 import { eventually } from './support/eventually';
@@ -52,7 +52,7 @@ it('misses nothing and counts right while both instances take pushes of the same
   const pushes = several(60, (turn) => [
     envelope(),
     ...contested.map((id, index) =>
-      envelope({ id, updatedAt: day(1 + ((turn * 7 + index) % 9)), sealed: sealedOf(30 + turn) }),
+      envelope({ id, updatedAt: day(1 + ((turn * 7 + index) % 9)), sealed: sealedOf(100 + turn) }),
     ),
   ]);
 
@@ -78,7 +78,10 @@ it('misses nothing and counts right while both instances take pushes of the same
     if (!winners.has(record.id) || beats(record, winners.get(record.id))) winners.set(record.id, record);
   }
   expect(seen).toEqual(winners);
-  const bytes = [...winners.values()].reduce((sum, { sealed }) => sum + Buffer.byteLength(sealed, 'base64'), 0);
+  const bytes = [...winners.values()].reduce(
+    (sum, { sealed }) => sum + Math.max(Buffer.byteLength(sealed, 'base64'), LIMITS.minChargedRecordBytes),
+    0,
+  );
   expect(
     await database.sql('SELECT record_bytes::int AS bytes FROM households WHERE id = $1', owner.householdId),
   ).toEqual([{ bytes }]);
