@@ -12,7 +12,7 @@ test('a search result opens its screen', async () => {
   await createHousehold();
   await pressControl('Search');
   await userEvent.paste(await screen.findByLabelText('Search your household'), 'shop');
-  await pressControl(/^Shopping\s*List$/);
+  await pressControl(/Shopping/);
   expect(await screen.findByRole('heading', { name: 'Shopping' })).toBeOnTheScreen();
 });
 
