@@ -123,6 +123,18 @@ test('the widget bundle lists every widget and control of its target', () => {
   expect(declared).toHaveLength(9);
 });
 
+test.each(['ControlValueProvider', 'ControlWidget', 'SetValueIntent'])(
+  'each Swift type that conforms to %s requires iOS 18, as that protocol does',
+  (protocol) => {
+    const precedingLines = findMatches(
+      readSources(/\.swift$/),
+      new RegExp(`^(.*)\\nstruct \\w+: ${protocol}\\b`, 'gm'),
+    );
+
+    expect(precedingLines).toEqual(['@available(iOS 18.0, *)']);
+  },
+);
+
 test.each([
   [APP_GROUP, 'targets/widget-common/SharedFiles.swift'],
   [APP_GROUP, 'targets/widgets/CredentialsStore.swift'],
