@@ -96,6 +96,17 @@ test('polling runs only while the entities are visible', async ({ connectedPhone
   expect(await countPolls(connectedPhone, homeAssistant)).toBe(0);
 });
 
+test('a read-back ends when the app enters the background', async ({ connectedPhone, homeAssistant }) => {
+  homeAssistant.devices.faults.set('cover.bedroom_blind', 'ignore');
+  await connectedPhone.page.clock.install();
+  await searchEntities(connectedPhone, 'bedroom');
+  await getButton(connectedPhone, 'Close Bedroom blind').click();
+  await expect.poll(() => getServiceCalls(homeAssistant)).toHaveLength(1);
+
+  await connectedPhone.background();
+  expect(await countPolls(connectedPhone, homeAssistant)).toBe(0);
+});
+
 test('a revoked token is sent once, even across a restart', async ({ connectedPhone, homeAssistant }) => {
   await connectedPhone.restart();
   homeAssistant.token = 'replacement-token';

@@ -14,7 +14,9 @@ export type SmartHomeErrorCode =
   /** Any other error status, or a body that is not the expected JSON. */
   | 'unexpectedResponse'
   /** The server accepted a command, but the entity's state did not follow. */
-  | 'notApplied';
+  | 'notApplied'
+  /** The server accepted a command, but the entity's state could not be read back. */
+  | 'notConfirmed';
 
 export class SmartHomeError extends Error {
   constructor(readonly code: SmartHomeErrorCode) {

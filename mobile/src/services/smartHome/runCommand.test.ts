@@ -1,5 +1,6 @@
 import { createConnectedFixture, createEntity, simulateRestart } from '@twofold/dev/testing/smartHome';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
+import { getErrorCode } from './errors';
 import { runCommand, switchLight } from './runCommand';
 import { getSmartHomeStore } from './store';
 
@@ -32,6 +33,34 @@ describe('runCommand', () => {
     server.devices.faults.set('light.hall', 'ignore');
     await runCommand(ports, hallLight, turnOn, { signal: controller.signal, onRead: () => controller.abort() });
     expect(server.requests).toHaveLength(2);
+  });
+
+  it('rejects with notConfirmed if the server stops answering after it accepted the command', async () => {
+    const { server, ports } = await createConnectedFixture();
+    server.devices.faults.set('light.hall', 'ignore');
+    const result = runCommand(ports, hallLight, turnOn, { onRead: () => (server.isShuttingDown = true) });
+    await expect(result).rejects.toMatchObject({ code: 'notConfirmed' });
+  });
+
+  it.each([
+    [25_000, 'applied'],
+    [59_000, 'applied'],
+    [61_000, 'notApplied'],
+  ])('treats a cover that first reports its new state after %i ms as %s', async (reportDelayMs, expected) => {
+    const { server, ports } = await createConnectedFixture();
+    // Fake timers cannot drive a socket, so this transport answers from memory and starts no motor.
+    ports.homeAssistant = {
+      sendRequest: () => Promise.resolve({ status: 200, body: JSON.stringify(server.devices.listStates()) }),
+    };
+    vi.useFakeTimers();
+    onTestFinished(() => void vi.useRealTimers());
+    setTimeout(() => server.devices.setState('cover.garage_door', 'open'), reportDelayMs);
+
+    const garageDoor = createEntity('cover.garage_door', 'closed');
+    const result = runCommand(ports, garageDoor, { action: 'open' }).then(() => 'applied', getErrorCode);
+    await vi.runAllTimersAsync();
+
+    expect(await result).toBe(expected);
   });
 });
 

@@ -1,13 +1,14 @@
 import { createServiceCall, isCommandApplied, type Command } from './commands';
 import { callService, fetchEntities, type SmartHomePorts } from './connection';
 import { findCurrentEntity, isAvailable, type Entity } from './entities';
-import { getErrorCode, SmartHomeError, type SmartHomeErrorCode } from './errors';
+import { getErrorCode, getRejection, SmartHomeError, type SmartHomeErrorCode } from './errors';
 import { getSmartHomeStore } from './store';
 
-/** The delay before each read-back after the immediate one. Some covers report nothing until their motor stops. */
+/** The delay before each read-back after the immediate one. */
 const READ_BACK_DELAYS_MS: Record<Entity['domain'], readonly number[]> = {
   light: [500, 1000, 2000],
-  cover: [500, 1000, 1500, 4000, 4000, 4000],
+  // 60 s in total, because some covers report nothing until their motor stops.
+  cover: [500, 1000, 1500, 2000, ...Array<number>(11).fill(5000)],
   scene: [500, 1000],
 };
 
@@ -21,7 +22,7 @@ export type SwitchLightResult = 'applied' | 'notFavourite' | SmartHomeErrorCode;
 
 /**
  * Sends `command` once, then reads the state until it agrees, because the server also answers 200 for a device that
- * did nothing. Rejects with `notApplied` if the state never agrees.
+ * did nothing. Rejects with `notApplied` if the state never agrees, and with `notConfirmed` if it cannot be read.
  */
 export async function runCommand(
   ports: SmartHomePorts,
@@ -34,7 +35,7 @@ export async function runCommand(
   for (const delayMs of [0, ...READ_BACK_DELAYS_MS[entity.domain]]) {
     if (delayMs > 0) await new Promise<void>((resolve) => setTimeout(resolve, delayMs));
     if (signal?.aborted) return;
-    const entities = await fetchEntities(ports);
+    const entities = await readBackEntities(ports);
     if (signal?.aborted) return;
     onRead?.(entities);
     const current = findCurrentEntity(entity, entities);
@@ -58,5 +59,14 @@ export async function switchLight(ports: SmartHomePorts, entityId: string, isOn:
     const code = getErrorCode(error);
     if (code === null) throw error;
     return code;
+  }
+}
+
+async function readBackEntities(ports: SmartHomePorts): Promise<Entity[]> {
+  try {
+    return await fetchEntities(ports);
+  } catch (error) {
+    // The server has accepted the command, so this failure does not mean that the device did nothing.
+    throw getRejection(error) ? error : new SmartHomeError('notConfirmed');
   }
 }

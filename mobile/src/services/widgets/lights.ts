@@ -5,6 +5,7 @@ import type { LightReport, LightStatus, WidgetDevice, WidgetSnapshot } from './s
 const FAILURE_STATUSES: Record<Exclude<SwitchLightResult, 'applied'>, LightStatus> = {
   ipBanned: 'ipBanned',
   notApplied: 'notApplied',
+  notConfirmed: 'unreachable',
   notConnected: 'unreachable',
   notFavourite: 'notApplied',
   tokenRejected: 'tokenRejected',

@@ -14,7 +14,7 @@ interface PendingCommand {
   /** As last reported, without any optimistic state. */
   entity: Entity;
   command: Command;
-  /** Aborted when a newer command for the same entity supersedes this one. */
+  /** Aborted when a newer command for the same entity supersedes this one, or the app enters the background. */
   controller: AbortController;
 }
 
@@ -38,12 +38,18 @@ export function useCommands(): { pendingCommands: readonly PendingCommand[]; sen
 
   const { mutate } = useMutation({
     mutationKey: MUTATION_KEY,
-    mutationFn: ({ entity, command, controller }: PendingCommand) =>
-      runCommand(ports, entity, command, {
+    mutationFn({ entity, command, controller }: PendingCommand) {
+      // Timers pause in the background, so the read-back would resume hours later and judge an unrelated state.
+      const unsubscribe = ports.lifecycle.onChange((presence) => {
+        if (presence === 'background') controller.abort();
+      });
+      return runCommand(ports, entity, command, {
         signal: controller.signal,
         onRead: (entities) => setCachedEntities(queryClient, entities),
-      }),
-    onSuccess(_result, { entity }) {
+      }).finally(unsubscribe);
+    },
+    onSuccess(_result, { entity, controller }) {
+      if (controller.signal.aborted) return;
       // These have no state that would show the result.
       if (entity.domain === 'scene') showToast(`${entity.name} activated`);
       else if (entity.domain === 'cover' && entity.state === 'unknown') showToast(`Sent to ${entity.name}`);

@@ -29,6 +29,7 @@ export function getErrorText(code: SmartHomeErrorCode): ErrorText {
 
 export function formatCommandError({ name }: Entity, code: SmartHomeErrorCode | null): string {
   if (code === 'notApplied') return `${name} didn’t respond`;
+  if (code === 'notConfirmed') return `Sent to ${name}, but couldn’t check that it worked`;
   if (code === 'unexpectedResponse' || code === null) return `Home Assistant couldn’t control ${name}`;
   return `${getErrorText(code).title}: couldn’t control ${name}`;
 }
