@@ -4,7 +4,7 @@ import { householdOf } from '@twofold/mobile/src/services/household/household';
 import { householdKind } from '@twofold/mobile/src/services/household/kinds';
 import { createAppLink } from '@twofold/mobile/src/services/links/appLinks';
 import { expect } from '../support';
-import { confirmDialog, getHeading, getTextbox } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
 import { starEntity, test } from '../support/smartHome';
 
 const EXPECTED_HEADINGS = {
@@ -66,6 +66,17 @@ test('the favourite light is switched with the app in the background', async ({ 
     .poll(() => connectedPhone.get(widgetSnapshot))
     .toMatchObject({ favouriteLight: { statusLabel: 'On · 100%' } });
   expect(homeAssistant.devices.getState('light.bedside_lamp').state).toBe('on');
+});
+
+test('the light chosen in the settings becomes the favourite light', async ({ connectedPhone }) => {
+  await starEntity(connectedPhone, 'Bedside lamp');
+  await starEntity(connectedPhone, 'Kitchen');
+  await getButton(connectedPhone, 'Smart home settings').click();
+
+  await connectedPhone.page.getByRole('button', { name: /^Favourite light/ }).click();
+  await connectedPhone.page.getByRole('radio', { name: 'Kitchen' }).click();
+
+  await expect.poll(() => connectedPhone.get(widgetSnapshot)).toMatchObject({ favouriteLight: { name: 'Kitchen' } });
 });
 
 test.describe("the preview's panel", () => {
