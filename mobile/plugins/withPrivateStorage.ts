@@ -18,6 +18,8 @@ const EXCLUDE_FROM_BACKUP = `    var documents = FileManager.default.urls(for: .
     noBackup.isExcludedFromBackup = true
     try? documents.setResourceValues(noBackup)`;
 
+const DISABLE_HTTP_CACHE = '    URLCache.shared = URLCache(memoryCapacity: 0, diskCapacity: 0)';
+
 const withRoomForRecords: ConfigPlugin = (config) =>
   withGradleProperties(config, (properties) => {
     AndroidConfig.BuildProperties.updateAndroidBuildProperty(
@@ -28,19 +30,27 @@ const withRoomForRecords: ConfigPlugin = (config) =>
     return properties;
   });
 
-/** The household's files lie unsealed in Documents, which iOS backs up. expo-file-system cannot switch that off. */
-const withDocumentsOutOfBackups: ConfigPlugin = (config) =>
+/** Inserts `swiftSource` into the app delegate's launch method, before React Native starts. */
+const withLaunchCode: ConfigPlugin<{ tag: string; swiftSource: string }> = (config, { tag, swiftSource }) =>
   withAppDelegate(config, (appDelegate) => {
     appDelegate.modResults.contents = CodeGenerator.mergeContents({
-      tag: 'twofold-no-backup',
+      tag,
       src: appDelegate.modResults.contents,
-      newSrc: EXCLUDE_FROM_BACKUP,
+      newSrc: swiftSource,
       anchor: /let delegate = ReactNativeDelegate\(\)/,
       offset: 0,
       comment: '//',
     }).contents;
     return appDelegate;
   });
+
+/** Files are stored unencrypted in Documents, which iOS backs up. expo-file-system has no option to exclude them. */
+const withDocumentsOutOfBackups: ConfigPlugin = (config) =>
+  withLaunchCode(config, { tag: 'twofold-no-backup', swiftSource: EXCLUDE_FROM_BACKUP });
+
+/** The default cache writes each request's headers, including Home Assistant's bearer token, to Cache.db. */
+const withoutHttpCache: ConfigPlugin = (config) =>
+  withLaunchCode(config, { tag: 'twofold-no-http-cache', swiftSource: DISABLE_HTTP_CACHE });
 
 /** expo-image-picker opens the camera on Android 9 and older only with this permission. Nothing else needs it. */
 const withSharedStorageOnlyOnOldPhones: ConfigPlugin = (config) =>
@@ -54,4 +64,9 @@ const withSharedStorageOnlyOnOldPhones: ConfigPlugin = (config) =>
   });
 
 export const withPrivateStorage: ConfigPlugin = (config) =>
-  withPlugins(config, [withRoomForRecords, withDocumentsOutOfBackups, withSharedStorageOnlyOnOldPhones]);
+  withPlugins(config, [
+    withRoomForRecords,
+    withDocumentsOutOfBackups,
+    withoutHttpCache,
+    withSharedStorageOnlyOnOldPhones,
+  ]);

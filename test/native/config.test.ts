@@ -51,7 +51,17 @@ describe('iOS', () => {
     const { NSExceptionDomains, ...rules } = info.NSAppTransportSecurity;
 
     expect(rules).toEqual({ NSAllowsArbitraryLoads: false, NSAllowsLocalNetworking: true });
-    expect(Object.keys(NSExceptionDomains)).toEqual(['fritz.box', 'home.arpa', 'internal', 'lan']);
+    expect(Object.keys(NSExceptionDomains)).toEqual([
+      // Since iOS 17, NSAllowsLocalNetworking does not cover this range, which Tailscale assigns.
+      '100.64.0.0/10',
+      'fritz.box',
+      'home',
+      'home.arpa',
+      'internal',
+      'lan',
+      'localdomain',
+      'ts.net',
+    ]);
   });
 
   test('may sync in the background', () => {
@@ -63,6 +73,12 @@ describe('iOS', () => {
     expect(project.text('ios/Twofold/AppDelegate.swift')).toContain('isExcludedFromBackup = true');
     expect(info.RCTAsyncStorageExcludeFromBackup).not.toBe(false);
     expect(info.UIFileSharingEnabled).toBeFalsy();
+  });
+
+  test('disables the HTTP cache before React Native starts', () => {
+    expect(project.text('ios/Twofold/AppDelegate.swift')).toMatch(
+      /URLCache\.shared = URLCache\(memoryCapacity: 0, diskCapacity: 0\).*startReactNative/s,
+    );
   });
 
   test('leaves ML Kit out', () => {
