@@ -46,9 +46,10 @@ export function extractBlocks(html: string): TextBlock[] {
   return blocks;
 }
 
-/** Collapses white space, and removes soft hyphens and zero-width spaces. */
-export function normalizeSpaces(text: string): string {
+/** Composes accents, collapses white space, and removes soft hyphens and zero-width spaces. */
+export function normalizeText(text: string): string {
   return text
+    .normalize('NFC')
     .replace(/[\u00ad\u200b]/g, '')
     .replace(/\s+/g, ' ')
     .trim();
@@ -65,6 +66,6 @@ export function extractLines(html: string): string[] {
   }
   return text
     .split(/[\r\n]+/)
-    .map(normalizeSpaces)
+    .map(normalizeText)
     .filter(Boolean);
 }

@@ -74,6 +74,7 @@ describe('JSON-LD', () => {
     ['salt &amp;amp; pepper', ['salt & pepper']],
     ['- 2&nbsp;leeks , sliced ((white part))', ['2 leeks, sliced (white part)']],
     [{ 0: '2 leeks', 2: '1 l stock' }, ['2 leeks', '1 l stock']],
+    ['1 cre\u0302pe', ['1 crêpe']],
     ['<1 tsp salt', ['<1 tsp salt']],
     ['2 leeks, sliced, 1,5 l stock', ['2 leeks, sliced', '1,5 l stock']],
     [{ '@type': 'PropertyValue', value: '3/4', unitCode: 'G21', name: 'sugar' }, ['3/4 cup sugar']],

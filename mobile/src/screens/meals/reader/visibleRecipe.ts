@@ -1,4 +1,4 @@
-import { extractBlocks, normalizeSpaces, type TextBlock } from './htmlText';
+import { extractBlocks, normalizeText, type TextBlock } from './htmlText';
 import type { RecipeContent } from './parsedRecipe';
 import { matchSectionHeading, matchServingsLabel, type RecipeSection } from './recipeLabels';
 import { cleanIngredients, cleanSteps } from './recipeLines';
@@ -85,7 +85,7 @@ export function restoreAmounts(names: string[], blocks: readonly TextBlock[]): s
 
 export function readVisibleBlocks(html: string): TextBlock[] {
   return extractBlocks(html)
-    .map((block) => ({ ...block, text: normalizeSpaces(block.text) }))
+    .map((block) => ({ ...block, text: normalizeText(block.text) }))
     .filter(({ text }) => text !== '');
 }
 
