@@ -66,6 +66,10 @@ describe('total', () => {
     ['only an amount paid', ['Subtotal|20.00', 'Tax|1.60', 'Total paid|21.60'], 2160],
     ['an amount paid and change', ['Tea|4.50', 'Bun|2.00', 'Paid|10.00', 'Change|3.50'], 650],
     ['Austrian change', ['Summe|18.76', 'Bar|20.00', 'Restgeld|1.24', 'Einkaufssumme April|122.10'], 1876],
+    ['a discounted card among the items', ['Gift card box|24.99', 'Offer|-5.00', 'Total|19.99', 'Cash|20.00'], 1999],
+    ['a cash withdrawal', ['Summe|14,98', 'Kartenzahlung|64,98', 'Auszahlung|50,00', 'Gesamt|64,98'], 1498],
+    ['a subtotal including tax', ['Subtotaal incl. btw|15,00', 'Korting|2,50', 'Totaal|12,50'], 1250],
+    ['savings including coupons', ['TOTAL|21.00', 'TOTAL SAVED INCLUDING COUPONS|64.00'], 2100],
     ['no keyword', ['Tel 01.23.45.67.89', '31.12.2024 23:59', 'VAT 20.00%', 'Tea|4.50', 'Cash|10.00'], 450],
     ['no keyword, but cash and change', ['Tea|4.50', 'Bun|2.00', 'Cash|10.00', 'Change|3.50'], 650],
   ];
@@ -134,6 +138,7 @@ describe('shop', () => {
     [['DOCUMENTO COMMERCIALE', 'di vendita o prestazione', 'Il Mulino'], 'Il Mulino'],
     [['MOLINO, S.A. A-12345678'], 'MOLINO, S.A.'],
     [['THE', 'MILL'], 'THE MILL'],
+    [['DUPLICATA', 'www.moulin.example', 'Le Moulin'], 'Le Moulin'],
     [['MB', 'MB Bakery'], 'MB Bakery'],
     [['NiLIe', 'Mill Bakery Ltd'], 'Mill Bakery Ltd'],
     [['Millies', 'Mill Bakery Ltd', 'www.millies.example'], 'Millies'],

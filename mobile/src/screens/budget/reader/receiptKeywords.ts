@@ -37,7 +37,8 @@ export const ROUNDING = matchAny(
 export const TIP = matchAny('^tips?(amount)?$ gratuity trinkgeld pourboire mancia propina fooi');
 
 export const CHANGE = matchAny(`
-  (?<!ex)change cashback r[uie]+ckge[li]d wechselgeld restgeld zurue?ck retour rendu monnaie ^resto cambio devol wisselgeld terug
+  (?<!ex)change cashback auszahlung r[uie]+ckge[li]d wechselgeld restgeld zurue?ck
+  retour rendu monnaie ^resto cambio devol wisselgeld terug
 `);
 
 export const CARD = matchAny(`

@@ -5,10 +5,12 @@ const GREETING_PREFIX =
   /^(welcome ?to|thanks? ?(you)? ?for ?(shopping|dining|visiting|choosing) ?(at|with)?|(herzlich)? ?willkommen ?(bei|im|in)|bienvenue ?(chez|au|[aà])|benvenut[oi] ?(da|al|a|in)|bienvenidos? ?a|welkom ?(bij|in))/i;
 
 // These two match a line's letters in lower case, without accents or spaces.
-const GREETING =
-  /^(us$|hello|please|thank|vielendank|danke|herzlich|gruezi|grussgott|gutentag|merci|bonjour|grazie|gracias|bedankt|towin)|welcome|willkommen|bienven|benvenut|welkom|feedback|survey|(your|of|this)receipt|yourchance/;
+const GREETING = new RegExp(
+  '^(us$|www|http|hello|please|thank|vielendank|danke|herzlich|gruezi|grussgott|gutentag|merci|bonjour|grazie|gracias|bedankt|towin)|' +
+    'welcome|willkommen|bienven|benvenut|welkom|feedback|survey|(your|of|this)receipt|your(chance|visit)',
+);
 const HEADING = new RegExp(
-  '^(your|ihre?|tax|cash|sales?|customer|merchant|official|simplified|original|duplicate|copy|reprint|receipt|invoice|' +
+  '^(your|ihre?|tax|cash|sales?|customer|merchant|official|simplified|original|duplicat[aeo]|duplikat|copy|reprint|receipt|invoice|' +
     'tel|phone|id|no|nr|vat|order|check|table|guest|store|' +
     'bill|kunden|kassen|beleg|bon|zettel|quittung|rechnung|kopie|ticket|de|caisse|client|facture|recu|documento|' +
     'commerciale|divenditaoprestazione|scontrino|fiscale|factura|simplificada|kassabon|klantenbon|factuur)+$',

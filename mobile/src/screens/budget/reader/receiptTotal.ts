@@ -56,7 +56,9 @@ function getLabel(row: string): string {
 
 function classifyRow(label: string, amountMinor: number): RowType {
   if (CHANGE.test(label)) return 'change';
-  const isPartial = (PARTIAL_SUM.test(label) || TAX.test(label)) && !INCLUSIVE.test(label);
+  // In "total incl. discount", the words after "incl." do not say what is summed.
+  const [subject = ''] = label.split(INCLUSIVE);
+  const isPartial = PARTIAL_SUM.test(subject) || (TAX.test(label) && !INCLUSIVE.test(label));
   if (isPartial) return 'other';
   if (AMOUNT_DUE.test(label)) return 'amountDue';
   if (CARD.test(label)) return 'card';
@@ -113,8 +115,10 @@ export function findTotal(rows: readonly string[]): number | null {
   const paymentIndex = amountRows.findIndex(({ type }, index) => index > totalIndex && PAYMENT_TYPES.includes(type));
   const billRows = paymentIndex === -1 ? amountRows : amountRows.slice(0, paymentIndex);
   const adjustmentIndex = billRows.findLastIndex(({ type }) => type === 'adjustment');
-  // After a card payment, a smaller total is a net amount.
-  const earlierCardPayments = change > 0 ? [] : getAmounts(amountRows.slice(0, totalIndex), 'card');
+  // After a card payment, a smaller total is a net amount. A different later payment shows that the "card" is an item.
+  const earlierCardPayments = getAmounts(amountRows.slice(0, totalIndex), 'card').filter(
+    (amount) => change === 0 && (paymentIndex === -1 || amount === amountRows[paymentIndex]?.amountMinor),
+  );
   const exactPayments = change > 0 ? netPayments : getAmounts(amountRows, 'card');
 
   const candidatesByConfidence = [
