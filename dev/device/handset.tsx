@@ -1,3 +1,4 @@
+import { areas } from '@twofold/mobile/src/areas';
 import type { ComponentType, ReactElement } from 'react';
 import { createStore, useStore } from 'zustand';
 import { presence } from '../stand-ins/browser/lifecycle';
@@ -24,6 +25,7 @@ export function handset(device: Device, app: ReactElement): ComponentType {
 
   window.phone = {
     device,
+    routeNames: areas.flatMap(({ pages, modals }) => Object.keys({ ...pages, ...modals })),
     readDisk: () => readDisk(device),
     switchOn: (image) => writeDisk(device, image).then(switchOn),
   };
