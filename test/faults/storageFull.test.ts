@@ -43,6 +43,19 @@ describe('with the record quota full', () => {
     expect(owner.status.isStorageFull).toBe(false);
   });
 
+  it('tombstones beyond the margin are sent once space is freed, without a relaunch', async () => {
+    const { records } = partner.home;
+    records.batch(() => {
+      for (let index = 0; index < 80; index++) records.remove(noteKind, partner.addNote('Never sent'));
+    });
+    await partner.session.syncOnce();
+    expect(partner.status).toMatchObject({ isStorageFull: true, unsent: 80 });
+
+    records.remove(noteKind, largeNoteId);
+
+    await expectConvergence(server, [partner], { notes: [] });
+  });
+
   it('a deletion frees space even behind more tombstones than the margin admits', async () => {
     const { records } = owner.home;
     records.batch(() => {

@@ -31,15 +31,18 @@ export interface ExchangeStatus {
 /** The steps of the sync protocol. They must run one at a time, which `Syncer` sees to. */
 export class Exchange {
   readonly status = createStore<ExchangeStatus>(() => ({ isStorageFull: false, refused: new Map(), received: 0 }));
+  /** Tombstones that the current `push` could not fit in the quota. Unlike `refused`, the next one retries them. */
+  private readonly overQuotaRevs = new Set<string>();
 
   constructor(private readonly parts: ExchangeParts) {}
 
   async push(): Promise<void> {
     this.forgetOutdatedRefusals();
+    this.overQuotaRevs.clear();
     let fits = await this.pushIfRoom();
     // Deleting is how a couple makes room, so tombstones go through on their own.
     if (!fits && (await this.pushAll((edit) => edit.deleted)) > 0) fits = await this.pushIfRoom();
-    this.status.setState({ isStorageFull: !fits });
+    this.status.setState({ isStorageFull: !fits || this.overQuotaRevs.size > 0 });
   }
 
   async pull(): Promise<void> {
@@ -94,7 +97,8 @@ export class Exchange {
   /** Gives how many edits it sent. */
   private async pushAll(isWanted: (edit: Edit) => boolean): Promise<number> {
     const { backend, bookmark, cipher, intake, replica } = this.parts;
-    const isDue = (edit: Edit): boolean => isWanted(edit) && !this.status.getState().refused.has(edit.rev);
+    const isDue = (edit: Edit): boolean =>
+      isWanted(edit) && !this.overQuotaRevs.has(edit.rev) && !this.status.getState().refused.has(edit.rev);
 
     for (let sent = 0; ;) {
       const { edits, envelopes } = await sealBatch(cipher, replica.unsent(), isDue);
@@ -113,7 +117,9 @@ export class Exchange {
   }
 
   private flagRefused(edit: Edit | undefined, code: RefusalCode): void {
-    if (edit) this.status.setState(({ refused }) => ({ refused: new Map(refused).set(edit.rev, code) }));
+    if (!edit) return;
+    if (code === 'storage_full') this.overQuotaRevs.add(edit.rev);
+    else this.status.setState(({ refused }) => ({ refused: new Map(refused).set(edit.rev, code) }));
   }
 
   private forgetOutdatedRefusals(): void {
