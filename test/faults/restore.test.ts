@@ -129,14 +129,49 @@ it('a household that was created after the dump registers again', async () => {
   await expectConvergence(server, [owner, partner], { notes: ['From the owner', 'From the partner'], files: [file] });
 });
 
-it('a phone whose head was pruned resends and keeps its partner', async () => {
-  const { owner, partner } = await createCouple(server);
-  await owner.disconnect();
-  await owner.note('Offline');
-  await partner.note('Online');
+describe('an owner whose head was pruned', () => {
+  const pruneCommits = () => server.runSql('DELETE FROM commits WHERE id NOT IN (SELECT head FROM households)');
 
-  await server.runSql('DELETE FROM commits WHERE id NOT IN (SELECT head FROM households)');
-  await owner.connectTo(server);
+  it('resends and keeps the partner', async () => {
+    const { owner, partner } = await createCouple(server);
+    await owner.disconnect();
+    await owner.note('Offline');
+    await partner.note('Online');
 
-  await expectConvergence(server, [owner, partner], { notes: ['Offline', 'Online'] });
+    await pruneCommits();
+    await owner.connectTo(server);
+
+    await expectConvergence(server, [owner, partner], { notes: ['Offline', 'Online'] });
+  });
+
+  it('revives no record or file that was deleted meanwhile', async () => {
+    const { owner, partner } = await createCouple(server);
+    const file = await owner.addFile();
+    await syncPhones(owner, partner);
+    await owner.disconnect();
+    partner.home.records.remove(paperKind, file.recordId);
+    await syncPhones(partner);
+
+    await pruneCommits();
+    await owner.connectTo(server);
+
+    await expectConvergence(server, [owner, partner], { files: [] });
+    expect(await server.runSql('SELECT FROM uploads WHERE file_id = $1', file.fileId)).toEqual([]);
+  });
+
+  it('keeps a former partner who accepted its invite meanwhile', async () => {
+    const { owner, partner } = await createCouple(server);
+    partner.ports.keychain.secrets.clear();
+    await partner.launch();
+    await owner.session.stopSharing();
+    const link = await owner.invite();
+    await owner.disconnect();
+    await partner.join(link);
+    await partner.note('Back again');
+
+    await pruneCommits();
+    await owner.connectTo(server);
+
+    await expectConvergence(server, [owner, partner], { notes: ['Back again'] });
+  });
 });
