@@ -3,6 +3,8 @@ import { defineKind } from '@twofold/mobile/src/services/store/kind';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { createCouple, expectConvergence, reinstallWithKeys, syncPhones, type TestPhone, useServer } from './support';
 
+const POLL_INTERVAL_MS = 5000;
+
 const server = useServer();
 let owner: TestPhone;
 let partner: TestPhone;
@@ -29,6 +31,15 @@ describe.each([
   it('is reported, replaces nothing and blocks nothing', () => {
     expect(partner.status.unreadable).toBe(1);
     expect(partner.notes).toEqual(['First version', 'Intact']);
+  });
+
+  it("is repaired from the other phone's copy", async () => {
+    for (const phone of [partner, owner]) {
+      phone.ports.clock.advance(POLL_INTERVAL_MS);
+      await syncPhones(phone);
+    }
+    await expectConvergence(server, [owner, partner], { notes: ['Second version', 'Intact'] });
+    expect(partner.status.unreadable).toBe(0);
   });
 
   it('is repaired by the next edit', async () => {

@@ -1,8 +1,7 @@
-import { householdKind, memberKind } from '../household/kinds';
 import type { KeyValueStorage } from '../ports/storage';
 import { isSeeded } from '../store/kind';
 import { readPages } from '../store/pageWriter';
-import type { Home } from './home';
+import { SESSION_KINDS, type Home } from './home';
 import { readIdentity } from './identity';
 import type { Farewell } from './keyring';
 import type { SessionState } from './state';
@@ -18,7 +17,7 @@ export async function readStateWithoutKeys(storage: KeyValueStorage, farewell: F
 
 /** Nothing would be missed: the household holds only its names, a personal layout and what the app made by itself. */
 export function holdsOnlyDefaults({ records, replica, syncer }: Home): boolean {
-  const content = replica.kinds.filter((kind) => kind !== householdKind && kind !== memberKind && !kind.isPrivate);
+  const content = replica.kinds.filter((kind) => !SESSION_KINDS.includes(kind) && !kind.isPrivate);
   return syncer.status.getState().unreadable === 0 && content.every((kind) => records.all(kind).every(isSeeded));
 }
 

@@ -8,11 +8,18 @@ import { Records } from '../store/records';
 import { Replica } from '../store/replica';
 import { LiveSync } from '../sync/liveSync';
 import { Syncer, type ResendHooks } from '../sync/syncer';
+import { repairRequestKind } from './recordRepair';
 import { recoveryStatusKind } from './recoveryStatus';
 import { departuresKind, recordRosterChange } from './roster';
 
 /** The kinds that belong to no area. */
-export const SESSION_KINDS: readonly Kind[] = [householdKind, memberKind, departuresKind, recoveryStatusKind];
+export const SESSION_KINDS: readonly Kind[] = [
+  householdKind,
+  memberKind,
+  departuresKind,
+  recoveryStatusKind,
+  repairRequestKind,
+];
 
 export type HomePorts = Pick<Ports, 'clock' | 'cryptography' | 'fileStorage' | 'lifecycle' | 'network' | 'storage'>;
 

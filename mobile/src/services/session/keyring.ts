@@ -23,6 +23,8 @@ const membershipSchema = seatSchema.extend({
   parting: farewellSchema.nullable(),
   /** `isRegistered` is false until the server is known to hold the entry for `code`. */
   recovery: z.object({ code: z.string(), isRegistered: z.boolean() }).nullable().default(null),
+  /** Set by a recovery, until the user has decided whether to replace the code that the previous phone holds. */
+  needsCodeReview: z.boolean().default(false),
   /** Set by a reconnection, until all stored records and files have been queued again. */
   needsResend: z.boolean().default(false),
 });
@@ -76,7 +78,7 @@ export function newSeat(cryptography: Cryptography, serverUrl: string): Seat {
 }
 
 export function createMembership(keys: MembershipKeys): Membership {
-  return { ...keys, invite: null, parting: null, recovery: null, needsResend: false };
+  return { ...keys, invite: null, parting: null, recovery: null, needsCodeReview: false, needsResend: false };
 }
 
 /** The one keychain item. Each step of joining or leaving is a single write of it, so a kill cannot split one. */

@@ -106,6 +106,62 @@ describe('recovery on a new phone', () => {
   });
 });
 
+describe('the review of a used code', () => {
+  let newPhone: SessionPhone;
+
+  beforeEach(async () => {
+    newPhone = new SessionPhone(server);
+    await recover(newPhone);
+  });
+
+  it('stays due across a relaunch', async () => {
+    expect((await newPhone.launch()).state).toMatchObject({ needsCodeReview: true });
+  });
+
+  it('stays completed across a relaunch', async () => {
+    await newPhone.session.completeCodeReview();
+    expect((await newPhone.launch()).state).toMatchObject({ needsCodeReview: false });
+  });
+
+  it('is not due on a phone that reconnects with the code in its keychain', async () => {
+    await recover(partner);
+    expect(partner.state).toMatchObject({ needsCodeReview: false });
+  });
+
+  it('locks the previous phone out once the code is replaced', async () => {
+    await newPhone.session.createRecoveryCode();
+    expect(await recover(partner)).toBe('unknownCode');
+    expect(await newPhone.session.syncOnce()).toBe('synced');
+  });
+});
+
+describe('keys lost before the first sync finished', () => {
+  let phone: SessionPhone;
+
+  beforeEach(async () => {
+    const neighbour = await new SessionPhone(server).create('Next door');
+    phone = new SessionPhone(server);
+    phone.ports.faults.set({ only: ['pull'], error: 'unreachable' });
+    await phone.join(await neighbour.invite(), 'Cleo');
+    phone.ports.faults.clear();
+    await clearKeychain(phone);
+    expect(phone.state).toEqual({ stage: 'keysMissing', identity: null });
+  });
+
+  it('replaces the partial download with the household of the code', async () => {
+    expect(await recover(phone)).toBeNull();
+    await expectConvergence(['Default', 'Milk'], [phone, owner]);
+    expect(phone.home.records.all(memberKind)).toHaveLength(2);
+  });
+
+  it('changes nothing for an unknown code', async () => {
+    const stored = new Map(phone.ports.storage.values);
+    await partner.session.createRecoveryCode();
+    expect(await recover(phone)).toBe('unknownCode');
+    expect(phone.ports.storage.values).toEqual(stored);
+  });
+});
+
 describe('replacing the code', () => {
   it('keeps the previous code while offline', async () => {
     partner.ports.faults.set({ error: 'unreachable' });

@@ -42,7 +42,9 @@ export async function claimMembership(
   { serverUrl, code }: RecoveryCredentials,
 ): Promise<RecoveryProblem | null> {
   const { membership: previous } = await keyring.read();
-  const hasLocalData = state.stage !== 'onboarding';
+  // Its household never opened, so it holds no edits.
+  const hasPartialDownload = state.stage === 'keysMissing' && state.identity === null;
+  const hasLocalData = state.stage !== 'onboarding' && !hasPartialDownload;
   const deviceKey = newKey(cryptography);
   const client = await createRecoveryClient(connectBackend(serverUrl, deviceKey), cryptography, code);
   try {
@@ -55,7 +57,13 @@ export async function claimMembership(
     await prepareReconnection(state);
     const keys = { serverUrl, deviceKey, memberId, householdKey, householdId: await client.claimEntry() };
     await keyring.update(() => ({
-      membership: { ...createMembership(keys), needsResend: hasLocalData, recovery: { code, isRegistered: true } },
+      membership: {
+        ...createMembership(keys),
+        needsResend: hasLocalData,
+        recovery: { code, isRegistered: true },
+        needsCodeReview: previous?.recovery?.code !== code,
+      },
+      isWiping: hasPartialDownload,
       farewell: null,
     }));
     return null;

@@ -121,6 +121,10 @@ export class Residence {
     return code;
   }
 
+  completeCodeReview(): Promise<void> {
+    return this.registration.amend({ needsCodeReview: false });
+  }
+
   /** Never rejects, so that a full disk cannot keep the household from opening. `reconcile` retries a failure. */
   async saveIdentity(): Promise<void> {
     if (this.isIdentitySaved) return;

@@ -7,6 +7,7 @@ import { withAbandoned } from './abandoned';
 import { hasPartner, holdsOnlyDefaults } from './contents';
 import { SESSION_KINDS } from './home';
 import { createMembership, newKey, type Keyring } from './keyring';
+import { repairRequestKind } from './recordRepair';
 import { recoveryStatusKind } from './recoveryStatus';
 import type { Residence } from './residence';
 import { departuresKind, updateOwnRole } from './roster';
@@ -28,7 +29,7 @@ export interface RestoreRequest {
 }
 
 /** These describe a membership on one server, and would be false in a restored household. */
-const MEMBERSHIP_KIND_NAMES = [departuresKind.name, recoveryStatusKind.name];
+const MEMBERSHIP_KIND_NAMES = [departuresKind.name, recoveryStatusKind.name, repairRequestKind.name];
 
 export function isRestorable({ content }: Edit): boolean {
   return !MEMBERSHIP_KIND_NAMES.includes(content.kind);

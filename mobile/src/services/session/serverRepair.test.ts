@@ -86,6 +86,22 @@ describe('a restore from before a departure', () => {
     await owner.session.syncOnce();
     expect(await partner.session.syncOnce()).toBe('synced');
   });
+
+  it("keeps a member whose return the owner's previous phone never pulled", async () => {
+    partner.ports.keychain.secrets.clear();
+    await owner.session.stopSharing();
+    await (await partner.launch()).join(await owner.invite());
+    owner.killAfter(0);
+    const newPhone = new SessionPhone(server);
+    await recover(newPhone, ownerCode);
+    await newPhone.session.syncOnce();
+    const backup = server.backUp();
+    await newPhone.note('Milk');
+    server.restore(backup);
+
+    await newPhone.session.syncOnce();
+    expect(await partner.session.syncOnce()).toBe('synced');
+  });
 });
 
 describe('a restore from before the join', () => {

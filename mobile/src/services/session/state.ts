@@ -39,4 +39,11 @@ export type SessionState =
   | { stage: 'restoring'; progress: number }
   | { stage: 'firstSync'; home: Home }
   /** The household's record and this member's are in `home`. `recoveryCode` is null unless the server holds it. */
-  | { stage: 'open'; home: Home; serverUrl: string; invite: SentInvite | null; recoveryCode: string | null };
+  | {
+      stage: 'open';
+      home: Home;
+      serverUrl: string;
+      invite: SentInvite | null;
+      recoveryCode: string | null;
+      needsCodeReview: boolean;
+    };

@@ -77,7 +77,7 @@ export class Replica {
     });
   }
 
-  /** Queues `edits` from an export with their stamps unchanged. Those that fail their kind's schema are held. */
+  /** Queues `edits` with their stamps unchanged. Those that fail their kind's schema are held. */
   importEdits(edits: readonly Edit[]): void {
     this.batch(() => {
       for (const edit of edits) this.write(this.table(edit.content.kind).check(edit));
@@ -87,6 +87,12 @@ export class Replica {
   /** Every record and tombstone, grouped by kind, including those that this version cannot read. */
   listEdits(): Edit[] {
     return this.listEntries().map(({ unsent, held, ...edit }) => edit);
+  }
+
+  /** This phone's version of `id`, whatever its kind. Parses every kind. */
+  findEdit(id: string): Edit | undefined {
+    const entries = this.listTables().flatMap(({ shelf }) => shelf.get(id) ?? []);
+    return entries.map(({ unsent, held, ...edit }) => edit)[0];
   }
 
   /** Announces and saves all the edits of `work` as one change. */
@@ -155,8 +161,11 @@ export class Replica {
   }
 
   private listEntries(): Entry[] {
-    const kindNames = [...this.tables.keys(), ...this.unparsed.keys()];
-    return kindNames.flatMap((kindName) => [...this.table(kindName).shelf.entries()]);
+    return this.listTables().flatMap(({ shelf }) => [...shelf.entries()]);
+  }
+
+  private listTables(): Table[] {
+    return [...this.tables.keys(), ...this.unparsed.keys()].map((kindName) => this.table(kindName));
   }
 
   private changeTable({ content }: Edit): Table {

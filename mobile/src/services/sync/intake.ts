@@ -1,4 +1,4 @@
-import type { Envelope } from '@twofold/protocol';
+import type { Envelope, Stamp } from '@twofold/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Cipher } from '../ports/cryptography';
 import type { KeyValueStorage } from '../ports/storage';
@@ -7,13 +7,15 @@ import { openRecord } from './sealing';
 
 const KEY_PREFIX = 'sync.unopened/';
 
+export type RecordVersion = Pick<Stamp, 'id' | 'rev'>;
+
 /**
  * Opens incoming envelopes into the replica. One that does not open could be forged, so it replaces nothing:
  * it is kept aside until a later launch opens it or a good version of that record arrives.
  */
 export class Intake {
   readonly status = createStore(() => ({ unopened: 0 }));
-  private readonly unopenedIds = new Set<string>();
+  private readonly unopenedRevsById = new Map<string, string>();
 
   constructor(
     private readonly storage: KeyValueStorage,
@@ -26,18 +28,22 @@ export class Intake {
     const envelopes = (await this.storage.readMany(keys)).flatMap((text) =>
       text ? [JSON.parse(text) as Envelope] : [],
     );
-    for (const { id } of envelopes) this.unopenedIds.add(id);
+    for (const { id, rev } of envelopes) this.unopenedRevsById.set(id, rev);
     await this.mergeWhatOpens(envelopes);
-    this.status.setState({ unopened: this.unopenedIds.size });
+    this.status.setState({ unopened: this.unopenedRevsById.size });
   }
 
   /** Resolves once all of them are in storage. */
   async receive(envelopes: readonly Envelope[]): Promise<void> {
     for (const envelope of await this.mergeWhatOpens(envelopes)) {
       await this.storage.write(KEY_PREFIX + envelope.id, JSON.stringify(envelope));
-      this.unopenedIds.add(envelope.id);
+      this.unopenedRevsById.set(envelope.id, envelope.rev);
     }
-    this.status.setState({ unopened: this.unopenedIds.size });
+    this.status.setState({ unopened: this.unopenedRevsById.size });
+  }
+
+  listUnopenedVersions(): RecordVersion[] {
+    return Array.from(this.unopenedRevsById, ([id, rev]) => ({ id, rev }));
   }
 
   /** Gives the rest. */
@@ -47,7 +53,7 @@ export class Intake {
     this.replica.merge(edits);
     await this.replica.save();
 
-    const mendedKeys = edits.filter(({ id }) => this.unopenedIds.delete(id)).map(({ id }) => KEY_PREFIX + id);
+    const mendedKeys = edits.filter(({ id }) => this.unopenedRevsById.delete(id)).map(({ id }) => KEY_PREFIX + id);
     if (mendedKeys.length > 0) await this.storage.remove(mendedKeys);
     return envelopes.filter((_, position) => !opened[position]);
   }

@@ -7,7 +7,7 @@ import type { KeyValueStorage } from '../ports/storage';
 import type { Replica } from '../store/replica';
 import { Bookmark } from './bookmark';
 import { Exchange } from './exchange';
-import { Intake } from './intake';
+import { Intake, type RecordVersion } from './intake';
 
 /** How the latest sync call ended. `cannotSave` is the phone's own storage failing. */
 export type Outcome = 'synced' | 'offline' | 'unauthorized' | 'removed' | 'cannotSave';
@@ -92,6 +92,11 @@ export class Syncer {
 
   takeFrame(frame: SyncFrame): Promise<Outcome> {
     return this.run(() => this.exchange.takeFrame(frame));
+  }
+
+  /** The versions that arrived from the server and did not decrypt. */
+  listUnopenedVersions(): RecordVersion[] {
+    return this.intake.listUnopenedVersions();
   }
 
   /** Stores when it last synced, which idle polls keep only in memory. */
