@@ -1,4 +1,4 @@
-import { useTheme } from '@twofold/mobile/src/theme';
+import { useSystemTheme } from '@twofold/mobile/src/theme';
 import { palettes } from '@twofold/mobile/src/theme/colors';
 import { fonts } from '@twofold/mobile/src/theme/fonts';
 import { useFonts } from 'expo-font';
@@ -15,7 +15,7 @@ interface ThemedProps {
 /** Hands the app's theme to the preview's own HTML, as CSS variables. */
 export function Themed({ className = 'overlay', scheme, children }: ThemedProps): ReactElement {
   useFonts(fonts);
-  const { isDark, typography } = useTheme();
+  const { isDark, typography } = useSystemTheme();
   const colorScheme = scheme ?? (isDark ? 'dark' : 'light');
   const values = { ...palettes[colorScheme], regular: typography.body.fontFamily, bold: typography.strong.fontFamily };
   const variables = Object.fromEntries(Object.entries(values).map(([name, value]) => [`--${name}`, value]));

@@ -15,28 +15,28 @@ import { usePendingAppLink } from './navigation/usePendingAppLink';
 import { SessionGate } from './screens/onboarding/exports';
 import type { Ports } from './services/ports';
 import { sessionFor } from './services/session/sessionFor';
-import { themedStyles } from './theme';
+import { ThemeContext, useSystemTheme } from './theme';
 import { fonts } from './theme/fonts';
 
 // Only a call's own answer says whether its server can be reached, and a failure is shown at once.
 const REMOTE_CALLS = { networkMode: 'always', retry: false } as const;
 
 export function App({ ports }: { ports: Ports }): ReactElement {
-  const styles = useStyles();
+  const theme = useSystemTheme();
   const [areFontsLoaded, fontError] = useFonts(fonts);
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: REMOTE_CALLS, mutations: REMOTE_CALLS } }),
   );
 
   return (
-    <GestureHandlerRootView style={styles.root}>
+    <GestureHandlerRootView style={{ flex: 1, backgroundColor: theme.colors.page }}>
       <StatusBar style="auto" />
       <SafeAreaProvider>
         <PortsProvider value={ports}>
           <AreasProvider value={areas}>
             <SessionProvider value={sessionFor(ports, areas)}>
               <QueryClientProvider client={queryClient}>
-                {(areFontsLoaded || fontError) && <Screens />}
+                <ThemeContext value={theme}>{(areFontsLoaded || fontError) && <Screens />}</ThemeContext>
               </QueryClientProvider>
             </SessionProvider>
           </AreasProvider>
@@ -59,5 +59,3 @@ function Screens(): ReactElement {
     </OverlayProvider>
   );
 }
-
-const useStyles = themedStyles(({ colors }) => ({ root: { flex: 1, backgroundColor: colors.page } }));

@@ -1,5 +1,5 @@
 import Feather from '@expo/vector-icons/Feather';
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { useTheme, type IconName, type Tone } from '../theme';
 
@@ -10,13 +10,13 @@ interface IconProps {
 }
 
 /** Decoration: screen readers and touches pass it by. */
-export function Icon({ name, size = 20, tone = 'text' }: IconProps): ReactElement {
+export const Icon = memo(function Icon({ name, size = 20, tone = 'text' }: IconProps): ReactElement {
   const { colors } = useTheme();
   return (
     <View aria-hidden style={styles.icon}>
       <Feather name={name} size={size} color={colors[tone]} />
     </View>
   );
-}
+});
 
 const styles = StyleSheet.create({ icon: { pointerEvents: 'none' } });

@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useRouteParams } from '../hooks/useRouteParams';
 import { themedStyles } from '../theme';
@@ -25,6 +25,7 @@ type ItemListProps<Item> = Contents<Item> & {
 };
 
 const HIGHLIGHT_MS = 2000;
+const DRAW_DISTANCE = 250;
 // Following a row that moves, such as one just ticked, would scroll the list away under the thumb.
 const STAY_PUT = { disabled: true };
 
@@ -44,29 +45,36 @@ export function ItemList<Item>({
   const list = useRef<FlashListRef<ListEntry<Item>>>(null);
   const entries = useMemo(() => listEntries(sections ?? [{ items }], keyOf), [items, sections, keyOf]);
   const [isLaidOut, setIsLaidOut] = useState(false);
-  const [tintedKey, setTintedKey] = useState<string | null>(null);
+  // Rows outside the viewport are rendered after the first frame.
+  const drawDistance = useDeferredValue(isLaidOut ? DRAW_DISTANCE : 0);
 
   // Navigating to the same row again gives new parameters, which repeat the highlight.
   const params = useRouteParams();
   const highlightParams = params && 'highlightId' in params ? params : null;
   const targetKey = isLaidOut && highlightKey && entries.some(({ key }) => key === highlightKey) ? highlightKey : null;
+  const highlight = useMemo(() => (targetKey ? { targetKey, highlightParams } : null), [targetKey, highlightParams]);
+  const [expiredHighlight, setExpiredHighlight] = useState(highlight);
+  const tintedKey = highlight === expiredHighlight ? null : targetKey;
+
   const scrollToTarget = useEffectEvent(async () => {
     const index = entries.findIndex(({ key }) => key === targetKey);
+    const visible = list.current?.computeVisibleIndices();
+    // The first and the last visible row can be cut off.
+    if (visible && index > visible.startIndex && index < visible.endIndex) return;
     await list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
   });
 
   useEffect(() => {
-    setTintedKey(targetKey);
-    if (!targetKey) return;
+    if (!highlight) return;
     let isCancelled = false;
     // The first scroll uses estimated row heights, so it can stop short of the target.
     void scrollToTarget().then(() => (isCancelled ? undefined : scrollToTarget()));
-    const timer = setTimeout(() => setTintedKey(null), HIGHLIGHT_MS);
+    const timer = setTimeout(() => setExpiredHighlight(highlight), HIGHLIGHT_MS);
     return () => {
       isCancelled = true;
       clearTimeout(timer);
     };
-  }, [targetKey, highlightParams]);
+  }, [highlight]);
 
   const generation = useItemTypeGeneration(entries.length === 0);
 
@@ -84,6 +92,7 @@ export function ItemList<Item>({
     <FlashList
       ref={list}
       data={entries}
+      drawDistance={drawDistance}
       renderItem={renderEntry}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => `${type}/${generation}`}

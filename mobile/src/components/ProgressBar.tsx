@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
 import { useTheme } from '../theme';
@@ -14,7 +14,11 @@ interface ProgressBarProps {
 const HEIGHT = 8;
 const WARNING_PERCENT = 2;
 
-export function ProgressBar({ label, value, tone = 'accent' }: ProgressBarProps): ReactElement {
+export const ProgressBar = memo(function ProgressBar({
+  label,
+  value,
+  tone = 'accent',
+}: ProgressBarProps): ReactElement {
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
   // A warning must show even when nothing is left.
@@ -35,4 +39,4 @@ export function ProgressBar({ label, value, tone = 'accent' }: ProgressBarProps)
       </Svg>
     </View>
   );
-}
+});

@@ -1,7 +1,7 @@
-import { useCallback, useLayoutEffect, useMemo, useRef, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
-import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { themedStyles } from '../theme';
 import { Icon } from './Icon';
@@ -21,6 +21,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   const styles = useStyles();
   const offset = useSharedValue(0);
   const isSwiping = useRef(false);
+  const [hasBackdrop, setHasBackdrop] = useState(false);
 
   // A partner's edit can hand this view to another item in mid-swipe, so the target is fixed as the swipe starts.
   const handlers = useRef({ latest: onDelete, aimedAt: onDelete });
@@ -30,6 +31,7 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
 
   const start = useCallback(() => {
     isSwiping.current = true;
+    setHasBackdrop(true);
     handlers.current.aimedAt = handlers.current.latest;
   }, []);
 
@@ -55,19 +57,27 @@ export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): React
   );
 
   const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-  const reveal = useAnimatedStyle(() => ({ opacity: Math.min(-offset.get() / DELETE_DISTANCE, 1) }));
 
   return (
     <View>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.behind, reveal]}>
-        <Icon name="trash-2" tone="onAccent" />
-      </Animated.View>
+      {hasBackdrop && <Backdrop offset={offset} />}
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View style={slide}>
           <SwipeGuard value={isSwiping}>{children}</SwipeGuard>
         </Animated.View>
       </GestureDetector>
     </View>
+  );
+}
+
+/** Mounted by the first swipe, because most rows are never swiped. */
+function Backdrop({ offset }: { offset: SharedValue<number> }): ReactElement {
+  const styles = useStyles();
+  const reveal = useAnimatedStyle(() => ({ opacity: Math.min(-offset.get() / DELETE_DISTANCE, 1) }));
+  return (
+    <Animated.View style={[StyleSheet.absoluteFill, styles.behind, reveal]}>
+      <Icon name="trash-2" tone="onAccent" />
+    </Animated.View>
   );
 }
 

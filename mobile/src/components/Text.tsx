@@ -1,6 +1,6 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps } from 'react-native';
-import { useTheme, type TextVariant, type Tone } from '../theme';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { themedStyles, type TextVariant, type Tone } from '../theme';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -9,12 +9,19 @@ interface TextProps extends NativeTextProps {
 }
 
 export function Text({ variant = 'body', tone = 'text', centered, style, ...rest }: TextProps): ReactElement {
-  const { typography, colors } = useTheme();
+  const styles = useStyles();
+  const toneStyles = useToneStyles();
   return (
     <NativeText
       maxFontSizeMultiplier={2}
       {...rest}
-      style={[typography[variant], { color: colors[tone] }, centered && { textAlign: 'center' }, style]}
+      style={[styles[variant], toneStyles[tone], centered && styles.centered, style]}
     />
   );
 }
+
+const useStyles = themedStyles(({ typography }) => ({ ...typography, centered: { textAlign: 'center' } }));
+
+const useToneStyles = themedStyles<Record<string, TextStyle>>(({ colors }) =>
+  Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
+);

@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { memo, useState, type ReactElement } from 'react';
 import { IconButton } from '../components/IconButton';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { BellButton } from './alerts/BellButton';
@@ -11,7 +11,7 @@ import { SideMenu } from './SideMenu';
 type OverlayName = 'alerts' | 'search' | 'help' | 'menu';
 
 /** The buttons that every page has. With `isCompact`, Help is a row of the menu instead. */
-export function HeaderButtons({ isCompact }: { isCompact: boolean }): ReactElement {
+export const HeaderButtons = memo(function HeaderButtons({ isCompact }: { isCompact: boolean }): ReactElement {
   const currentArea = useCurrentArea();
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
   // A link or a notification can bring another screen to the front.
@@ -32,4 +32,4 @@ export function HeaderButtons({ isCompact }: { isCompact: boolean }): ReactEleme
       {overlay === 'menu' && <SideMenu onClose={closeOverlay} onHelp={isCompact ? openHelp : undefined} />}
     </>
   );
-}
+});

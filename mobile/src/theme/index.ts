@@ -1,3 +1,4 @@
+import { createContext, use } from 'react';
 import { StyleSheet, useColorScheme } from 'react-native';
 import { palettes, type Colors } from './colors';
 import { opacities, radii, sizes, spacing } from './measures';
@@ -14,8 +15,16 @@ export type Theme = typeof measures & { isDark: boolean; colors: Colors };
 const light: Theme = { ...measures, isDark: false, colors: palettes.light };
 const dark: Theme = { ...measures, isDark: true, colors: palettes.dark };
 
-export function useTheme(): Theme {
+/** A context, because `useColorScheme` would add one subscription for every text and icon. */
+export const ThemeContext = createContext(light);
+
+/** The value for `ThemeContext`. */
+export function useSystemTheme(): Theme {
   return useColorScheme() === 'dark' ? dark : light;
+}
+
+export function useTheme(): Theme {
+  return use(ThemeContext);
 }
 
 /** Gives a `useStyles` hook. The styles are built once for each theme, however many components use them. */
