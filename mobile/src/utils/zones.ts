@@ -7,6 +7,7 @@ export interface WallClock {
 }
 
 const formatters = new Map<string, Intl.DateTimeFormat>();
+const dayStartOffsets = new Map<string, number>();
 
 function formatterFor(timeZone: string): Intl.DateTimeFormat {
   const formatter =
@@ -24,27 +25,40 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
   return formatter;
 }
 
-/** How far the zone's clocks are ahead of UTC at that instant. */
-function offsetAt(instant: number, zone: string): number {
+function readOffsetMs(instant: number, zone: string): number {
   // Hermes only guesses at `formatToParts`, so read the numbers from the text.
   const numbers = formatterFor(zone).format(instant).match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = numbers.map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }
 
+function getDayStartOffsetMs(epochDay: number, zone: string): number {
+  const key = `${zone}/${epochDay}`;
+  const offsetMs = dayStartOffsets.get(key) ?? readOffsetMs(epochDay * DAY_MS, zone);
+  dayStartOffsets.set(key, offsetMs);
+  return offsetMs;
+}
+
+/** The UTC offset of `zone` at `instant`. `Intl` is slow, so a UTC day without a transition uses a cached offset. */
+function getOffsetMs(instant: number, zone: string): number {
+  const epochDay = Math.floor(instant / DAY_MS);
+  const offsetMs = getDayStartOffsetMs(epochDay, zone);
+  return offsetMs === getDayStartOffsetMs(epochDay + 1, zone) ? offsetMs : readOffsetMs(instant, zone);
+}
+
 /** What calendars and clocks in `zone` show at that instant. */
 export function wallClockAt(instant: number, zone: string): WallClock {
-  const text = new Date(instant + offsetAt(instant, zone)).toISOString();
+  const text = new Date(instant + getOffsetMs(instant, zone)).toISOString();
   return { date: text.slice(0, 10), time: text.slice(11, 16) };
 }
 
 /** When clocks in `zone` show that time. A time that comes twice is the first; a skipped 02:30 becomes 03:30. */
 export function instantOf({ date, time }: WallClock, zone: string): number {
   const asUtc = Date.parse(`${date}T${time}:00Z`);
-  const before = offsetAt(asUtc - DAY_MS, zone);
-  if (offsetAt(asUtc - before, zone) === before) return asUtc - before;
-  const after = offsetAt(asUtc + DAY_MS, zone);
-  return asUtc - (offsetAt(asUtc - after, zone) === after ? after : before);
+  const before = getOffsetMs(asUtc - DAY_MS, zone);
+  if (getOffsetMs(asUtc - before, zone) === before) return asUtc - before;
+  const after = getOffsetMs(asUtc + DAY_MS, zone);
+  return asUtc - (getOffsetMs(asUtc - after, zone) === after ? after : before);
 }
 
 export function isKnownTimeZone(zone: string): boolean {

@@ -71,5 +71,10 @@ function isMatchingDay(rule: RecurrenceRule, day: EpochDay): boolean {
 /** Returns a predicate for the day-level parts of `rule`, in a series that starts on `startDay`. */
 export function createDayFilter(rule: RecurrenceRule, startDay: EpochDay): (day: EpochDay) => boolean {
   const completeRule = addImpliedParts(rule, startDay);
-  return (day) => isMatchingDay(completeRule, day);
+  const { frequency, byWeekday, byMonth, byMonthDay, byYearDay, byWeekNumber } = completeRule;
+  const hasDateParts = byMonth.length + byMonthDay.length + byYearDay.length + byWeekNumber.length > 0;
+  if (hasDateParts || frequency === 'monthly' || frequency === 'yearly')
+    return (day) => isMatchingDay(completeRule, day);
+  const weekdays = byWeekday.map(({ weekday }) => weekday);
+  return (day) => weekdays.length === 0 || weekdays.includes(getWeekday(day));
 }
