@@ -47,9 +47,9 @@ export class Records {
     return this.replica.table(index.kind.name).listKeys(index);
   }
 
-  /** Whether any live record of `kind` exists. Constant time, unlike `all`. */
+  /** Whether any live record of `kind` exists. Unlike `all`, it neither parses nor copies the records. */
   hasAny(kind: Kind): boolean {
-    return this.replica.table(kind.name).hasAny();
+    return this.replica.hasLiveRecord(kind.name);
   }
 
   /** The sums of `index` by key. A key to which no record has contributed is absent. */

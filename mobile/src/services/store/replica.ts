@@ -6,7 +6,7 @@ import type { Edit, Entry } from './entry';
 import { migrateStorage } from './format';
 import type { Kind } from './kind';
 import { PageWriter, readPages } from './pageWriter';
-import { isSettled, type PageText } from './shelf';
+import { hasLiveEntry, isSettled, type PageText } from './shelf';
 import { Table } from './table';
 
 export interface ReplicaStatus {
@@ -56,6 +56,12 @@ export class Replica {
     this.tables.set(kindName, table);
     this.unparsed.delete(kindName);
     return table;
+  }
+
+  /** Does not parse a kind that has not been read yet. */
+  hasLiveRecord(kindName: string): boolean {
+    const pages = this.unparsed.get(kindName);
+    return pages ? pages.findLast(hasLiveEntry) !== undefined : this.table(kindName).hasAny();
   }
 
   onChange(listener: (change: Change) => void): Unsubscribe {

@@ -2,8 +2,8 @@ import { beats } from '@twofold/protocol';
 import type { Entry } from './entry';
 
 // In characters. The gap lets records grow in place; the cap bounds what one edit writes.
-const PAGE_FILL = 16_000;
-const PAGE_CAP = 24_000;
+const PAGE_FILL = 12_000;
+const PAGE_CAP = 14_000;
 
 const SETTLED_PAGE = '{"settled":true';
 
@@ -26,6 +26,11 @@ interface StoredPage {
 
 export function isSettled({ text }: PageText): boolean {
   return text.startsWith(SETTLED_PAGE);
+}
+
+/** Whether a settled page holds a live record. Quotes in users' text are escaped, so that text cannot match. */
+export function hasLiveEntry({ text }: PageText): boolean {
+  return text.includes('"deleted":false');
 }
 
 const sizeOf = (entry: Entry | undefined): number => (entry ? JSON.stringify(entry).length : 0);
