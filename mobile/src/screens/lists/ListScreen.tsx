@@ -1,4 +1,4 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { startTransition, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -30,41 +30,62 @@ export function ListScreen({ route: { params } }: ScreenProps<'List'>): ReactEle
   );
 }
 
+/** A new object for each request, also if `itemId` is the same. */
+interface Highlight {
+  itemId: string;
+}
+
+/** Does not subscribe to the items, so that an edit renders neither the header nor the field. */
 function OpenList({ list, params }: { list: List; params: Routes['List'] }): ReactElement {
-  const items = useItemsOn(list.id);
-  const { settled, settleNow } = useSettledItems(items);
-  const [highlightId, setHighlightId] = useState<string | null>(null);
+  const [highlight, setHighlight] = useState<Highlight | null>(null);
   const field = useRef<TextInput>(null);
   useKeepAwake();
 
   // Every visit brings new parameters, also one that returns to this screen.
   useEffect(() => {
     if (params.startTyping) field.current?.focus();
-    setHighlightId(params.highlightId ?? null);
+    setHighlight(params.highlightId ? { itemId: params.highlightId } : null);
   }, [params]);
 
   function handleAdded(itemId: string): void {
-    settleNow();
-    setHighlightId(itemId);
+    startTransition(() => setHighlight({ itemId }));
   }
 
   return (
     <Screen
       title={list.name}
       scroll={false}
-      actions={<ListMenu list={list} items={items} />}
+      actions={<ListMenu list={list} />}
       footer={<QuickAdd params={params} field={field} onAdded={handleAdded} />}
     >
+      <ListContents list={list} highlight={highlight} onStartTyping={() => field.current?.focus()} />
+    </Screen>
+  );
+}
+
+interface ListContentsProps {
+  list: List;
+  highlight: Highlight | null;
+  onStartTyping: () => void;
+}
+
+function ListContents({ list, highlight, onStartTyping }: ListContentsProps): ReactElement {
+  // A tap's own frame renders only the ticked row or the cleared field. The count and the layout follow.
+  const items = useDeferredValue(useItemsOn(list.id));
+  const settledItems = useSettledItems(items, highlight);
+
+  return (
+    <>
       <ListProgress list={list} items={items} />
       {items.length > 0 ? (
-        <ItemSections list={list} items={settled} highlightId={highlightId} />
+        <ItemSections list={list} items={settledItems} highlightId={highlight?.itemId ?? null} />
       ) : (
         <EmptyState
           icon={list.isDefault ? 'shopping-cart' : 'list'}
           message={list.isDefault ? 'Nothing to buy. Try “2 l milk”.' : 'Nothing on this list yet.'}
-          action={{ label: 'Add an item', icon: 'plus', onPress: () => field.current?.focus() }}
+          action={{ label: 'Add an item', icon: 'plus', onPress: onStartTyping }}
         />
       )}
-    </Screen>
+    </>
   );
 }

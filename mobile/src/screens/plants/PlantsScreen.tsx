@@ -1,20 +1,19 @@
 import type { ReactElement } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { Button, type Action } from '../../components/Button';
-import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
 import { EmptyState } from '../../components/EmptyState';
-import { ItemList } from '../../components/ItemList';
 import { Screen } from '../../components/Screen';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
-import { PlantSummary } from './components/PlantSummary';
+import { PlantCards } from './components/PlantCards';
 import { usePlantList } from './hooks/usePlantList';
 import type { PlantStatus } from './rules/status';
 
-const getKey = ({ plant }: PlantStatus): string => plant.id;
-
 export function PlantsScreen({ route: { params } }: ScreenProps<'Plants'>): ReactElement {
   const { statuses, waterPlants } = usePlantList();
+  const selectPlants = useShallow((all: readonly PlantStatus[]) => all.map(({ plant }) => plant));
+  const plants = selectPlants(statuses);
   const { open } = useNavigate();
   const dueStatuses = statuses.filter(({ isDue }) => isDue);
   const addAction: Action = { icon: 'plus', label: 'Add plant', onPress: () => open({ name: 'PlantForm' }) };
@@ -44,16 +43,7 @@ export function PlantsScreen({ route: { params } }: ScreenProps<'Plants'>): Reac
         </Columns>
       }
     >
-      <ItemList
-        items={statuses}
-        keyOf={getKey}
-        highlightKey={params?.highlightId}
-        renderItem={(status, highlighted) => (
-          <Card>
-            <PlantSummary status={status} highlighted={highlighted} onWater={() => waterPlants([status])} />
-          </Card>
-        )}
-      />
+      <PlantCards plants={plants} highlightId={params?.highlightId} onWater={waterPlants} />
     </Screen>
   );
 }

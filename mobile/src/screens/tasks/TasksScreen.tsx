@@ -1,4 +1,4 @@
-import { useState, type ReactElement } from 'react';
+import { startTransition, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -30,14 +30,12 @@ export function TasksScreen({ route: { params } }: ScreenProps<'Tasks'>): ReactE
   const member = { mine: me, partner, all: null }[view.filter];
   const assigneeId = (member ?? me).id;
 
+  function handleAdd(taskId: string): void {
+    startTransition(() => setView({ ...view, highlightId: taskId }));
+  }
+
   return (
-    <Screen
-      title="Tasks"
-      scroll={false}
-      footer={
-        <QuickAddTask assigneeId={assigneeId} now={now} onAdd={(taskId) => setView({ ...view, highlightId: taskId })} />
-      }
-    >
+    <Screen title="Tasks" scroll={false} footer={<QuickAddTask assigneeId={assigneeId} now={now} onAdd={handleAdd} />}>
       {partner && (
         <View style={styles.filter}>
           <SegmentedControl<Filter>

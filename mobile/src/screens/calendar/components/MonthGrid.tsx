@@ -50,9 +50,9 @@ export function MonthGrid({ weeks, today, selectedDate, onSelect, onMonthChange 
   return (
     <View style={styles.grid}>
       <View aria-hidden style={styles.weekdays}>
-        {weeks[0]?.days.map(({ date }) => (
+        {weeks[0]?.days.map(({ date }, column) => (
           <Text
-            key={date}
+            key={column}
             variant="tab"
             tone="muted"
             centered
@@ -66,9 +66,10 @@ export function MonthGrid({ weeks, today, selectedDate, onSelect, onMonthChange 
       </View>
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View role="radiogroup" aria-label="Day" style={dragStyle}>
-          {weeks.map((week) => (
+          {/* Keyed by position, so that another month updates the views instead of remounting them. */}
+          {weeks.map((week, index) => (
             <WeekRow
-              key={week.startDate}
+              key={index}
               week={week}
               month={getMonth(selectedDate)}
               today={today}

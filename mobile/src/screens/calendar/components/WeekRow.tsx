@@ -39,7 +39,7 @@ export const WeekRow = memo(function WeekRow({
   const laneCount = Math.max(1, ...week.bars.map(({ lane }) => lane + 1)) + (hasOverflow ? 1 : 0);
   const lanesHeight = isCompact ? MAX_LANES * COMPACT_LANE_HEIGHT : laneCount * LANE_HEIGHT;
 
-  function renderDay({ date, entryCount, overflowCount }: DayLayout): ReactElement {
+  function renderDay({ date, entryCount, overflowCount }: DayLayout, column: number): ReactElement {
     const isToday = date === today;
     const isSelected = date === selectedDate;
     const isInMonth = getMonth(date) === month;
@@ -51,7 +51,7 @@ export const WeekRow = memo(function WeekRow({
     ];
     return (
       <Touchable
-        key={date}
+        key={column}
         role="radio"
         aria-label={label.filter(Boolean).join(', ')}
         aria-checked={isSelected}
@@ -81,8 +81,8 @@ export const WeekRow = memo(function WeekRow({
     <View style={[styles.week, { height: DAY_NUMBER_HEIGHT + lanesHeight + 3 }]}>
       {week.days.map(renderDay)}
       <View aria-hidden style={[StyleSheet.absoluteFill, styles.bars]}>
-        {week.bars.map((bar) => (
-          <EntryBar key={bar.entry.key} bar={bar} people={people} isCompact={isCompact} />
+        {week.bars.map((bar, index) => (
+          <EntryBar key={index} bar={bar} people={people} isCompact={isCompact} />
         ))}
       </View>
     </View>

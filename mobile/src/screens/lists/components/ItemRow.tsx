@@ -16,14 +16,22 @@ interface ItemRowProps {
   highlighted: boolean;
 }
 
-/** Reads its own record, so that a tick renders this row and no other. */
-export const ItemRow = memo(function ItemRow({ itemId, highlighted }: ItemRowProps): ReactElement | null {
+export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement {
+  const { deleteItem } = useItemRemoval();
+  return (
+    <SwipeToDelete onDelete={() => deleteItem(props.itemId)}>
+      <ItemRowContent {...props} />
+    </SwipeToDelete>
+  );
+});
+
+/** Subscribes to its own record, so that a tick renders neither other rows nor the swipe gesture. */
+function ItemRowContent({ itemId, highlighted }: ItemRowProps): ReactElement | null {
   const records = useRecords();
   const item = useRecord(listItemKind, itemId);
   const people = usePeople();
   const { haptics } = usePorts();
   const { open } = useNavigate();
-  const { deleteItem } = useItemRemoval();
   if (!item) return null;
 
   const tickedBy = item.checkedBy ? people.byId.get(item.checkedBy) : undefined;
@@ -34,17 +42,15 @@ export const ItemRow = memo(function ItemRow({ itemId, highlighted }: ItemRowPro
   }
 
   return (
-    <SwipeToDelete onDelete={() => deleteItem(itemId)}>
-      <Row
-        title={item.text}
-        value={item.quantity}
-        struck={item.checked}
-        highlighted={highlighted}
-        aria-label={item.quantity ? `Edit ${item.text}, ${item.quantity}` : `Edit ${item.text}`}
-        leading={<Checkbox label={item.text} checked={item.checked} onChange={tick} />}
-        trailing={tickedBy && <Avatar member={tickedBy} />}
-        onPress={() => open({ name: 'ListItemForm', params: { itemId } })}
-      />
-    </SwipeToDelete>
+    <Row
+      title={item.text}
+      value={item.quantity}
+      struck={item.checked}
+      highlighted={highlighted}
+      aria-label={item.quantity ? `Edit ${item.text}, ${item.quantity}` : `Edit ${item.text}`}
+      leading={<Checkbox label={item.text} checked={item.checked} onChange={tick} />}
+      trailing={tickedBy && <Avatar member={tickedBy} />}
+      onPress={() => open({ name: 'ListItemForm', params: { itemId } })}
+    />
   );
-});
+}

@@ -4,28 +4,39 @@ import { IconButton } from '../../../components/IconButton';
 import { useConfirm } from '../../../context/ConfirmContext';
 import { usePorts } from '../../../context/PortsContext';
 import { useToast } from '../../../context/ToastContext';
-import { useRecords, useRecordValue } from '../../../hooks/useRecords';
+import { useRecords, useRecordsWhere } from '../../../hooks/useRecords';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { counted } from '../../../utils/text';
 import { clearHistory } from '../edits/history';
 import { deleteList } from '../edits/lists';
 import { useAisleFinder } from '../hooks/useAisleFinder';
 import { useItemRemoval } from '../hooks/useItemRemoval';
-import { pastItemKind, type List, type ListItem } from '../kinds';
+import { useItemsOn } from '../hooks/useItemsOn';
+import type { List } from '../kinds';
 import { inShownOrder } from '../rules/sections';
 import { shareText } from '../rules/shareText';
 import { pastItemsIndex } from '../rules/suggestions';
 
-export function ListMenu({ list, items }: { list: List; items: readonly ListItem[] }): ReactElement {
+export function ListMenu({ list }: { list: List }): ReactElement {
+  const [isOpen, setIsOpen] = useState(false);
+  return (
+    <>
+      <IconButton icon="more-horizontal" label="List options" onPress={() => setIsOpen(true)} />
+      {isOpen && <ListActionSheet list={list} onClose={() => setIsOpen(false)} />}
+    </>
+  );
+}
+
+function ListActionSheet({ list, onClose }: { list: List; onClose: () => void }): ReactElement {
   const records = useRecords();
+  const items = useItemsOn(list.id);
   const aisleOf = useAisleFinder(list);
   const confirm = useConfirm();
   const toast = useToast();
   const { sharing } = usePorts();
   const { open, back } = useNavigate();
   const { clearTickedOn } = useItemRemoval();
-  const [isOpen, setIsOpen] = useState(false);
-  const hasHistory = useRecordValue(pastItemKind, () => isOpen && records.where(pastItemsIndex, list.id).length > 0);
+  const hasHistory = useRecordsWhere(pastItemsIndex, list.id).length > 0;
 
   function share(): void {
     const text = shareText(list.name, inShownOrder(items, aisleOf));
@@ -67,16 +78,5 @@ export function ListMenu({ list, items }: { list: List; items: readonly ListItem
     !list.isDefault && { label: 'Delete list', icon: 'trash-2', destructive: true, onPress: askToDelete },
   ];
 
-  return (
-    <>
-      <IconButton icon="more-horizontal" label="List options" onPress={() => setIsOpen(true)} />
-      {isOpen && (
-        <ActionSheet
-          title={list.name}
-          actions={actions.filter((action) => action !== false)}
-          onClose={() => setIsOpen(false)}
-        />
-      )}
-    </>
-  );
+  return <ActionSheet title={list.name} actions={actions.filter((action) => action !== false)} onClose={onClose} />;
 }

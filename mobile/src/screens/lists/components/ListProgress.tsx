@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
@@ -6,7 +6,12 @@ import { themedStyles } from '../../../theme';
 import type { List, ListItem } from '../kinds';
 import { LoyaltyCardsLink } from './LoyaltyCardsLink';
 
-export function ListProgress({ list, items }: { list: List; items: readonly ListItem[] }): ReactElement {
+interface ListProgressProps {
+  list: List;
+  items: readonly ListItem[];
+}
+
+export const ListProgress = memo(function ListProgress({ list, items }: ListProgressProps): ReactElement {
   const styles = useStyles();
   const ticked = items.filter(({ checked }) => checked).length;
 
@@ -26,7 +31,7 @@ export function ListProgress({ list, items }: { list: List; items: readonly List
       {items.length > 0 && <ProgressBar label="Ticked so far" tone="done" value={ticked / items.length} />}
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ spacing }) => ({
   progress: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingTop: spacing.xs, paddingBottom: spacing.md },

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement, type RefObject } from 'react';
+import { useDeferredValue, useEffect, useState, type ReactElement, type RefObject } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 import { Field } from '../../../components/form/Field';
 import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
@@ -25,7 +25,8 @@ export function QuickAdd({ params, field, onAdded }: QuickAddProps): ReactElemen
     field.current?.focus();
     onAdded(itemId);
   });
-  useDiscardGuard(text.trim() !== '');
+  // Deferred, because a change of the guard updates a context of every navigator.
+  useDiscardGuard(useDeferredValue(text.trim() !== ''));
 
   // Depends on `params`, which is a new object on each visit, so that the same link also works a second time.
   useEffect(() => {

@@ -1,9 +1,10 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
 import { ScrollView, View } from 'react-native';
 import { Chip } from '../../../components/Chip';
 import { useRecordsWhere } from '../../../hooks/useRecords';
 import { themedStyles } from '../../../theme';
 import { useItemsOn } from '../hooks/useItemsOn';
+import type { ListItem, PastItem } from '../kinds';
 import type { Entry } from '../rules/entry';
 import { bestMatches, entryUnderWay, pastItemsIndex, pastItemsKey, suggest } from '../rules/suggestions';
 
@@ -14,13 +15,28 @@ interface SuggestionsProps {
   onChoose: (entry: Entry) => void;
 }
 
-export function Suggestions({ listId, text, onChoose }: SuggestionsProps): ReactElement | null {
+export function Suggestions({ listId, text, onChoose }: SuggestionsProps): ReactElement {
+  const pastItems = useRecordsWhere(pastItemsIndex, pastItemsKey(entryUnderWay(text)?.text ?? '', listId));
+  const items = useItemsOn(listId);
+  // Ranking grows with the history, so it must not delay the frame of a keystroke or a tap.
+  const props = useDeferredValue(
+    useMemo(() => ({ listId, text, onChoose, pastItems, items }), [listId, text, onChoose, pastItems, items]),
+  );
+  return <SuggestionChips {...props} />;
+}
+
+interface SuggestionChipsProps extends SuggestionsProps {
+  pastItems: readonly PastItem[];
+  items: readonly ListItem[];
+}
+
+const SuggestionChips = memo(function SuggestionChips(props: SuggestionChipsProps): ReactElement | null {
+  const { listId, text, onChoose, pastItems, items } = props;
   const styles = useStyles();
   const entry = entryUnderWay(text);
   const typed = entry?.text ?? '';
-  const pastItems = useRecordsWhere(pastItemsIndex, pastItemsKey(typed, listId));
   const matches = useMemo(() => bestMatches(pastItems, typed, listId), [pastItems, typed, listId]);
-  const names = suggest(matches, useItemsOn(listId));
+  const names = suggest(matches, items);
   if (!entry || names.length === 0) return null;
 
   return (
@@ -40,7 +56,7 @@ export function Suggestions({ listId, text, onChoose }: SuggestionsProps): React
       ))}
     </ScrollView>
   );
-}
+});
 
 const useStyles = themedStyles(({ sizes, spacing }) => ({
   strip: { marginHorizontal: -spacing.gutter },

@@ -19,10 +19,17 @@ const KEPT_IN = new Map<string, AisleId>([
   ['dried', 'cupboard'],
 ]);
 
+const findersByChoices = new WeakMap<readonly AisleChoice[], AisleFinder>();
 let knownPhrases: Map<string, AisleId> | undefined;
 
 /** The couple's corrections first, then the word list. Each version of an item is looked up once. */
 export function aisleFinder(choices: readonly AisleChoice[]): AisleFinder {
+  const finder = findersByChoices.get(choices) ?? createAisleFinder(choices);
+  findersByChoices.set(choices, finder);
+  return finder;
+}
+
+function createAisleFinder(choices: readonly AisleChoice[]): AisleFinder {
   const chosen = new Map(choices.map((choice) => [keyOf(choice), AISLES.find(({ id }) => id === choice.aisle)?.id]));
   const found = new WeakMap<object, AisleId>();
   return (item) => {

@@ -15,8 +15,9 @@ export const TICKED_SECTION = 'ticked';
 export function sectionsOf(items: readonly ListItem[], aisleOf: AisleFinder | null): ItemSection[] {
   const ordered = inOrder(items);
   const open = ordered.filter(({ checked }) => !checked);
-  const sections: ItemSection[] = aisleOf
-    ? AISLES.map(({ id, title }) => ({ key: id, title, items: open.filter((item) => aisleOf(item) === id) }))
+  const aisleIds = aisleOf && open.map(aisleOf);
+  const sections: ItemSection[] = aisleIds
+    ? AISLES.map(({ id, title }) => ({ key: id, title, items: open.filter((_, index) => aisleIds[index] === id) }))
     : [{ key: 'open', items: open }];
   sections.push({ key: TICKED_SECTION, title: 'Ticked', items: ordered.filter(({ checked }) => checked) });
   return sections.filter((section) => section.items.length > 0);

@@ -1,4 +1,4 @@
-import { useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
 import { useAllRecords } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
@@ -35,11 +35,14 @@ export function usePlantList(): PlantList {
     return { statuses, todayStatuses: statuses.filter((status) => getSortDate(status) <= today) };
   }, [plants, logs, today, frozen]);
 
-  function waterPlants(statuses: readonly PlantStatus[]): void {
-    const dueDates = Object.fromEntries(statuses.map(({ plant, dueDate }) => [plant.id, dueDate]));
-    setFrozen({ today, dueDates: { ...dueDates, ...frozen?.dueDates } });
-    saveWaterings(statuses);
-  }
+  const waterPlants = useCallback<WaterPlants>(
+    (statuses) => {
+      const dueDates = Object.fromEntries(statuses.map(({ plant, dueDate }) => [plant.id, dueDate]));
+      setFrozen((previous) => ({ today, dueDates: { ...dueDates, ...previous?.dueDates } }));
+      saveWaterings(statuses);
+    },
+    [today, saveWaterings],
+  );
 
   return { ...lists, waterPlants };
 }

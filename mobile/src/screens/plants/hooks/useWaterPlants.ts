@@ -1,4 +1,4 @@
-import { useRef } from 'react';
+import { useCallback, useRef } from 'react';
 import { usePorts } from '../../../context/PortsContext';
 import { useToast } from '../../../context/ToastContext';
 import { useRecords } from '../../../hooks/useRecords';
@@ -18,20 +18,23 @@ export function useWaterPlants(): WaterPlants {
   const { clock, haptics } = usePorts();
   const lastWateredAt = useRef(0);
 
-  return (statuses) => {
-    const plants = statuses.map(({ plant }) => plant).filter(({ id }) => !hasOwnWatering(records, id, today));
-    const [first] = plants;
-    if (!first) {
-      // The second tap of a double tap must not replace the toast that offers Undo.
-      if (clock.now() - lastWateredAt.current > DOUBLE_TAP_MS) showToast('Already watered today');
-      return;
-    }
+  return useCallback(
+    (statuses) => {
+      const plants = statuses.map(({ plant }) => plant).filter(({ id }) => !hasOwnWatering(records, id, today));
+      const [first] = plants;
+      if (!first) {
+        // The second tap of a double tap must not replace the toast that offers Undo.
+        if (clock.now() - lastWateredAt.current > DOUBLE_TAP_MS) showToast('Already watered today');
+        return;
+      }
 
-    lastWateredAt.current = clock.now();
-    records.batch(() => plants.forEach(({ id }) => addWatering(records, id, today, today)));
-    haptics.tick();
-    showToast(plants.length === 1 ? `Watered ${first.name}` : `Watered ${plants.length} plants`, {
-      onUndo: () => records.batch(() => plants.forEach(({ id }) => removeWatering(records, id, today))),
-    });
-  };
+      lastWateredAt.current = clock.now();
+      records.batch(() => plants.forEach(({ id }) => addWatering(records, id, today, today)));
+      haptics.tick();
+      showToast(plants.length === 1 ? `Watered ${first.name}` : `Watered ${plants.length} plants`, {
+        onUndo: () => records.batch(() => plants.forEach(({ id }) => removeWatering(records, id, today))),
+      });
+    },
+    [records, today, showToast, clock, haptics],
+  );
 }

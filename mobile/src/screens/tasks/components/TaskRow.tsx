@@ -5,7 +5,7 @@ import { Row } from '../../../components/Row';
 import { SwipeToDelete } from '../../../components/SwipeToDelete';
 import { useFormats } from '../../../hooks/useFormats';
 import { usePeople } from '../../../hooks/usePeople';
-import { useRecord } from '../../../hooks/useRecords';
+import { useRecord, useRecords } from '../../../hooks/useRecords';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { membersFor } from '../../../services/household/people';
 import { useTaskActions } from '../hooks/useTaskActions';
@@ -22,18 +22,28 @@ interface TaskRowProps {
   onToggle: () => void;
 }
 
+export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement {
+  const records = useRecords();
+  const { deleteWithUndo } = useTaskActions();
+
+  function handleDelete(): void {
+    const task = records.get(taskKind, props.taskId);
+    if (task) deleteWithUndo(task);
+  }
+
+  return (
+    <SwipeToDelete onDelete={handleDelete}>
+      <TaskRowContent {...props} />
+    </SwipeToDelete>
+  );
+});
+
 /** Subscribes to its own record, so that it shows a tick while the list's order is frozen. */
-export const TaskRow = memo(function TaskRow({
-  taskId,
-  now,
-  highlighted,
-  onToggle,
-}: TaskRowProps): ReactElement | null {
+function TaskRowContent({ taskId, now, highlighted, onToggle }: TaskRowProps): ReactElement | null {
   const task = useRecord(taskKind, taskId);
   const people = usePeople();
   const formats = useFormats();
   const { open } = useNavigate();
-  const { deleteWithUndo } = useTaskActions();
   if (!task) return null;
 
   const isDone = task.doneAt !== null;
@@ -41,29 +51,27 @@ export const TaskRow = memo(function TaskRow({
   const description = describeTask(task, { people, formats, today: now.date, zone: now.zone });
 
   return (
-    <SwipeToDelete onDelete={() => deleteWithUndo(task)}>
-      <Row
-        title={task.title}
-        subtitle={description}
-        subtitleTone={!isDone && isOverdue(getLocalDue(task, now.zone), now) ? 'danger' : 'muted'}
-        struck={isDone}
-        highlighted={highlighted}
-        aria-label={joinLabels([
-          `Edit ${task.title}`,
-          description,
-          hasReminder && 'Reminder on',
-          task.note && 'Has a note',
-        ])}
-        leading={<TaskCheckbox task={task} onToggle={onToggle} />}
-        trailing={
-          <>
-            {task.note ? <Icon name="align-left" size={14} tone="muted" /> : null}
-            {hasReminder && <Icon name="bell" size={14} tone="muted" />}
-            <Avatars members={membersFor(task.doneBy ?? task.assignee, people)} />
-          </>
-        }
-        onPress={() => open({ name: 'TaskForm', params: { taskId } })}
-      />
-    </SwipeToDelete>
+    <Row
+      title={task.title}
+      subtitle={description}
+      subtitleTone={!isDone && isOverdue(getLocalDue(task, now.zone), now) ? 'danger' : 'muted'}
+      struck={isDone}
+      highlighted={highlighted}
+      aria-label={joinLabels([
+        `Edit ${task.title}`,
+        description,
+        hasReminder && 'Reminder on',
+        task.note && 'Has a note',
+      ])}
+      leading={<TaskCheckbox task={task} onToggle={onToggle} />}
+      trailing={
+        <>
+          {task.note ? <Icon name="align-left" size={14} tone="muted" /> : null}
+          {hasReminder && <Icon name="bell" size={14} tone="muted" />}
+          <Avatars members={membersFor(task.doneBy ?? task.assignee, people)} />
+        </>
+      }
+      onPress={() => open({ name: 'TaskForm', params: { taskId } })}
+    />
   );
-});
+}

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, useState } from 'react';
+import { useCallback, useDeferredValue, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Section } from '../../../components/ItemList';
 import { useRecord, useRecordValue } from '../../../hooks/useRecords';
@@ -19,7 +19,7 @@ interface TaskSections {
 
 /** The task `requiredId` is listed even if it was completed before the listed history. */
 export function useTaskSections(memberId: string | null, now: ZonedWallClock, requiredId?: string): TaskSections {
-  const groups = useTaskGroups(memberId, now);
+  const groups = useDeferredValue(useTaskGroups(memberId, now));
   const requiredTask = useRecord(taskKind, requiredId);
   const [doneLimit, setDoneLimit] = useState(INITIAL_DONE_LIMIT);
   // One task beyond the limit shows whether there are more.

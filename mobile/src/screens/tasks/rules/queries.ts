@@ -80,7 +80,9 @@ export function groupTasksByDueDate(tasks: readonly OpenTask[], memberId: string
 export function listDoneTasks(records: Records, memberId: string | null, limit: number): Task[] {
   const tasks: Task[] = [];
   let lastDate = '';
-  for (const key of [...records.listKeys(doneTasksIndex)].reverse()) {
+  const keys = records.listKeys(doneTasksIndex);
+  for (let index = keys.length - 1; index >= 0; index--) {
+    const key = keys[index] ?? '';
     const [date = '', assignee = BOTH] = key.split('/');
     if (tasks.length >= limit && date !== lastDate) break;
     if (memberId && !involves(assignee, memberId)) continue;

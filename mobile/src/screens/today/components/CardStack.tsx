@@ -1,7 +1,10 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useState, type ComponentType, type ReactElement } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { TodayCardRegistry } from '../../../components/TodayCard';
 import type { AvailableCard } from '../hooks/useDashboardLayout';
+
+/** Enough to fill the first screen. The other cards load their records after the first frame. */
+const INITIAL_CARD_COUNT = 3;
 
 interface CardStackProps {
   cards: readonly AvailableCard[];
@@ -16,14 +19,23 @@ export function CardStack({ cards, hasEmptyState }: CardStackProps): ReactElemen
     return () => setMountedCount((count) => count - 1);
   }, []);
 
+  const isComplete = useDeferredValue(true, false);
+  const renderedCards = cards
+    .filter(({ isVisible }) => isVisible)
+    .slice(0, isComplete ? undefined : INITIAL_CARD_COUNT);
+
   return (
     <TodayCardRegistry value={registerCard}>
-      {cards.map(
-        ({ area: { id, DashboardCard }, isVisible }) => isVisible && DashboardCard && <DashboardCard key={id} />,
+      {renderedCards.map(
+        ({ area: { id, DashboardCard } }) => DashboardCard && <MemoizedCard key={id} Card={DashboardCard} />,
       )}
-      {hasEmptyState && mountedCount === 0 && (
+      {isComplete && hasEmptyState && mountedCount === 0 && (
         <EmptyState icon="sun" message="Nothing to show yet. Add something above, or choose your cards with Edit." />
       )}
     </TodayCardRegistry>
   );
 }
+
+const MemoizedCard = memo(function MemoizedCard({ Card }: { Card: ComponentType }): ReactElement {
+  return <Card />;
+});
