@@ -13,6 +13,7 @@ import { AreasProvider } from './navigation/AreasContext';
 import { Navigation } from './navigation/Navigation';
 import { usePendingAppLink } from './navigation/usePendingAppLink';
 import { SessionGate } from './screens/onboarding/exports';
+import { CodeReviewGate } from './screens/recovery/exports';
 import type { Ports } from './services/ports';
 import { sessionFor } from './services/session/sessionFor';
 import { ThemeContext, useSystemTheme } from './theme';
@@ -53,7 +54,9 @@ function Screens(): ReactElement {
     <OverlayProvider>
       <ErrorBoundary>
         <SessionGate>
-          <Navigation pendingAppLink={pendingAppLink} />
+          <CodeReviewGate>
+            <Navigation pendingAppLink={pendingAppLink} />
+          </CodeReviewGate>
         </SessionGate>
       </ErrorBoundary>
     </OverlayProvider>

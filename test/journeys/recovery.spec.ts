@@ -1,4 +1,6 @@
+import { budgetSample } from '@twofold/dev/sample/budget';
 import { documentsSample } from '@twofold/dev/sample/documents';
+import { tasksSample } from '@twofold/dev/sample/tasks';
 import { createRecoveryLink } from '@twofold/mobile/src/services/session/recoveryCode';
 import { expect, test } from '../support';
 import { DocumentsPage } from '../support/documents';
@@ -8,6 +10,7 @@ import { confirmDialog, getButton, getHeading, getTextbox } from '../support/loc
 import { readDiskWithoutKeys, saveRecoveryCode, scanQrCode, submitRecoveryCode } from '../support/recovery';
 
 const expectToday = (phone) => expect(getHeading(phone, 'Today at home')).toBeVisible();
+const keepCode = (phone) => getButton(phone, 'No, keep my code').click();
 
 async function expectItems(phone, ...names) {
   const list = await ListPage.open(phone);
@@ -28,10 +31,37 @@ test('the QR code moves a member to a new phone with records and files', async (
   const phone = await newPhone();
   await getButton(phone, 'I already use Twofold').click();
   await scanQrCode(phone, partner.page.getByRole('img', { name: 'Recovery QR code' }));
+  await keepCode(phone);
   await expectItems(phone, 'Milk');
   const expectedFileCount = await new DocumentsPage(partner).countStoredFiles();
   await expect.poll(() => new DocumentsPage(phone).countStoredFiles()).toBe(expectedFileCount);
   await expect(getButton(partner, 'Erase this phone’s copy')).toBeVisible();
+});
+
+test('the Today layout follows a member to a new phone', async ({ newCouple, phone }) => {
+  const { partner } = await newCouple({ samples: [tasksSample, budgetSample] });
+  await getButton(partner, 'Edit').click();
+  await partner.page.getByRole('switch', { name: 'Show Tasks' }).click();
+  await getButton(partner, 'Done').click();
+
+  await getButton(phone, 'I already use Twofold').click();
+  await submitRecoveryCode(phone, await saveRecoveryCode(partner));
+  await keepCode(phone);
+  await expect(phone.page.getByRole('heading', { name: /^(Tasks|Budget)$/ })).toHaveText(['Budget']);
+});
+
+test('a stolen phone cannot reconnect once the new phone has replaced the code', async ({ phone, newPhone }) => {
+  await createHousehold(phone);
+  const replacement = await newPhone();
+  await getButton(replacement, 'I already use Twofold').click();
+  await submitRecoveryCode(replacement, await saveRecoveryCode(phone));
+  for (const name of ['Yes, replace my code', 'I have saved it']) await getButton(replacement, name).click();
+  await expectToday(replacement);
+
+  await phone.restart();
+  for (const name of ['Reconnect', 'Use this phone again', 'Use this phone', 'It’s me'])
+    await getButton(phone, name).click();
+  await expect(phone.page.getByText(/^The code on this phone no longer works/)).toBeVisible();
 });
 
 test('the printed page recovers the household', async ({ phone, newPhone }) => {
@@ -42,6 +72,7 @@ test('the printed page recovers the household', async ({ phone, newPhone }) => {
   const replacement = await newPhone();
   await getButton(replacement, 'I already use Twofold').click();
   await scanQrCode(replacement, phone.page.getByTitle('Page to print'));
+  await keepCode(replacement);
   await expectToday(replacement);
 });
 
@@ -61,6 +92,7 @@ test('a typed code reports a typing error, then no connection, then succeeds', a
 
   await replacement.setAirplaneMode(false);
   await getButton(replacement, 'Recover my household').click();
+  await keepCode(replacement);
   await replacement.openModule('Settings');
   await expect(getButton(replacement, 'Recovery code Saved')).toBeVisible();
 });
@@ -71,6 +103,7 @@ test('a recovery link that launches the app prefills the form', async ({ phone, 
   const replacement = await newPhone();
   await replacement.restart(link);
   await getButton(replacement, 'Recover my household').click();
+  await keepCode(replacement);
   await expectToday(replacement);
 });
 
@@ -100,6 +133,7 @@ test('a replaced phone reconnects and sends its unsent edits', async ({ couple: 
   await addItemOffline(partner, 'Bread');
   await getButton(phone, 'I already use Twofold').click();
   await submitRecoveryCode(phone, code);
+  await keepCode(phone);
   await expectToday(phone);
 
   await partner.setAirplaneMode(false);

@@ -53,7 +53,7 @@ export function RecoverScreen({ form, onBack }: { form: RecoveryForm; onBack: ()
         autoCorrect={false}
       />
       <ServerField control={control} name="serverUrl" enterKeyHint="go" onSubmitEditing={() => void submit()} />
-      <Notice message="Any other phone of yours is signed out. If it was lost or stolen, replace this code in Settings afterwards." />
+      <Notice message="Any other phone of yours is signed out. Your partner’s carries on as before." />
     </StepPage>
   );
 }

@@ -10,9 +10,8 @@ import { useHome } from '../../context/HomeContext';
 import { useSession } from '../../context/SessionContext';
 import { useNavigate } from '../../navigation/useNavigate';
 import { setRecoveryCodeSaved } from '../../services/session/recoveryStatus';
-import { CodeGroups } from './components/CodeGroups';
+import { CodeToSave } from './components/CodeToSave';
 import { RevealButton } from './components/RevealButton';
-import { SaveCodeButtons } from './components/SaveCodeButtons';
 import { useRevealedCode } from './hooks/useRevealedCode';
 
 const REPLACE_QUESTION: Question = {
@@ -55,14 +54,7 @@ export function RecoveryCodeScreen(): ReactElement {
     >
       {code.credentials ? (
         <>
-          <Card>
-            <CodeGroups {...code.credentials} />
-          </Card>
-          <SaveCodeButtons {...code.credentials} />
-          <Notice
-            icon="shield"
-            message="Keep it on paper or in a password manager, not only on this phone. Anyone who has it can open your household."
-          />
+          <CodeToSave {...code.credentials} />
           <Button variant="plain" label="Replace this code" disabled={replacement.isPending} onPress={handleReplace} />
         </>
       ) : (

@@ -128,6 +128,12 @@ describe('the review of a used code', () => {
     expect(partner.state).toMatchObject({ needsCodeReview: false });
   });
 
+  it('stays due when the previous phone reclaims the membership in between', async () => {
+    await recover(partner);
+    await recover(newPhone);
+    expect(newPhone.state).toMatchObject({ needsCodeReview: true });
+  });
+
   it('locks the previous phone out once the code is replaced', async () => {
     await newPhone.session.createRecoveryCode();
     expect(await recover(partner)).toBe('unknownCode');

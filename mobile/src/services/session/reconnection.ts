@@ -61,7 +61,7 @@ export async function claimMembership(
         ...createMembership(keys),
         needsResend: hasLocalData,
         recovery: { code, isRegistered: true },
-        needsCodeReview: previous?.recovery?.code !== code,
+        needsCodeReview: previous?.recovery?.code !== code || previous.needsCodeReview,
       },
       isWiping: hasPartialDownload,
       farewell: null,

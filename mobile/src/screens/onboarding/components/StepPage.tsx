@@ -10,7 +10,8 @@ import { useSystemBack } from '../hooks/useSystemBack';
 interface StepPageProps {
   title: string;
   lead: string;
-  onBack: () => void;
+  /** Omitted for a step that cannot be undone. */
+  onBack?: () => void;
   footer: ReactNode;
   children: ReactNode;
 }
@@ -18,13 +19,10 @@ interface StepPageProps {
 /** A step of onboarding that asks for something. */
 export function StepPage({ title, lead, onBack, footer, children }: StepPageProps): ReactElement {
   const styles = useStyles();
-  useSystemBack(onBack);
 
   return (
     <Frame footer={footer}>
-      <View style={styles.header}>
-        <IconButton icon="chevron-left" label="Back" onPress={onBack} />
-      </View>
+      <View style={styles.header}>{onBack && <BackButton onPress={onBack} />}</View>
       <Scroller contentContainerStyle={styles.content}>
         <View style={styles.words}>
           <Text role="heading" variant="title" numberOfLines={4}>
@@ -38,8 +36,13 @@ export function StepPage({ title, lead, onBack, footer, children }: StepPageProp
   );
 }
 
+function BackButton({ onPress }: { onPress: () => void }): ReactElement {
+  useSystemBack(onPress);
+  return <IconButton icon="chevron-left" label="Back" onPress={onPress} />;
+}
+
 const useStyles = themedStyles(({ spacing }) => ({
-  header: { padding: spacing.xs },
+  header: { minHeight: spacing.xl, padding: spacing.xs },
   content: { gap: spacing.lg, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
   words: { gap: spacing.xs },
 }));
