@@ -74,7 +74,7 @@ test('the light chosen in the settings becomes the favourite light', async ({ co
   await getButton(connectedPhone, 'Smart home settings').click();
 
   await connectedPhone.page.getByRole('button', { name: /^Favourite light/ }).click();
-  await connectedPhone.page.getByRole('radio', { name: 'Kitchen' }).click();
+  await getButton(connectedPhone, 'Kitchen').click();
 
   await expect.poll(() => connectedPhone.get(widgetSnapshot)).toMatchObject({ favouriteLight: { name: 'Kitchen' } });
 });
