@@ -24,10 +24,15 @@ export function LoyaltyCardsScreen({ route: { params } }: ScreenProps<'LoyaltyCa
   const { cards, favouriteIds } = useSortedCards();
   const { open } = useNavigate();
   const addAction: Action = { label: 'Add card', icon: 'plus', onPress: () => open({ name: 'LoyaltyCardForm' }) };
+  const importAction: Action = { label: 'Import from Catima', onPress: () => open({ name: 'Import' }) };
   const highlightId = params?.highlightId;
 
   return (
-    <Screen title="Loyalty cards" scroll={false} footer={cards.length > 0 && <Button {...addAction} />}>
+    <Screen
+      title="Loyalty cards"
+      scroll={false}
+      footer={cards.length > 0 ? <Button {...addAction} /> : <Button variant="plain" {...importAction} />}
+    >
       {cards.length > 0 ? (
         <CardGrid cards={cards} favouriteIds={favouriteIds} highlightId={highlightId} />
       ) : (

@@ -39,9 +39,9 @@ export function WelcomeScreen({ farewell, onCreate, onJoin, onRecover, onRestore
         <>
           <Button label="Create a household" onPress={onCreate} />
           <Button variant="tinted" label="Join with an invite" onPress={onJoin} />
-          <View>
+          <View style={styles.secondaryActions}>
             <Button variant="plain" label="I already use Twofold" onPress={onRecover} />
-            <Button variant="plain" label="Restore an export" onPress={onRestore} />
+            <Button variant="plain" label="Restore export" onPress={onRestore} />
           </View>
         </>
       }
@@ -74,5 +74,6 @@ const useStyles = themedStyles(({ spacing }) => ({
   content: { flexGrow: 1, justifyContent: 'center', gap: spacing.lg, padding: spacing.gutter },
   words: { gap: spacing.xs, maxWidth: 340, alignSelf: 'center' },
   promises: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'center', columnGap: spacing.lg },
+  secondaryActions: { flexDirection: 'row', flexWrap: 'wrap', justifyContent: 'space-evenly' },
   promise: { flexDirection: 'row', alignItems: 'center', gap: spacing.xs },
 }));

@@ -31,6 +31,12 @@ export function AdditionReview(props: AdditionReviewProps): ReactElement {
   const showToast = useToast();
   const [progress, setProgress] = useState(0);
   const countLabel = counted(itemCount, noun);
+  // On a small screen these lists start below the fold.
+  const details = [
+    plan.skipped.length > 0 && `${plan.skipped.length} skipped`,
+    plan.warnings.length > 0 && `${plan.warnings.length} worth a look`,
+    fileName,
+  ];
   const saving = useMutation({
     mutationFn: async () => await onSave({ onProgress: setProgress }),
     onSuccess: () => showToast(`${countLabel} added`),
@@ -52,7 +58,11 @@ export function AdditionReview(props: AdditionReviewProps): ReactElement {
       onClose={onClose}
       footer={saving.isPending || saving.isSuccess ? <TransferProgress label="Adding" fraction={progress} /> : buttons}
     >
-      <SummaryCard icon={icon} title={itemCount > 0 ? `${countLabel} to add` : 'Nothing to add'} detail={fileName} />
+      <SummaryCard
+        icon={icon}
+        title={itemCount > 0 ? `${countLabel} to add` : 'Nothing to add'}
+        detail={details.filter(Boolean).join(' · ')}
+      />
       {children}
       <PlanNotes plan={plan} />
     </TransferPage>

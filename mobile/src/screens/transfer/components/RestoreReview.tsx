@@ -80,8 +80,8 @@ export function RestoreReview({
         />
       )}
       <PlanNotes plan={plan} />
-      <RestoreContents plan={plan} />
       {serverField}
+      <RestoreContents plan={plan} />
     </TransferPage>
   );
 }
