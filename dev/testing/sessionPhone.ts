@@ -81,8 +81,8 @@ export class SessionPhone {
     return this;
   }
 
-  async invite(): Promise<InviteLink> {
-    const link = findInviteLink((await this.session.invite()).link);
+  async invite(formerMemberId?: string): Promise<InviteLink> {
+    const link = findInviteLink((await this.session.invite(formerMemberId)).link);
     if (link === null || link === 'damaged') throw new Error('The invite has no link.');
     return link;
   }
