@@ -1,4 +1,5 @@
 import { householdKind, memberKind } from '../../../services/household/kinds';
+import { SESSION_KINDS } from '../../../services/session/home';
 import type { Edit } from '../../../services/store/entry';
 import type { Kind } from '../../../services/store/kind';
 import { counted } from '../../../utils/text';
@@ -18,7 +19,7 @@ class RecordSummary {
   private readonly kindsByName: Map<string, Kind>;
 
   constructor(private readonly context: ImportContext) {
-    this.kindsByName = new Map([householdKind, memberKind, ...context.kinds].map((kind) => [kind.name, kind]));
+    this.kindsByName = new Map([...SESSION_KINDS, ...context.kinds].map((kind) => [kind.name, kind]));
   }
 
   addEdit({ id, deleted, privateTo, content }: Edit): void {
