@@ -14,6 +14,10 @@ export function useVisibleAreas(): readonly Area[] {
   return useMemo(() => visibleAreas(areas, hiddenModules), [areas, hiddenModules]);
 }
 
+export function useIsAreaVisible(areaId: string): boolean {
+  return useVisibleAreas().some(({ id }) => id === areaId);
+}
+
 /** The area of the calling screen. */
 export function useCurrentArea(): Area {
   const routeName = useRoute().name;

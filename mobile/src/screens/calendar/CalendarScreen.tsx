@@ -7,6 +7,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { usePorts } from '../../context/PortsContext';
 import { useFormats } from '../../hooks/useFormats';
+import { useSelectedPeriod } from '../../hooks/useSelectedPeriod';
 import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
@@ -28,11 +29,7 @@ export function CalendarScreen({ route: { params } }: ScreenProps<'Calendar'>): 
   const { DatePicker } = usePorts();
   const [view, setView] = useState<'month' | 'agenda'>('month');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-
-  // Null follows `today`, so that the selection rolls over at midnight.
-  const [chosenDate, setChosenDate] = useState<PlainDate | null>(null);
-  const selectDate = useCallback((date: PlainDate) => setChosenDate(date === today ? null : date), [today]);
-  const selectedDate = chosenDate ?? today;
+  const [selectedDate, selectDate] = useSelectedPeriod(today);
   const month = getMonth(selectedDate);
 
   const [appliedParams, setAppliedParams] = useState<typeof params>();

@@ -4,7 +4,9 @@ import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useRecordsWhere } from '../../hooks/useRecords';
+import { useSelectedPeriod } from '../../hooks/useSelectedPeriod';
 import { useToday } from '../../hooks/useToday';
+import { useIsAreaVisible } from '../../navigation/AreasContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { themedStyles } from '../../theme';
@@ -24,18 +26,18 @@ export function MealsScreen({ route: { params } }: ScreenProps<'Meals'>): ReactE
   const { open } = useNavigate();
   const today = useToday();
   const [view, setView] = useState<'week' | 'recipes'>('week');
-  const [selectedDate, setSelectedDate] = useState<PlainDate | undefined>(params?.date);
+  const [weekStart, selectWeek] = useSelectedPeriod(getWeekStart(today), params?.date && getWeekStart(params.date));
   const [highlightId, setHighlightId] = useState(params?.highlightId);
-  const weekStart = getWeekStart(selectedDate ?? today);
+  const hasLists = useIsAreaVisible('lists');
   const hasPlannedRecipe = useRecordsWhere(mealsByWeek, weekStart).some(({ recipeId }) => recipeId !== null);
 
   // Navigating to this screen while it is mounted passes a new `params` object.
   useEffect(() => {
     if (!params) return;
     setView('week');
-    setSelectedDate(params.date);
+    selectWeek(params.date && getWeekStart(params.date));
     setHighlightId(params.highlightId);
-  }, [params]);
+  }, [params, selectWeek]);
 
   function handleViewChange(nextView: typeof view): void {
     setView(nextView);
@@ -43,11 +45,11 @@ export function MealsScreen({ route: { params } }: ScreenProps<'Meals'>): ReactE
   }
 
   function handleWeekChange(date: PlainDate): void {
-    setSelectedDate(date);
+    selectWeek(getWeekStart(date));
     setHighlightId(undefined);
   }
 
-  const weekFooter = hasPlannedRecipe && (
+  const weekFooter = hasLists && hasPlannedRecipe && (
     <Button
       icon="shopping-cart"
       label="Add ingredients to list"

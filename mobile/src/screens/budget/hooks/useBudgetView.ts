@@ -1,5 +1,6 @@
 import { useState } from 'react';
 import { useRecords } from '../../../hooks/useRecords';
+import { useSelectedPeriod } from '../../../hooks/useSelectedPeriod';
 import { useToday } from '../../../hooks/useToday';
 import type { Routes } from '../../../navigation/routes';
 import type { Records } from '../../../services/store/records';
@@ -25,19 +26,22 @@ interface BudgetViewState extends BudgetView {
 export function useBudgetView(params: Routes['Budget']): BudgetViewState {
   const records = useRecords();
   const currentMonth = getMonth(useToday());
-  const [view, setView] = useState(() => getInitialView(records, params));
+  const { month: initialMonth, ...initialView } = getInitialView(records, params);
+  const [view, setView] = useState(initialView);
+  const [month, setMonth] = useSelectedPeriod(currentMonth, initialMonth);
   const [appliedParams, setAppliedParams] = useState(params);
   if (params !== appliedParams) {
     setAppliedParams(params);
-    setView(getInitialView(records, params));
+    setView(initialView);
+    setMonth(initialMonth);
   }
 
-  return {
-    ...view,
-    month: view.month ?? currentMonth,
-    selectTab: (tab) => setView({ tab, month: view.month }),
-    selectMonth: (month) => setView({ tab: view.tab, month }),
-  };
+  function selectMonth(nextMonth: PlainMonth): void {
+    setView({ tab: view.tab });
+    setMonth(nextMonth);
+  }
+
+  return { ...view, month, selectTab: (tab) => setView({ tab }), selectMonth };
 }
 
 function getInitialView(records: Records, { month, highlightId }: Routes['Budget'] = {}): BudgetView {
