@@ -12,5 +12,6 @@ export const guide: Guide = {
     'Adding something that is already on the list adds the amounts up, if their units fit.',
     'Shopping is sorted by aisle. Choose another aisle for an item, and it goes there from then on.',
     'Clear ticked tidies the list. What you cleared comes back as a suggestion when you type.',
+    'Hands full? Tell Siri or Google Assistant “Add eggs to shopping list in Twofold”.',
   ],
 };

@@ -10,7 +10,7 @@ export const guide: Guide = {
   tips: [
     'To connect, you need your server’s address and a long-lived access token, from your Home Assistant profile under Security.',
     'The token stays on this phone, so each of you connects separately.',
-    'Star a device to put it on Today.',
+    'Star a device to put it on Today and in the Smart home widget.',
     'Garage doors, gates and doors ask before they move. A command that fails is never sent later.',
   ],
 };

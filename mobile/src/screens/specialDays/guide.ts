@@ -10,7 +10,7 @@ export const guide: Guide = {
   tips: [
     'Switch on “I know the year” to see the age or the number of years.',
     'A reminder comes to both phones at 9 in the morning, on the day or up to 30 days before.',
-    'The soonest pinned day heads the list and shows on Today, for both of you.',
+    'The soonest pinned day heads the list, and shows on Today and in the Countdown widget, for both of you.',
     '29 February falls on 28 February in a year that has none.',
   ],
 };
