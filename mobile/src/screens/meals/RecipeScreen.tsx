@@ -10,6 +10,7 @@ import { Text } from '../../components/Text';
 import { usePorts } from '../../context/PortsContext';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useRecord, useRecords } from '../../hooks/useRecords';
+import { useIsAreaVisible } from '../../navigation/AreasContext';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { IngredientsCard } from './components/IngredientsCard';
@@ -45,6 +46,7 @@ function CookingView({ recipe, meal }: { recipe: Recipe; meal: MealSlot | undefi
   const records = useRecords();
   const { links } = usePorts();
   const { open } = useNavigate();
+  const hasLists = useIsAreaVisible('lists');
   const [unplannedServings, setUnplannedServings] = useState<number | null>(null);
   useKeepAwake();
 
@@ -59,7 +61,7 @@ function CookingView({ recipe, meal }: { recipe: Recipe; meal: MealSlot | undefi
 
   const footer = (
     <Columns>
-      {ingredients.length > 0 && (
+      {hasLists && ingredients.length > 0 && (
         <Button
           variant="tinted"
           icon="shopping-cart"

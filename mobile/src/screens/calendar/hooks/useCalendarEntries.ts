@@ -1,7 +1,7 @@
 import { useCallback } from 'react';
 import { useRecordsQuery } from '../../../hooks/useRecordsQuery';
 import { useTimeZone } from '../../../hooks/useToday';
-import { useVisibleAreas } from '../../../navigation/AreasContext';
+import { useIsAreaVisible } from '../../../navigation/AreasContext';
 import type { Records } from '../../../services/store/records';
 import type { DateRange } from '../../../utils/recurrence';
 import {
@@ -16,9 +16,8 @@ import {
 /** The sorted events in the range, with the due tasks and special days of the modules that are visible. */
 export function useCalendarEntries({ from, toExclusive }: DateRange): readonly CalendarEntry[] {
   const zone = useTimeZone();
-  const areaIds = useVisibleAreas().map(({ id }) => id);
-  const hasTasks = areaIds.includes('tasks');
-  const hasSpecialDays = areaIds.includes('specialDays');
+  const hasTasks = useIsAreaVisible('tasks');
+  const hasSpecialDays = useIsAreaVisible('specialDays');
 
   const query = useCallback(
     (records: Records) => {

@@ -6,6 +6,7 @@ import { Text } from '../../../components/Text';
 import { useToast } from '../../../context/ToastContext';
 import { useFormats } from '../../../hooks/useFormats';
 import { useRecords } from '../../../hooks/useRecords';
+import { useIsAreaVisible } from '../../../navigation/AreasContext';
 import type { Destination } from '../../../navigation/routes';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { clearMeal } from '../edits/plan';
@@ -28,6 +29,7 @@ export function MealSheet({ meal, onMove, onReplace, onClose }: MealSheetProps):
   const showToast = useToast();
   const { open } = useNavigate();
   const { title, recipe } = useMeal(meal);
+  const hasLists = useIsAreaVisible('lists');
 
   function handleOpen(destination: Destination): void {
     onClose();
@@ -59,11 +61,13 @@ export function MealSheet({ meal, onMove, onReplace, onClose }: MealSheetProps):
               title="Open recipe"
               onPress={() => handleOpen({ name: 'Recipe', params: { recipeId: recipe.id, mealSlotId: meal.id } })}
             />
-            <Row
-              icon="shopping-cart"
-              title="Add ingredients to list"
-              onPress={() => handleOpen({ name: 'IngredientReview', params: { mealSlotId: meal.id } })}
-            />
+            {hasLists && (
+              <Row
+                icon="shopping-cart"
+                title="Add ingredients to list"
+                onPress={() => handleOpen({ name: 'IngredientReview', params: { mealSlotId: meal.id } })}
+              />
+            )}
           </Card>
         </>
       )}

@@ -3,7 +3,7 @@ import { useRecordSaver } from '../../../components/form/useRecordSaver';
 import { useSchemaForm, type SchemaForm } from '../../../components/form/useSchemaForm';
 import { useToast } from '../../../context/ToastContext';
 import { useRecords } from '../../../hooks/useRecords';
-import { useVisibleAreas } from '../../../navigation/AreasContext';
+import { useIsAreaVisible } from '../../../navigation/AreasContext';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { planRecipe } from '../edits/plan';
 import { recipeKind, type RecipeFields, type SlotPosition } from '../kinds';
@@ -38,7 +38,7 @@ export function useRecipeForm({ recipeId, draft, position }: RecipeFormOptions):
 function useShowNewRecipe(): (recipeId: string) => void {
   const showToast = useToast();
   const { open } = useNavigate();
-  const isMealsVisible = useVisibleAreas().some(({ pages }) => 'Recipe' in pages);
+  const isMealsVisible = useIsAreaVisible('meals');
   // The root stack holds the tabs and this form. Opening a page would close any modal between them.
   const isAboveAnotherModal = useNavigationState(({ routes }) => routes.length > 2);
 
