@@ -26,7 +26,7 @@ export function MovePhoneScreen(): ReactElement {
 
   return (
     <Screen
-      title="Move to a new phone"
+      title="New phone"
       footer={
         credentials ? (
           <Button

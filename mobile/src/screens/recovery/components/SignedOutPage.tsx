@@ -6,7 +6,7 @@ import { EraseCopyButton } from '../../onboarding/exports';
 /** `hasMoved`: the key was rejected while this page was open. Otherwise this phone may hold the only copy. */
 export function SignedOutPage({ hasMoved }: { hasMoved: boolean }): ReactElement {
   return (
-    <Screen title="Move to a new phone" footer={hasMoved ? <EraseCopyButton /> : null}>
+    <Screen title="New phone" footer={hasMoved ? <EraseCopyButton /> : null}>
       {hasMoved ? (
         <EmptyState
           icon="log-out"
