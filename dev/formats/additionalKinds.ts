@@ -7,6 +7,7 @@ import { chooseAisle } from '@twofold/mobile/src/screens/lists/edits/history';
 import { deleteRecipe } from '@twofold/mobile/src/screens/meals/edits/recipes';
 import { addedIngredientsKind, mealSlotKind } from '@twofold/mobile/src/screens/meals/kinds';
 import { derivedId } from '@twofold/mobile/src/services/household/household';
+import { repairRequestKind } from '@twofold/mobile/src/services/session/recordRepair';
 import type { Sample } from '../sample/sample';
 
 /** Creates one record of each kind that the preview's samples lack. It must run after them. */
@@ -36,5 +37,6 @@ export const additionalKindsSample: Sample = {
       lines: [{ text: '2 onions', factor: 1.5 }],
     });
     deleteRecipe(records, meal.recipeId);
+    records.create(repairRequestKind, { versions: [] });
   },
 };
