@@ -13,7 +13,7 @@ import type { Records } from '@twofold/mobile/src/services/store/records';
 import { addDays, type PlainDate } from '@twofold/mobile/src/utils/dates';
 
 export const BERLIN = 'Europe/Berlin';
-export const MARCH = { from: '2027-03-01', toExclusive: '2027-04-01' };
+const MARCH = { from: '2027-03-01', toExclusive: '2027-04-01' };
 
 export function createPattern(
   frequency: RepeatPattern['frequency'],

@@ -11,7 +11,7 @@ const DELIVERY_INTERVAL_MS = 1000;
 export const scheduledReminders: Setting<Reminder[]> = { name: 'scheduledReminders', initial: [] };
 export const deliveredReminders: Setting<Reminder[]> = { name: 'deliveredReminders', initial: [] };
 /** There is no prompt: the Notifications switch of the permissions panel supplies the answer. */
-export const isPermissionRequested: Setting<boolean> = { name: 'isNotificationPermissionRequested', initial: false };
+const isPermissionRequested: Setting<boolean> = { name: 'isNotificationPermissionRequested', initial: false };
 /** The destination of a tap that the app has not handled yet. It persists, so it also covers a cold start. */
 export const pendingTap: Setting<Destination | null> = { name: 'pendingNotificationTap', initial: null };
 

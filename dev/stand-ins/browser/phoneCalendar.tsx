@@ -4,7 +4,7 @@ import { Button } from '../../ui/Button';
 import { presentSheet } from '../../ui/SystemSheet';
 import { isAllowed } from './permissions';
 
-export const phoneCalendarEvents: Setting<PhoneCalendarEvent[]> = { name: 'phoneCalendarEvents', initial: [] };
+const phoneCalendarEvents: Setting<PhoneCalendarEvent[]> = { name: 'phoneCalendarEvents', initial: [] };
 
 function formatPeriod({ isAllDay, startsAt, endsAt, zone }: PhoneCalendarEvent): string {
   const formatter = new Intl.DateTimeFormat(undefined, {

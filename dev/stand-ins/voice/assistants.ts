@@ -2,8 +2,8 @@ import { createAppLink } from '@twofold/mobile/src/services/links/appLinks';
 import { collapseWhitespace, fold } from '@twofold/mobile/src/utils/text';
 import { addShoppingItem, type IntentPorts } from './addShoppingItem';
 
-export const FOLLOW_UP_QUESTION = 'What would you like to add?';
-export const UNRECOGNISED_REPLY = 'That is not one of Twofold’s phrases.';
+const FOLLOW_UP_QUESTION = 'What would you like to add?';
+const UNRECOGNISED_REPLY = 'That is not one of Twofold’s phrases.';
 
 const PHRASE_PATTERN = /^add (?:(.+?) )??(?:to (?:the |my )?shopping list in|to|in) (?:twofold|the app)\.?$/i;
 const PLACEHOLDERS = ['something', 'an item'];

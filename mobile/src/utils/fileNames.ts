@@ -20,7 +20,7 @@ export function sanitizeFileName(fileName: string): string {
 }
 
 /** Truncates `text` to at most `maxBytes` of UTF-8, at a code point boundary. */
-export function truncateToBytes(text: string, maxBytes: number): string {
+function truncateToBytes(text: string, maxBytes: number): string {
   const bytes = new TextEncoder().encode(text);
   // A code point that was cut decodes as one replacement character.
   return new TextDecoder().decode(bytes.subarray(0, maxBytes)).replace(/\ufffd$/, '');

@@ -6,7 +6,7 @@ import { getUtcDate, type ChangeSource, type ChangeSummary } from './changeSourc
 
 /** Seen changes stay listed this long, so that opening one does not discard the others. */
 const HISTORY_DAYS = 7;
-export const MAX_CHANGES_PER_SOURCE = 200;
+const MAX_CHANGES_PER_SOURCE = 200;
 
 export interface PartnerChange extends ChangeSummary {
   id: string;

@@ -1,4 +1,3 @@
-export { budgetKinds, expenseKind, type Category, type Expense } from './kinds';
-export { readCashFlow, readCategorizedExpenses } from './queries';
-export { getBudgetStatus, type BudgetStatus, type CashFlow } from './rules/cashFlow';
+export { expenseKind } from './kinds';
+export { readCategorizedExpenses } from './queries';
 export { describeSplit, getPayerName } from './rules/labels';

@@ -1,16 +1,5 @@
-export {
-  calendarKinds,
-  eventExceptionKind,
-  eventKind,
-  type CalendarEvent,
-  type EventFields,
-  type Timing,
-} from './kinds';
-export { getEventDestination } from './routes';
-export { describeRepeat } from './rules/describeRule';
-export { describeSpan, describeStartOnDate } from './rules/describeTime';
-export { listOccurrences, loadOccurrence } from './rules/queries';
-export { getReference, type LocalOccurrence } from './rules/series';
+export { calendarKinds, eventKind, type EventFields, type Timing } from './kinds';
+export { listOccurrences } from './rules/queries';
 export { createAllDayTiming, getLocalSpan } from './rules/timing';
 export { planCalendarImport, saveImportedEvents, type CalendarImportPlan } from './edits/importEvents';
 export { CalendarFileError } from './ics/components';

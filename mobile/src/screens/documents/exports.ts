@@ -1,5 +1,5 @@
 export { addDocumentFromBytes, moveToBin } from './edits/documents';
-export { documentFolderKind, documentKind, documentsKinds, type DocumentFolder, type DocumentRecord } from './kinds';
+export { documentFolderKind, documentKind, documentsKinds } from './kinds';
 export { authenticateForDocuments } from './lock/authentication';
 export { formatFileSize } from './rules/fileTypes';
 export { getDocumentFileName } from './rules/names';

@@ -33,7 +33,7 @@ export const documentKind = defineKind({
 export const documentsKinds = [documentFolderKind, documentKind];
 
 export const BIN_KEY = 'bin';
-export const TOP_LEVEL_KEY = 'top';
+const TOP_LEVEL_KEY = 'top';
 
 /** Keyed by `BIN_KEY`, `TOP_LEVEL_KEY` or a folder id. */
 export const documentsByLocation = defineIndex(documentKind, ({ binnedAt, folderId }) => [

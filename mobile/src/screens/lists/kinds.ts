@@ -4,7 +4,7 @@ import { optionalText, requiredText } from '../../utils/validation';
 
 const itemText = requiredText('Enter an item.');
 
-export const listSchema = z.object({
+const listSchema = z.object({
   name: requiredText('Give the list a name.'),
   /** True only for Shopping. */
   isDefault: z.boolean().default(false),

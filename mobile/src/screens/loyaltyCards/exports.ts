@@ -1,4 +1,4 @@
 export { CATIMA_ERRORS, CATIMA_LIMITS } from './catima/limits';
-export { parseCatimaExport, type CardImport, type ImportedCard, type SkippedCard } from './catima/parseCatimaExport';
+export { parseCatimaExport, type CardImport } from './catima/parseCatimaExport';
 export { importCards, planCardImport } from './edits/importCards';
-export { loyaltyCardKind, type LoyaltyCard } from './kinds';
+export { loyaltyCardKind } from './kinds';

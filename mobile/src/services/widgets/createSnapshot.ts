@@ -9,10 +9,10 @@ import { createContent, STALE_MESSAGE, type WidgetBody } from './content';
 import { getFavouriteLightDevice, getSmartHomeBody, LIGHT_STATUS_LABELS } from './devices';
 import type { WidgetEntry, WidgetKind, WidgetSnapshot } from './snapshot';
 
-export const STALE_AFTER_MS = DAY_MS;
+const STALE_AFTER_MS = DAY_MS;
 
 /** The number of dates, from today, that the countdown has entries for. */
-export const COUNTDOWN_DAY_COUNT = 14;
+const COUNTDOWN_DAY_COUNT = 14;
 
 interface SnapshotInput {
   context: AreaContext;

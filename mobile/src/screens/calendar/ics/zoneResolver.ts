@@ -23,7 +23,7 @@ const ZONES_BY_WINDOWS_NAME = new Map<string, string>(
 );
 
 /** Accepts a Windows name, an IANA name, or a path that ends in one, such as "/mozilla.org/2007/Europe/Berlin". */
-export function findZoneByName(tzid: string): string | undefined {
+function findZoneByName(tzid: string): string | undefined {
   if (/^(Etc\/)?(UTC|GMT)$/i.test(tzid)) return 'UTC';
   const parts = tzid.split('/');
   const candidates = [3, 2, 1].map((partCount) => parts.slice(-partCount).join('/'));

@@ -26,7 +26,7 @@ export function describeSpanOnDate(span: LocalSpan, date: PlainDate, formats: Fo
 }
 
 /** "Wednesday 10 March", with the year if it is not that of `today`. */
-export function describeDate(date: PlainDate, today: PlainDate, formats: Formats): string {
+function describeDate(date: PlainDate, today: PlainDate, formats: Formats): string {
   return getYear(date) === getYear(today) ? formats.longDay(date) : formats.formatFullDate(date);
 }
 

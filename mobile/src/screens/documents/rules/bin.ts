@@ -6,7 +6,7 @@ type Binned = Pick<DocumentRecord, 'binnedAt'>;
 export const BIN_RETENTION_DAYS = 30;
 
 /** A tombstone overrides any edit, so it is delayed to let a restore that was made offline reach the server first. */
-export const PURGE_DELAY_DAYS = 7;
+const PURGE_DELAY_DAYS = 7;
 
 function getDaysInBin({ binnedAt }: Binned, now: number): number {
   return binnedAt ? Math.max(0, Math.floor((now - Date.parse(binnedAt)) / DAY_MS)) : 0;
