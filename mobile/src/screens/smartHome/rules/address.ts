@@ -1,18 +1,8 @@
-import { parseServerAddress } from '../../../services/session/serverAddress';
+import { isLocalHostname, parseServerAddress } from '../../../services/session/serverAddress';
 
 export type ParsedAddress = { baseUrls: string[] } | { error: 'invalid' | 'insecure' };
 
 const HOME_ASSISTANT_PORT = 8123;
-
-/** Hosts that never resolve on the internet. `NSAppTransportSecurity` in `app.json` must allow plain http for each. */
-const LOCAL_HOST_PATTERNS = [
-  /^[^.:]+$/,
-  /(^|\.)(local|localdomain|lan|home|internal|home\.arpa|fritz\.box)$/,
-  /^((10|127)\.\d+|192\.168|169\.254|172\.(1[6-9]|2\d|3[01]))\.\d+\.\d+$/,
-  // 100.64.0.0/10, which VPNs such as Tailscale assign.
-  /^100\.(6[4-9]|[7-9]\d|1[01]\d|12[0-7])\.\d+\.\d+$/,
-  /^\[(::1\]|f[cd][\da-f]{2}:|fe80:)/,
-];
 
 /** Tailscale's names. Port 8123 is reachable only inside the VPN, but the same name can also be a public https host. */
 const TAILSCALE_HOST_PATTERN = /\.ts\.net$/;
@@ -25,7 +15,7 @@ export function parseAddress(input: string): ParsedAddress {
   if (address === null || isMistypedScheme) return { error: 'invalid' };
 
   const { hostname } = new URL(address);
-  const isLocal = LOCAL_HOST_PATTERNS.some((pattern) => pattern.test(hostname));
+  const isLocal = isLocalHostname(hostname);
   const isTailscale = TAILSCALE_HOST_PATTERN.test(hostname);
   if (typedScheme === 'http' && !isLocal && !isTailscale) return { error: 'insecure' };
 
