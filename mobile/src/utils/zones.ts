@@ -40,7 +40,7 @@ function getDayStartOffsetMs(epochDay: number, zone: string): number {
 }
 
 /** The UTC offset of `zone` at `instant`. `Intl` is slow, so a UTC day without a transition uses a cached offset. */
-function getOffsetMs(instant: number, zone: string): number {
+export function getOffsetMs(instant: number, zone: string): number {
   const epochDay = Math.floor(instant / DAY_MS);
   const offsetMs = getDayStartOffsetMs(epochDay, zone);
   return offsetMs === getDayStartOffsetMs(epochDay + 1, zone) ? offsetMs : readOffsetMs(instant, zone);

@@ -1,6 +1,7 @@
 import type { Section } from '../../components/listEntries';
 import type { UnseenRanges } from '../../services/alerts/readState';
 import type { IconName } from '../../theme/icons';
+import { groupByKey } from '../../utils/collections';
 import { compareStrings } from '../../utils/text';
 import { wallClockAt } from '../../utils/zones';
 import type { Area } from '../area';
@@ -21,17 +22,6 @@ export interface AlertRow {
 
 interface AreaChange extends PartnerChange {
   area: AlertArea;
-}
-
-function groupByKey<Item>(items: readonly Item[], getKey: (item: Item) => string): [key: string, items: Item[]][] {
-  const groups = new Map<string, Item[]>();
-  for (const item of items) {
-    const key = getKey(item);
-    const group = groups.get(key) ?? [];
-    group.push(item);
-    groups.set(key, group);
-  }
-  return [...groups];
 }
 
 function collapseChanges(changes: readonly AreaChange[]): readonly AreaChange[] {
@@ -87,10 +77,10 @@ export function createChangeSections(
     return `${isUnseen ? 'New' : 'Seen'} · ${formats.day(date, today)}`;
   }
 
-  return groupByKey(changes, getSectionTitle).map(([title, dayChanges]) => ({
+  return [...groupByKey(changes, getSectionTitle)].map(([title, dayChanges]) => ({
     title,
-    items: groupByKey(dayChanges, ({ kindName, action }) => `${kindName}/${action}`)
-      .flatMap(([, group]) => collapseChanges(group))
+    items: [...groupByKey(dayChanges, ({ kindName, action }) => `${kindName}/${action}`).values()]
+      .flatMap(collapseChanges)
       .map((change) => createChangeRow(change, partnerName)),
   }));
 }

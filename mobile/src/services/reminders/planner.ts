@@ -1,3 +1,4 @@
+import { compareStrings } from '../../utils/text';
 import type { AreaContext } from '../household/areaContext';
 import { householdOf } from '../household/household';
 import type { Module } from '../session/state';
@@ -19,5 +20,5 @@ export function planReminders(modules: readonly Module[], context: AreaContext):
 
 // `key` breaks ties, so that the cut at `MAX_REMINDERS` does not depend on the order of the records.
 function compareReminders(a: Reminder, b: Reminder): number {
-  return a.triggerAt - b.triggerAt || (a.key < b.key ? -1 : 1);
+  return a.triggerAt - b.triggerAt || compareStrings(a.key, b.key);
 }

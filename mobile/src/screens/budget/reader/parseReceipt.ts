@@ -1,5 +1,6 @@
 import type { RecognizedLine } from '../../../services/ports/textRecognizer';
 import type { PlainDate } from '../../../utils/dates';
+import { collapseWhitespace } from '../../../utils/text';
 import { MAX_TEXT_LENGTH } from '../../../utils/validation';
 import { findDate, type DateOptions } from './receiptDate';
 import { findMerchant } from './receiptMerchant';
@@ -22,10 +23,7 @@ const NUMBER_WITH_SEPARATOR = /(?<![a-z])[\do]+(?:[.,/][\do]+)+(?![a-z])/gi;
 const SPACE_AS_THOUSANDS_SEPARATOR = /^(\D*\d{1,2}) (\d{3},\d{2}\D*)$/;
 
 function normalizeText(text: string): string {
-  return text
-    .normalize('NFKC')
-    .replace(/\s+/g, ' ')
-    .trim()
+  return collapseWhitespace(text.normalize('NFKC'))
     .slice(0, MAX_TEXT_LENGTH)
     .replace(NUMBER_WITH_SEPARATOR, (number) => (/\d/.test(number) ? number.replace(/o/gi, '0') : number))
     .replace(SPACE_AS_THOUSANDS_SEPARATOR, '$1$2');

@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../../../utils/memoize';
 import { compareStrings, fold } from '../../../utils/text';
 import type { Category } from '../kinds';
 
@@ -19,13 +20,9 @@ export function sortCategories(categories: readonly Category[]): Category[] {
 }
 
 // Matching runs on every keystroke in the shop field, and records are immutable.
-const keywordCache = new WeakMap<Category, readonly string[]>();
-
-function getNormalizedKeywords(category: Category): readonly string[] {
-  const keywords = keywordCache.get(category) ?? category.keywords.map(normalizeWords).filter(Boolean);
-  keywordCache.set(category, keywords);
-  return keywords;
-}
+const getNormalizedKeywords = memoizeByIdentity(({ keywords }: Category) =>
+  keywords.map(normalizeWords).filter(Boolean),
+);
 
 /** The first category, by `order`, with a keyword that matches at the start of a word of `merchant`. */
 export function findCategoryByKeyword(categories: readonly Category[], merchant: string): Category | undefined {

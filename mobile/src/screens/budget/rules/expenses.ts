@@ -1,5 +1,6 @@
 import { defineIndex } from '../../../services/store/kind';
 import { defineSumIndex } from '../../../services/store/sums';
+import { groupByKey } from '../../../utils/collections';
 import { getMonth, type PlainDate } from '../../../utils/dates';
 import { parseAmount } from '../../../utils/money';
 import { compareStrings, fold } from '../../../utils/text';
@@ -47,11 +48,5 @@ export function sortNewestFirst<Item extends { date: PlainDate; createdAt: strin
 
 /** Newest first, both the dates and the expenses of each date. */
 export function groupExpensesByDate(expenses: readonly Expense[]): Map<PlainDate, Expense[]> {
-  const groups = new Map<PlainDate, Expense[]>();
-  for (const expense of sortNewestFirst(expenses)) {
-    const group = groups.get(expense.date) ?? [];
-    group.push(expense);
-    groups.set(expense.date, group);
-  }
-  return groups;
+  return groupByKey(sortNewestFirst(expenses), ({ date }) => date);
 }

@@ -1,15 +1,10 @@
 import { DAY_MS, MINUTE_MS } from '../../../utils/dates';
-import { createLocalDateTime, fromLocalMs, getTimePart, toLocalMs } from '../../../utils/recurrence';
-import { wallClockAt } from '../../../utils/zones';
+import { fromLocalMs, getTimePart } from '../../../utils/recurrence';
+import { getOffsetMs } from '../../../utils/zones';
 import { formatDateValue } from './ruleText';
 
 /** Shorter than the time between any two transitions of a zone. */
 const SAMPLE_STEP_MS = 21 * DAY_MS;
-
-function getOffsetMs(instant: number, zone: string): number {
-  const { date, time } = wallClockAt(instant, zone);
-  return toLocalMs(createLocalDateTime(date, time)) - instant;
-}
 
 /** Binary search for the first minute after `before` that has the offset of `after`. */
 function findTransition(before: number, after: number, zone: string): number {

@@ -4,6 +4,7 @@ import type { Records } from '../../../services/store/records';
 import type { IconName } from '../../../theme/icons';
 import { addDays, daysBetween, listDates, type PlainDate } from '../../../utils/dates';
 import { createLocalDateTime, type DateRange } from '../../../utils/recurrence';
+import { compareStrings } from '../../../utils/text';
 import {
   formatYearCount,
   listSpecialDayOccurrences,
@@ -89,9 +90,11 @@ export function listSpecialDayEntries(
 
 /** Earlier first, then longer first. The order is the same on both phones. */
 export function compareEntries(left: CalendarEntry, right: CalendarEntry): number {
-  if (left.span.start !== right.span.start) return left.span.start < right.span.start ? -1 : 1;
-  if (left.span.end !== right.span.end) return left.span.end > right.span.end ? -1 : 1;
-  return left.title + left.key < right.title + right.key ? -1 : 1;
+  return (
+    compareStrings(left.span.start, right.span.start) ||
+    compareStrings(right.span.end, left.span.end) ||
+    compareStrings(left.title + left.key, right.title + right.key)
+  );
 }
 
 /** Has a key for every date of `range`, in order. Each group keeps the order of `entries`. */

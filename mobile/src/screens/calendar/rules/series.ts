@@ -6,6 +6,7 @@ import {
   type LocalDateTime,
   type RecurrenceRule,
 } from '../../../utils/recurrence';
+import { compareStrings } from '../../../utils/text';
 import type { CalendarEvent, EventDetails, EventFields, ExceptionFields, OccurrenceKey, Timing } from '../kinds';
 import { getDurationMs, getEndOfDay, getLocalSpan, moveTiming, type LocalSpan } from './timing';
 
@@ -80,7 +81,7 @@ export function createSeries(
   exceptions: readonly ExceptionFields[],
 ): Series {
   const getSortKey = (event: CalendarEvent): string => event.timing.start + event.id;
-  const sorted = [...events].sort((left, right) => (getSortKey(left) < getSortKey(right) ? -1 : 1));
+  const sorted = [...events].sort((left, right) => compareStrings(getSortKey(left), getSortKey(right)));
   const segments = sorted.map((segment, index) => {
     const next = sorted[index + 1];
     if (!next || !segment.rule) return segment;

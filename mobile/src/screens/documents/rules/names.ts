@@ -1,5 +1,5 @@
 import { splitFileName } from '../../../utils/fileNames';
-import { fold } from '../../../utils/text';
+import { compareStrings, fold } from '../../../utils/text';
 import { MAX_TEXT_LENGTH } from '../../../utils/validation';
 import type { DocumentRecord } from '../kinds';
 
@@ -26,6 +26,6 @@ export function sortByName<Item extends { id: string; name: string }>(items: rea
     `${fold(name).replace(/\d+/g, (digits) => digits.padStart(SORTED_DIGIT_COUNT, '0'))}\0${id}`;
   return items
     .map((item) => ({ item, sortKey: getSortKey(item) }))
-    .sort((a, b) => (a.sortKey < b.sortKey ? -1 : 1))
+    .sort((a, b) => compareStrings(a.sortKey, b.sortKey))
     .map(({ item }) => item);
 }

@@ -1,5 +1,5 @@
 import { BOTH, type People } from '../../../services/household/people';
-import { fold } from '../../../utils/text';
+import { compareStrings, fold } from '../../../utils/text';
 import type { LoyaltyCard, LoyaltyCardFields } from '../kinds';
 import type { Barcode } from './barcodeFormats';
 import { getSearchKey } from './programmes';
@@ -29,7 +29,7 @@ export function formatCardNumber({ number, format }: Pick<LoyaltyCardFields, 'nu
 export function sortCards(cards: readonly LoyaltyCard[], favouriteIds: ReadonlySet<string>): LoyaltyCard[] {
   return cards
     .map((card) => ({ card, sortKey: [favouriteIds.has(card.id) ? 0 : 1, fold(card.programme), card.id].join('\n') }))
-    .sort((first, second) => (first.sortKey < second.sortKey ? -1 : 1))
+    .sort((first, second) => compareStrings(first.sortKey, second.sortKey))
     .map(({ card }) => card);
 }
 

@@ -1,5 +1,6 @@
 import { useMemo } from 'react';
 import { useAllRecords, useRecords } from '../../../hooks/useRecords';
+import { groupByKey } from '../../../utils/collections';
 import { listItemKind, nameKey, shoppingListId, type ListItem } from '../../lists/exports';
 
 /** Returns a function that finds the unticked Shopping items with a given name. */
@@ -9,12 +10,8 @@ export function useOpenShoppingItems(): (name: string) => readonly ListItem[] {
 
   return useMemo(() => {
     const listId = shoppingListId(records);
-    const itemsByName = new Map<string, ListItem[]>();
-    for (const item of items) {
-      if (item.checked || item.listId !== listId) continue;
-      const key = nameKey(item.text);
-      itemsByName.set(key, [...(itemsByName.get(key) ?? []), item]);
-    }
+    const openItems = items.filter((item) => !item.checked && item.listId === listId);
+    const itemsByName = groupByKey(openItems, ({ text }) => nameKey(text));
     return (name) => itemsByName.get(nameKey(name)) ?? [];
   }, [items, records]);
 }

@@ -1,4 +1,5 @@
 import { Parser } from 'htmlparser2';
+import { collapseWhitespace } from '../../../utils/text';
 
 /** Browsers stop nesting at 512. The parser's cost per tag grows with the depth. */
 export const MAX_ELEMENT_DEPTH = 1000;
@@ -48,11 +49,7 @@ export function extractBlocks(html: string): TextBlock[] {
 
 /** Composes accents, collapses white space, and removes soft hyphens and zero-width spaces. */
 export function normalizeText(text: string): string {
-  return text
-    .normalize('NFC')
-    .replace(/[\u00ad\u200b]/g, '')
-    .replace(/\s+/g, ' ')
-    .trim();
+  return collapseWhitespace(text.normalize('NFC').replace(/[\u00ad\u200b]/g, ''));
 }
 
 /** The non-empty lines of an HTML fragment, without tags or entities. */

@@ -1,4 +1,5 @@
 import { splitQuantity } from '../../../utils/quantity';
+import { collapseWhitespace } from '../../../utils/text';
 import type { RecipeFields } from '../kinds';
 import type { ParsedRecipe } from '../reader/parsedRecipe';
 import { matchSectionHeading, matchServingsLabel, type RecipeSection } from '../reader/recipeLabels';
@@ -73,7 +74,7 @@ export function splitListItems(text: string): string[] {
 function splitLines(text: string): string[] {
   return text
     .split(/[\r\n\u2028\u2029]/)
-    .map((line) => line.replace(/\s+/g, ' ').trim())
+    .map(collapseWhitespace)
     .filter(Boolean);
 }
 

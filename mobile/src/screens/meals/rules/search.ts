@@ -1,3 +1,4 @@
+import { memoizeByIdentity } from '../../../utils/memoize';
 import { compareStrings, fold } from '../../../utils/text';
 import type { Recipe } from '../kinds';
 
@@ -7,19 +8,9 @@ export interface RecipeMatch {
   ingredient: string | null;
 }
 
-/** Records and the store's arrays are immutable, so their identity is a valid cache key. */
-function memoize<Key extends object, Value>(compute: (key: Key) => Value): (key: Key) => Value {
-  const cache = new WeakMap<Key, Value>();
-  return (key) => {
-    const value = cache.get(key) ?? compute(key);
-    cache.set(key, value);
-    return value;
-  };
-}
-
-const foldTitle = memoize((recipe: Recipe) => fold(recipe.title));
-const foldIngredients = memoize((recipe: Recipe) => recipe.ingredients.map(fold));
-const sortByTitle = memoize((recipes: readonly Recipe[]) => [...recipes].sort(compareTitles));
+const foldTitle = memoizeByIdentity((recipe: Recipe) => fold(recipe.title));
+const foldIngredients = memoizeByIdentity((recipe: Recipe) => recipe.ingredients.map(fold));
+const sortByTitle = memoizeByIdentity((recipes: readonly Recipe[]) => [...recipes].sort(compareTitles));
 
 /** Recipes that contain every word of `query` in the title or an ingredient. Title matches come first. */
 export function searchRecipes(recipes: readonly Recipe[], query: string): RecipeMatch[] {

@@ -1,5 +1,6 @@
 import type { AreaContext } from '../../../services/household/areaContext';
 import { getDefaultReminderTime, getNextReminderDate, type Reminder } from '../../../services/reminders/reminder';
+import { groupByKey } from '../../../utils/collections';
 import type { PlainDate } from '../../../utils/dates';
 import { plantKind, wateringLogKind } from '../kinds';
 import { formatDueDate } from './labels';
@@ -12,13 +13,8 @@ export function getPlantReminders(context: AreaContext): Reminder[] {
   const { records, today, zone } = context;
   const earliestDate = getNextReminderDate(context);
 
-  const statusesByDate = new Map<PlainDate, PlantStatus[]>();
-  for (const status of listPlantStatuses(records.all(plantKind), records.all(wateringLogKind), today)) {
-    const date = status.dueDate > earliestDate ? status.dueDate : earliestDate;
-    const statuses = statusesByDate.get(date) ?? [];
-    statuses.push(status);
-    statusesByDate.set(date, statuses);
-  }
+  const allStatuses = listPlantStatuses(records.all(plantKind), records.all(wateringLogKind), today);
+  const statusesByDate = groupByKey(allStatuses, ({ dueDate }) => (dueDate > earliestDate ? dueDate : earliestDate));
 
   return [...statusesByDate].map(([date, statuses]) => ({
     key: `plants/${date}`,

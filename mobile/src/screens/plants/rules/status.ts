@@ -1,3 +1,4 @@
+import { groupByKey } from '../../../utils/collections';
 import { addDays, daysBetween, type PlainDate } from '../../../utils/dates';
 import type { Plant, WateringLog } from '../kinds';
 
@@ -55,8 +56,7 @@ export function listPlantStatuses(
   logs: readonly WateringLog[],
   today: PlainDate,
 ): PlantStatus[] {
-  const logsByPlantId = new Map<string, WateringLog[]>();
-  for (const log of logs) logsByPlantId.set(log.plantId, [...(logsByPlantId.get(log.plantId) ?? []), log]);
+  const logsByPlantId = groupByKey(logs, ({ plantId }) => plantId);
   return plants
     .map((plant) => getPlantStatus(plant, logsByPlantId.get(plant.id) ?? [], today))
     .sort((a, b) => nameCollator.compare(a.plant.name, b.plant.name));

@@ -1,4 +1,5 @@
 import { addDays, clampDayToMonth, getDayOfMonth, getYear, type PlainDate } from '../../../utils/dates';
+import { compareStrings } from '../../../utils/text';
 import type { SpecialDay } from '../kinds';
 
 export type Schedule = Pick<SpecialDay, 'date' | 'yearly' | 'isYearKnown'>;
@@ -35,8 +36,7 @@ export function listSpecialDayOccurrences(
 }
 
 export function compareOccurrences(a: SpecialDayOccurrence, b: SpecialDayOccurrence): number {
-  if (a.date === b.date) return a.specialDay.title.localeCompare(b.specialDay.title);
-  return a.date < b.date ? -1 : 1;
+  return compareStrings(a.date, b.date) || a.specialDay.title.localeCompare(b.specialDay.title);
 }
 
 /** Returns the age or number of years on `occurrenceDate`, or null if it is unknown or 0. */

@@ -1,4 +1,5 @@
 import { addDays, getWeekdayIndex, getWeekStart, type PlainDate, type PlainTime } from '../../../utils/dates';
+import { collapseWhitespace } from '../../../utils/text';
 import type { WallClock } from '../../../utils/zones';
 import type { TaskFields } from '../kinds';
 
@@ -108,7 +109,7 @@ function extractSchedule(title: string, schedule: Schedule, today: PlainDate): (
 
 /** An entry whose title is the whole of `text`. */
 export function createUnscheduledEntry(text: string): QuickEntry {
-  return { title: text.replace(/\s+/g, ' ').trim(), dueDate: null, dueTime: null, repeat: null, repeatInterval: 1 };
+  return { title: collapseWhitespace(text), dueDate: null, dueTime: null, repeat: null, repeatInterval: 1 };
 }
 
 /** Parses a date, a time and a repeat from the end of `text`, as in "Bins every Tuesday at 7pm". */
