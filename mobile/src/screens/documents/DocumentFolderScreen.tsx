@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useRecord } from '../../hooks/useRecords';
@@ -19,13 +20,7 @@ export function DocumentFolderScreen({ route: { params } }: ScreenProps<'Documen
 
   if (!folder) {
     return (
-      <Screen title="Documents">
-        <EmptyState
-          icon="trash-2"
-          message="This folder has been deleted."
-          action={{ label: 'See all documents', onPress: back }}
-        />
-      </Screen>
+      <DeletedRecordScreen title="Documents" noun="folder" action={{ label: 'See all documents', onPress: back }} />
     );
   }
 

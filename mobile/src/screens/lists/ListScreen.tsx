@@ -1,5 +1,6 @@
 import { startTransition, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
@@ -19,15 +20,7 @@ export function ListScreen({ route: { params } }: ScreenProps<'List'>): ReactEle
   const { back } = useNavigate();
   if (list) return <OpenList key={list.id} list={list} params={params} />;
 
-  return (
-    <Screen title="Lists">
-      <EmptyState
-        icon="trash-2"
-        message="This list has been deleted."
-        action={{ label: 'See all lists', onPress: back }}
-      />
-    </Screen>
-  );
+  return <DeletedRecordScreen title="Lists" noun="list" action={{ label: 'See all lists', onPress: back }} />;
 }
 
 /** A new object for each request, also if `itemId` is the same. */

@@ -1,7 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
-import { EmptyState } from '../../components/EmptyState';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -28,15 +28,7 @@ export function RecipeScreen({ route: { params } }: ScreenProps<'Recipe'>): Reac
   const { back } = useNavigate();
 
   if (!recipe) {
-    return (
-      <Screen title="Recipe">
-        <EmptyState
-          icon="trash-2"
-          message="This recipe has been deleted."
-          action={{ label: 'Back to Meals', onPress: back }}
-        />
-      </Screen>
-    );
+    return <DeletedRecordScreen title="Recipe" noun="recipe" action={{ label: 'Back to Meals', onPress: back }} />;
   }
   return <CookingView key={recipe.id} recipe={recipe} meal={mealSlot?.recipeId === recipe.id ? mealSlot : undefined} />;
 }

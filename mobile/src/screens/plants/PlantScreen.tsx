@@ -2,7 +2,7 @@ import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
 import { Columns } from '../../components/Columns';
-import { EmptyState } from '../../components/EmptyState';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { NotificationPermissionHint } from '../../components/NotificationPermissionHint';
 import { Screen } from '../../components/Screen';
 import { StoredImage } from '../../components/StoredImage';
@@ -26,15 +26,8 @@ export function PlantScreen({ route: { params } }: ScreenProps<'Plant'>): ReactE
   const { open } = useNavigate();
 
   if (!plant) {
-    return (
-      <Screen title="Plant">
-        <EmptyState
-          icon="trash-2"
-          message="This plant has been deleted."
-          action={{ label: 'See all plants', onPress: () => open({ name: 'Plants' }) }}
-        />
-      </Screen>
-    );
+    const action = { label: 'See all plants', onPress: () => open({ name: 'Plants' }) };
+    return <DeletedRecordScreen title="Plant" noun="plant" action={action} />;
   }
 
   const status = getPlantStatus(plant, logs, today);

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Button } from '../../components/Button';
 import { Card } from '../../components/Card';
-import { EmptyState } from '../../components/EmptyState';
+import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { NotificationPermissionHint } from '../../components/NotificationPermissionHint';
 import { Row } from '../../components/Row';
 import { Screen } from '../../components/Screen';
@@ -23,15 +23,8 @@ export function SpecialDayScreen({ route: { params } }: ScreenProps<'SpecialDay'
   const countdown = useCountdowns().find(({ specialDay }) => specialDay.id === params.specialDayId);
 
   if (!countdown) {
-    return (
-      <Screen title="Special day">
-        <EmptyState
-          icon="trash-2"
-          message="This special day has been deleted."
-          action={{ label: 'See all special days', onPress: () => open({ name: 'SpecialDays' }) }}
-        />
-      </Screen>
-    );
+    const action = { label: 'See all special days', onPress: () => open({ name: 'SpecialDays' }) };
+    return <DeletedRecordScreen title="Special day" noun="special day" action={action} />;
   }
 
   const { id, type, date, yearly, isYearKnown, remindDaysBefore, note } = countdown.specialDay;
