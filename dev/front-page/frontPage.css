@@ -87,6 +87,10 @@
   display: flex;
 }
 
+.front-page .station .panels {
+  gap: 6px;
+}
+
 .panels > header {
   display: flex;
   align-items: baseline;
@@ -114,7 +118,7 @@
   display: flex;
   align-items: center;
   gap: 10px;
-  padding: 12px 14px;
+  padding: 11px 14px;
   border-radius: 16px;
   color: var(--accent);
   cursor: pointer;
@@ -144,7 +148,7 @@
   }
 
   .phone {
-    width: clamp(376px, 28vw, 406px);
+    width: clamp(376px, 28.2vw, 406px);
   }
 
   .panels {

@@ -109,6 +109,11 @@
   font: inherit;
 }
 
+.preview .stack textarea[rows] {
+  padding-block: 8px;
+  resize: vertical;
+}
+
 .preview ::placeholder {
   color: var(--muted);
 }
