@@ -40,3 +40,11 @@ test('Calendar selects the new day after a return to today', async ({ newCouple 
 
   await expect(calendar.getDay('1 March')).toBeChecked();
 });
+
+test('Today rolls over at midnight soon after a return to the foreground', async ({ newCouple }) => {
+  const { owner } = await newCouple({ now });
+
+  await owner.setClock('2027-02-28T23:59:58+01:00');
+
+  await expect(owner.page.getByText(/^Monday,? 1 March$/)).toBeVisible();
+});

@@ -10,19 +10,21 @@ export function useClockValue<Value extends string | number | boolean>(read: (cl
   const { clock, lifecycle } = usePorts();
 
   const subscribe = useCallback(
-    (readAgain: () => void) => {
-      let timer: ReturnType<typeof setTimeout>;
-      const waitForNextMinute = (): void => {
-        timer = setTimeout(
-          () => {
-            readAgain();
-            waitForNextMinute();
-          },
-          MINUTE_MS - (clock.now() % MINUTE_MS),
-        );
-      };
-      waitForNextMinute();
-      const unsubscribe = lifecycle.onChange(readAgain);
+    (onChange: () => void) => {
+      let timer = scheduleTick();
+
+      function scheduleTick(): ReturnType<typeof setTimeout> {
+        return setTimeout(handleTick, MINUTE_MS - (clock.now() % MINUTE_MS));
+      }
+
+      function handleTick(): void {
+        clearTimeout(timer);
+        timer = scheduleTick();
+        onChange();
+      }
+
+      // The clock may have moved while timers were suspended, so this also realigns `timer`.
+      const unsubscribe = lifecycle.onChange(handleTick);
       return () => {
         clearTimeout(timer);
         unsubscribe();
