@@ -2,7 +2,7 @@ import { budgetSample } from '@twofold/dev/sample/budget';
 import { plantsSample } from '@twofold/dev/sample/plants';
 import { tasksSample } from '@twofold/dev/sample/tasks';
 import { expect, test } from '../support';
-import { getButton, getHeading, getTextbox } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
 
 const WEDNESDAY = '2027-03-10T09:00:00Z';
 
@@ -96,4 +96,33 @@ test('a dismissed checklist can be restored in Edit', async ({ couple: { owner }
   await owner.page.getByRole('switch', { name: 'Show the setup checklist' }).click();
   await getButton(owner, 'Done').click();
   await expect(getHeading(owner, 'Make yourselves at home')).toBeVisible();
+});
+
+for (const [action, fieldName, message] of [
+  ['Add task', 'Task', 'Task added'],
+  ['Add event', 'Title', 'Event added'],
+]) {
+  test(`"${action}" returns to Today with a confirmation`, async ({ couple: { owner } }) => {
+    await getButton(owner, 'More actions').click();
+    await confirmDialog(owner, action);
+    await getTextbox(owner, fieldName).fill('Dentist');
+    await getButton(owner, 'Save').click();
+
+    await expect(getHeading(owner, 'Today at home')).toBeVisible();
+    await expect(owner.page.getByText(message)).toBeVisible();
+  });
+}
+
+test('Today reports that the partner has left until the notice is dismissed', async ({
+  couple: { owner, partner },
+}) => {
+  const notice = owner.page.getByText('Ben is no longer in this household.');
+  await partner.openModule('Settings');
+  await getButton(partner, 'Leave').click();
+  await confirmDialog(partner, 'Leave');
+  await expect(notice).toBeVisible();
+
+  await owner.restart();
+  await getButton(owner, 'Dismiss').click();
+  await expect(notice).toBeHidden();
 });

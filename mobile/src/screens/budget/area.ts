@@ -59,7 +59,7 @@ export const budgetArea: Area = {
   onSynced: endSplitsWithFormerPartners,
   quickActions: [
     { label: 'Scan receipt', icon: 'camera', destination: () => ({ name: 'ReceiptScan' }), isFeatured: true },
-    { label: 'Add expense', icon: 'credit-card', destination: () => ({ name: 'ExpenseForm' }) },
+    { label: 'Add expense', icon: 'pie-chart', destination: () => ({ name: 'ExpenseForm' }) },
   ],
   setupSteps: [
     {

@@ -1,6 +1,7 @@
 import { useState, type ReactElement } from 'react';
 import { FormScreen } from '../../components/form/FormScreen';
 import { usePorts } from '../../context/PortsContext';
+import { useToast } from '../../context/ToastContext';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
@@ -14,6 +15,7 @@ export function NewEventForm({ route: { params } }: ScreenProps<'NewEventForm'>)
   const records = useRecords();
   const { clock } = usePorts();
   const { open } = useNavigate();
+  const showToast = useToast();
   const [defaults] = useState(() => {
     const now = wallClockAt(clock.now(), clock.timeZone());
     return createDefaultValues(params?.date ?? now.date, now, clock.timeZone());
@@ -23,7 +25,9 @@ export function NewEventForm({ route: { params } }: ScreenProps<'NewEventForm'>)
   function handleSubmit(values: EventFormValues): void {
     if (!validateRepeatEnd(form, values)) return;
     const { occurrenceKey } = createEvent(records, values);
-    open({ name: 'Calendar', params: { date: occurrenceKey } });
+    // Only Calendar passes `params.date`. A quick action returns to Today, like those of the other areas.
+    if (params?.date) open({ name: 'Calendar', params: { date: occurrenceKey } });
+    else showToast('Event added');
   }
 
   return (

@@ -11,6 +11,7 @@ import { useToday } from '../../hooks/useToday';
 import { useNavigate } from '../../navigation/useNavigate';
 import { themedStyles } from '../../theme';
 import { CardStack } from './components/CardStack';
+import { FormerPartnerNotice } from './components/FormerPartnerNotice';
 import { QuickActions } from './components/QuickActions';
 import { SetupChecklist } from './components/SetupChecklist';
 import { useDashboardLayout } from './hooks/useDashboardLayout';
@@ -52,6 +53,7 @@ export function TodayScreen(): ReactElement {
         <TextLink label="Edit" onPress={() => open({ name: 'EditToday' })} />
       </View>
       <QuickActions />
+      <FormerPartnerNotice />
       {!isInUse && checklist}
       <CardStack cards={availableCards} hasEmptyState={!hasChecklist} />
       {isInUse && checklist}

@@ -2,6 +2,7 @@ import { useEffect, useState } from 'react';
 import { z } from 'zod';
 import { useRecordSaver } from '../../../components/form/useRecordSaver';
 import { useSchemaForm, type SchemaForm } from '../../../components/form/useSchemaForm';
+import { useToast } from '../../../context/ToastContext';
 import { useRecords } from '../../../hooks/useRecords';
 import { isSpecialDayPinned, setPinned } from '../edits/specialDays';
 import { specialDayKind, specialDaySchema, type SpecialDay } from '../kinds';
@@ -26,18 +27,21 @@ const DEFAULTS = {
 
 export function useSpecialDayForm(specialDayId: string | undefined): SpecialDayFormState {
   const records = useRecords();
+  const showToast = useToast();
   const { record, save } = useRecordSaver(specialDayKind, specialDayId);
   const [wasPinned] = useState(() => record !== undefined && isSpecialDayPinned(records, record.id));
 
   const form = useSchemaForm({
     schema: formSchema,
     defaults: { ...DEFAULTS, ...record, pinned: wasPinned },
-    onSubmit: ({ pinned, ...fields }) =>
+    onSubmit: ({ pinned, ...fields }) => {
       records.batch(() => {
         const savedId = save(fields);
         const hasPinChanged = savedId === record?.id ? pinned !== wasPinned : pinned;
         if (hasPinChanged) setPinned(records, savedId, pinned);
-      }),
+      });
+      if (!record) showToast('Special day added');
+    },
   });
 
   // Selecting a type resets `yearly` to that type's default.

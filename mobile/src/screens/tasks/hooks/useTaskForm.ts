@@ -1,5 +1,6 @@
 import { useEffect, useState } from 'react';
 import { useSchemaForm, type SchemaForm } from '../../../components/form/useSchemaForm';
+import { useToast } from '../../../context/ToastContext';
 import { usePeople } from '../../../hooks/usePeople';
 import { useRecords } from '../../../hooks/useRecords';
 import { useTimeZone, useToday } from '../../../hooks/useToday';
@@ -25,6 +26,7 @@ const BLANK_VALUES = {
 export function useTaskForm(params: Routes['TaskForm']): TaskForm {
   const records = useRecords();
   const people = usePeople();
+  const showToast = useToast();
   const today = useToday();
   const zone = useTimeZone();
   const [task] = useState(() => (params?.taskId ? records.get(taskKind, params.taskId) : undefined));
@@ -36,7 +38,10 @@ export function useTaskForm(params: Routes['TaskForm']): TaskForm {
       zone: task?.zone ?? zone,
       takesTurns: people.current.some(({ id }) => id === task?.nextAssignee),
     },
-    onSubmit: (values) => saveTask(records, people, task, values),
+    onSubmit: (values) => {
+      saveTask(records, people, task, values);
+      if (!task) showToast('Task added');
+    },
   });
   const { subscribe, setValue } = form;
 
