@@ -21,7 +21,7 @@ export class Device {
   constructor(readonly name: string) {}
 
   get<Value>(setting: Setting<Value>): Value {
-    return valueOf(setting, localStorage.getItem(this.keyOf(setting)));
+    return parseSettingValue(setting, localStorage.getItem(this.keyOf(setting)));
   }
 
   set<Value>(setting: Setting<Value>, value: NoInfer<Value>): void {
@@ -31,7 +31,7 @@ export class Device {
 
   watch<Value>(setting: Setting<Value>, listener: (value: Value) => void): Unsubscribe {
     const onStorage = ({ key, newValue }: StorageEvent): void => {
-      if (key === this.keyOf(setting)) listener(valueOf(setting, newValue));
+      if (key === this.keyOf(setting)) listener(parseSettingValue(setting, newValue));
     };
     addEventListener('storage', onStorage);
     return () => removeEventListener('storage', onStorage);
@@ -61,7 +61,7 @@ export class Device {
   }
 }
 
-function valueOf<Value>(setting: Setting<Value>, json: string | null): Value {
+function parseSettingValue<Value>(setting: Setting<Value>, json: string | null): Value {
   return json === null ? setting.initial : (JSON.parse(json) as Value);
 }
 

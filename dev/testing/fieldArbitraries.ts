@@ -1,9 +1,9 @@
 import fc, { type Arbitrary } from 'fast-check';
 
-const AWKWARD_TEXTS = ['../x', '..', 'a/b\\c', 'CON', '=1+1', 'Lease', 'lease', 'twofold.json', '"quoted",\r\nline'];
+const EDGE_CASE_TEXTS = ['../x', '..', 'a/b\\c', 'CON', '=1+1', 'Lease', 'lease', 'twofold.json', '"quoted",\r\nline'];
 
 const text = fc
-  .oneof(fc.constantFrom(...AWKWARD_TEXTS), fc.string({ unit: 'binary', minLength: 1, maxLength: 100, size: 'max' }))
+  .oneof(fc.constantFrom(...EDGE_CASE_TEXTS), fc.string({ unit: 'binary', minLength: 1, maxLength: 100, size: 'max' }))
   .filter((value) => value.trim() !== '');
 const optionalText = fc.option(text);
 const id = fc.uuid({ version: 4 });

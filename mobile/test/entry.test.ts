@@ -6,7 +6,7 @@ import { createHousehold, launchApp, pressControl } from './launch';
 
 const dumpStorage = async () => (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
 
-test('with no signal, the real entry gets from onboarding to a saved list, and tries to send it later', async () => {
+test('offline, the production entry point completes onboarding, saves a list and retries the sync', async () => {
   launchApp();
   await createHousehold();
   expect(await screen.findByText('Offline – changes will sync')).toBeOnTheScreen();

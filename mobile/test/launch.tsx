@@ -2,7 +2,7 @@ import { timeoutManager } from '@tanstack/react-query';
 import { render, screen, userEvent } from '@testing-library/react-native';
 import { AppRegistry, AppState } from 'react-native';
 
-// Queries are forgotten after five minutes, which Jest should not wait for.
+// The query cache's five-minute garbage collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
   setTimeout: (callback, delay) => setTimeout(callback, delay).unref(),
   clearTimeout,
@@ -21,7 +21,7 @@ afterAll(() => {
   for (const [type, listener] of AppState.addEventListener.mock.calls) if (type === 'change') listener('background');
 });
 
-/** Shows the component that the real entry registers, as the phone does. Each test file has a new phone. */
+/** Renders the root component that the production entry point registers. Device state is fresh in each test file. */
 export function launchApp() {
   const Root = provideRoot();
   render(<Root />);

@@ -1,17 +1,16 @@
 import { expect, test } from '../support';
-
-const button = (phone, name) => phone.page.getByRole('button', { name, exact: true });
+import { getButton } from '../support/locators';
 
 async function renameHousehold(phone, name) {
   await phone.openModule('Settings');
-  await button(phone, /^Name/).click();
+  await getButton(phone, /^Name/).click();
   await phone.page.getByRole('textbox', { name: 'Household name' }).fill(name);
-  await button(phone, 'Save').click();
+  await getButton(phone, 'Save').click();
 }
 
 async function expectHouseholdName(phone, name) {
   await phone.openModule('Settings');
-  await expect(button(phone, `Name ${name}`)).toBeVisible();
+  await expect(getButton(phone, `Name ${name}`)).toBeVisible();
 }
 
 test('the offline banner is on every page until the server answers again', async ({ couple: { owner } }) => {
@@ -30,7 +29,7 @@ test('the offline banner is on every page until the server answers again', async
   await expect(banner).toBeHidden();
 });
 
-test('a key that the server does not know gives a lasting error and wipes nothing', async ({
+test('an unknown device key gives a persistent error and wipes nothing', async ({
   couple: { owner, partner },
   stack,
 }) => {
@@ -38,7 +37,7 @@ test('a key that the server does not know gives a lasting error and wipes nothin
   await stack.sql(`UPDATE devices SET key_hash = reverse(key_hash)`);
   await renameHousehold(owner, 'The Old Mill');
   await expect(error).toContainText('The server does not recognise this phone.');
-  await button(owner, 'Sync now').click();
+  await getButton(owner, 'Sync now').click();
   await expect(owner.page.getByText('The server still does not recognise this phone.')).toBeVisible();
 
   await owner.restart();
@@ -46,7 +45,7 @@ test('a key that the server does not know gives a lasting error and wipes nothin
   await expectHouseholdName(owner, 'The Old Mill');
 
   await stack.sql(`UPDATE devices SET key_hash = reverse(key_hash)`);
-  await button(owner, 'Sync now').click();
+  await getButton(owner, 'Sync now').click();
   await expect(error).toBeHidden();
   await partner.restart();
   await expectHouseholdName(partner, 'The Old Mill');
@@ -57,20 +56,20 @@ test('with the server’s storage full, edits stay on the phone until there is r
   stack,
 }) => {
   const error = owner.page.getByRole('alert');
-  const takeUp = (bytes) => stack.sql('UPDATE households SET record_bytes = record_bytes + $1', [bytes]);
-  await takeUp(2 ** 40);
+  const addStoredBytes = (bytes) => stack.sql('UPDATE households SET record_bytes = record_bytes + $1', [bytes]);
+  await addStoredBytes(2 ** 40);
   await renameHousehold(owner, 'The Old Mill by the River');
   await expect(error).toContainText('storage is full');
-  await button(owner, 'Try again').click();
+  await getButton(owner, 'Try again').click();
   await expect(owner.page.getByText('There is still no room on the server.')).toBeVisible();
 
-  await takeUp(-(2 ** 40));
-  await button(owner, 'Sync now').click();
+  await addStoredBytes(-(2 ** 40));
+  await getButton(owner, 'Sync now').click();
   await expect(error).toBeHidden();
   await expectHouseholdName(partner, 'The Old Mill by the River');
 });
 
-test('a phone that cannot save says so, and saves once it can', async ({ couple: { owner } }) => {
+test('a storage failure shows an error, and the write is retried', async ({ couple: { owner } }) => {
   const error = owner.page.getByRole('alert');
   await owner.setAirplaneMode(true);
   const freeSpace = await owner.page.evaluateHandle(() => {
@@ -84,7 +83,7 @@ test('a phone that cannot save says so, and saves once it can', async ({ couple:
   await expect(error).toContainText('This phone cannot save your changes.');
 
   await freeSpace.evaluate((free) => free());
-  await button(owner, 'Try again').click();
+  await getButton(owner, 'Try again').click();
   await expect(error).toBeHidden();
   await owner.restart();
   await expectHouseholdName(owner, 'The Old Mill');

@@ -54,9 +54,9 @@ test('a 25 MB file survives a kill in mid-upload and opens offline on the other 
   });
 
   await test.step('a list edit syncs during the upload', async () => {
-    const [mine, theirs] = await Promise.all([ListPage.open(owner), ListPage.open(partner)]);
-    await mine.addItem('Stamps');
-    await expect(theirs.getCheckbox('Stamps')).toBeVisible();
+    const [ownerList, partnerList] = await Promise.all([ListPage.open(owner), ListPage.open(partner)]);
+    await ownerList.addItem('Stamps');
+    await expect(partnerList.getCheckbox('Stamps')).toBeVisible();
   });
 
   await test.step('kill the app before the upload ends', async () => {

@@ -67,7 +67,7 @@ test('Acceptance 2: the partner taps the link and sees the items, and the invite
   }
 });
 
-test('a household made with no signal syncs later', async ({ phone, newPhone }) => {
+test('a household created offline syncs later', async ({ phone, newPhone }) => {
   await phone.setAirplaneMode(true);
   await createHousehold(phone);
   await addToShopping(phone, 'Milk');
@@ -83,7 +83,7 @@ test('a household made with no signal syncs later', async ({ phone, newPhone }) 
   await expect(ben.page.getByRole('checkbox', { name: 'Milk' })).toBeVisible();
 });
 
-test('a wrong server address can be mended, also after creating', async ({ newPhone, stack }) => {
+test('a wrong server address can be corrected before and after creating the household', async ({ newPhone, stack }) => {
   for (const isCreated of [false, true]) {
     const phone = await newPhone({ serverUrl: `${stack.serverUrl}/typo` });
     if (isCreated) await createHousehold(phone).then(() => openInvitePage(phone));
@@ -134,7 +134,11 @@ test('an invite is kept, and can be copied, pasted, scanned and withdrawn', asyn
   await expect(getButton(ben, 'Create a household')).toBeVisible();
 });
 
-test('own, damaged, unreachable and expired links each say so', async ({ phone: ada, newPhone, stack }) => {
+test('own, malformed, unreachable and expired links each show a specific error', async ({
+  phone: ada,
+  newPhone,
+  stack,
+}) => {
   await createHousehold(ada);
   const link = await createInvite(ada);
   await expectRefusal(ada, link, 'This is your own invite');
@@ -150,7 +154,7 @@ test('own, damaged, unreachable and expired links each say so', async ({ phone: 
   await expectRefusal(ben, link, 'This invite has expired');
 });
 
-test('a third member is turned away, also one who had the invite open', async ({ phone: ada, newPhone }) => {
+test('a third member is rejected, even with the invite already open', async ({ phone: ada, newPhone }) => {
   await createHousehold(ada);
   const link = await createInvite(ada);
   const [ben, cy] = await Promise.all([newPhone(), newPhone()]);
@@ -165,7 +169,7 @@ test('a third member is turned away, also one who had the invite open', async ({
   await expectRefusal(cy, link, 'This invite has been used');
 });
 
-test('accepting over a household with something in it asks first', async ({ phone: ada, newPhone, stack }) => {
+test('accepting over a non-empty household requires confirmation', async ({ phone: ada, newPhone, stack }) => {
   const ben = await newPhone();
   await createHousehold(ben, 'Bedsit', 'Ben');
   await addToShopping(ben, 'Noodles');
@@ -189,7 +193,7 @@ test('accepting over a household with something in it asks first', async ({ phon
   await expect.poll(() => stack.sql(COUNT_HOUSEHOLDS)).toEqual([{ count: count - 1 }]);
 });
 
-test('a join over an empty household asks nothing, and outlasts no signal and a kill', async ({ newPhone }) => {
+test('a join over an empty household needs no confirmation, and resumes after a kill offline', async ({ newPhone }) => {
   const [ada, ben] = await Promise.all([newPhone(), newPhone()]);
   await createHousehold(ada);
   await createHousehold(ben, 'Bedsit', 'Ben');
@@ -206,7 +210,7 @@ test('a join over an empty household asks nothing, and outlasts no signal and a 
   await expect(getHeading(ada, 'Ben has joined')).toBeVisible();
 });
 
-test('someone with a partner is told to part first', async ({ couple, phone }) => {
+test('a member who has a partner cannot accept an invite', async ({ couple, phone }) => {
   await createHousehold(phone);
   const link = await createInvite(phone);
   await expectRefusal(couple.owner, link, 'You already share a household');
@@ -226,7 +230,7 @@ test('stopping sharing wipes the partner, and the next invite warns', async ({ c
   await expect(owner.page.getByRole('dialog')).toContainText('including what you shared with Ben');
 });
 
-test('leaving needs a connection and hands over what was waiting', async ({ couple: { owner, partner } }) => {
+test('leaving needs a connection and pushes the queued edits', async ({ couple: { owner, partner } }) => {
   await partner.setAirplaneMode(true);
   await addToShopping(partner, 'Spare keys');
   await endMembership(partner, 'Leave');

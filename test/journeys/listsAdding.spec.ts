@@ -1,24 +1,24 @@
 import { expect, test } from '../support';
 import { ListPage, createShoppingSample } from '../support/lists';
 
-async function paste({ page, field }: ListPage, text: string) {
+async function pasteText({ page, field }: ListPage, text: string) {
   await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
   await field.press('ControlOrMeta+V');
 }
 
 test('from Today, Return adds each item with its quantity and keeps the keyboard', async ({ couple }) => {
-  const mine = new ListPage(couple.owner.page);
-  await mine.getButton('Add to list').click();
-  await expect(mine.field).toBeFocused();
-  await mine.page.keyboard.type('2 l milk\n1,5 kg potatoes\n\n7up\n');
-  await expect(mine.field).toBeFocused();
-  await mine.page.keyboard.type('eggs x6');
-  await mine.getButton('Add').dblclick();
-  await expect(mine.field).toBeFocused();
-  await expect(mine.field).toHaveValue('');
+  const ownerList = new ListPage(couple.owner.page);
+  await ownerList.getButton('Add to list').click();
+  await expect(ownerList.field).toBeFocused();
+  await ownerList.page.keyboard.type('2 l milk\n1,5 kg potatoes\n\n7up\n');
+  await expect(ownerList.field).toBeFocused();
+  await ownerList.page.keyboard.type('eggs x6');
+  await ownerList.getButton('Add').dblclick();
+  await expect(ownerList.field).toBeFocused();
+  await expect(ownerList.field).toHaveValue('');
 
-  const theirs = await ListPage.open(couple.partner);
-  await theirs.expectRows(
+  const partnerList = await ListPage.open(couple.partner);
+  await partnerList.expectRows(
     'Fruit and vegetables · 1',
     'potatoes, 1.5 kg',
     'Dairy and eggs · 2',
@@ -30,16 +30,16 @@ test('from Today, Return adds each item with its quantity and keeps the keyboard
 });
 
 test('pasted lines become items, which Undo takes back', async ({ couple }) => {
-  const [mine, theirs] = await Promise.all([ListPage.open(couple.partner), ListPage.open(couple.owner)]);
-  await mine.getButton('Add an item').click();
-  await expect(mine.field).toBeFocused();
-  await paste(mine, 'For Sunday:\r\n- ½ lemon\r\n\r\n2. Onions\r\n[x] 00 flour\r\n');
-  await mine.field.press('Enter');
-  await expect(mine.page.getByText('Added 3 items')).toBeVisible();
-  await theirs.expectRows('Fruit and vegetables · 2', 'lemon, 1/2', 'Onions', 'Ticked · 1', '00 flour');
+  const [partnerList, ownerList] = await Promise.all([ListPage.open(couple.partner), ListPage.open(couple.owner)]);
+  await partnerList.getButton('Add an item').click();
+  await expect(partnerList.field).toBeFocused();
+  await pasteText(partnerList, 'For Sunday:\r\n- ½ lemon\r\n\r\n2. Onions\r\n[x] 00 flour\r\n');
+  await partnerList.field.press('Enter');
+  await expect(partnerList.page.getByText('Added 3 items')).toBeVisible();
+  await ownerList.expectRows('Fruit and vegetables · 2', 'lemon, 1/2', 'Onions', 'Ticked · 1', '00 flour');
 
-  await mine.getButton('Undo').click();
-  await expect(theirs.page.getByText('Nothing to buy')).toBeVisible();
+  await partnerList.getButton('Undo').click();
+  await expect(ownerList.page.getByText('Nothing to buy')).toBeVisible();
 });
 
 test('too long a name or too many lines get a message and stay in the field', async ({ couple }) => {
@@ -60,42 +60,42 @@ test('too long a name or too many lines get a message and stay in the field', as
   await expect(list.page.getByRole('alert')).toBeHidden();
 });
 
-test('a name that is on the list reuses its item and says so', async ({ newCouple }) => {
+test('a name that is on the list reuses its item and shows a toast', async ({ newCouple }) => {
   const { owner, partner } = await newCouple({ samples: [createShoppingSample('[x] 1 l Milk')] });
-  const mine = await ListPage.open(partner);
+  const partnerList = await ListPage.open(partner);
   for (const [text, message] of [
     ['milk', 'Milk is back on the list'],
     ['MILK', 'Milk is already on the list'],
     ['milk 500ml', 'Milk is now 1.5 l'],
   ]) {
-    await mine.addItem(text);
-    await expect(mine.page.getByText(message)).toBeVisible();
+    await partnerList.addItem(text);
+    await expect(partnerList.page.getByText(message)).toBeVisible();
   }
-  await mine.addItem('coconut milk');
+  await partnerList.addItem('coconut milk');
 
-  const theirs = await ListPage.open(owner);
-  await theirs.expectRows('Dairy and eggs · 1', 'Milk, 1.5 l', 'Food cupboard · 1', 'coconut milk');
+  const ownerList = await ListPage.open(owner);
+  await ownerList.expectRows('Dairy and eggs · 1', 'Milk, 1.5 l', 'Food cupboard · 1', 'coconut milk');
 });
 
 test('a cleared item is suggested to the partner, and returns to its corrected aisle', async ({ newCouple }) => {
   const { owner, partner } = await newCouple({
     samples: [createShoppingSample('Oat milk', '[x] Mint', '[x] Tea', '[x] Jam', '[x] Ham')],
   });
-  const [mine, theirs] = await Promise.all([ListPage.open(owner), ListPage.open(partner)]);
-  await mine.getButton('Edit Oat milk').click();
-  await expect(mine.page.getByRole('radio', { name: 'Dairy and eggs' })).toBeChecked();
-  await mine.page.getByRole('radio', { name: 'Drinks' }).click();
-  await mine.getButton('Save').click();
-  await mine.getCheckbox('Oat milk').click();
-  await mine.selectMenuOption('Clear ticked');
+  const [ownerList, partnerList] = await Promise.all([ListPage.open(owner), ListPage.open(partner)]);
+  await ownerList.getButton('Edit Oat milk').click();
+  await expect(ownerList.page.getByRole('radio', { name: 'Dairy and eggs' })).toBeChecked();
+  await ownerList.page.getByRole('radio', { name: 'Drinks' }).click();
+  await ownerList.getButton('Save').click();
+  await ownerList.getCheckbox('Oat milk').click();
+  await ownerList.selectMenuOption('Clear ticked');
 
-  await theirs.getButton('Add an item').click();
-  await expect(theirs.suggestions).toHaveCount(4);
-  await theirs.field.fill('2 l mi');
-  await expect(theirs.suggestions).toHaveCount(2);
-  await theirs.getButton('Oat milk').click();
-  await expect(theirs.field).toBeFocused();
-  await mine.expectRows('Drinks · 1', 'Oat milk, 2 l');
+  await partnerList.getButton('Add an item').click();
+  await expect(partnerList.suggestions).toHaveCount(4);
+  await partnerList.field.fill('2 l mi');
+  await expect(partnerList.suggestions).toHaveCount(2);
+  await partnerList.getButton('Oat milk').click();
+  await expect(partnerList.field).toBeFocused();
+  await ownerList.expectRows('Drinks · 1', 'Oat milk, 2 l');
 });
 
 test('a list is shared as text, which another list takes in whole', async ({ newCouple }) => {
@@ -109,7 +109,7 @@ test('a list is shared as text, which another list takes in whole', async ({ new
   await list.getButton('New list').click();
   await list.page.getByRole('textbox', { name: 'Name' }).fill('Every week');
   await list.getButton('Create list').click();
-  await paste(list, text);
+  await pasteText(list, text);
   await list.getButton('Add').click();
   await list.expectRows('Onions, 3', 'Tea', 'Ticked · 1', 'Milk, 1 l');
 });

@@ -10,52 +10,52 @@ const directions = [
 for (const { actor, other, name } of directions) {
   test(`Acceptance 3: the ${other} sees the ${actor}'s tick within 10 s`, async ({ newCouple }) => {
     const couple = await newCouple({ samples: [createShoppingSample('Milk', 'Eggs')] });
-    const [mine, theirs] = await Promise.all([ListPage.open(couple[actor]), ListPage.open(couple[other])]);
+    const [localList, remoteList] = await Promise.all([ListPage.open(couple[actor]), ListPage.open(couple[other])]);
 
-    await mine.getCheckbox('Milk').click();
-    await expect(theirs.getCheckbox('Milk')).toBeChecked({ timeout: 10_000 });
-    await expect(theirs.page.getByRole('img', { name })).toBeVisible();
-    await expect(theirs.page.getByText('1 of 2 in the basket')).toBeVisible();
-    await expect(theirs.page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '50');
+    await localList.getCheckbox('Milk').click();
+    await expect(remoteList.getCheckbox('Milk')).toBeChecked({ timeout: 10_000 });
+    await expect(remoteList.page.getByRole('img', { name })).toBeVisible();
+    await expect(remoteList.page.getByText('1 of 2 in the basket')).toBeVisible();
+    await expect(remoteList.page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '50');
 
-    await theirs.getCheckbox('Milk').click();
-    await expect(mine.getCheckbox('Milk')).not.toBeChecked();
-    await expect(mine.page.getByRole('img', { name })).toBeHidden();
+    await remoteList.getCheckbox('Milk').click();
+    await expect(localList.getCheckbox('Milk')).not.toBeChecked();
+    await expect(localList.page.getByRole('img', { name })).toBeHidden();
   });
 
   test(`Acceptance 4: what the ${actor} adds offline reaches the ${other} after reconnecting`, async ({ couple }) => {
-    const [mine, theirs] = await Promise.all([ListPage.open(couple[actor]), ListPage.open(couple[other])]);
-    const banner = mine.page.getByRole('status', { name: 'Offline – changes will sync' });
+    const [localList, remoteList] = await Promise.all([ListPage.open(couple[actor]), ListPage.open(couple[other])]);
+    const banner = localList.page.getByRole('status', { name: 'Offline – changes will sync' });
 
     await couple[actor].setAirplaneMode(true);
-    await mine.addItem('Bread');
-    await expect(mine.getCheckbox('Bread')).toBeVisible();
+    await localList.addItem('Bread');
+    await expect(localList.getCheckbox('Bread')).toBeVisible();
     await expect(banner).toBeVisible();
-    await expect(theirs.getCheckbox('Bread')).toBeHidden();
+    await expect(remoteList.getCheckbox('Bread')).toBeHidden();
 
     await couple[actor].setAirplaneMode(false);
-    await expect(theirs.getCheckbox('Bread')).toBeVisible();
+    await expect(remoteList.getCheckbox('Bread')).toBeVisible();
     await expect(banner).toBeHidden();
   });
 
   test(`Bread that the ${actor} cleared offline stays gone after a kill and a later tick`, async ({ newCouple }) => {
     const couple = await newCouple({ samples: [createShoppingSample('Bread', 'Milk')] });
-    const [mine, theirs] = await Promise.all([ListPage.open(couple[actor]), ListPage.open(couple[other])]);
+    const [localList, remoteList] = await Promise.all([ListPage.open(couple[actor]), ListPage.open(couple[other])]);
 
     await couple[actor].setAirplaneMode(true);
-    await mine.getCheckbox('Bread').click();
-    await mine.getButton('Clear ticked').click();
-    await mine.expectRows('Dairy and eggs · 1', 'Milk');
-    await theirs.getCheckbox('Bread').click();
+    await localList.getCheckbox('Bread').click();
+    await localList.getButton('Clear ticked').click();
+    await localList.expectRows('Dairy and eggs · 1', 'Milk');
+    await remoteList.getCheckbox('Bread').click();
     await couple[actor].restart();
     await ListPage.open(couple[actor]);
-    await mine.expectRows('Dairy and eggs · 1', 'Milk');
-    await theirs.expectRows('Dairy and eggs · 1', 'Milk', 'Ticked · 1', 'Bread');
+    await localList.expectRows('Dairy and eggs · 1', 'Milk');
+    await remoteList.expectRows('Dairy and eggs · 1', 'Milk', 'Ticked · 1', 'Bread');
 
     await couple[actor].setAirplaneMode(false);
-    await theirs.expectRows('Dairy and eggs · 1', 'Milk');
-    await theirs.addItem('Eggs');
-    await mine.expectRows('Dairy and eggs · 2', 'Milk', 'Eggs');
+    await remoteList.expectRows('Dairy and eggs · 1', 'Milk');
+    await remoteList.addItem('Eggs');
+    await localList.expectRows('Dairy and eggs · 2', 'Milk', 'Eggs');
   });
 
   test(`three quick taps by the ${actor} tick the rows aimed at while the ${other} ticks too`, async ({
@@ -64,23 +64,25 @@ for (const { actor, other, name } of directions) {
     const couple = await newCouple({
       samples: [createShoppingSample('Apples', 'Pears', 'Plums', 'Figs', 'Limes', 'Leeks')],
     });
-    const [mine, theirs] = await Promise.all([ListPage.open(couple[actor]), ListPage.open(couple[other])]);
-    await mine.expectRows('Fruit and vegetables · 6', 'Apples', 'Pears', 'Plums', 'Figs', 'Limes', 'Leeks');
-    const targets = await Promise.all(['Pears', 'Plums', 'Figs'].map((text) => mine.getCheckbox(text).boundingBox()));
-    // The page's timers wait for the test, so that a slow machine makes no pause of its own.
-    await mine.page.clock.install();
-    await mine.page.clock.pauseAt(Date.now() + 60_000);
+    const [localList, remoteList] = await Promise.all([ListPage.open(couple[actor]), ListPage.open(couple[other])]);
+    await localList.expectRows('Fruit and vegetables · 6', 'Apples', 'Pears', 'Plums', 'Figs', 'Limes', 'Leeks');
+    const targets = await Promise.all(
+      ['Pears', 'Plums', 'Figs'].map((text) => localList.getCheckbox(text).boundingBox()),
+    );
+    // Pauses the page's timers, so that the reorder delay cannot expire between taps on a slow machine.
+    await localList.page.clock.install();
+    await localList.page.clock.pauseAt(Date.now() + 60_000);
 
-    await theirs.getCheckbox('Apples').click();
-    await expect(mine.getCheckbox('Apples')).toBeChecked();
+    await remoteList.getCheckbox('Apples').click();
+    await expect(localList.getCheckbox('Apples')).toBeChecked();
     for (const { x, y } of targets) {
-      await mine.page.clock.runFor(1000);
-      await mine.page.mouse.click(x + 8, y + 8);
+      await localList.page.clock.runFor(1000);
+      await localList.page.mouse.click(x + 8, y + 8);
     }
-    await expect(mine.page.getByText('4 of 6')).toBeVisible();
+    await expect(localList.page.getByText('4 of 6')).toBeVisible();
 
-    await mine.page.clock.resume();
-    for (const list of [mine, theirs])
+    await localList.page.clock.resume();
+    for (const list of [localList, remoteList])
       await list.expectRows(
         'Fruit and vegetables · 2',
         'Limes',
@@ -101,15 +103,15 @@ test('a cold start shows the saved list, editable, while the server never answer
 
   proxy.setStalled(true);
   await owner.restart();
-  const mine = await ListPage.open(owner);
-  await mine.getCheckbox('Milk').click();
-  await mine.addItem('Bread');
-  await mine.expectRows('Bakery · 1', 'Bread', 'Ticked · 1', 'Milk');
+  const localList = await ListPage.open(owner);
+  await localList.getCheckbox('Milk').click();
+  await localList.addItem('Bread');
+  await localList.expectRows('Bakery · 1', 'Bread', 'Ticked · 1', 'Milk');
   expect(proxy.getConnectionCount()).toBeGreaterThan(0);
-  const theirs = await ListPage.open(partner);
-  await theirs.expectRows('Dairy and eggs · 1', 'Milk');
+  const remoteList = await ListPage.open(partner);
+  await remoteList.expectRows('Dairy and eggs · 1', 'Milk');
 
   proxy.setStalled(false);
-  await theirs.expectRows('Bakery · 1', 'Bread', 'Ticked · 1', 'Milk');
+  await remoteList.expectRows('Bakery · 1', 'Bread', 'Ticked · 1', 'Milk');
   proxy.close();
 });

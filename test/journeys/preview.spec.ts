@@ -4,7 +4,7 @@ import { expect, test } from '../support';
 // An emulated colour scheme would override the one that each frame is given.
 test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false, colorScheme: null });
 
-function stationsOf(page: Page) {
+function getPhoneFrames(page: Page) {
   return ['Left phone', 'Right phone'].map((name) => {
     const controls = page.getByRole('region', { name });
     const app = controls.locator('iframe').contentFrame();
@@ -28,7 +28,7 @@ const loadSample = (page: Page) => page.getByRole('button', { name: 'Load a samp
 
 test('the sample household is live on both phones, through airplane mode and a restart', async ({ openPreview }) => {
   const page = await openPreview({});
-  const [left, right] = stationsOf(page);
+  const [left, right] = getPhoneFrames(page);
   await loadSample(page);
   await left.openShopping();
   await right.openShopping();
@@ -52,7 +52,7 @@ test('the sample household is live on both phones, through airplane mode and a r
 
 test('one click opens what the other phone shared, and the in-memory server can refuse it', async ({ openPreview }) => {
   const page = await openPreview({});
-  const [left, right] = stationsOf(page);
+  const [left, right] = getPhoneFrames(page);
   await page.getByLabel('Server').selectOption('In-memory server');
   await expect(page.getByLabel('Fault')).toBeVisible();
   await left.tap('Create a household');
@@ -75,7 +75,7 @@ test('each phone has its own clock and colour scheme, and opens alone in one tab
   openPreview,
 }) => {
   const page = await openPreview({});
-  const [left, right] = stationsOf(page);
+  const [left, right] = getPhoneFrames(page);
   await loadSample(page);
   await right.controls.getByRole('switch', { name: 'Dark mode' }).check();
   await expect(right.app.getByText('Today at home')).toHaveCSS('color', 'rgb(246, 237, 227)');

@@ -8,7 +8,7 @@ import { decodeLayers } from '../support/decodeLayers';
 const WORDS = ['Larkspur Lodge', 'Wilhelmina', 'Bartholomew', 'Pregnancy test', 'Gooseberries', 'Shopping', 'listItem'];
 const [HOUSEHOLD, OWNER, PARTNER, OWNERS_ITEM, PARTNERS_ITEM] = WORDS;
 
-/** Keys are looked for both as their text and as the bytes that it stands for. */
+/** Searches `bytes` for `WORDS`, and for each of `keys` in both its encoded and its decoded form. */
 function findLeaks(bytes: Buffer, keys: string[]) {
   const readings = Buffer.concat(decodeLayers(bytes));
   return [
@@ -31,25 +31,25 @@ test('the search finds a word or a key under layers of hex and base64', () => {
 });
 
 test("a dump of the database and the server's log hold no name, item, key or token", async ({ newPhone, stack }) => {
-  const dump = () => execFileSync('pg_dump', [stack.databaseUrl], { maxBuffer: Infinity });
+  const dumpDatabase = () => execFileSync('pg_dump', [stack.databaseUrl], { maxBuffer: Infinity });
   const [owner, partner] = await Promise.all([newPhone(), newPhone()]);
   await createHousehold(owner, HOUSEHOLD, OWNER);
   const link = await createInvite(owner);
-  const dumpWithInvite = dump();
+  const dumpWithInvite = dumpDatabase();
   expect((await partner.page.request.get(link)).ok()).toBe(true);
   await acceptInvite(partner, link, PARTNER);
 
   await owner.restart();
-  const [mine, theirs] = await Promise.all([ListPage.open(owner), ListPage.open(partner)]);
-  await mine.addItem(OWNERS_ITEM);
-  await theirs.addItem(PARTNERS_ITEM);
-  await theirs.getCheckbox(OWNERS_ITEM).click();
-  await expect(mine.getCheckbox(OWNERS_ITEM)).toBeChecked();
-  await expect(mine.getCheckbox(PARTNERS_ITEM)).toBeVisible();
+  const [ownerList, partnerList] = await Promise.all([ListPage.open(owner), ListPage.open(partner)]);
+  await ownerList.addItem(OWNERS_ITEM);
+  await partnerList.addItem(PARTNERS_ITEM);
+  await partnerList.getCheckbox(OWNERS_ITEM).click();
+  await expect(ownerList.getCheckbox(OWNERS_ITEM)).toBeChecked();
+  await expect(ownerList.getCheckbox(PARTNERS_ITEM)).toBeVisible();
 
   const [token, inviteSecret] = link.split('/').at(-1).split('#');
   const keys = [token, inviteSecret, ...(await readKeys(owner)), ...(await readKeys(partner))];
-  const dumpAfterUse = dump();
+  const dumpAfterUse = dumpDatabase();
   expect(dumpAfterUse.length).toBeGreaterThan(dumpWithInvite.length);
   expect(findLeaks(dumpWithInvite, keys)).toEqual([]);
   expect(findLeaks(dumpAfterUse, keys)).toEqual([]);

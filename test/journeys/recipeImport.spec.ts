@@ -73,12 +73,12 @@ test('closing a recipe that was read from text asks first', async ({ couple: { o
 
 test("the preview's panel shares its example page", async ({ openPreview }) => {
   const page = await openPreview({}, { viewport: { width: 1440, height: 900 } });
-  const station = page.getByRole('region', { name: 'Left phone' });
-  const app = station.locator('iframe').contentFrame();
+  const phoneRegion = page.getByRole('region', { name: 'Left phone' });
+  const app = phoneRegion.locator('iframe').contentFrame();
   await page.getByRole('button', { name: 'Load a sample household' }).click();
   await expect(app.getByRole('heading', { name: 'Today at home' })).toBeVisible();
-  await station.getByRole('heading', { name: 'Share into the app' }).click();
-  await station.getByRole('button', { name: 'Share with the app closed' }).click();
+  await phoneRegion.getByRole('heading', { name: 'Share into the app' }).click();
+  await phoneRegion.getByRole('button', { name: 'Share with the app closed' }).click();
 
   await expect(app.getByRole('textbox', { name: 'Title' })).toHaveValue(TITLE);
 });

@@ -10,7 +10,7 @@ import { confirmDialog, getButton, getHeading, getTextbox } from '../support/loc
 import { readDiskWithoutKeys, saveRecoveryCode, scanQrCode, submitRecoveryCode } from '../support/recovery';
 
 const expectToday = (phone) => expect(getHeading(phone, 'Today at home')).toBeVisible();
-const keepCode = (phone) => getButton(phone, 'No, keep my code').click();
+const declineCodeReplacement = (phone) => getButton(phone, 'No, keep my code').click();
 
 async function expectItems(phone, ...names) {
   const list = await ListPage.open(phone);
@@ -31,7 +31,7 @@ test('the QR code moves a member to a new phone with records and files', async (
   const phone = await newPhone();
   await getButton(phone, 'I already use Twofold').click();
   await scanQrCode(phone, partner.page.getByRole('img', { name: 'Recovery QR code' }));
-  await keepCode(phone);
+  await declineCodeReplacement(phone);
   await expectItems(phone, 'Milk');
   const expectedFileCount = await new DocumentsPage(partner).countStoredFiles();
   await expect.poll(() => new DocumentsPage(phone).countStoredFiles()).toBe(expectedFileCount);
@@ -46,7 +46,7 @@ test('the Today layout follows a member to a new phone', async ({ newCouple, pho
 
   await getButton(phone, 'I already use Twofold').click();
   await submitRecoveryCode(phone, await saveRecoveryCode(partner));
-  await keepCode(phone);
+  await declineCodeReplacement(phone);
   await expect(phone.page.getByRole('heading', { name: /^(Tasks|Budget)$/ })).toHaveText(['Budget']);
 });
 
@@ -72,7 +72,7 @@ test('the printed page recovers the household', async ({ phone, newPhone }) => {
   const replacement = await newPhone();
   await getButton(replacement, 'I already use Twofold').click();
   await scanQrCode(replacement, phone.page.getByTitle('Page to print'));
-  await keepCode(replacement);
+  await declineCodeReplacement(replacement);
   await expectToday(replacement);
 });
 
@@ -92,7 +92,7 @@ test('a typed code reports a typing error, then no connection, then succeeds', a
 
   await replacement.setAirplaneMode(false);
   await getButton(replacement, 'Recover my household').click();
-  await keepCode(replacement);
+  await declineCodeReplacement(replacement);
   await replacement.openModule('Settings');
   await expect(getButton(replacement, 'Recovery code Saved')).toBeVisible();
 });
@@ -103,7 +103,7 @@ test('a recovery link that launches the app prefills the form', async ({ phone, 
   const replacement = await newPhone();
   await replacement.restart(link);
   await getButton(replacement, 'Recover my household').click();
-  await keepCode(replacement);
+  await declineCodeReplacement(replacement);
   await expectToday(replacement);
 });
 
@@ -133,7 +133,7 @@ test('a replaced phone reconnects and sends its unsent edits', async ({ couple: 
   await addItemOffline(partner, 'Bread');
   await getButton(phone, 'I already use Twofold').click();
   await submitRecoveryCode(phone, code);
-  await keepCode(phone);
+  await declineCodeReplacement(phone);
   await expectToday(phone);
 
   await partner.setAirplaneMode(false);

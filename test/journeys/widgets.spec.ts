@@ -86,7 +86,7 @@ test.describe("the preview's panel", () => {
     const page = await openPreview({});
     const [left, right] = ['Left phone', 'Right phone'].map((name) => page.getByRole('region', { name }));
     await page.getByRole('button', { name: 'Load a sample household' }).click();
-    for (const station of [left, right]) await station.getByRole('heading', { name: 'Widgets' }).click();
+    for (const phoneRegion of [left, right]) await phoneRegion.getByRole('heading', { name: 'Widgets' }).click();
     await left
       .getByRole('button', { name: /^Shopping, \d/ })
       .getByRole('button', { name: 'Add an item' })

@@ -4,10 +4,11 @@ import { appFolder, run } from './expo';
 import { filesUnder, libraryManifests } from './prebuild';
 import { application, getAndroidName, info, manifest, project } from './project';
 
-const removed = (elements) => elements.filter((element) => element.$['tools:node'] === 'remove').map(getAndroidName);
+const listRemovedNames = (elements) =>
+  elements.filter((element) => element.$['tools:node'] === 'remove').map(getAndroidName);
 
 const asked = [manifest, ...(await libraryManifests())].flatMap((each) => each['uses-permission'] ?? []);
-const blocked = removed(manifest['uses-permission']);
+const blocked = listRemovedNames(manifest['uses-permission']);
 const androidPermissions = [...new Set(asked.map(getAndroidName))].filter((name) => !blocked.includes(name)).sort();
 const iosPrompts = Object.keys(info)
   .filter((key) => key.endsWith('UsageDescription'))
@@ -141,7 +142,7 @@ describe('Android', () => {
   });
 
   test("removes the services that upload ML Kit's metrics", () => {
-    expect(removed([...application.service, ...application.receiver])).toEqual([
+    expect(listRemovedNames([...application.service, ...application.receiver])).toEqual([
       'com.google.android.datatransport.runtime.backends.TransportBackendDiscovery',
       'com.google.android.datatransport.runtime.scheduling.jobscheduling.JobInfoSchedulerService',
       'com.google.android.datatransport.runtime.scheduling.jobscheduling.AlarmManagerSchedulerBroadcastReceiver',

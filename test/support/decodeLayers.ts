@@ -3,7 +3,7 @@ const ENCODINGS = [
   { encoding: 'base64', run: /[\w+/-]{8,}/g, alignments: [0, 1, 2, 3] },
 ] as const;
 
-/** The bytes as they are, and whatever in them reads as hex or base64, decoded down to `depth` layers. */
+/** Returns `bytes` and its hex and base64 substrings, decoded recursively up to `depth` layers. */
 export function decodeLayers(bytes: Buffer, depth = 3): Buffer[] {
   if (depth === 0) return [bytes];
   const text = bytes.toString('latin1');

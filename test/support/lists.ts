@@ -4,7 +4,7 @@ import type { Sample } from '@twofold/dev/sample/sample';
 import { shoppingListId } from '@twofold/mobile/src/screens/lists/exports';
 import type { Phone } from './phone';
 
-/** A household whose Shopping list holds these lines, as they would be typed. */
+/** A household whose Shopping list holds `lines`, parsed as user input. */
 export function createShoppingSample(...lines: string[]): Sample {
   return {
     ...listsSample,
@@ -50,7 +50,7 @@ export class ListPage {
     await this.page.getByRole('dialog').getByRole('button', { name: option }).click();
   }
 
-  /** Headings and rows from the top down. The list recycles its views, so the page's own order says nothing. */
+  /** Compares `lines` with the headings and rows by vertical position, since recycled views are not in DOM order. */
   async expectRows(...lines: string[]) {
     const rows = this.page.getByRole('heading', { level: 2 }).or(this.page.getByRole('button', { name: /^Edit / }));
     const read = () =>

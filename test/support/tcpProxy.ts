@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { type AddressInfo, connect, createServer, type Socket } from 'node:net';
 
-/** Stands in front of a test's server. While it is stalled, it accepts connections and never answers. */
+/** Starts a TCP proxy for `serverUrl`. While it is stalled, it accepts connections and never responds. */
 export async function startTcpProxy(serverUrl: string) {
   const { hostname, port } = new URL(serverUrl);
   const clients = new Set<Socket>();

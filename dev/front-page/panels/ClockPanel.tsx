@@ -19,23 +19,27 @@ export function ClockPanel({ device }: PanelProps): ReactElement {
   const now = useWallClock(device);
   const shown = typed ?? `${now.date}T${now.time}`;
 
-  // A person has to leave the app to change the clock, and the app reads it again when they come back.
-  function adjust(change: () => void): void {
-    const before = device.get(presence);
+  // On a device, the clock is changed while the app is in the background, and is read again in the foreground.
+  function runInBackground(updateClock: () => void): void {
+    const previousPresence = device.get(presence);
     device.set(presence, 'background');
-    change();
-    device.set(presence, before);
+    updateClock();
+    device.set(presence, previousPresence);
     setTyped(null);
   }
 
   function setClock(): void {
     const [date = '', time = ''] = shown.split('T');
-    adjust(() => setOffset(instantOf({ date, time }, zone) - Date.now()));
+    runInBackground(() => setOffset(instantOf({ date, time }, zone) - Date.now()));
   }
 
   return (
     <Form className="stack" onSubmit={setClock}>
-      <select aria-label="Time zone" value={zone} onChange={(event) => adjust(() => setZone(event.target.value))}>
+      <select
+        aria-label="Time zone"
+        value={zone}
+        onChange={(event) => runInBackground(() => setZone(event.target.value))}
+      >
         {ZONE_OPTIONS}
       </select>
       <input
@@ -48,7 +52,7 @@ export function ClockPanel({ device }: PanelProps): ReactElement {
       />
       <div className="row">
         <Button label="Set clock" />
-        <Button label="Real time" isDisabled={offset === 0} onPress={() => adjust(() => setOffset(0))} />
+        <Button label="Real time" isDisabled={offset === 0} onPress={() => runInBackground(() => setOffset(0))} />
       </div>
     </Form>
   );

@@ -3,7 +3,7 @@ import { Pressable, StyleSheet, View } from 'react-native';
 import { themedStyles, type IconName, type Tone } from '../theme';
 import { RowSetting } from './Card';
 import { Icon } from './Icon';
-import { useUnlessSwiped } from './swipeGuard';
+import { useSwipeGuardedPress } from './swipeGuard';
 import { Text } from './Text';
 
 interface RowProps {
@@ -40,7 +40,7 @@ export function Row({
   const setting = use(RowSetting);
   const [isPressed, setIsPressed] = useState(false);
   const press = {
-    onPress: useUnlessSwiped(onPress),
+    onPress: useSwipeGuardedPress(onPress),
     onPressIn: () => setIsPressed(true),
     onPressOut: () => setIsPressed(false),
   };

@@ -1,7 +1,7 @@
 import type { ReactElement } from 'react';
 import { Pressable, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { opacities } from '../theme/measures';
-import { useUnlessSwiped } from './swipeGuard';
+import { useSwipeGuardedPress } from './swipeGuard';
 
 interface TouchableProps extends Omit<PressableProps, 'style'> {
   style?: StyleProp<ViewStyle>;
@@ -9,7 +9,7 @@ interface TouchableProps extends Omit<PressableProps, 'style'> {
 
 /** The base of whatever can be tapped: a button by default, dimmed while pressed or disabled. */
 export function Touchable({ style, onPress, ...rest }: TouchableProps): ReactElement {
-  const press = useUnlessSwiped(onPress);
+  const press = useSwipeGuardedPress(onPress);
   return (
     <Pressable
       role="button"

@@ -17,7 +17,7 @@ const EXPANDED_SHARE = 0.94;
 const DISMISS_DISTANCE = 100;
 /** How far ahead a flick is taken to carry. */
 const FLICK_SECONDS = 0.1;
-/** Time enough for a closed sheet to be gone. */
+/** An upper bound on the time from `onClose` until the sheet unmounts. */
 const UNMOUNT_MS = 150;
 const MOTION = { duration: 220, easing: Easing.out(Easing.cubic) };
 

@@ -41,18 +41,18 @@ async function openForm({ onSubmit = jest.fn(), onDelete = jest.fn() } = {}) {
   return { onSubmit, isOpen: () => navigation.getCurrentRoute().name === 'Form' };
 }
 
-const nameField = () => screen.getByLabelText('Name');
-const type = (text) => act(async () => fireEvent.changeText(nameField(), text));
-const press = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+const getNameField = () => screen.getByLabelText('Name');
+const typeName = (text) => act(async () => fireEvent.changeText(getNameField(), text));
+const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
 
 test('a double tap and Return together save once, and the form closes without asking', async () => {
   const { onSubmit, isOpen } = await openForm();
-  await type('  Basil ');
+  await typeName('  Basil ');
   const save = screen.getByRole('button', { name: 'Save' });
   await act(async () => {
     fireEvent.press(save);
     fireEvent.press(save);
-    fireEvent(nameField(), 'submitEditing');
+    fireEvent(getNameField(), 'submitEditing');
   });
 
   expect(onSubmit.mock.calls.map(([output]) => output)).toEqual([{ name: 'Basil' }]);
@@ -61,71 +61,71 @@ test('a double tap and Return together save once, and the form closes without as
 
 test("the schema's message shows until the field is put right", async () => {
   const { onSubmit } = await openForm();
-  await press('Save');
+  await pressButton('Save');
   expect(screen.getByText('Enter a name.')).toBeOnTheScreen();
   expect(onSubmit).not.toHaveBeenCalled();
 
-  await type('Basil');
+  await typeName('Basil');
   expect(screen.queryByText('Enter a name.')).toBeNull();
 });
 
 test.each([
   ['throws', () => Promise.reject(new Error('That name is taken.'))],
   ['marks a field', (_output, form) => form.setError('name', { message: 'That name is taken.' })],
-])('a save that %s is shown, keeps what was typed and can be tried again', async (_how, refuse) => {
-  const { isOpen } = await openForm({ onSubmit: jest.fn().mockImplementationOnce(refuse) });
-  await type('Basil');
-  await press('Save');
+])('a save that %s is shown, keeps what was typed and can be tried again', async (_failure, failSubmit) => {
+  const { isOpen } = await openForm({ onSubmit: jest.fn().mockImplementationOnce(failSubmit) });
+  await typeName('Basil');
+  await pressButton('Save');
   expect(screen.getByText('That name is taken.')).toBeOnTheScreen();
-  expect(nameField()).toHaveDisplayValue('Basil');
+  expect(getNameField()).toHaveDisplayValue('Basil');
 
-  await press('Save');
+  await pressButton('Save');
   expect(isOpen()).toBe(false);
 });
 
 test('an untouched form closes at once', async () => {
   const { isOpen } = await openForm();
-  await press('Close');
+  await pressButton('Close');
   expect(isOpen()).toBe(false);
 });
 
 test('typed text is discarded only after a question', async () => {
   const { onSubmit, isOpen } = await openForm();
-  await type('Basil');
-  await press('Close');
-  await press('Keep editing');
-  expect(nameField()).toHaveDisplayValue('Basil');
+  await typeName('Basil');
+  await pressButton('Close');
+  await pressButton('Keep editing');
+  expect(getNameField()).toHaveDisplayValue('Basil');
 
-  await press('Close');
-  await press('Discard');
+  await pressButton('Close');
+  await pressButton('Discard');
   expect(isOpen()).toBe(false);
   expect(onSubmit).not.toHaveBeenCalled();
 });
 
 test('a question needs no view controller on iOS', async () => {
   await openForm();
-  await type('Basil');
-  await press('Close');
+  await typeName('Basil');
+  await pressButton('Close');
   expect(screen.UNSAFE_queryAllByType(FullWindowOverlay)).toHaveLength(Platform.OS === 'ios' ? 1 : 0);
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
 });
 
 test('a deletion that is called off leaves the form open and still guarded', async () => {
   await openForm({ onDelete: jest.fn().mockResolvedValue(false) });
-  await type('Basil');
-  await press('Delete');
-  await press('Close');
+  await typeName('Basil');
+  await pressButton('Delete');
+  await pressButton('Close');
   expect(screen.getByText('Discard your changes?')).toBeOnTheScreen();
 });
 
 test('Undo outlives the form that offered it', async () => {
   const onUndo = jest.fn();
   const { isOpen } = await openForm({ onDelete: (toast) => toast('Basil deleted', { onUndo }) });
-  await type('Basil');
-  await press('Delete');
+  await typeName('Basil');
+  await pressButton('Delete');
   expect(isOpen()).toBe(false);
 
-  await press('Undo');
+  await pressButton('Undo');
   expect(onUndo).toHaveBeenCalledTimes(1);
   expect(screen.queryByText('Basil deleted')).toBeNull();
 });

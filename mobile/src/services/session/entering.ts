@@ -113,7 +113,7 @@ export async function sendPendingJoin(
     if (!problem) return 'offline';
     await keyring.update(() => ({ joining: null }));
     await dropFirstRecords(storage);
-    // It was unused when it was read, so someone else has just taken the second place.
+    // The invite was unused when it was fetched, so `invite_used` means that another member has just joined.
     return isRejected(error, 'invite_used') ? 'full' : problem;
   }
 }

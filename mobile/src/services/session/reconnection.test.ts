@@ -205,7 +205,7 @@ describe('data without keys', () => {
     expect(owner.home.records.all(memberKind)).toHaveLength(2);
   });
 
-  it('registers afresh under a new household key, and the other phone merges into it', async () => {
+  it('registers again under a new household key, and the other phone merges into it', async () => {
     await addUnsentNote(owner, 'Bread');
     await partner.session.registerAfresh(MEMORY_SERVER_URL);
     await owner.join(await partner.invite());
@@ -223,7 +223,7 @@ describe('data without keys', () => {
   });
 });
 
-describe('registering afresh', () => {
+describe('re-registration', () => {
   it('moves both phones to another server', async () => {
     const servers = { [MEMORY_SERVER_URL]: server, [OTHER_SERVER_URL]: new MemoryServer() };
     server.faults.set({ error: 'unreachable' });

@@ -36,7 +36,7 @@ export function isRestorable({ content }: Edit): boolean {
 }
 
 /** A user-facing reason why this phone cannot restore, or null if it has no household or an empty, unshared one. */
-export function findRestoreObstacle(state: SessionState): string | null {
+export function findRestoreError(state: SessionState): string | null {
   if (state.stage === 'onboarding') return null;
   if (state.stage !== 'open') return 'This phone already has a household.';
   if (hasPartner(state.home)) {
@@ -55,8 +55,8 @@ export async function beginRestore(
   request: RestoreRequest,
 ): Promise<void> {
   await residence?.refreshRoster();
-  const obstacle = findRestoreObstacle(state);
-  if (obstacle) throw new Error(obstacle);
+  const errorMessage = findRestoreError(state);
+  if (errorMessage) throw new Error(errorMessage);
   if (!request.serverUrl) throw new Error('Enter the address of your Twofold server.');
   await keyring.update((keys) => ({
     membership: null,

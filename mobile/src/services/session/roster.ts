@@ -34,7 +34,7 @@ export function recordRosterChange(records: Records, previous: Roster, next: Ros
   records.put(departuresKind, derivedId(records, departuresKind.name, records.memberId), { memberIds });
 }
 
-/** Copies this member's role from `roster` to the records. It changes when a partner registers the household afresh. */
+/** Copies this member's role from `roster` to the records. It changes when a partner re-registers the household. */
 export function updateOwnRole(records: Records, roster: Roster): void {
   const role = isOwner(roster, records.memberId) ? 'owner' : 'partner';
   records.batch(() => {

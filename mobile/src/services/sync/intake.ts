@@ -53,8 +53,8 @@ export class Intake {
     this.replica.merge(edits);
     await this.replica.save();
 
-    const mendedKeys = edits.filter(({ id }) => this.unopenedRevsById.delete(id)).map(({ id }) => KEY_PREFIX + id);
-    if (mendedKeys.length > 0) await this.storage.remove(mendedKeys);
+    const repairedKeys = edits.filter(({ id }) => this.unopenedRevsById.delete(id)).map(({ id }) => KEY_PREFIX + id);
+    if (repairedKeys.length > 0) await this.storage.remove(repairedKeys);
     return envelopes.filter((_, position) => !opened[position]);
   }
 }

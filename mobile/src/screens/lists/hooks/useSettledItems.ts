@@ -9,13 +9,13 @@ const PAUSE_MS = 1500;
  * or a change of `resetKey`, so that the next tap hits its intended row.
  */
 export function useSettledItems(items: readonly ListItem[], resetKey: unknown): readonly ListItem[] {
-  const [placed, setPlaced] = useState({ items, resetKey });
-  const isReset = resetKey !== placed.resetKey;
-  const settled = useMemo(() => (isReset ? items : holdTicks(placed.items, items)), [isReset, placed.items, items]);
-  if (isReset || settled !== placed.items) setPlaced({ items: settled, resetKey });
+  const [layout, setLayout] = useState({ items, resetKey });
+  const isReset = resetKey !== layout.resetKey;
+  const settled = useMemo(() => (isReset ? items : holdTicks(layout.items, items)), [isReset, layout.items, items]);
+  if (isReset || settled !== layout.items) setLayout({ items: settled, resetKey });
 
   useEffect(() => {
-    const timer = setTimeout(() => setPlaced({ items, resetKey }), PAUSE_MS);
+    const timer = setTimeout(() => setLayout({ items, resetKey }), PAUSE_MS);
     return () => clearTimeout(timer);
   }, [items, resetKey]);
 

@@ -7,7 +7,7 @@ export function RevealButton({ label, code }: { label: string; code: RevealedCod
   return (
     <>
       {code.error && <Notice variant="error" message={code.error.message} />}
-      <Button icon="key" label={label} busy={code.isRevealing} onPress={code.reveal} />
+      <Button icon="key" label={label} busy={code.isRevealing} onPress={code.revealCode} />
     </>
   );
 }

@@ -10,11 +10,11 @@ import { MINUTE_MS } from '../../../utils/dates';
 const REVEAL_TIMEOUT_MS = 5 * MINUTE_MS;
 
 export interface RevealedCode {
-  /** Null until `reveal` succeeds, and again after `REVEAL_TIMEOUT_MS` or when the screen loses focus. */
+  /** Null until `revealCode` succeeds, and again after `REVEAL_TIMEOUT_MS` or when the screen loses focus. */
   credentials: RecoveryCredentials | null;
   hasCode: boolean;
   /** Authenticates the user, then creates a code if there is none. */
-  reveal: () => void;
+  revealCode: () => void;
   isRevealing: boolean;
   error: Error | null;
 }
@@ -46,7 +46,7 @@ export function useRevealedCode(): RevealedCode {
   return {
     credentials: isRevealed ? credentials : null,
     hasCode: credentials !== null,
-    reveal: () => mutate(),
+    revealCode: () => mutate(),
     isRevealing: isPending,
     error,
   };

@@ -26,23 +26,23 @@ export function PartingButton(): ReactElement {
     partner: () => session.leave((unsent) => confirm(getDataLossQuestion(unsent))),
     ownerAlone: () => session.erase(),
   };
-  // The state that was asked about is passed in: if the partner leaves meanwhile, Stop sharing must not erase.
-  const parting = useMutation({ mutationFn: (asked: MembershipState) => exitActions[asked]() });
+  // Not the current `state`: if the partner leaves while the dialog is open, Stop sharing must not erase.
+  const exitMutation = useMutation({ mutationFn: (confirmedState: MembershipState) => exitActions[confirmedState]() });
 
   async function confirmExit(): Promise<void> {
     const exportFirst = { label: 'Export first', onPress: () => open({ name: 'Export' }) };
     // An owner who stops sharing keeps all data.
     const alternative = state === 'ownerSharing' ? undefined : exportFirst;
-    if (await confirm({ ...question, alternative })) parting.mutate(state);
+    if (await confirm({ ...question, alternative })) exitMutation.mutate(state);
   }
 
   return (
     <>
-      {parting.error && <Notice variant="error" message={failureMessage(parting.error)} />}
+      {exitMutation.error && <Notice variant="error" message={failureMessage(exitMutation.error)} />}
       <Button
         variant="danger"
         label={question.confirmLabel}
-        busy={parting.isPending}
+        busy={exitMutation.isPending}
         onPress={() => void confirmExit()}
       />
     </>

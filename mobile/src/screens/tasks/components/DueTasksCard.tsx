@@ -21,7 +21,7 @@ export function DueTasksCard(): ReactElement | null {
   const now = useWallClock();
   const { open } = useNavigate();
   const hasTasks = useHasRecords(taskKind);
-  const { value: groups, freeze } = useFrozenValue(useTaskGroups(null, now));
+  const { value: groups, freezeValue } = useFrozenValue(useTaskGroups(null, now));
   if (!hasTasks) return null;
 
   const tasks = selectCardTasks(groups);
@@ -38,7 +38,7 @@ export function DueTasksCard(): ReactElement | null {
       divided
     >
       {tasks.map(({ id }) => (
-        <DueTaskRow key={id} taskId={id} now={now} onToggle={freeze} />
+        <DueTaskRow key={id} taskId={id} now={now} onToggle={freezeValue} />
       ))}
       {omittedCount > 0 && (
         <Row title={`${omittedCount} more`} tone="muted" onPress={() => open(ALL_TASKS_DESTINATION)} />

@@ -17,11 +17,17 @@ interface TaskListProps {
 
 export function TaskList({ memberId, now, highlightId, empty }: TaskListProps): ReactElement {
   const { sections: latestSections, showMoreDone } = useTaskSections(memberId, now, highlightId);
-  const { value: sections, freeze } = useFrozenValue(latestSections);
+  const { value: sections, freezeValue } = useFrozenValue(latestSections);
   if (sections.every(({ items }) => items.length === 0)) return empty;
 
   return (
-    <TaskSections sections={sections} now={now} highlightId={highlightId} onToggle={freeze} onShowMore={showMoreDone} />
+    <TaskSections
+      sections={sections}
+      now={now}
+      highlightId={highlightId}
+      onToggle={freezeValue}
+      onShowMore={showMoreDone}
+    />
   );
 }
 

@@ -5,7 +5,7 @@ const FREEZE_MS = 1200;
 interface FrozenValue<Value> {
   value: Value;
   /** Keeps returning the current value for `FREEZE_MS`. A further call restarts the timeout. */
-  freeze: () => void;
+  freezeValue: () => void;
 }
 
 /** Keeps rows in position after a tick, so that the next tap does not land on a row that has just moved there. */
@@ -18,7 +18,7 @@ export function useFrozenValue<Value>(latest: Value): FrozenValue<Value> {
     rendered.current = value;
   });
 
-  const freeze = useCallback(() => setSnapshot({ value: rendered.current }), []);
+  const freezeValue = useCallback(() => setSnapshot({ value: rendered.current }), []);
 
   useEffect(() => {
     if (!snapshot) return;
@@ -26,5 +26,5 @@ export function useFrozenValue<Value>(latest: Value): FrozenValue<Value> {
     return () => clearTimeout(timeout);
   }, [snapshot]);
 
-  return { value, freeze };
+  return { value, freezeValue };
 }

@@ -7,7 +7,7 @@ import { Notice } from '../../../components/Notice';
 import { usePorts } from '../../../context/PortsContext';
 import { useSessionState } from '../../../context/SessionContext';
 import { useFormats } from '../../../hooks/useFormats';
-import { findRestoreObstacle } from '../../../services/session/restoration';
+import { findRestoreError } from '../../../services/session/restoration';
 import { wallClockAt } from '../../../utils/zones';
 import type { RestorePlan } from '../importing/plan';
 import { PlanNotes } from './PlanNotes';
@@ -34,8 +34,8 @@ export function RestoreReview({
   const { exportedAt, exportedBy } = plan.archive.manifest;
   const { clock } = usePorts();
   const formats = useFormats();
-  const sessionObstacle = findRestoreObstacle(useSessionState());
-  const obstacle = plan.isAlreadyImported ? ALREADY_IMPORTED : sessionObstacle;
+  const sessionError = findRestoreError(useSessionState());
+  const errorMessage = plan.isAlreadyImported ? ALREADY_IMPORTED : sessionError;
   // No default, because a wrong choice would give one person the other's debts and tasks.
   const [memberId, setMemberId] = useState(members.length === 1 ? members[0]?.id : undefined);
   const [isChoiceMissing, setIsChoiceMissing] = useState(false);
@@ -57,14 +57,14 @@ export function RestoreReview({
         <>
           {isChoiceMissing && !memberId && <Notice variant="error" message="Choose which of you has this phone." />}
           {restoring.error && <Notice variant="error" message={failureMessage(restoring.error)} />}
-          {!obstacle && <Button label="Restore" busy={restoring.isPending} onPress={handleRestore} />}
-          <Button variant={obstacle ? 'primary' : 'plain'} label="Choose another file" onPress={onChooseFile} />
+          {!errorMessage && <Button label="Restore" busy={restoring.isPending} onPress={handleRestore} />}
+          <Button variant={errorMessage ? 'primary' : 'plain'} label="Choose another file" onPress={onChooseFile} />
         </>
       }
     >
       <SummaryCard icon="home" title={householdName} detail={`Exported on ${exportDate} by ${exporterName}`} />
-      {obstacle ? (
-        <Notice message={obstacle} />
+      {errorMessage ? (
+        <Notice message={errorMessage} />
       ) : (
         <MemberChoice
           label="Which one are you?"
