@@ -12,8 +12,8 @@ export interface Couple {
   owner: Records;
   partner: Records;
   clock: ManualClock;
-  /** Hands each phone the other's edits, as a sync would. */
-  meet: () => void;
+  /** Merges each replica's unsent edits into the other. */
+  syncPhones: () => void;
   getAreaContext: (phone: Records) => AreaContext;
 }
 
@@ -25,7 +25,7 @@ export async function openCouple(kinds: readonly Kind[]): Promise<Couple> {
   const owner = new Records(first, cryptography.randomId(), { clock, cryptography });
   const partner = new Records(second, cryptography.randomId(), { clock, cryptography });
 
-  function meet(): void {
+  function syncPhones(): void {
     const edits = [...first.unsent(), ...second.unsent()];
     first.merge(edits);
     second.merge(edits);
@@ -35,7 +35,7 @@ export async function openCouple(kinds: readonly Kind[]): Promise<Couple> {
   owner.create(householdKind, { name: 'Home', ownerMemberId: owner.memberId, currency: 'EUR', idNamespace });
   owner.put(memberKind, owner.memberId, { displayName: 'Ada', color: '#2F6F73', role: 'owner' });
   partner.put(memberKind, partner.memberId, { displayName: 'Ben', color: '#7A4E9E', role: 'partner' });
-  meet();
+  syncPhones();
 
   const roster: Roster = {
     members: [
@@ -49,7 +49,7 @@ export async function openCouple(kinds: readonly Kind[]): Promise<Couple> {
     owner,
     partner,
     clock,
-    meet,
+    syncPhones,
     getAreaContext: (phone) => createAreaContext(phone, roster, { clock, region }),
   };
 }

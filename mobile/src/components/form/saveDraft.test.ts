@@ -25,17 +25,17 @@ const draft = { title: 'Coast', note: 'By train', stops: ['Hull'], from: 1, to: 
 async function openTrip() {
   const couple = await openCouple([tripKind]);
   const id = saveDraft(couple.owner, tripKind, undefined, draft);
-  couple.meet();
+  couple.syncPhones();
   return { ...couple, id, opened: couple.owner.get(tripKind, id) };
 }
 
 test('what the partner changed while the form was open stays', async () => {
-  const { owner, partner, meet, id, opened } = await openTrip();
+  const { owner, partner, syncPhones, id, opened } = await openTrip();
   partner.update(tripKind, id, { note: 'By car', stops: ['York'] });
-  meet();
+  syncPhones();
 
   expect(saveDraft(owner, tripKind, opened, { ...draft, title: 'Seaside' })).toBe(id);
-  meet();
+  syncPhones();
   expect(partner.all(tripKind)).toMatchObject([{ title: 'Seaside', note: 'By car', stops: ['York'] }]);
 });
 
@@ -46,22 +46,22 @@ test('a field that the form leaves out keeps its value, and an emptied one is cl
 });
 
 test('a record that the partner deleted comes back only if something was changed', async () => {
-  const { owner, partner, meet, id, opened } = await openTrip();
+  const { owner, partner, syncPhones, id, opened } = await openTrip();
   partner.remove(tripKind, id);
-  meet();
+  syncPhones();
 
   saveDraft(owner, tripKind, opened, draft);
   expect(owner.all(tripKind)).toEqual([]);
 
   const copyId = saveDraft(owner, tripKind, opened, { ...draft, title: 'Seaside' });
-  meet();
+  syncPhones();
   expect(partner.all(tripKind)).toMatchObject([{ ...draft, id: copyId, title: 'Seaside' }]);
 });
 
 test("a change that clashes with the partner's is refused in the schema's words", async () => {
-  const { owner, partner, meet, id, opened } = await openTrip();
+  const { owner, partner, syncPhones, id, opened } = await openTrip();
   partner.update(tripKind, id, { to: 3 });
-  meet();
+  syncPhones();
 
   const save = async () => saveDraft(owner, tripKind, opened, { ...draft, from: 5 });
   expect(await save().catch(failureMessage)).toBe('It must end after it starts.');

@@ -25,17 +25,17 @@ const areas = Object.entries({ lists, calendar, tasks, specialDays, plants }).ma
   ...alerts,
 }));
 
-let owner, partner, clock, sync, getAreaContext;
+let owner, partner, clock, syncPhones, getAreaContext;
 
 beforeEach(async () => {
   const kinds = [...listsKinds, ...calendarKinds, ...plantsKinds, taskKind, specialDayKind];
-  ({ owner, partner, clock, meet: sync, getAreaContext } = await openCouple(kinds));
+  ({ owner, partner, clock, syncPhones, getAreaContext } = await openCouple(kinds));
   clock.set(NOW);
   seedShoppingList(partner);
 });
 
 function getContext() {
-  sync();
+  syncPhones();
   return { ...getAreaContext(owner), zone: 'UTC' };
 }
 

@@ -4,17 +4,17 @@ import { householdOf } from '../../services/household/household';
 import { setModuleVisible, updateHousehold } from './edits';
 
 it('hides a module for both, and leaves other hidden modules alone', async () => {
-  const { owner, partner, meet } = await openCouple([]);
+  const { owner, partner, syncPhones } = await openCouple([]);
   setModuleVisible(partner, 'fromANewerApp', false);
-  meet();
+  syncPhones();
 
   setModuleVisible(owner, 'lists', false);
   setModuleVisible(owner, 'lists', false);
-  meet();
+  syncPhones();
   expect(householdOf(partner).hiddenModules).toEqual(['fromANewerApp', 'lists']);
 
   setModuleVisible(partner, 'lists', true);
-  meet();
+  syncPhones();
   expect(householdOf(owner).hiddenModules).toEqual(['fromANewerApp']);
 });
 

@@ -19,7 +19,7 @@ const byRoom = defineIndex(noteKind, (note) => [note.room]);
 async function withNote() {
   const couple = await openCouple([noteKind]);
   const id = couple.owner.create(noteKind, { title: ' Keys ', body: ' ' });
-  couple.meet();
+  couple.syncPhones();
   return { ...couple, id };
 }
 
@@ -55,19 +55,19 @@ describe('editing records', () => {
   });
 
   it('lets an edit win over the version it was made on, although the clock went back', async () => {
-    const { owner, partner, clock, meet, id } = await withNote();
+    const { owner, partner, clock, syncPhones, id } = await withNote();
     clock.set('2001-01-01T00:00:00Z');
     partner.update(noteKind, id, { title: 'Spare keys' });
-    meet();
+    syncPhones();
     expect(owner.get(noteKind, id).title).toBe('Spare keys');
   });
 
   it('keeps a tombstone for good', async () => {
-    const { owner, partner, clock, meet, id } = await withNote();
+    const { owner, partner, clock, syncPhones, id } = await withNote();
     owner.remove(noteKind, id);
     clock.advance(60_000);
     partner.update(noteKind, id, { title: 'Later' });
-    meet();
+    syncPhones();
     partner.put(noteKind, id, { title: 'Again' });
     partner.seed(noteKind, id, { title: 'Default' });
     expect(partner.update(noteKind, id, { title: 'Once more' })).toBe(false);
@@ -75,22 +75,22 @@ describe('editing records', () => {
   });
 
   it('undoes a removal with a copy that keeps its place in time', async () => {
-    const { owner, partner, clock, meet, id } = await withNote();
+    const { owner, partner, clock, syncPhones, id } = await withNote();
     const note = owner.get(noteKind, id);
     owner.remove(noteKind, id);
     clock.advance(2000);
     const copyId = owner.restore(noteKind, note);
-    meet();
+    syncPhones();
     expect(copyId).not.toBe(id);
     expect(partner.all(noteKind)).toMatchObject([{ id: copyId, title: 'Keys', createdAt: note.createdAt }]);
   });
 
   it('lets a real edit win over the same default made later', async () => {
-    const { owner, partner, clock, meet } = await openCouple([noteKind]);
+    const { owner, partner, clock, syncPhones } = await openCouple([noteKind]);
     owner.put(noteKind, derivedId(owner, 'welcome'), { title: 'Renamed' });
     clock.advance(60_000);
     partner.seed(noteKind, derivedId(partner, 'welcome'), { title: 'Default' });
-    meet();
+    syncPhones();
     expect(partner.all(noteKind)).toMatchObject([{ title: 'Renamed' }]);
   });
 });
@@ -107,11 +107,11 @@ describe('reading records', () => {
   });
 
   it('announces a batch once, and an acknowledgement not at all', async () => {
-    const { owner, meet } = await withNote();
+    const { owner, syncPhones } = await withNote();
     const listener = vi.fn();
     owner.subscribe(noteKind, listener);
     owner.batch(() => ['One', 'Two'].forEach((title) => owner.create(noteKind, { title })));
-    meet();
+    syncPhones();
     expect(listener).toHaveBeenCalledOnce();
   });
 });

@@ -7,26 +7,26 @@ import { defineKind } from './kind';
 const noteKind = defineKind({ name: 'note', version: 1, schema: z.object({ title: z.string() }) });
 
 describe('reseed', () => {
-  let owner, partner, meet, id;
+  let owner, partner, syncPhones, id;
 
   beforeEach(async () => {
-    ({ owner, partner, meet } = await openCouple([noteKind]));
+    ({ owner, partner, syncPhones } = await openCouple([noteKind]));
     id = derivedId(owner, 'note');
     owner.reseed(noteKind, id, { title: 'First' });
-    meet();
+    syncPhones();
   });
 
   it('overwrites a seeded record on both devices', () => {
     owner.reseed(noteKind, id, { title: 'Second' });
     owner.reseed(noteKind, id, { title: 'Third' });
-    meet();
+    syncPhones();
     expect(partner.get(noteKind, id).title).toBe('Third');
   });
 
   it('loses to a concurrent edit', () => {
     partner.update(noteKind, id, { title: 'Edited' });
     owner.reseed(noteKind, id, { title: 'Second' });
-    meet();
+    syncPhones();
     expect(owner.get(noteKind, id).title).toBe('Edited');
   });
 

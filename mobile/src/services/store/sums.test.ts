@@ -8,12 +8,12 @@ const addendKind = defineKind({ name: 'addend', version: 1, schema: z.object({ k
 const getAddend = vi.fn(({ key, value }) => ({ key, value }));
 const sumIndex = defineSumIndex(addendKind, getAddend);
 
-let owner, partner, meet, recordId, initialSums;
+let owner, partner, syncPhones, recordId, initialSums;
 
 const readSums = () => Object.fromEntries(owner.getSums(sumIndex));
 
 beforeEach(async () => {
-  ({ owner, partner, meet } = await openCouple([addendKind]));
+  ({ owner, partner, syncPhones } = await openCouple([addendKind]));
   recordId = owner.create(addendKind, { key: 'a', value: 1 });
   owner.create(addendKind, { key: 'a', value: 2 });
   initialSums = owner.getSums(sumIndex);
@@ -35,7 +35,7 @@ test('subtracts a deleted record', () => {
 
 test('adds a record merged from the other phone', () => {
   partner.create(addendKind, { key: 'a', value: 4 });
-  meet();
+  syncPhones();
   expect(readSums()).toEqual({ a: 7 });
 });
 

@@ -13,7 +13,7 @@ import {
 } from './categories';
 import { saveExpense } from './expenses';
 
-let owner, partner, meet;
+let owner, partner, syncPhones;
 
 const getCategoryId = (key) => getDefaultCategoryId(owner, key);
 
@@ -23,9 +23,9 @@ function addExpense(merchant, categoryKey) {
 }
 
 beforeEach(async () => {
-  ({ owner, partner, meet } = await openCouple(budgetKinds));
+  ({ owner, partner, syncPhones } = await openCouple(budgetKinds));
   [owner, partner].forEach(seedCategories);
-  meet();
+  syncPhones();
 });
 
 describe('the default categories', () => {
@@ -73,7 +73,7 @@ describe('suggestCategory', () => {
 
   it.each(['Corner Grocer', 'CORNERGROCER.'])('prefers a correction to the keywords for "%s"', (merchant) => {
     addExpense('Corner Grocer', 'gifts');
-    meet();
+    syncPhones();
     expect(suggestCategory(partner, merchant).name).toBe('Gifts');
   });
 

@@ -9,7 +9,7 @@ import { getDefaultCategoryId } from './categories';
 import { endSplitsWithFormerPartners } from './formerPartners';
 import { deleteRecurringEntry, saveFixedCost, saveIncome } from './recurringEntries';
 
-let owner, partner, clock, meet, rentId;
+let owner, partner, clock, syncPhones, rentId;
 
 const readRent = (records, month) =>
   resolveTerms(records.get(fixedCostKind, rentId), records.all(termsChangeKind), month);
@@ -23,7 +23,7 @@ function editRent(records, changes, fromMonth, displayedMonth = fromMonth) {
 }
 
 beforeEach(async () => {
-  ({ owner, partner, clock, meet } = await openCouple(budgetKinds));
+  ({ owner, partner, clock, syncPhones } = await openCouple(budgetKinds));
   const categoryId = getDefaultCategoryId(owner, 'housing');
   rentId = owner.create(fixedCostKind, {
     name: 'Rent',
@@ -32,7 +32,7 @@ beforeEach(async () => {
     categoryId,
     startMonth: '2027-02',
   });
-  meet();
+  syncPhones();
 });
 
 describe('a fixed cost', () => {
@@ -89,14 +89,14 @@ describe('a fixed cost', () => {
   it('counts once when both phones raise it offline from the same month', () => {
     editRent(owner, { amountMinor: 110000 }, '2027-06');
     editRent(partner, { amountMinor: 115000 }, '2027-06');
-    meet();
+    syncPhones();
     expect(readFixedAmounts('06')).toEqual([115000]);
   });
 
   it('applies offline changes from different months in sequence', () => {
     editRent(owner, { amountMinor: 120000 }, '2027-09');
     editRent(partner, { amountMinor: 110000 }, '2027-06');
-    meet();
+    syncPhones();
     expect(readFixedAmounts('05', '06', '09')).toEqual([100000, 110000, 120000]);
   });
 

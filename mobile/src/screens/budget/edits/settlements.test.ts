@@ -16,7 +16,7 @@ import { confirmSeparatePayment, recordSettlement } from './settlements';
 
 const date = '2027-03-10';
 
-let owner, partner, clock, meet;
+let owner, partner, clock, syncPhones;
 
 function addExpense(records, amountMinor, fields = {}) {
   const split = createSplit(owner.memberId, partner.memberId, 50);
@@ -49,14 +49,14 @@ function settleBalance(records, amountMinor = readBalance(records).amountMinor) 
 const createPartnerDebt = (amountMinor) => ({ debtorId: partner.memberId, creditorId: owner.memberId, amountMinor });
 
 beforeEach(async () => {
-  ({ owner, partner, clock, meet } = await openCouple(budgetKinds));
+  ({ owner, partner, clock, syncPhones } = await openCouple(budgetKinds));
 });
 
 describe('the balance', () => {
   it('is 30 when one pays 100 and the other 40', () => {
     addExpense(owner, 10000);
     addExpense(partner, 4000);
-    meet();
+    syncPhones();
     expect(readBalance(partner)).toEqual(createPartnerDebt(3000));
   });
 
@@ -93,7 +93,7 @@ describe('the balance', () => {
 describe('a settlement', () => {
   beforeEach(() => {
     addExpense(owner, 1001);
-    meet();
+    syncPhones();
   });
 
   it('leaves exactly 0 after an expense of 10.01', () => {
@@ -122,7 +122,7 @@ describe('a settlement', () => {
   it('merges into one record when both phones record it offline', () => {
     settleBalance(owner);
     settleBalance(partner);
-    meet();
+    syncPhones();
     expect(owner.all(settlementKind)).toHaveLength(1);
   });
 
@@ -130,7 +130,7 @@ describe('a settlement', () => {
     beforeEach(() => {
       settleBalance(owner, 300);
       settleBalance(partner, 100);
-      meet();
+      syncPhones();
     });
 
     it('counts only the first on both phones', () => {

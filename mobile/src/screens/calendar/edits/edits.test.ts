@@ -16,7 +16,7 @@ import { getFormValues } from '../rules/eventForm';
 import { loadOccurrence } from '../rules/queries';
 import { updateEvent } from './saveEvent';
 
-let owner, partner, clock, meet;
+let owner, partner, clock, syncPhones;
 
 const listDays = (records = owner) => listSortedOccurrences(records).map(({ span }) => Number(span.firstDate.slice(8)));
 const listTitles = (records = owner) =>
@@ -28,9 +28,9 @@ const evening = { startTime: '18:00', endTime: '19:00' };
 
 // Yoga on Tuesdays: 2, 9, 16, 23 and 30 March.
 beforeEach(async () => {
-  ({ owner, partner, clock, meet } = await openCouple(calendarKinds));
+  ({ owner, partner, clock, syncPhones } = await openCouple(calendarKinds));
   addEvent(owner, '2027-03-02', { pattern: createPattern('weekly') });
-  meet();
+  syncPhones();
 });
 
 describe('editing', () => {
@@ -155,14 +155,14 @@ describe('concurrent offline edits', () => {
     editOccurrence(owner, `2027-${ownerDay}`, { title: 'Gym' }, ownerScope);
     clock.advance(1000);
     editOccurrence(partner, `2027-${partnerDay}`, { title: 'Swim' }, partnerScope);
-    meet();
+    syncPhones();
     expect([listTitles(owner), listTitles(partner)]).toEqual([expected, expected]);
   });
 
   it('keeps an edited occurrence when the partner moves the series', () => {
     editOccurrence(owner, '2027-03-16', { title: 'Gym' }, 'this');
     editOccurrence(partner, '2027-03-02', moveTo('2027-03-03'), 'all');
-    meet();
+    syncPhones();
     expect(listSummaries(partner)).toContain('03-16 09:00 Gym');
   });
 
@@ -170,7 +170,7 @@ describe('concurrent offline edits', () => {
     const opened = getOccurrence(owner, '2027-03-16');
     const initial = getFormValues(opened, BERLIN);
     deleteOccurrence(partner, '2027-03-16', scope);
-    meet();
+    syncPhones();
     updateEvent(owner, opened, createEventEdit(initial, { ...initial, title: 'Gym' }), 'this');
     expect(getOccurrence(owner, '2027-03-16').title).toBe('Gym');
   });

@@ -11,9 +11,9 @@ import { planCalendarImport, saveImportedEvents } from '../edits/importEvents';
 import { calendarKinds, eventKind } from '../kinds';
 import { MAX_CALENDAR_FILE_BYTES, parseCalendarFile } from './parseCalendarFile';
 
-let owner, partner, meet;
+let owner, partner, syncPhones;
 
-beforeEach(async () => ({ owner, partner, meet } = await openCouple(calendarKinds)));
+beforeEach(async () => ({ owner, partner, syncPhones } = await openCouple(calendarKinds)));
 
 // In these fixtures, "|" separates content lines.
 const createEvent = (lines, uid = 'a') => `BEGIN:VEVENT|UID:${uid}|${lines}|SUMMARY:Yoga|END:VEVENT`;
@@ -185,7 +185,7 @@ describe('importing twice', () => {
     importFile(text);
     editOccurrence(owner, '2027-03-02', { title: 'Gym' }, 'all');
     importFile(text, partner);
-    meet();
+    syncPhones();
     expect(listSummaries(partner)).toEqual(['03-02 09:00 Gym', '03-09 09:00 Gym', '03-16 09:00 Gym']);
   });
 });

@@ -20,10 +20,10 @@ import { loadOccurrence } from './queries';
 import { getEventReminders } from './reminders';
 import { createPatternRule, getRepeatPattern } from './repeatPattern';
 
-let owner, partner, meet, getAreaContext;
+let owner, partner, syncPhones, getAreaContext;
 
 // The clock is at 10:00 on 10 March 2027 in Berlin.
-beforeEach(async () => ({ owner, partner, meet, getAreaContext } = await openCouple(calendarKinds)));
+beforeEach(async () => ({ owner, partner, syncPhones, getAreaContext } = await openCouple(calendarKinds)));
 
 const TWO_YEARS = { from: '2027-01-01', toExclusive: '2029-01-01' };
 const listSpans = (zone = BERLIN) => listSortedOccurrences(owner, TWO_YEARS, zone).map(({ span }) => span);
@@ -134,7 +134,7 @@ describe('getEventReminders', () => {
 
   it('reminds only the participant', () => {
     addEvent(owner, '2027-03-11', { participant: partner.memberId, reminderMinutes: 10 });
-    meet();
+    syncPhones();
     expect([listTriggers(owner), listTriggers(partner)]).toEqual([[], ['2027-03-11T07:50']]);
   });
 

@@ -11,10 +11,10 @@ import { clearHistory } from './history';
 import { clearTicked, removeItem, restoreItems, saveItem, setTicked, undoItemRemoval } from './items';
 import { deleteList, readItems, readOpenShopping, seedShoppingList, shoppingListId } from './lists';
 
-let owner, partner, clock, meet, shopping;
+let owner, partner, clock, syncPhones, shopping;
 
 beforeEach(async () => {
-  ({ owner, partner, clock, meet } = await openCouple(listsKinds));
+  ({ owner, partner, clock, syncPhones } = await openCouple(listsKinds));
   [owner, partner].forEach(seedShoppingList);
   shopping = shoppingListId(owner);
 });
@@ -47,7 +47,7 @@ describe('lists', () => {
   test('both phones seed one Shopping list, which keeps a new name and cannot be deleted', () => {
     owner.update(listKind, shopping, { name: 'Groceries' });
     deleteList(partner, shopping);
-    meet();
+    syncPhones();
     expect(partner.all(listKind)).toMatchObject([{ name: 'Groceries', isDefault: true }]);
   });
 
@@ -59,10 +59,10 @@ describe('lists', () => {
   test('a deleted list takes its items along, and one added meanwhile shows under Shopping', () => {
     const hardware = createList(owner, 'Hardware');
     add(owner, 'Nails', hardware);
-    meet();
+    syncPhones();
     deleteList(owner, hardware);
     add(partner, 'Glue', hardware);
-    meet();
+    syncPhones();
     expect([shown(owner), shown(partner)]).toEqual([['Glue'], ['Glue']]);
   });
 });
@@ -106,9 +106,9 @@ describe('adding', () => {
 describe('items', () => {
   test('a tick says who made it, until it is taken back', () => {
     const id = addOne(owner, 'Milk');
-    meet();
+    syncPhones();
     setTicked(partner, id, true);
-    meet();
+    syncPhones();
     expect(owner.get(listItemKind, id).checkedBy).toBe(partner.memberId);
     setTicked(owner, id, false);
     expect(owner.get(listItemKind, id)).toMatchObject({ checked: false, checkedBy: null });
@@ -117,10 +117,10 @@ describe('items', () => {
   test('cleared items come back in their places, on both phones', () => {
     add(owner, '[x] Tea\nJam\n[x] 2 Lemons');
     const cleared = clearTicked(owner, shopping);
-    meet();
+    syncPhones();
     expect(shown(partner)).toEqual(['Jam']);
     restoreItems(owner, cleared);
-    meet();
+    syncPhones();
     expect(shown(partner)).toEqual(['✓ Tea', 'Jam', '✓ 2 Lemons']);
   });
 
@@ -134,9 +134,9 @@ describe('items', () => {
 
   test('saving a form keeps the tick that the partner made while it was open', () => {
     const [{ after: opened }] = add(owner, 'Milk');
-    meet();
+    syncPhones();
     setTicked(partner, opened.id, true);
-    meet();
+    syncPhones();
     saveItem(owner, opened, { text: 'Oat milk', quantity: '1 l', listId: shopping, aisle: null });
     expect(shown(owner)).toEqual(['✓ 1 l Oat milk']);
   });
@@ -144,7 +144,7 @@ describe('items', () => {
   test('an aisle correction outlasts a later use of the name on the other phone', () => {
     editItem(owner, addOne(owner, 'Eggs'), { aisle: 'baking' });
     buy(partner, 'eggs');
-    meet();
+    syncPhones();
     expect(aisleFinder(partner.all(aisleChoiceKind))({ text: 'egg' })).toBe('baking');
   });
 });
@@ -152,7 +152,7 @@ describe('items', () => {
 describe('suggestions', () => {
   test('offer the four most used matches, on both phones, after clearing', () => {
     for (const input of ['Mango', 'Mint', 'Oat milk', 'Müsli', 'Melon\nHam', 'Oat milk']) buy(owner, input);
-    meet();
+    syncPhones();
     expect(suggested(partner, 'M')).toEqual(['Oat milk', 'Melon', 'Müsli', 'Mint']);
     expect(suggested(partner, 'mus')).toEqual(['Müsli']);
     expect(suggested(partner, 'oat m')).toEqual(['Oat milk']);
@@ -189,7 +189,7 @@ describe('suggestions', () => {
     buy(owner, 'Ring', gifts);
     buy(owner, 'Rice');
     deleteList(owner, gifts);
-    meet();
+    syncPhones();
     expect(
       partner
         .all(pastItemKind)

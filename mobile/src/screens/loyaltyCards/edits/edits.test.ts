@@ -13,7 +13,7 @@ let owner, partner, syncPhones, cardImport;
 
 beforeEach(async () => {
   const couple = await openCouple(loyaltyCardsKinds);
-  ({ owner, partner, meet: syncPhones } = couple);
+  ({ owner, partner, syncPhones } = couple);
   cardImport = parseCatimaExport(strToU8(CSV), couple.getAreaContext(owner));
 });
 

@@ -10,10 +10,10 @@ const NEXT_WEEK_START = '2027-03-15';
 const TUESDAY = { date: '2027-03-09', slot: 'dinner' };
 const SUNDAY = { date: '2027-03-14', slot: 'lunch' };
 
-let owner, partner, clock, meet, soup;
+let owner, partner, clock, syncPhones, soup;
 
 beforeEach(async () => {
-  ({ owner, partner, clock, meet } = await openCouple(mealsKinds));
+  ({ owner, partner, clock, syncPhones } = await openCouple(mealsKinds));
   const draft = { title: 'Soup', ingredients: [], steps: [], servings: 4, sourceUrl: null, imageRef: null };
   soup = owner.get(recipeKind, owner.create(recipeKind, draft));
 });
@@ -27,7 +27,7 @@ describe('planning', () => {
     planRecipe(owner, TUESDAY, soup);
     clock.advance(1000);
     planText(partner, TUESDAY, 'Pizza');
-    meet();
+    syncPhones();
 
     expect([readTitles(owner), readTitles(partner)]).toEqual([['Pizza'], ['Pizza']]);
   });
@@ -86,18 +86,18 @@ describe('deleteRecipe', () => {
     planRecipe(owner, TUESDAY, soup);
     owner.update(recipeKind, soup.id, { title: 'Leek soup' });
     deleteRecipe(owner, soup.id);
-    meet();
+    syncPhones();
 
     expect([readTitles(owner), readTitles(partner)]).toEqual([['Leek soup'], ['Leek soup']]);
   });
 
   it('does not overwrite a slot that the partner changed offline', () => {
     planRecipe(owner, TUESDAY, soup);
-    meet();
+    syncPhones();
     planText(partner, TUESDAY, 'Pizza');
     clock.advance(1000);
     deleteRecipe(owner, soup.id);
-    meet();
+    syncPhones();
 
     expect(readTitles(owner)).toEqual(['Pizza']);
   });

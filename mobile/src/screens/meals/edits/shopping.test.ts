@@ -13,16 +13,16 @@ const FRIDAY = { date: '2027-03-12', slot: 'dinner' };
 const ONE_BATCH = ['2 onions', 'salt to taste', '400 g flour'];
 const TWO_BATCHES = ['4 onions', 'salt to taste', '800 g flour'];
 
-let owner, partner, meet, pie, tuesdaySlotId;
+let owner, partner, syncPhones, pie, tuesdaySlotId;
 
 beforeEach(async () => {
-  ({ owner, partner, meet } = await openCouple([...mealsKinds, ...listsSample.kinds]));
+  ({ owner, partner, syncPhones } = await openCouple([...mealsKinds, ...listsSample.kinds]));
   listsSample.seed(owner);
   const draft = { title: 'Pie', ingredients: ONE_BATCH, steps: [], servings: 4, sourceUrl: null, imageRef: null };
   pie = owner.get(recipeKind, owner.create(recipeKind, draft));
   planRecipe(owner, TUESDAY, pie);
   tuesdaySlotId = owner.where(mealsByWeek, WEEK.weekStart)[0].id;
-  meet();
+  syncPhones();
 });
 
 const readLines = (records, scope = WEEK) => buildReviewLines(readIngredientSources(records, scope, WEEK.weekStart));
@@ -77,7 +77,7 @@ describe('addLinesToShopping', () => {
   it('creates each item once when both phones add offline', () => {
     addPendingLines(owner);
     addPendingLines(partner);
-    meet();
+    syncPhones();
 
     expect(readList(owner)).toEqual(ONE_BATCH);
   });
@@ -105,7 +105,7 @@ describe('a review of the week after one meal was added', () => {
   });
 
   it("has no pending line on the partner's phone", () => {
-    meet();
+    syncPhones();
 
     expect(readPendingLines(partner)).toEqual([]);
   });

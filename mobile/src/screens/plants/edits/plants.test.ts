@@ -7,12 +7,12 @@ import { addWatering, deletePlant, MAX_LOG_LENGTH, removeWatering } from './plan
 
 const TODAY = '2027-03-10';
 
-let owner, partner, meet, plantId;
+let owner, partner, syncPhones, plantId;
 
 beforeEach(async () => {
-  ({ owner, partner, meet } = await openCouple(plantsKinds));
+  ({ owner, partner, syncPhones } = await openCouple(plantsKinds));
   plantId = owner.create(plantKind, { name: 'Fern', intervalDays: 4 });
-  meet();
+  syncPhones();
 });
 
 const readStatus = (records) => listPlantStatuses(records.all(plantKind), records.all(wateringLogKind), TODAY)[0];
@@ -21,7 +21,7 @@ const waterPlant = (records, today = TODAY) => addWatering(records, plantId, tod
 test('a watering and a concurrent edit are both kept', () => {
   waterPlant(owner);
   partner.update(plantKind, plantId, { name: 'Boston fern' });
-  meet();
+  syncPhones();
 
   expect(readStatus(partner)).toMatchObject({ plant: { name: 'Boston fern' }, level: 1 });
 });
@@ -46,7 +46,7 @@ test("removeWatering keeps the partner's concurrent watering", () => {
   waterPlant(partner);
   waterPlant(owner);
   removeWatering(owner, plantId, TODAY);
-  meet();
+  syncPhones();
 
   expect(readStatus(owner).waterings).toEqual([{ date: TODAY, memberId: partner.memberId }]);
 });
@@ -70,7 +70,7 @@ test('a watering discards future dates that were logged with a wrong clock', () 
 test("deletePlant removes both members' logs", () => {
   waterPlant(owner);
   waterPlant(partner);
-  meet();
+  syncPhones();
 
   deletePlant(owner, plantId);
 

@@ -5,18 +5,18 @@ import { deleteSpecialDay, readSoonestPinned, restoreSpecialDay, setPinned } fro
 
 const TODAY = '2027-03-10';
 
-let owner, partner, meet, specialDayId;
+let owner, partner, syncPhones, specialDayId;
 
 beforeEach(async () => {
-  ({ owner, partner, meet } = await openCouple(specialDaysKinds));
+  ({ owner, partner, syncPhones } = await openCouple(specialDaysKinds));
   specialDayId = owner.create(specialDayKind, { title: 'Trip', date: '2027-06-01', type: 'countdown', yearly: false });
-  meet();
+  syncPhones();
 });
 
 test('a pin and a concurrent edit are both kept', () => {
   owner.update(specialDayKind, specialDayId, { title: 'Lisbon' });
   setPinned(partner, specialDayId, true);
-  meet();
+  syncPhones();
 
   expect(readSoonestPinned(owner, TODAY).specialDay.title).toBe('Lisbon');
 });

@@ -6,10 +6,10 @@ import { listDoneTasks, listOpenTasks } from '../rules/queries';
 import { completeTask, reopenTask } from './completion';
 import { deleteTask, restoreTasks } from './deletion';
 
-let owner, partner, clock, sync, getAreaContext;
+let owner, partner, clock, syncPhones, getAreaContext;
 
 async function resetHousehold() {
-  ({ owner, partner, clock, meet: sync, getAreaContext } = await openCouple([taskKind]));
+  ({ owner, partner, clock, syncPhones, getAreaContext } = await openCouple([taskKind]));
   clock.set('2027-09-13T08:00:00Z');
 }
 
@@ -18,7 +18,7 @@ beforeEach(resetHousehold);
 function createTask(fields = {}) {
   const defaults = { title: 'Bins', assignee: owner.memberId, dueDate: '2027-09-13', repeat: 'weekly' };
   const id = owner.create(taskKind, { ...defaults, ...fields });
-  sync();
+  syncPhones();
   return id;
 }
 
@@ -80,7 +80,7 @@ describe('concurrent completion', () => {
     untickTask(owner, id);
     tickTask(owner, id);
     tickTask(partner, id);
-    sync();
+    syncPhones();
     expect([owner, partner].map(countTasks)).toEqual([ONE_OF_EACH, ONE_OF_EACH]);
   });
 
@@ -89,7 +89,7 @@ describe('concurrent completion', () => {
     tickTask(owner, id);
     untickTask(owner, id);
     tickTask(partner, id);
-    sync();
+    syncPhones();
     expect([owner, partner].map(countTasks)).toEqual([ONE_OF_EACH, ONE_OF_EACH]);
   });
 
@@ -97,7 +97,7 @@ describe('concurrent completion', () => {
     const id = createTask();
     tickTask(partner, tickTask(partner, id).id);
     tickTask(owner, id);
-    sync();
+    syncPhones();
     expect(countTasks(owner)).toEqual({ done: 2, open: 1 });
   });
 
@@ -110,7 +110,7 @@ describe('concurrent completion', () => {
     clock.advance(1000);
     partner.update(taskKind, id, { title: 'Glass' });
     if (laterAction === 'tick') tickTask(owner, id);
-    sync();
+    syncPhones();
     expect([owner, partner].map(countTasks)).toEqual([expected, expected]);
   });
 
@@ -127,9 +127,9 @@ describe('concurrent completion', () => {
         const [latestDone] = getDoneTasks(records);
         if (action === 'tick') tickTask(records, getOpenTasks(records)[0].id);
         if (action === 'untick' && latestDone) untickTask(records, latestDone.id);
-        if (action === 'sync') sync();
+        if (action === 'sync') syncPhones();
       }
-      sync();
+      syncPhones();
       expect(getOpenTasks(owner)).not.toEqual([]);
     });
     await fc.assert(property, { seed: 3, numRuns: 60 });
@@ -195,7 +195,7 @@ describe('deletion', () => {
     const id = createTask();
     deleteTask(owner, id);
     tickTask(partner, id);
-    sync();
+    syncPhones();
     expect(countTasks(partner)).toEqual({ done: 0, open: 0 });
   });
 

@@ -6,10 +6,10 @@ import { completeTask, reopenTask } from '../edits/completion';
 import { taskKind } from '../kinds';
 import { getTaskReminders } from './reminders';
 
-let owner, partner, clock, sync, getAreaContext;
+let owner, partner, clock, syncPhones, getAreaContext;
 
 beforeEach(async () => {
-  ({ owner, partner, clock, meet: sync, getAreaContext } = await openCouple([taskKind]));
+  ({ owner, partner, clock, syncPhones, getAreaContext } = await openCouple([taskKind]));
 });
 
 function createTask(fields) {
@@ -18,7 +18,7 @@ function createTask(fields) {
 }
 
 function getPlan(records) {
-  sync();
+  syncPhones();
   return planReminders([{ getReminders: getTaskReminders }], getAreaContext(records));
 }
 
@@ -86,7 +86,7 @@ describe('a repeating task that stays open', () => {
 
 it('keeps the soonest 60 of 100 reminders, without the one that the partner completed', () => {
   const ids = listDates('2027-04-01', 100).map((dueDate) => createTask({ dueDate }));
-  sync();
+  syncPhones();
   completeTask(getAreaContext(partner), ids[0]);
   expect(getPlan(owner).map(({ key }) => key)).toEqual(ids.slice(1, 61).map((id) => `task/${id}`));
 });
