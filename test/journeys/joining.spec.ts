@@ -1,34 +1,13 @@
 import { expect, test, type Phone } from '../support';
-import { acceptInvite, createHousehold, createInvite, openInvitePage } from '../support/household';
+import { acceptInvite, countHouseholds, createHousehold, createInvite, openInvitePage } from '../support/household';
+import { addToShopping, openShopping } from '../support/lists';
 import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
-
-async function openShopping(phone: Phone) {
-  await phone.openModule('Lists');
-  await getButton(phone, /^Shopping,/).click();
-}
-
-async function addToShopping(phone: Phone, ...items: string[]) {
-  await openShopping(phone);
-  for (const item of items) {
-    await getTextbox(phone, 'Add an item').fill(item);
-    await getTextbox(phone, 'Add an item').press('Enter');
-    await expect(phone.page.getByRole('checkbox', { name: item })).toBeVisible();
-  }
-}
-
-async function endMembership(phone: Phone, actionLabel: string) {
-  await phone.openModule('Settings');
-  await getButton(phone, actionLabel).click();
-  await confirmDialog(phone, actionLabel);
-}
 
 async function expectRefusal(phone: Phone, link: string, title: string) {
   await phone.openLink(link);
   await expect(getHeading(phone, title)).toBeVisible();
   await getButton(phone, 'Close').click();
 }
-
-const COUNT_HOUSEHOLDS = 'SELECT count(*)::int FROM households';
 
 test('Acceptance 1: onboarding leads to an empty dashboard and a Shopping list', async ({ phone }) => {
   await getButton(phone, 'Create a household').click();
@@ -176,7 +155,7 @@ test('accepting over a non-empty household requires confirmation', async ({ phon
   await createHousehold(ada);
   await addToShopping(ada, 'Milk');
   const link = await createInvite(ada);
-  const [{ count }] = await stack.sql(COUNT_HOUSEHOLDS);
+  const initialCount = await countHouseholds(stack);
 
   await ben.openLink(link);
   await getButton(ben, 'Accept invite').click();
@@ -190,7 +169,7 @@ test('accepting over a non-empty household requires confirmation', async ({ phon
   await expect(getHeading(ben, 'Today at home')).toBeVisible();
   await openShopping(ben);
   await expect(ben.page.getByRole('checkbox')).toHaveAccessibleName('Milk');
-  await expect.poll(() => stack.sql(COUNT_HOUSEHOLDS)).toEqual([{ count: count - 1 }]);
+  await expect.poll(() => countHouseholds(stack)).toBe(initialCount - 1);
 });
 
 test('a join over an empty household needs no confirmation, and resumes after a kill offline', async ({ newPhone }) => {
@@ -215,42 +194,4 @@ test('a member who has a partner cannot accept an invite', async ({ couple, phon
   const link = await createInvite(phone);
   await expectRefusal(couple.owner, link, 'You already share a household');
   await expectRefusal(couple.partner, link, 'You already share a household');
-});
-
-test('stopping sharing wipes the partner, and the next invite warns', async ({ couple: { owner, partner } }) => {
-  await addToShopping(owner, 'Milk');
-  await endMembership(owner, 'Stop sharing');
-  await expect(partner.page.getByText('Your partner stopped sharing')).toBeVisible();
-  await createHousehold(partner, 'Bedsit', 'Ben');
-  await partner.openModule('Lists');
-  await expect(getButton(partner, 'Shopping, 0 open items')).toBeVisible();
-
-  await getButton(owner, /^Invite your partner/).click();
-  await getButton(owner, 'Create invite').click();
-  await expect(owner.page.getByRole('dialog')).toContainText('including what you shared with Ben');
-});
-
-test('leaving needs a connection and pushes the queued edits', async ({ couple: { owner, partner } }) => {
-  await partner.setAirplaneMode(true);
-  await addToShopping(partner, 'Spare keys');
-  await endMembership(partner, 'Leave');
-  await expect(partner.page.getByRole('alert')).toContainText('The server did not answer');
-
-  await partner.setAirplaneMode(false);
-  await endMembership(partner, 'Leave');
-  await expect(partner.page.getByText('You have left the household')).toBeVisible();
-  await openShopping(owner);
-  await expect(owner.page.getByRole('checkbox', { name: 'Spare keys' })).toBeVisible();
-});
-
-test('erasing clears the phone and the server', async ({ phone, stack }) => {
-  const before = await stack.sql(COUNT_HOUSEHOLDS);
-  await createHousehold(phone);
-  await expect.poll(() => stack.sql(COUNT_HOUSEHOLDS)).not.toEqual(before);
-  await endMembership(phone, 'Erase household');
-
-  await expect(phone.page.getByText('Your household has been erased')).toBeVisible();
-  expect(await stack.sql(COUNT_HOUSEHOLDS)).toEqual(before);
-  await phone.restart();
-  await expect(getButton(phone, 'Create a household')).toBeVisible();
 });

@@ -1,4 +1,5 @@
 import { expect, test } from '../support';
+import { countHouseholds } from '../support/household';
 import { getButton, getHeading } from '../support/locators';
 
 test('a new household name and currency reach the partner', async ({ couple: { owner, partner } }) => {
@@ -83,8 +84,7 @@ test('an owner who is alone sees the invite’s status, and can erase only with 
   phone,
   stack,
 }) => {
-  const countHouseholds = async () => (await stack.sql('SELECT id FROM households')).length;
-  const initialCount = await countHouseholds();
+  const initialCount = await countHouseholds(stack);
   await getButton(phone, 'Create a household').click();
   await phone.page.getByRole('textbox', { name: 'Household name' }).fill('Flat 4');
   await phone.page.getByRole('textbox', { name: 'Your name' }).fill('Cleo');
@@ -110,9 +110,9 @@ test('an owner who is alone sees the invite’s status, and can erase only with 
   await expect(phone.page.getByRole('alert')).toContainText('Check your connection');
   await phone.setAirplaneMode(false);
   await expect(phone.page.getByRole('status', { name: /^Offline/ })).toBeHidden();
-  expect(await countHouseholds()).toBe(initialCount + 1);
+  expect(await countHouseholds(stack)).toBe(initialCount + 1);
 
   await answerEraseDialog('Erase household');
   await expect(getButton(phone, 'Create a household')).toBeVisible();
-  expect(await countHouseholds()).toBe(initialCount);
+  expect(await countHouseholds(stack)).toBe(initialCount);
 });

@@ -1,4 +1,5 @@
 import { expect } from '@playwright/test';
+import type { Stack } from '@twofold/dev/server/stack';
 import { getButton, getHeading, getTextbox } from './locators';
 import type { Phone } from './phone';
 
@@ -27,4 +28,8 @@ export async function acceptInvite(phone: Phone, link: string, displayName = 'Be
   await getTextbox(phone, 'Your name').fill(displayName);
   await getButton(phone, 'Accept invite').click();
   await expect(getHeading(phone, 'Today at home')).toBeVisible();
+}
+
+export async function countHouseholds(stack: Stack) {
+  return (await stack.sql('SELECT id FROM households')).length;
 }

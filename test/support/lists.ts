@@ -2,6 +2,7 @@ import { expect, type Page } from '@playwright/test';
 import { addLines, listsSample } from '@twofold/dev/sample/lists';
 import type { Sample } from '@twofold/dev/sample/sample';
 import { shoppingListId } from '@twofold/mobile/src/screens/lists/exports';
+import { getButton, getTextbox } from './locators';
 import type { Phone } from './phone';
 
 /** A household whose Shopping list holds `lines`, parsed as user input. */
@@ -60,5 +61,19 @@ export class ListPage {
           .map((element) => element.ariaLabel?.replace('Edit ', '') ?? element.textContent),
       );
     await expect.poll(read).toEqual(lines);
+  }
+}
+
+export async function openShopping(phone: Phone) {
+  await phone.openModule('Lists');
+  await getButton(phone, /^Shopping,/).click();
+}
+
+export async function addToShopping(phone: Phone, ...items: string[]) {
+  await openShopping(phone);
+  for (const item of items) {
+    await getTextbox(phone, 'Add an item').fill(item);
+    await getTextbox(phone, 'Add an item').press('Enter');
+    await expect(phone.page.getByRole('checkbox', { name: item })).toBeVisible();
   }
 }
