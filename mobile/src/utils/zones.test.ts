@@ -11,6 +11,15 @@ describe('wallClockAt', () => {
   ])('reads the clocks of %s', (zone, date, time) => {
     expect(wallClockAt(Date.parse('2027-07-09T22:00:59Z'), zone)).toEqual({ date, time });
   });
+
+  it.each([
+    ['2027-03-27T23:59:00Z', '00:59'],
+    ['2027-03-28T00:59:00Z', '01:59'],
+    ['2027-03-28T01:00:00Z', '03:00'],
+    ['2027-03-29T00:00:00Z', '02:00'],
+  ])('converts %s, near a transition in Berlin, to %s', (instant, expected) => {
+    expect(wallClockAt(Date.parse(instant), 'Europe/Berlin').time).toBe(expected);
+  });
 });
 
 describe('instantOf', () => {

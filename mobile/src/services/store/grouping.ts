@@ -31,9 +31,7 @@ export class Grouping {
 
   add(record: AnyRecord): void {
     for (const key of this.keysOf(record)) {
-      const group = this.groups.get(key) ?? new Map<string, AnyRecord>();
-      if (group.size === 0) this.sortedKeys = null;
-      this.groups.set(key, group.set(record.id, record));
+      (this.groups.get(key) ?? this.createGroup(key)).set(record.id, record);
       this.arrays.delete(key);
     }
   }
@@ -48,5 +46,12 @@ export class Grouping {
         this.sortedKeys = null;
       }
     }
+  }
+
+  private createGroup(key: string): Map<string, AnyRecord> {
+    const group = new Map<string, AnyRecord>();
+    this.groups.set(key, group);
+    this.sortedKeys = null;
+    return group;
   }
 }

@@ -1,7 +1,7 @@
 import { ManualClock } from '@twofold/dev/stand-ins/manualClock';
 import { MemoryStorage } from '@twofold/dev/stand-ins/memoryStorage';
 import { webCryptography as cryptography } from '@twofold/dev/stand-ins/webCryptography';
-import { describe, expect, it, vi } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { migrateStorage } from './format';
 import { defineKind } from './kind';
@@ -161,5 +161,29 @@ describe('the stored format', () => {
     const storage = new MemoryStorage();
     await migrateStorage(storage, [vi.fn()]);
     await expect(launch(storage)).rejects.toThrow('Update the app');
+  });
+});
+
+describe('hasAny after a relaunch', () => {
+  it.each([
+    { removedCount: 299, expected: true },
+    { removedCount: 300, expected: false },
+  ])('is $expected with $removedCount of 300 records removed', async ({ removedCount, expected }) => {
+    const { storage, replica, records, ids } = await withNotes(300);
+    records.batch(() => ids.slice(-removedCount).forEach((id) => records.remove(noteKind, id)));
+    replica.merge([...replica.unsent()]);
+    await replica.save();
+
+    expect((await launch(storage)).records.hasAny(noteKind)).toBe(expected);
+  });
+
+  it('parses no page', async () => {
+    const { records } = await launch((await withNotes(300)).storage);
+    const parse = vi.spyOn(JSON, 'parse');
+    onTestFinished(() => parse.mockRestore());
+
+    records.hasAny(noteKind);
+
+    expect(parse).not.toHaveBeenCalled();
   });
 });

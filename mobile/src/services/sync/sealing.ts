@@ -1,5 +1,6 @@
+// js-base64 decodes through one string per character, which is too slow for a first sync.
+import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { Envelope, Stamp } from '@twofold/protocol';
-import { fromUint8Array, toUint8Array } from 'js-base64';
 import type { Cipher } from '../ports/cryptography';
 import { contentSchema, type Edit } from '../store/entry';
 
@@ -8,11 +9,11 @@ const decoder = new TextDecoder();
 
 /** Seals a value as JSON and gives base64. It opens only with the same `label`. */
 export async function sealJson(cipher: Cipher, value: unknown, label: string): Promise<string> {
-  return fromUint8Array(await cipher.seal(encoder.encode(JSON.stringify(value)), encoder.encode(label)));
+  return toBase64(await cipher.seal(encoder.encode(JSON.stringify(value)), encoder.encode(label)));
 }
 
 export async function openJson(cipher: Cipher, sealed: string, label: string): Promise<unknown> {
-  return JSON.parse(decoder.decode(await cipher.open(toUint8Array(sealed), encoder.encode(label))));
+  return JSON.parse(decoder.decode(await cipher.open(fromBase64(sealed), encoder.encode(label))));
 }
 
 const recordLabel = ({ id, updatedAt, rev, deleted, privateTo }: Stamp): string =>

@@ -32,10 +32,11 @@ const NEAREST_OCCURRENCE_SEARCH_DAYS = 4 * 366;
 export function listMonths(firstDate: PlainDate, lastDate: PlainDate): PlainMonth[] {
   const first = getMonth(firstDate);
   const length = countMonthsBetween(first, getMonth(lastDate)) + 1;
-  return length === 1 ? [first] : Array.from({ length }, (_, offset) => addMonths(first, offset));
+  return Array.from({ length }, (_, offset) => addMonths(first, offset));
 }
 
 function getMonthKeys(start: LocalDateTime, end: LocalDateTime): string[] {
+  if (getMonth(start) === getMonth(end)) return [getMonth(start)];
   const isIndexable = countMonthsBetween(getMonth(start), getMonth(end)) < MAX_INDEXED_MONTHS;
   return isIndexable ? listMonths(start, end) : [LONG_RUNNING_KEY];
 }
