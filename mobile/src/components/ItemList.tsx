@@ -1,10 +1,10 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useEffect, useEffectEvent, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
-import { useRouteParams } from '../hooks/useRouteParams';
 import { themedStyles } from '../theme';
 import { listEntries, type ListEntry, type Section } from './listEntries';
 import { SectionHeading } from './SectionHeading';
+import { useListHighlight } from './useListHighlight';
 
 export type { Section };
 
@@ -24,7 +24,6 @@ type ItemListProps<Item> = Contents<Item> & {
   highlightKey?: string | null;
 };
 
-const HIGHLIGHT_MS = 2000;
 const DRAW_DISTANCE = 250;
 // Following a row that moves, such as one just ticked, would scroll the list away under the thumb.
 const STAY_PUT = { disabled: true };
@@ -48,34 +47,7 @@ export function ItemList<Item>({
   // Rows outside the viewport are rendered after the first frame.
   const drawDistance = useDeferredValue(isLaidOut ? DRAW_DISTANCE : 0);
 
-  // Navigating to the same row again gives new parameters, which repeat the highlight.
-  const params = useRouteParams();
-  const highlightParams = params && 'highlightId' in params ? params : null;
-  const targetKey = isLaidOut && highlightKey && entries.some(({ key }) => key === highlightKey) ? highlightKey : null;
-  const highlight = useMemo(() => (targetKey ? { targetKey, highlightParams } : null), [targetKey, highlightParams]);
-  const [expiredHighlight, setExpiredHighlight] = useState(highlight);
-  const tintedKey = highlight === expiredHighlight ? null : targetKey;
-
-  const scrollToTarget = useEffectEvent(async () => {
-    const index = entries.findIndex(({ key }) => key === targetKey);
-    const visible = list.current?.computeVisibleIndices();
-    // The first and the last visible row can be cut off.
-    if (visible && index > visible.startIndex && index < visible.endIndex) return;
-    await list.current?.scrollToIndex({ index, viewPosition: 0.4, animated: true });
-  });
-
-  useEffect(() => {
-    if (!highlight) return;
-    let isCancelled = false;
-    // The first scroll uses estimated row heights, so it can stop short of the target.
-    void scrollToTarget().then(() => (isCancelled ? undefined : scrollToTarget()));
-    const timer = setTimeout(() => setExpiredHighlight(highlight), HIGHLIGHT_MS);
-    return () => {
-      isCancelled = true;
-      clearTimeout(timer);
-    };
-  }, [highlight]);
-
+  const tintedKey = useListHighlight(list, entries, isLaidOut ? highlightKey : null);
   const generation = useItemTypeGeneration(entries.length === 0);
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }): ReactElement {

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useDeferredValue, useEffect, useId, type ReactElement } from 'react';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useToasts } from '../context/ToastContext';
@@ -23,7 +23,7 @@ export function ToastOutlet({ placement = 'floating' }: ToastOutletProps): React
   const toasts = useToasts();
   const isFocused = useIsScreenFocused();
   useEffect(() => (isFocused ? toasts.addOutlet(id) : undefined), [id, isFocused, toasts]);
-  const toast = useStore(toasts.state, (state) => (state.outlets.at(-1) === id ? state.toast : null));
+  const toast = useDeferredValue(useStore(toasts.state, (state) => (state.outlets.at(-1) === id ? state.toast : null)));
 
   return (
     toast && <ToastBar placement={placement} message={toast.message} onUndo={toast.onUndo && (() => toasts.undo())} />

@@ -1,8 +1,9 @@
-import { useDeferredValue, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SearchField } from '../../components/SearchField';
+import { useValueAfterFrame } from '../../hooks/useValueAfterFrame';
 import type { ScreenProps } from '../../navigation/routes';
 import { themedStyles } from '../../theme';
 import { AddBar } from './components/AddBar';
@@ -20,7 +21,7 @@ export function DocumentsScreen({ route: { params } }: ScreenProps<'Documents'>)
   // The query is stored with the current `highlightId`, so adding a document clears it and shows the new row.
   const [search, setSearch] = useState({ query: '', highlightId });
   const query = search.highlightId === highlightId ? search.query : '';
-  const deferredQuery = useDeferredValue(query.trim());
+  const deferredQuery = useValueAfterFrame(query.trim());
 
   return (
     <Screen title="Documents" scroll={false} footer={<AddBar folderId={null} intake={intake} />}>

@@ -1,10 +1,11 @@
-import { startTransition, useDeferredValue, useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import type { TextInput } from 'react-native';
 import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useRecord } from '../../hooks/useRecords';
+import { useValueAfterFrame } from '../../hooks/useValueAfterFrame';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { ItemSections } from './components/ItemSections';
@@ -41,7 +42,7 @@ function OpenList({ list, params }: { list: List; params: Routes['List'] }): Rea
   }, [params]);
 
   function handleAdded(itemId: string): void {
-    startTransition(() => setHighlight({ itemId }));
+    requestAnimationFrame(() => setHighlight({ itemId }));
   }
 
   return (
@@ -64,7 +65,7 @@ interface ListContentsProps {
 
 function ListContents({ list, highlight, onStartTyping }: ListContentsProps): ReactElement {
   // A tap's own frame renders only the ticked row or the cleared field. The count and the layout follow.
-  const items = useDeferredValue(useItemsOn(list.id));
+  const items = useValueAfterFrame(useItemsOn(list.id));
   const settledItems = useSettledItems(items, highlight);
 
   return (

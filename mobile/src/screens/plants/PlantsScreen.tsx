@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Button, type Action } from '../../components/Button';
 import { Columns } from '../../components/Columns';
@@ -8,10 +8,21 @@ import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { PlantCards } from './components/PlantCards';
 import { usePlantList } from './hooks/usePlantList';
+import type { WaterPlants } from './hooks/useWaterPlants';
 import type { PlantStatus } from './rules/status';
 
 export function PlantsScreen({ route: { params } }: ScreenProps<'Plants'>): ReactElement {
   const { statuses, waterPlants } = usePlantList();
+  return <PlantsView statuses={statuses} highlightId={params?.highlightId} onWater={waterPlants} />;
+}
+
+interface PlantsViewProps {
+  statuses: readonly PlantStatus[];
+  highlightId: string | undefined;
+  onWater: WaterPlants;
+}
+
+const PlantsView = memo(function PlantsView({ statuses, highlightId, onWater }: PlantsViewProps): ReactElement {
   const selectPlants = useShallow((all: readonly PlantStatus[]) => all.map(({ plant }) => plant));
   const plants = selectPlants(statuses);
   const { open } = useNavigate();
@@ -37,13 +48,13 @@ export function PlantsScreen({ route: { params } }: ScreenProps<'Plants'>): Reac
       footer={
         <Columns>
           {dueStatuses.length > 1 && (
-            <Button variant="tinted" icon="droplet" label="Water all due" onPress={() => waterPlants(dueStatuses)} />
+            <Button variant="tinted" icon="droplet" label="Water all due" onPress={() => onWater(dueStatuses)} />
           )}
           <Button {...addAction} />
         </Columns>
       }
     >
-      <PlantCards plants={plants} highlightId={params?.highlightId} onWater={waterPlants} />
+      <PlantCards plants={plants} highlightId={highlightId} onWater={onWater} />
     </Screen>
   );
-}
+});

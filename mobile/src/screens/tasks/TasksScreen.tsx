@@ -1,4 +1,4 @@
-import { startTransition, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
@@ -31,7 +31,7 @@ export function TasksScreen({ route: { params } }: ScreenProps<'Tasks'>): ReactE
   const assigneeId = (member ?? me).id;
 
   function handleAdd(taskId: string): void {
-    startTransition(() => setView({ ...view, highlightId: taskId }));
+    requestAnimationFrame(() => setView({ ...view, highlightId: taskId }));
   }
 
   return (

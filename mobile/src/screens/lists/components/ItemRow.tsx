@@ -9,30 +9,31 @@ import { useRecord, useRecords } from '../../../hooks/useRecords';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { setTicked } from '../edits/items';
 import { useItemRemoval } from '../hooks/useItemRemoval';
-import { listItemKind } from '../kinds';
+import { listItemKind, type ListItem } from '../kinds';
 
 interface ItemRowProps {
-  itemId: string;
+  /** Stays visible after a deletion, until the list removes the row. */
+  listedItem: ListItem;
   highlighted: boolean;
 }
 
 export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement {
   const { deleteItem } = useItemRemoval();
   return (
-    <SwipeToDelete onDelete={() => deleteItem(props.itemId)}>
+    <SwipeToDelete onDelete={() => deleteItem(props.listedItem.id)}>
       <ItemRowContent {...props} />
     </SwipeToDelete>
   );
 });
 
 /** Subscribes to its own record, so that a tick renders neither other rows nor the swipe gesture. */
-function ItemRowContent({ itemId, highlighted }: ItemRowProps): ReactElement | null {
+function ItemRowContent({ listedItem, highlighted }: ItemRowProps): ReactElement {
+  const itemId = listedItem.id;
   const records = useRecords();
-  const item = useRecord(listItemKind, itemId);
+  const item = useRecord(listItemKind, itemId) ?? listedItem;
   const people = usePeople();
   const { haptics } = usePorts();
   const { open } = useNavigate();
-  if (!item) return null;
 
   const tickedBy = item.checkedBy ? people.byId.get(item.checkedBy) : undefined;
 

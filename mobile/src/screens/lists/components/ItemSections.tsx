@@ -25,7 +25,7 @@ export const ItemSections = memo(function ItemSections({ list, items, highlightI
     <ItemList
       sections={sections}
       keyOf={({ id }) => id}
-      renderItem={({ id }, highlighted) => <ItemRow itemId={id} highlighted={highlighted} />}
+      renderItem={(item, highlighted) => <ItemRow listedItem={item} highlighted={highlighted} />}
       highlightKey={highlightId}
     />
   );

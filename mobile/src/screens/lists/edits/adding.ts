@@ -12,7 +12,7 @@ type NewEntry = Entry & { id?: string };
 
 /** Adds `entries` to a list, merged with each other and with existing items of the same name. */
 export function addEntries(records: Records, listId: string, entries: readonly NewEntry[]): Addition[] {
-  const items = inOrder(readItems(records, listId));
+  const items = readItems(records, listId);
   const firstOrder = orderAfter(items);
   const byName = new Map<string, Map<string, ListItem>>(
     entries.map((entry) => [keyOf(entry), new Map<string, ListItem>()]),
@@ -22,7 +22,7 @@ export function addEntries(records: Records, listId: string, entries: readonly N
 
   return records.batch(() =>
     entries.flatMap((entry, index): Addition[] => {
-      const reuse = findReuse([...(byName.get(keyOf(entry))?.values() ?? [])], entry);
+      const reuse = findReuse(inOrder([...(byName.get(keyOf(entry))?.values() ?? [])]), entry);
       const id = reuse?.item.id ?? createItem(records, { ...entry, listId, order: firstOrder + index });
       if (reuse) records.update(listItemKind, id, reuse.changes);
       const after = records.get(listItemKind, id);

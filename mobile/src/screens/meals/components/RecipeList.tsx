@@ -1,10 +1,11 @@
-import { useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { ItemList } from '../../../components/ItemList';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
 import { StoredImage } from '../../../components/StoredImage';
 import { useAllRecords } from '../../../hooks/useRecords';
+import { useValueAfterFrame } from '../../../hooks/useValueAfterFrame';
 import { themedStyles } from '../../../theme';
 import { counted } from '../../../utils/text';
 import { recipeKind, type Recipe } from '../kinds';
@@ -33,7 +34,7 @@ export function RecipeList({
 }: RecipeListProps): ReactElement {
   const styles = useStyles();
   const recipes = useAllRecords(recipeKind);
-  const deferredQuery = useDeferredValue(query);
+  const deferredQuery = useValueAfterFrame(query);
   const matches = useMemo(() => searchRecipes(recipes, deferredQuery), [recipes, deferredQuery]);
 
   return (

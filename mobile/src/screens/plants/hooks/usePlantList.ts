@@ -2,6 +2,7 @@ import { useCallback, useMemo, useState } from 'react';
 import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
 import { useAllRecords } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
+import { useValueAfterFrame } from '../../../hooks/useValueAfterFrame';
 import { daysBetween, type PlainDate } from '../../../utils/dates';
 import { plantKind, wateringLogKind } from '../kinds';
 import { listPlantStatuses, type PlantStatus } from '../rules/status';
@@ -21,7 +22,7 @@ interface PlantList {
  */
 export function usePlantList(): PlantList {
   const plants = useAllRecords(plantKind);
-  const logs = useAllRecords(wateringLogKind);
+  const logs = useValueAfterFrame(useAllRecords(wateringLogKind));
   const today = useToday();
   const isFocused = useIsScreenFocused();
   const saveWaterings = useWaterPlants();
@@ -29,11 +30,13 @@ export function usePlantList(): PlantList {
   const [frozen, setFrozen] = useState<{ today: PlainDate; dueDates: Record<string, PlainDate> } | null>(null);
   if (frozen && (!isFocused || frozen.today !== today)) setFrozen(null);
 
+  // Delayed like `logs`, so that the frame of a tap does not sort the plants.
+  const frozenDueDates = useValueAfterFrame(frozen?.dueDates);
   const lists = useMemo(() => {
-    const getSortDate = ({ plant, dueDate }: PlantStatus): PlainDate => frozen?.dueDates[plant.id] ?? dueDate;
+    const getSortDate = ({ plant, dueDate }: PlantStatus): PlainDate => frozenDueDates?.[plant.id] ?? dueDate;
     const statuses = listPlantStatuses(plants, logs, today).sort((a, b) => daysBetween(getSortDate(b), getSortDate(a)));
     return { statuses, todayStatuses: statuses.filter((status) => getSortDate(status) <= today) };
-  }, [plants, logs, today, frozen]);
+  }, [plants, logs, today, frozenDueDates]);
 
   const waterPlants = useCallback<WaterPlants>(
     (statuses) => {

@@ -53,8 +53,8 @@ const TaskSections = memo(function TaskSections({
       counted={false}
       keyOf={getTaskId}
       highlightKey={highlightId}
-      renderItem={({ id }, highlighted) => (
-        <TaskRow taskId={id} now={now} highlighted={highlighted} onToggle={onToggle} />
+      renderItem={(task, highlighted) => (
+        <TaskRow listedTask={task} now={now} highlighted={highlighted} onToggle={onToggle} />
       )}
       footer={onShowMore && <Button variant="plain" label="Show earlier" onPress={onShowMore} />}
     />

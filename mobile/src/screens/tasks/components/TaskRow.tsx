@@ -10,13 +10,14 @@ import { useNavigate } from '../../../navigation/useNavigate';
 import { membersFor } from '../../../services/household/people';
 import { useTaskActions } from '../hooks/useTaskActions';
 import type { ZonedWallClock } from '../hooks/useWallClock';
-import { taskKind } from '../kinds';
+import { taskKind, type Task } from '../kinds';
 import { getLocalDue, isOverdue } from '../rules/due';
 import { describeTask, joinLabels } from '../rules/labels';
 import { TaskCheckbox } from './TaskCheckbox';
 
 interface TaskRowProps {
-  taskId: string;
+  /** Stays visible after a deletion, until the list removes the row. */
+  listedTask: Task;
   now: ZonedWallClock;
   highlighted: boolean;
   onToggle: () => void;
@@ -27,7 +28,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
   const { deleteWithUndo } = useTaskActions();
 
   function handleDelete(): void {
-    const task = records.get(taskKind, props.taskId);
+    const task = records.get(taskKind, props.listedTask.id);
     if (task) deleteWithUndo(task);
   }
 
@@ -39,12 +40,12 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
 });
 
 /** Subscribes to its own record, so that it shows a tick while the list's order is frozen. */
-function TaskRowContent({ taskId, now, highlighted, onToggle }: TaskRowProps): ReactElement | null {
-  const task = useRecord(taskKind, taskId);
+function TaskRowContent({ listedTask, now, highlighted, onToggle }: TaskRowProps): ReactElement {
+  const taskId = listedTask.id;
+  const task = useRecord(taskKind, taskId) ?? listedTask;
   const people = usePeople();
   const formats = useFormats();
   const { open } = useNavigate();
-  if (!task) return null;
 
   const isDone = task.doneAt !== null;
   const hasReminder = task.hasReminder && !isDone;

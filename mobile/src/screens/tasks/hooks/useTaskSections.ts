@@ -1,7 +1,8 @@
-import { useCallback, useDeferredValue, useMemo, useState } from 'react';
+import { useCallback, useMemo, useState } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import type { Section } from '../../../components/ItemList';
 import { useRecord, useRecordValue } from '../../../hooks/useRecords';
+import { useValueAfterFrame } from '../../../hooks/useValueAfterFrame';
 import type { Records } from '../../../services/store/records';
 import { taskKind, type Task } from '../kinds';
 import { listDoneTasks } from '../rules/queries';
@@ -19,14 +20,16 @@ interface TaskSections {
 
 /** The task `requiredId` is listed even if it was completed before the listed history. */
 export function useTaskSections(memberId: string | null, now: ZonedWallClock, requiredId?: string): TaskSections {
-  const groups = useDeferredValue(useTaskGroups(memberId, now));
-  const requiredTask = useRecord(taskKind, requiredId);
+  const groups = useTaskGroups(memberId, now);
+  const requiredTask = useValueAfterFrame(useRecord(taskKind, requiredId));
   const [doneLimit, setDoneLimit] = useState(INITIAL_DONE_LIMIT);
   // One task beyond the limit shows whether there are more.
-  const doneTasks = useRecordValue(
+  const latestDoneTasks = useRecordValue(
     taskKind,
     useShallow((records: Records) => listDoneTasks(records, memberId, doneLimit + 1)),
   );
+  // Delayed like `groups`, so that no render has a task in both.
+  const doneTasks = useValueAfterFrame(latestDoneTasks);
 
   const sections = useMemo(() => {
     const done = doneTasks.slice(0, doneLimit);

@@ -4,7 +4,7 @@ import { TodayCardRegistry } from '../../../components/TodayCard';
 import type { AvailableCard } from '../hooks/useDashboardLayout';
 
 /** Enough to fill the first screen. The other cards load their records after the first frame. */
-const INITIAL_CARD_COUNT = 3;
+const INITIAL_CARD_COUNT = 4;
 
 interface CardStackProps {
   cards: readonly AvailableCard[];
