@@ -12,6 +12,7 @@ describe('registering', () => {
       records: [],
       cursor: expect.any(String),
       more: false,
+      serverTime: expect.any(String),
       head: expect.any(String),
       household: { members: [{ id: owner.memberId, role: 'owner' }], invite: 'none' },
     });

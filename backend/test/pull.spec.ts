@@ -23,9 +23,17 @@ it("follows commit order, so last week's offline edit still arrives", async () =
 it('gives an idle poll nothing new, and takes blank parameters as absent', async () => {
   const owner = await ownerOn(server);
   await owner.push([envelope()]).expect(200);
-  const page = await owner.page();
+  const page = { ...(await owner.page()), serverTime: expect.any(String) };
   expect(await owner.page({ since: page.cursor, head: page.head })).toEqual({ ...page, records: [] });
   expect(await owner.page({ since: '', head: '' })).toEqual(page);
+});
+
+it('reports the current time as serverTime', async () => {
+  const owner = await ownerOn(server);
+  const requestTime = Date.now();
+  const serverTime = Date.parse((await owner.page()).serverTime);
+  expect(serverTime).toBeGreaterThanOrEqual(requestTime);
+  expect(serverTime).toBeLessThanOrEqual(Date.now());
 });
 
 it('bounds a page in records', async () => {

@@ -10,7 +10,7 @@ it('greets with the latest commit and no records', async () => {
   const owner = await ownerOn(server);
   await owner.push([envelope()]).expect(200);
   const { greeting } = await listen(owner);
-  expect(greeting).toEqual({ ...(await owner.page()), records: [], after: null });
+  expect(greeting).toEqual({ ...(await owner.page()), serverTime: undefined, records: [], after: null });
 });
 
 it('sends each member a commit as the page that they would have pulled', async () => {
@@ -23,8 +23,18 @@ it('sends each member a commit as the page that they would have pulled', async (
   const [shared, layout] = [envelope(), envelope({ privateTo: owner.memberId })];
   await owner.push([shared, envelope({ id: held.id }), layout]).expect(200);
 
-  expect(await ours.next()).toEqual({ ...(await owner.page({ since })), after, records: [shared, layout] });
-  expect(await theirs.next()).toEqual({ ...(await partner.page({ since })), after, records: [shared] });
+  expect(await ours.next()).toEqual({
+    ...(await owner.page({ since })),
+    serverTime: undefined,
+    after,
+    records: [shared, layout],
+  });
+  expect(await theirs.next()).toEqual({
+    ...(await partner.page({ since })),
+    serverTime: undefined,
+    after,
+    records: [shared],
+  });
 });
 
 it("chains every commit of the household, and none of the neighbour's", async () => {

@@ -61,6 +61,11 @@ export interface SyncPage {
   household: Roster;
 }
 
+export interface PullReply extends SyncPage {
+  /** ISO 8601. Phones check their own clock against it before they erase anything by age. */
+  serverTime: string;
+}
+
 export interface PushRequest {
   records: Envelope[];
   head?: string;

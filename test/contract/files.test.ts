@@ -33,7 +33,7 @@ describe.each(servers)('$name', ({ single, couple }) => {
 
     await owner.uploadFile(fileId, randomUUID(), randomBytes(2 ** 23), unwatched);
     expect(await owner.downloadFile(fileId, unwatched)).toEqual(SMALL);
-    expect(await owner.pull({})).toEqual(after);
+    expect(await owner.pull({})).toEqual({ ...after, serverTime: expect.any(String) });
   });
 
   it('hides a file from other households, and that of a private record from the partner', async () => {

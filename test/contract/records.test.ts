@@ -23,7 +23,11 @@ describe.each(servers)('$name', ({ single, couple }) => {
     const second = await partner.pull({ since: first.cursor, head: first.head });
 
     expect([first.records, second.records]).toEqual([[today], [lastWeek]]);
-    expect(await partner.pull({ since: second.cursor, head: second.head })).toEqual({ ...second, records: [] });
+    expect(await partner.pull({ since: second.cursor, head: second.head })).toEqual({
+      ...second,
+      records: [],
+      serverTime: expect.any(String),
+    });
     expect(await pagesOf((await single()).owner)).toEqual([[]]);
   });
 

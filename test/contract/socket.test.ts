@@ -12,7 +12,9 @@ describe.each(servers)('$name', ({ stranger, inviting, couple }) => {
   it('greets with the latest commit and no records', async () => {
     const { owner, partner } = await couple();
     await owner.push({ records: [envelope()] });
-    expect((await greeted(partner)).frames).toEqual([{ ...(await partner.pull({})), records: [], after: null }]);
+    expect((await greeted(partner)).frames).toEqual([
+      { ...(await partner.pull({})), serverTime: undefined, records: [], after: null },
+    ]);
   });
 
   it('sends both members each commit as a pull would give it', async () => {

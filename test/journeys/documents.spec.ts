@@ -1,6 +1,7 @@
 import { documentsSample } from '@twofold/dev/sample/documents';
 import { createSamplePdf } from '@twofold/dev/sample/samplePdf';
 import { authenticationPromptCount } from '@twofold/dev/stand-ins/browser/screenLock';
+import { DAY_MS } from '@twofold/mobile/src/utils/dates';
 import { LIMITS } from '@twofold/protocol';
 import { expect, test } from '../support';
 import { DocumentsPage } from '../support/documents';
@@ -142,10 +143,44 @@ test('an encrypted PDF opens only with its password', async ({ couple: { owner }
   await expect(documents.getVisibleText('Page 1 of 1')).toBeVisible();
 });
 
+const getInstantAfterDays = (dayCount: number) => new Date(Date.now() + dayCount * DAY_MS).toISOString();
+
 test('an expired document is erased without the module being opened', async ({ newCouple }) => {
-  const { owner } = await newCouple({ samples: [documentsSample], now: '2027-03-10T09:00:00Z' });
+  const { owner } = await newCouple({ samples: [documentsSample], now: getInstantAfterDays(-41) });
   const documents = new DocumentsPage(owner);
   await expect.poll(() => documents.countStoredFiles()).toBe(7);
-  await owner.setClock('2027-04-20T09:00:00Z');
+  await owner.setClock(getInstantAfterDays(0));
   await expect.poll(() => documents.countStoredFiles()).toBe(6);
+});
+
+test('a document binned by a slow clock keeps its 30 days on a phone with a fast clock', async ({ couple }) => {
+  const { owner, partner } = couple;
+  await Promise.all([owner.setClock(getInstantAfterDays(-60)), partner.setClock(getInstantAfterDays(60))]);
+  const [mine, theirs] = await Promise.all([DocumentsPage.open(owner), DocumentsPage.open(partner)]);
+  await mine.addFiles(createPdfFile('Deed.pdf', Uint8Array.of(1)));
+  await mine.pressButtons('Options for Deed', 'Delete');
+  await theirs.pressButtons('Bin, 1 document');
+  await partner.page.waitForResponse(/\/sync\?/);
+  await expect(theirs.getRow('Deed')).toContainText('30 days left');
+  await theirs.pressButtons('Restore Deed');
+  await expect(mine.getRow('Deed')).toBeVisible();
+});
+
+test('a pinch zooms a photo', async ({ couple: { owner } }) => {
+  const documents = await DocumentsPage.open(owner);
+  await documents.addFiles(await documents.createPhoto('teal'));
+  await documents.getRow('teal').click();
+  await documents.getButton('Zoom in or out').hover();
+  const getImageWidth = async () => (await owner.page.getByRole('img', { name: 'teal' }).boundingBox()).width;
+  const initialWidth = await getImageWidth();
+
+  const devTools = await owner.page.context().newCDPSession(owner.page);
+  const getTouchPoints = (offset: number) => [-offset, offset].map((dx, id) => ({ id, x: 180 + dx, y: 300 }));
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchStart', touchPoints: getTouchPoints(30) });
+  for (let offset = 35; offset <= 150; offset += 5) {
+    await devTools.send('Input.dispatchTouchEvent', { type: 'touchMove', touchPoints: getTouchPoints(offset) });
+  }
+  await devTools.send('Input.dispatchTouchEvent', { type: 'touchEnd', touchPoints: [] });
+
+  await expect.poll(getImageWidth).toBeGreaterThan(2 * initialWidth);
 });

@@ -1,6 +1,6 @@
 import { Injectable } from '@nestjs/common';
 import { InjectRepository } from '@nestjs/typeorm';
-import { LIMITS, type Envelope, type PullQuery, type SyncPage } from '@twofold/protocol';
+import { LIMITS, type Envelope, type PullQuery, type PullReply } from '@twofold/protocol';
 import { Repository, type SelectQueryBuilder } from 'typeorm';
 import type { Member } from '../access/member';
 import { CommitsService } from '../commits/commits.service';
@@ -23,19 +23,21 @@ export class PullService {
    * Reads no further than the household stood when the guard saw it, so `head` covers every record of the page.
    * A record that is edited meanwhile moves past that point and comes with the next pull.
    */
-  async pull({ id: memberId, household }: Member, { since, head }: PullQuery): Promise<SyncPage> {
+  async pull({ id: memberId, household }: Member, { since, head }: PullQuery): Promise<PullReply> {
     await this.commits.assertKnown(household, head);
     const start = Number(since ?? 0);
     if (start > household.position) throw new ApiError('restored');
 
     const end = await this.endOfPage(household, start);
     const records = await this.between(household.id, start, end);
+    const now = new Date();
     return {
       records: records.filter((record) => isVisibleTo(memberId, record)),
       cursor: String(end),
       more: end < household.position,
       head: household.head,
-      household: rosterOf(household, new Date()),
+      household: rosterOf(household, now),
+      serverTime: now.toISOString(),
     };
   }
 

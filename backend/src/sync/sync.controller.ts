@@ -1,6 +1,6 @@
 import { Body, Controller, Get, HttpCode, HttpStatus, Post, Query } from '@nestjs/common';
 import { ApiOperation } from '@nestjs/swagger';
-import { LIMITS, type PushReply, type SyncPage } from '@twofold/protocol';
+import { LIMITS, type PullReply, type PushReply } from '@twofold/protocol';
 import { Caller } from '../access/access.decorators';
 import type { Member } from '../access/member';
 import { JsonBody } from '../http/json-body';
@@ -17,7 +17,7 @@ export class SyncController {
 
   @Get()
   @ApiOperation({ summary: 'Pull the next page of changed records' })
-  pull(@Caller() member: Member, @Query() query: PullDto): Promise<SyncPage> {
+  pull(@Caller() member: Member, @Query() query: PullDto): Promise<PullReply> {
     return this.pulls.pull(member, query);
   }
 

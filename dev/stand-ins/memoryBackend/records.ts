@@ -3,10 +3,10 @@ import {
   LIMITS,
   type Envelope,
   type PullQuery,
+  type PullReply,
   type PushReply,
   type PushRequest,
   type RefusalCode,
-  type SyncPage,
 } from '@twofold/protocol';
 import { asMember, decodedLength, reject, rosterOf, type Household, type Member, type World } from './state';
 
@@ -14,12 +14,13 @@ export function isVisibleTo(member: Member, { privateTo }: Envelope): boolean {
   return privateTo === null || privateTo === member.id;
 }
 
-export function pull(world: World, key: string, { since = '0', head }: PullQuery): SyncPage {
+export function pull(world: World, key: string, { since = '0', head }: PullQuery): PullReply {
   const { household, member } = asMember(world, key);
   assertKnown(household, head);
   if (Number(since) > household.position) reject('restored');
 
-  const page = { head: household.head, household: rosterOf(world, household) };
+  const serverTime = new Date(world.clock.now()).toISOString();
+  const page = { head: household.head, household: rosterOf(world, household), serverTime };
   const records: Envelope[] = [];
   let [cursor, bytes] = [Number(since), 0];
   for (const { position, envelope } of household.records.values()) {

@@ -8,10 +8,10 @@ import {
   healthReply,
   householdReply,
   inviteReply,
+  pullReply,
   pushReply,
   recoveryReply,
   sealedBody,
-  syncPage,
 } from './replies';
 import { listen, type SocketConstructor } from './socket';
 
@@ -65,7 +65,7 @@ export function httpBackend({ WebSocket, fileMover }: Transport): ConnectBackend
         return expectBody(recoveryReply, await client.send('POST', '/recovery/claim', { body: { proof } }));
       },
       async pull(query) {
-        return expectBody(syncPage, await client.send('GET', '/sync', { query }));
+        return expectBody(pullReply, await client.send('GET', '/sync', { query }));
       },
       async push(body) {
         return expectBody(pushReply, await client.send('POST', '/sync', { body }));

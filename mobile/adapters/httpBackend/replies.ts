@@ -4,6 +4,7 @@ import {
   type HealthReply,
   type HouseholdReply,
   type InviteReply,
+  type PullReply,
   type PushReply,
   type RecoveryReply,
   type SealedBody,
@@ -39,7 +40,7 @@ export const inviteReply = z.object({
   expiresAt: z.iso.datetime(),
 }) satisfies z.ZodType<InviteReply>;
 
-export const syncPage = z.object({
+const syncPage = z.object({
   records: z.array(envelope),
   cursor: z.string(),
   more: z.boolean(),
@@ -50,6 +51,7 @@ export const syncPage = z.object({
   }),
 }) satisfies z.ZodType<SyncPage>;
 
+export const pullReply = syncPage.extend({ serverTime: z.iso.datetime() }) satisfies z.ZodType<PullReply>;
 export const syncFrame = syncPage.extend({ after: z.string().nullable() }) satisfies z.ZodType<SyncFrame>;
 
 export const pushReply = z.object({

@@ -5,13 +5,19 @@ import { GRACE_MS } from './cleanUp';
 const LEASE = Uint8Array.of(1, 2, 3, 4);
 const pass = (seconds) => vi.advanceTimersByTimeAsync(seconds * 1000);
 
-beforeEach(() => void vi.useFakeTimers());
+let server, ada, ben;
+
+beforeEach(async () => {
+  vi.useFakeTimers();
+  ({ server, ada, ben } = await liveFilePhones());
+});
 afterEach(() => void vi.useRealTimers());
 
-async function relaunchAfter(phone, milliseconds) {
+async function relaunchAfter(phone, elapsedMs, serverElapsedMs = elapsedMs) {
   await pass(5);
   await phone.close();
-  phone.ports.clock.advance(milliseconds);
+  phone.ports.clock.advance(elapsedMs);
+  server.clock.advance(serverElapsedMs);
   const again = await launchFilePhone(phone);
   again.keepInSync();
   await pass(5);
@@ -21,10 +27,10 @@ async function relaunchAfter(phone, milliseconds) {
 const filesOn = (phone) => [...phone.ports.fileStorage.files.keys()];
 
 it('keeps the file of a form that is open, however long', async () => {
-  const { ada } = await liveFilePhones();
   const fileId = await ada.files.addBytes('Lease.pdf', LEASE);
   await pass(5);
   ada.ports.clock.advance(2 * GRACE_MS);
+  server.clock.advance(2 * GRACE_MS);
   await pass(6);
   ada.ports.lifecycle.set('active');
   await pass(5);
@@ -32,7 +38,6 @@ it('keeps the file of a form that is open, however long', async () => {
 });
 
 it('never uploads the file of a cancelled form, and removes it in the end', async () => {
-  const { ada } = await liveFilePhones();
   const cancelled = await ada.files.addBytes('Lease.pdf', LEASE);
   const kept = await ada.addPaper(LEASE);
   await relaunchAfter(await relaunchAfter(ada, 0), GRACE_MS);
@@ -41,7 +46,6 @@ it('never uploads the file of a cancelled form, and removes it in the end', asyn
 });
 
 it('removes the file of a deleted record after a week, not before', async () => {
-  const { ada, ben } = await liveFilePhones();
   const { fileId, recordId } = await ada.addPaper(LEASE);
   await pass(5);
   ada.records.remove(paperKind, recordId);
@@ -51,8 +55,15 @@ it('removes the file of a deleted record after a week, not before', async () => 
   expect(filesOn(ben)).toEqual([]);
 });
 
+it("keeps the file of a deleted record when only the phone's clock has advanced", async () => {
+  const { fileId, recordId } = await ada.addPaper(LEASE);
+  await pass(5);
+  ada.records.remove(paperKind, recordId);
+  await relaunchAfter(ben, 2 * GRACE_MS, 0);
+  expect(filesOn(ben)).toEqual([fileId]);
+});
+
 it('starts the week afresh for a file that was held again', async () => {
-  const { ada, ben } = await liveFilePhones();
   const { fileId, recordId } = await ada.addPaper(LEASE);
   for (const fileRef of [null, fileId]) {
     await pass(5);
@@ -65,7 +76,6 @@ it('starts the week afresh for a file that was held again', async () => {
 });
 
 it('removes nothing without hearing from the server', async () => {
-  const { ada } = await liveFilePhones();
   const fileId = await ada.files.addBytes('Lease.pdf', LEASE);
   const again = await relaunchAfter(ada, 0);
   ada.ports.network.setConnected(false);
@@ -74,7 +84,6 @@ it('removes nothing without hearing from the server', async () => {
 });
 
 it('keeps the file of a record that needs a newer app', async () => {
-  const { ada, ben } = await liveFilePhones();
   const { fileId, recordId } = await ada.addPaper(LEASE);
   await pass(5);
   ben.records.put({ ...paperKind, version: 2 }, recordId, { fileRef: fileId });

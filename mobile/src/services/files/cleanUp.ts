@@ -1,4 +1,5 @@
 import type { SyncStatus } from '../sync/syncer';
+import { getTimeBounds } from '../sync/timeBounds';
 import type { Inventory } from './jobs';
 
 /** The other phone may have undone a deletion without a signal, and this one may have the only copy. */
@@ -18,6 +19,8 @@ export async function deleteUnusedFiles(
   const { syncedAt } = sync;
   // A record that this app cannot read may reference any file.
   if (sync.outcome !== 'synced' || syncedAt === null || sync.unreadable > 0 || sync.isSaveFailing) return;
+  const { latest: latestNow } = getTimeBounds(sync, now);
+  const { earliest: earliestSyncedAt } = getTimeBounds(sync, syncedAt);
 
   for (const fileId of [...local.ids]) {
     const { unusedSince, ...note } = ledger.get(fileId);
@@ -26,9 +29,9 @@ export async function deleteUnusedFiles(
       await deleteLocalFile(inventory, fileId);
     } else if (isReferenced || draftIds.has(fileId)) {
       if (unusedSince !== undefined) await ledger.set(fileId, note);
-    } else if (unusedSince === undefined || unusedSince > now) {
-      await ledger.set(fileId, { ...note, unusedSince: now });
-    } else if (syncedAt - unusedSince >= GRACE_MS) {
+    } else if (unusedSince === undefined || unusedSince > latestNow) {
+      await ledger.set(fileId, { ...note, unusedSince: latestNow });
+    } else if (earliestSyncedAt - unusedSince >= GRACE_MS) {
       await deleteLocalFile(inventory, fileId);
     }
   }

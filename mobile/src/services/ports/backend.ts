@@ -2,11 +2,11 @@ import type {
   ErrorCode,
   InviteReply,
   PullQuery,
+  PullReply,
   PushReply,
   PushRequest,
   RecoveryReply,
   SyncFrame,
-  SyncPage,
 } from '@twofold/protocol';
 import type { Unsubscribe } from './subscription';
 
@@ -62,7 +62,7 @@ export interface Backend {
   lookUpRecovery(proof: string): Promise<RecoveryReply>;
   /** Moves the entry's member to this device key and revokes the previous key. */
   claimRecovery(proof: string): Promise<RecoveryReply>;
-  pull(query: PullQuery): Promise<SyncPage>;
+  pull(query: PullQuery): Promise<PullReply>;
   push(request: PushRequest): Promise<PushReply>;
   listen(listener: SocketListener): Unsubscribe;
   hasFile(fileId: string): Promise<boolean>;

@@ -14,9 +14,18 @@ export interface Position {
   roster: Roster | null;
   /** When a pull last reached the end; null until the first one has. */
   syncedAt: number | null;
+  /** The server's clock at `syncedAt`. */
+  serverTime: number | null;
 }
 
-const START: Position = { cursor: null, head: null, cursorCommit: null, roster: null, syncedAt: null };
+const START: Position = {
+  cursor: null,
+  head: null,
+  cursorCommit: null,
+  roster: null,
+  syncedAt: null,
+  serverTime: null,
+};
 
 /** How far this phone has synced. */
 export class Bookmark {
@@ -31,7 +40,7 @@ export class Bookmark {
 
   static async open(storage: KeyValueStorage): Promise<Bookmark> {
     const stored = await storage.read(BOOKMARK_KEY);
-    return new Bookmark(storage, stored === null ? START : (JSON.parse(stored) as Position));
+    return new Bookmark(storage, { ...START, ...(JSON.parse(stored ?? '{}') as Partial<Position>) });
   }
 
   get current(): Position {
@@ -47,9 +56,9 @@ export class Bookmark {
   }
 
   /** Only the first time is stored at once; later ones ride along with the next write, so an idle poll makes none. */
-  async markSynced(syncedAt: number): Promise<void> {
-    if (this.current.syncedAt === null) await this.move({ syncedAt });
-    else this.position.setState({ syncedAt });
+  async markSynced(syncedAt: number, serverTime: number): Promise<void> {
+    if (this.current.syncedAt === null) await this.move({ syncedAt, serverTime });
+    else this.position.setState({ syncedAt, serverTime });
   }
 
   async store(position = this.current): Promise<void> {

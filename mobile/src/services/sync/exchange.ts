@@ -1,4 +1,4 @@
-import type { RefusalCode, Roster, SyncFrame, SyncPage } from '@twofold/protocol';
+import type { PullReply, RefusalCode, Roster, SyncFrame, SyncPage } from '@twofold/protocol';
 import { createStore } from 'zustand/vanilla';
 import { isRejected, type Backend } from '../ports/backend';
 import type { Clock } from '../ports/clock';
@@ -47,13 +47,13 @@ export class Exchange {
 
   async pull(): Promise<void> {
     const { backend, bookmark, clock } = this.parts;
-    let page: SyncPage;
+    let page: PullReply;
     do {
       const { cursor, head } = bookmark.current;
       page = await backend.pull({ since: cursor ?? undefined, head: head ?? undefined });
       await this.takePage(page);
     } while (page.more);
-    await bookmark.markSynced(clock.now());
+    await bookmark.markSynced(clock.now(), Date.parse(page.serverTime));
   }
 
   async takeFrame(frame: SyncFrame): Promise<void> {

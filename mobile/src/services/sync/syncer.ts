@@ -22,6 +22,8 @@ export interface SyncStatus {
   roster: Roster | null;
   /** Null until everything has been pulled once. */
   syncedAt: number | null;
+  /** The server's clock at `syncedAt`. */
+  serverTime: number | null;
   /** Edits waiting for the server, refused ones included. */
   unsent: number;
   refused: number;
@@ -158,13 +160,14 @@ export class Syncer {
   private summary(): SyncStatus {
     const { unsent, held, isSaveFailing } = this.parts.replica.status.getState();
     const { isStorageFull, refused, received } = this.exchange.status.getState();
-    const { roster, syncedAt } = this.bookmark.current;
+    const { roster, syncedAt, serverTime } = this.bookmark.current;
     return {
       outcome: this.outcome,
       isStorageFull,
       isSaveFailing: isSaveFailing || this.outcome === 'cannotSave',
       roster,
       syncedAt,
+      serverTime,
       unsent,
       refused: refused.size,
       unreadable: held + this.intake.status.getState().unopened,

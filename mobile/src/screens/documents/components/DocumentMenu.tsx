@@ -3,11 +3,11 @@ import { Card } from '../../../components/Card';
 import { OptionSheet } from '../../../components/OptionSheet';
 import { Row } from '../../../components/Row';
 import { Sheet } from '../../../components/Sheet';
-import { usePorts } from '../../../context/PortsContext';
 import { useToast } from '../../../context/ToastContext';
 import { useRecord, useRecords } from '../../../hooks/useRecords';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { moveToBin, restoreFromBin } from '../edits/documents';
+import { useBinTimestamp } from '../hooks/useBin';
 import { useDocumentSharing } from '../hooks/useDocumentSharing';
 import { useFolderOptions } from '../hooks/useFolders';
 import { documentFolderKind, documentKind } from '../kinds';
@@ -24,7 +24,7 @@ export function DocumentMenu({ documentId, onClose, onBinned }: DocumentMenuProp
   const document = useRecord(documentKind, documentId);
   const folderId = useRecord(documentFolderKind, document?.folderId)?.id ?? null;
   const folderOptions = useFolderOptions();
-  const { clock } = usePorts();
+  const getBinTimestamp = useBinTimestamp();
   const { open } = useNavigate();
   const { shareDocument } = useDocumentSharing();
   const showToast = useToast();
@@ -44,7 +44,7 @@ export function DocumentMenu({ documentId, onClose, onBinned }: DocumentMenuProp
 
   function handleDelete(): void {
     onBinned?.();
-    moveToBin(records, documentId, clock.now());
+    moveToBin(records, documentId, getBinTimestamp());
     showToast('Moved to the bin', { onUndo: () => restoreFromBin(records, documentId) });
   }
 

@@ -2,18 +2,18 @@ import { useState, type ReactElement } from 'react';
 import { ActionSheet, type SheetAction } from '../../../components/ActionSheet';
 import { ConfirmDialog } from '../../../components/ConfirmDialog';
 import { IconButton } from '../../../components/IconButton';
-import { usePorts } from '../../../context/PortsContext';
 import { useRecords } from '../../../hooks/useRecords';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { counted } from '../../../utils/text';
 import { deleteFolder } from '../edits/folders';
+import { useBinTimestamp } from '../hooks/useBin';
 import type { DocumentFolder } from '../kinds';
 import { BIN_RETENTION_DAYS } from '../rules/bin';
 
 /** Renders its own `ConfirmDialog`: the one from `useConfirm` would stay on top of the lock screen. */
 export function FolderMenu({ folder, documentCount }: { folder: DocumentFolder; documentCount: number }): ReactElement {
   const records = useRecords();
-  const { clock } = usePorts();
+  const getBinTimestamp = useBinTimestamp();
   const { open, back } = useNavigate();
   const [overlay, setOverlay] = useState<'menu' | 'confirmation' | null>(null);
 
@@ -35,7 +35,7 @@ export function FolderMenu({ folder, documentCount }: { folder: DocumentFolder; 
     setOverlay(null);
     if (!isConfirmed) return;
     back();
-    deleteFolder(records, folder.id, clock.now());
+    deleteFolder(records, folder.id, getBinTimestamp());
   }
 
   return (

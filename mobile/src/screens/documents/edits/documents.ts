@@ -55,8 +55,12 @@ export async function deletePermanently(
   await files.deleteUnreferenced(documents.map(({ fileRef }) => fileRef));
 }
 
-/** Call only after a successful sync: a stale replica may still hold a restored document as binned. */
-export function purgeExpiredDocuments(records: Records, now: number): void {
+/**
+ * Erases the documents that are due by both this phone's clock (`syncedAt`) and the server's (`serverTime`).
+ * Call only after a successful sync: a stale replica may still hold a restored document as binned.
+ */
+export function purgeExpiredDocuments(records: Records, syncedAt: number, serverTime: number): void {
+  const now = Math.min(syncedAt, serverTime);
   const expiredDocuments = records.where(documentsByLocation, BIN_KEY).filter((each) => isDueForPurge(each, now));
   for (const { id } of expiredDocuments) records.remove(documentKind, id);
 }

@@ -37,6 +37,10 @@ async function addBinnedLease() {
   return ada.records.get(documentKind, documentId);
 }
 
+function purgeOnDay({ records }, phoneDay, serverDay = phoneDay) {
+  purgeExpiredDocuments(records, NOW + phoneDay * DAY_MS, NOW + serverDay * DAY_MS);
+}
+
 describe('adding', () => {
   it.each([
     [LIMITS.fileBytes + 1, '“Lease.pdf” is over 25 MB'],
@@ -100,19 +104,28 @@ describe('the bin', () => {
 
   it('a purge after 37 days erases the file from the server and from both phones', async () => {
     const { fileRef } = await addBinnedLease();
-    purgeExpiredDocuments(ben.records, NOW + 37 * DAY_MS);
+    purgeOnDay(ben, 37);
     await waitForSync();
     expect([await ada.backend.hasFile(fileRef), countLocalFiles(ada), countLocalFiles(ben)]).toEqual([false, 0, 0]);
+  });
+
+  it.each([
+    [400, 36],
+    [36, 400],
+  ])('nothing is purged on day %i by the phone and day %i by the server', async (phoneDay, serverDay) => {
+    const { id } = await addBinnedLease();
+    purgeOnDay(ben, phoneDay, serverDay);
+    expect(ben.records.isDeleted(documentKind, id)).toBe(false);
   });
 
   it('an offline restore that syncs on day 36 survives the purge', async () => {
     const { id } = await addBinnedLease();
     ben.ports.network.setConnected(false);
     restoreFromBin(ben.records, id);
-    purgeExpiredDocuments(ada.records, NOW + 36 * DAY_MS);
+    purgeOnDay(ada, 36);
     ben.ports.network.setConnected(true);
     await waitForSync();
-    purgeExpiredDocuments(ada.records, NOW + 60 * DAY_MS);
+    purgeOnDay(ada, 60);
     expect(listNames(ada, null)).toEqual(['Lease']);
   });
 });
