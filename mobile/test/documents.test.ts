@@ -1,24 +1,13 @@
-import { act, screen } from '@testing-library/react-native';
+import { screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
 import { authenticateAsync } from 'expo-local-authentication';
-import { AppState } from 'react-native';
 import Pdf from 'react-native-pdf';
 import { documentsArea } from '../src/screens/documents/area';
+import { setAppState } from './appState';
 import { createHousehold, launchApp, pressControl } from './launch';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-
-const appStateListeners = new Set();
-jest.spyOn(AppState, 'addEventListener').mockImplementation((_event, listener) => {
-  appStateListeners.add(listener);
-  return { remove: () => appStateListeners.delete(listener) };
-});
-
-async function setAppState(state) {
-  AppState.currentState = state;
-  await act(async () => [...appStateListeners].forEach((listener) => listener(state)));
-}
 
 test.each(Object.entries({ ...documentsArea.pages, ...documentsArea.modals }))('%s is locked', (_route, Screen) => {
   expect(Screen.name).toBe('LockedScreen');

@@ -26,7 +26,9 @@ describe.each(servers)('$name', ({ stranger, inviting, couple }) => {
     const pages = [await owner.pull({ since: cursor }), await partner.pull({ since: cursor })];
     expect(pages.map(({ records }) => records.length)).toEqual([2, 1]);
     const commitsOn = ({ frames }) => frames.filter(({ after }) => after !== null);
-    await expect.poll(() => sockets.map(commitsOn)).toEqual(pages.map((page) => [{ ...page, after: head }]));
+    await expect
+      .poll(() => sockets.map(commitsOn))
+      .toEqual(pages.map((page) => [{ ...page, serverTime: undefined, after: head }]));
   });
 
   it('tells the owner that the partner has joined', async () => {

@@ -3,12 +3,14 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTheme, type Theme } from '../theme';
 import { UnreadAreasProvider } from './alerts/UnreadAreasProvider';
 import { AppLinkHandler } from './AppLinkHandler';
+import { useAreas } from './AreasContext';
 import { RootFlow } from './flows/RootFlow';
 import { NotificationTapHandler } from './NotificationTapHandler';
 import type { PendingAppLink } from './usePendingAppLink';
 
 /** Every screen of an open household. */
 export function Navigation({ pendingAppLink }: { pendingAppLink: PendingAppLink }): ReactElement {
+  const areas = useAreas();
   const theme = useTheme();
   const navigationTheme = useMemo(() => navigationThemeOf(theme), [theme]);
   const [isReady, setIsReady] = useState(false);
@@ -18,6 +20,7 @@ export function Navigation({ pendingAppLink }: { pendingAppLink: PendingAppLink 
       <UnreadAreasProvider>
         <RootFlow />
       </UnreadAreasProvider>
+      {areas.map(({ id, AppOverlay }) => AppOverlay && <AppOverlay key={id} />)}
       {isReady && <NotificationTapHandler />}
       {isReady && <AppLinkHandler {...pendingAppLink} />}
     </NavigationContainer>

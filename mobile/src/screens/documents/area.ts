@@ -9,6 +9,7 @@ import { DocumentViewer } from './DocumentViewer';
 import { purgeExpiredDocuments } from './edits/documents';
 import { guide } from './guide';
 import { documentsKinds } from './kinds';
+import { SystemUiCover } from './lock/SystemUiCover';
 import { withLock } from './lock/withLock';
 
 declare module '../../navigation/routes' {
@@ -40,6 +41,7 @@ export const documentsArea: Area = {
     DocumentFolderForm: withLock(DocumentFolderForm),
     DocumentScanForm: withLock(DocumentScanForm),
   },
+  AppOverlay: SystemUiCover,
   kinds: documentsKinds,
   onSynced: purgeExpiredDocuments,
   quickActions: [

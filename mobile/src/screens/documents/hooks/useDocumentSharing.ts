@@ -23,8 +23,7 @@ export function useDocumentSharing(): DocumentSharing {
     const { uri } = files.stateOf(document.fileRef);
     if (!uri) return showToast('This document is not on this phone yet.');
     try {
-      lock.markFileExposed();
-      await lock.runSystemUi(() => send({ uri, name: getDocumentFileName(document), mime: document.mime }));
+      await send({ uri, name: getDocumentFileName(document), mime: document.mime });
     } catch {
       showToast('That did not work. Check that this phone has free space, and try again.');
     }
@@ -36,7 +35,8 @@ export function useDocumentSharing(): DocumentSharing {
   }
 
   return {
-    shareDocument: (document) => sendDocument(document, (file) => fileSharing.shareFile(file)),
-    openInSystemViewer: (document) => sendDocument(document, openFile),
+    shareDocument: (document) =>
+      sendDocument(document, (file) => lock.runShareSheet(() => fileSharing.shareFile(file))),
+    openInSystemViewer: (document) => sendDocument(document, (file) => lock.runSystemViewer(() => openFile(file))),
   };
 }

@@ -157,3 +157,54 @@ describe('on ios, where system UI stays inside the app', () => {
     expect(device.getStatus()).toBe('locked');
   });
 });
+
+describe('a share sheet that outlives the module', () => {
+  async function createSharingDevice() {
+    const device = await createUnlockedDevice('ios');
+    let resolveShareSheet;
+    const sharing = device.lock.runShareSheet(() => new Promise((resolve) => (resolveShareSheet = resolve)));
+    device.detachScreen();
+    await vi.runAllTimersAsync();
+    void device.lock.unlock();
+    await device.resolvePrompt('authenticated');
+    function closeShareSheet() {
+      resolveShareSheet();
+      return sharing;
+    }
+    return { ...device, closeShareSheet };
+  }
+
+  it('is locked again by the background', async () => {
+    const device = await createSharingDevice();
+    device.setPresence('background');
+    expect(device.getStatus()).toBe('locked');
+  });
+
+  it('does not let the module reopen without a prompt', async () => {
+    const device = await createSharingDevice();
+    device.lock.attachScreen();
+    expect(device.getStatus()).toBe('prompting');
+  });
+
+  it('keeps the screen protection until it closes', async () => {
+    const device = await createSharingDevice();
+    expect(device.screenProtection.setEnabled).toHaveBeenLastCalledWith(true);
+    await device.closeShareSheet();
+    expect(device.screenProtection.setEnabled).toHaveBeenLastCalledWith(false);
+  });
+});
+
+describe('isSystemViewerOpen', () => {
+  it('is cleared by a touch after the viewer has opened', async () => {
+    const { lock } = await createUnlockedDevice('ios');
+    await lock.runSystemViewer(async () => undefined);
+    lock.handleScreenTouch();
+    expect(lock.state.getState().isSystemViewerOpen).toBe(false);
+  });
+
+  it('is not cleared by a touch while the viewer is opening', async () => {
+    const { lock } = await createUnlockedDevice('ios');
+    await lock.runSystemViewer(async () => lock.handleScreenTouch());
+    expect(lock.state.getState().isSystemViewerOpen).toBe(true);
+  });
+});

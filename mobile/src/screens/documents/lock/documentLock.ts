@@ -13,8 +13,9 @@ export type LockStatus = 'locked' | 'prompting' | AuthenticationResult;
 export interface LockState {
   status: LockStatus;
   isAppActive: boolean;
-  /** A file was passed to the share sheet or the system viewer since the module opened, and may still be showing. */
-  isFileExposed: boolean;
+  isShareSheetOpen: boolean;
+  /** The system viewer does not report closing, so this stays true until the user touches the app again. */
+  isSystemViewerOpen: boolean;
 }
 
 /** The user can leave the app from inside a picker without the app being notified, so its exemption expires. */
@@ -22,7 +23,12 @@ export const SYSTEM_UI_TIMEOUT_MS = 2 * MINUTE_MS;
 
 /** The lock of the Documents module. The module is open while at least one of its screens is attached. */
 export class DocumentLock {
-  readonly state = createStore<LockState>(() => ({ status: 'locked', isAppActive: false, isFileExposed: false }));
+  readonly state = createStore<LockState>(() => ({
+    status: 'locked',
+    isAppActive: false,
+    isShareSheetOpen: false,
+    isSystemViewerOpen: false,
+  }));
   private attachedScreenCount = 0;
   private openSystemUiCount = 0;
   private exemptBackgroundStartedAt: number | null = null;
@@ -66,22 +72,48 @@ export class DocumentLock {
     }
   }
 
-  markFileExposed(): void {
-    this.state.setState({ isFileExposed: true });
+  /** Like `runSystemUi`. A notification can close the module beneath the share sheet, which stays protected. */
+  async runShareSheet(task: () => Promise<void>): Promise<void> {
+    this.state.setState({ isShareSheetOpen: true });
+    try {
+      await this.runSystemUi(task);
+    } finally {
+      this.state.setState({ isShareSheetOpen: false });
+      this.stopProtectionIfUnused();
+    }
+  }
+
+  /** Like `runSystemUi`, for a `task` that resolves when the viewer opens. */
+  runSystemViewer(task: () => Promise<void>): Promise<void> {
+    this.state.setState({ isSystemViewerOpen: true });
+    return this.runSystemUi(task);
+  }
+
+  /** Call when a screen of the module is touched, which shows that no system viewer is above it. */
+  handleScreenTouch(): void {
+    if (this.openSystemUiCount === 0) this.state.setState({ isSystemViewerOpen: false });
   }
 
   private openModule(): void {
     const { lifecycle, screenProtection } = this.ports;
     void screenProtection.setEnabled(true);
-    this.unsubscribeFromLifecycle = lifecycle.onChange((presence) => this.handlePresence(presence));
+    this.lock();
+    this.unsubscribeFromLifecycle ??= lifecycle.onChange((presence) => this.handlePresence(presence));
     this.handlePresence(lifecycle.presence());
   }
 
   private detachScreen(): void {
     this.attachedScreenCount -= 1;
     if (this.attachedScreenCount > 0) return;
+    this.state.setState({ status: 'locked', isSystemViewerOpen: false });
+    this.stopProtectionIfUnused();
+  }
+
+  private stopProtectionIfUnused(): void {
+    if (this.attachedScreenCount > 0 || this.state.getState().isShareSheetOpen) return;
     this.unsubscribeFromLifecycle?.();
-    this.state.setState({ status: 'locked', isFileExposed: false });
+    this.unsubscribeFromLifecycle = null;
+    this.lock();
     void this.ports.screenProtection.setEnabled(false);
   }
 

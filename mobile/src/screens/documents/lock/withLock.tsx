@@ -4,7 +4,6 @@ import { Keyboard, StyleSheet, View } from 'react-native';
 import { useStore } from 'zustand';
 import { ScreenCoveredContext, useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
 import { LockScreen } from './LockScreen';
-import { SystemUiCover } from './SystemUiCover';
 import { useDocumentLock } from './useDocumentLock';
 
 /** Puts a screen behind the lock. Each screen is wrapped separately, so no route bypasses it. */
@@ -21,9 +20,9 @@ export function withLock<Props extends object>(Screen: ComponentType<Props>): Co
 /** Mounts `children` at the first unlock. Locking again only hides them, which preserves a form's input. */
 function LockGate({ children }: { children: ReactNode }): ReactElement {
   const lock = useDocumentLock();
-  const { status, isAppActive, isFileExposed } = useStore(lock.state);
+  const isUnlocked = useStore(lock.state, (state) => state.status === 'authenticated');
+  const isAppActive = useStore(lock.state, (state) => state.isAppActive);
   const isFocused = useIsScreenFocused();
-  const isUnlocked = status === 'authenticated';
   const isCovered = !isUnlocked || !isAppActive;
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(isUnlocked);
   if (isUnlocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
@@ -36,7 +35,7 @@ function LockGate({ children }: { children: ReactNode }): ReactElement {
   }, [isCovered, isFocused]);
 
   return (
-    <View style={styles.fill}>
+    <View style={styles.fill} onTouchStart={() => lock.handleScreenTouch()}>
       {/* Not collapsable, or toggling aria-hidden would reparent the native children and reload a PDF. */}
       <View collapsable={false} aria-hidden={isCovered} style={isUnlocked ? styles.fill : styles.hidden}>
         <ScreenCoveredContext value={isCovered}>{hasBeenUnlocked && children}</ScreenCoveredContext>
@@ -46,7 +45,6 @@ function LockGate({ children }: { children: ReactNode }): ReactElement {
           <LockScreen />
         </View>
       )}
-      {isCovered && isFocused && isFileExposed && status !== 'noPasscode' && <SystemUiCover />}
     </View>
   );
 }
