@@ -45,11 +45,13 @@ export interface Area {
   pages: Screens;
   /** Forms and viewers. They cover the tabs and open from anywhere. */
   modals?: Screens;
+  /** Mounted beside the navigator for as long as the household is open, whichever screen is in front. */
+  AppOverlay?: ComponentType;
   kinds: readonly Kind[];
   /** Creates its defaults with `records.seed`. Runs each time the household opens. */
   seed?: (records: Records) => void;
   /** Maintenance that needs current records. Runs after every successful sync, so it must be cheap. */
-  onSynced?: (records: Records, syncedAt: number, zone: string) => void;
+  onSynced?: (records: Records, syncedAt: number, zone: string, serverTime: number) => void;
   /** Listed in the "More actions" sheet on Today. */
   quickActions?: readonly QuickAction[];
   /** Its rows in the checklist that Today shows a new household. */

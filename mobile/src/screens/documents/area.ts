@@ -43,7 +43,7 @@ export const documentsArea: Area = {
   },
   AppOverlay: SystemUiCover,
   kinds: documentsKinds,
-  onSynced: purgeExpiredDocuments,
+  onSynced: (records, syncedAt, _zone, serverTime) => purgeExpiredDocuments(records, syncedAt, serverTime),
   quickActions: [
     {
       label: 'Scan a document',

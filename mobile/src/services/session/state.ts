@@ -20,7 +20,7 @@ export interface Module {
   id?: string;
   kinds: readonly Kind[];
   seed?: (records: Records) => void;
-  onSynced?: (records: Records, syncedAt: number, zone: string) => void;
+  onSynced?: (records: Records, syncedAt: number, zone: string, serverTime: number) => void;
   getReminders?: ReminderSource;
   voiceTarget?: VoiceTarget;
   getWidgetBody?: WidgetSource;

@@ -108,12 +108,13 @@ export class SessionStateMachine {
   private async handleSyncResult(residence: Residence): Promise<void> {
     if (residence !== this.residence) return;
     const { home, membership } = residence;
-    const { outcome, syncedAt } = home.syncer.status.getState();
+    const { outcome, syncedAt, serverTime } = home.syncer.status.getState();
     if (outcome === 'removed') return this.wipe(membership.parting ?? 'removed');
-    if (outcome !== 'synced' || syncedAt === null) return;
+    if (outcome !== 'synced' || syncedAt === null || serverTime === null) return;
     requestRepairs(home.records, home.syncer.listUnopenedVersions());
     resendRequestedVersions(home.records, home.replica);
-    for (const module of this.modules) module.onSynced?.(home.records, syncedAt, this.ports.clock.timeZone());
+    for (const module of this.modules)
+      module.onSynced?.(home.records, syncedAt, this.ports.clock.timeZone(), serverTime);
     await residence.stay();
 
     const { stage } = this.state.getState();
