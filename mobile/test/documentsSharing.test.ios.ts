@@ -1,13 +1,12 @@
 import { act, screen } from '@testing-library/react-native';
 import { getDocumentAsync } from 'expo-document-picker';
 import { File, Paths } from 'expo-file-system';
-import { shareAsync } from 'expo-sharing';
 import { FullWindowOverlay } from 'react-native-screens';
+import { fileSharing } from '../adapters/fileSharing';
 import { setAppState } from './appState';
 import { createHousehold, launchApp, pressControl } from './launch';
 
 jest.mock('expo-document-picker', () => ({ getDocumentAsync: jest.fn() }));
-jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 const isWindowCovered = () => screen.UNSAFE_queryByType(FullWindowOverlay) !== null;
 
@@ -16,7 +15,8 @@ test('the lock covers a share sheet until it closes, even after the module has b
   pickedFile.write('%PDF');
   jest.mocked(getDocumentAsync).mockResolvedValue({ assets: [{ uri: pickedFile.uri, name: 'Passport.pdf' }] });
   let closeShareSheet;
-  jest.mocked(shareAsync).mockReturnValue(new Promise((resolve) => (closeShareSheet = resolve)));
+  // The real adapter leaves a ten-minute timer, which would keep Jest from exiting.
+  jest.spyOn(fileSharing, 'shareFile').mockReturnValue(new Promise((resolve) => (closeShareSheet = resolve)));
   launchApp();
   await createHousehold();
   for (const name of ['Menu', 'Documents', 'Add', 'Choose files', 'Options for Passport', 'Share']) {
