@@ -7,13 +7,12 @@ import {
   saveNewHousehold,
   saveOtherServer,
   savePendingJoin,
-  sendPendingJoin,
   type NewHousehold,
 } from './entering';
 import type { Profile } from './firstRecords';
 import type { Invitation, InviteProblem } from './invitation';
 import type { InviteLink } from './inviteLink';
-import { Keyring, type Farewell, type Membership, type SentInvite } from './keyring';
+import { Keyring, type Farewell, type SentInvite } from './keyring';
 import {
   claimMembership,
   findLocalMemberId,
