@@ -185,3 +185,10 @@
   padding: 16px;
   background: var(--page);
 }
+
+/* Gives the app's text Yoga's flex defaults, so that a row which overflows on a phone overflows here too. */
+:where([dir='auto']:not(input, textarea)) {
+  flex-shrink: 0;
+  min-width: 0;
+  max-width: 100%;
+}

@@ -86,7 +86,7 @@ function Pager({ label, pages }: { label: string; pages: ReactElement[] }): Reac
           renderItem={({ item }) => <View onLayout={handlePageLayout}>{item}</View>}
           onConfigurePanGesture={configurePanGesture}
           onSnapToItem={setSnappedIndex}
-          style={{ height }}
+          style={{ width: '100%', height }}
         />
       </SwipeGuard>
       <View style={styles.controls}>

@@ -8,7 +8,8 @@ import { Text } from './Text';
 interface EmptyStateProps {
   icon: IconName;
   message: string;
-  action?: Action;
+  /** Use `tinted` on a screen whose footer has the primary button. */
+  action?: Action & { variant?: 'tinted' };
 }
 
 export function EmptyState({ icon, message, action }: EmptyStateProps): ReactElement {

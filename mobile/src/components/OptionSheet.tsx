@@ -19,7 +19,10 @@ interface OptionSheetProps<Value extends OptionValue> {
   onClose: () => void;
 }
 
-/** A searchable list to choose one from. It is open while it is mounted. */
+/** A shorter list is quicker to scan than to search. */
+const MIN_SEARCHABLE_OPTION_COUNT = 16;
+
+/** A single-choice list. It is open while it is mounted. */
 export function OptionSheet<Value extends OptionValue>({
   title,
   options,
@@ -29,7 +32,7 @@ export function OptionSheet<Value extends OptionValue>({
 }: OptionSheetProps<Value>): ReactElement {
   const styles = useStyles();
   const [query, setQuery] = useState('');
-  const wanted = fold(query);
+  const foldedQuery = fold(query);
 
   function renderOption(option: Option<Value>): ReactElement {
     const isChosen = option.value === value;
@@ -50,11 +53,13 @@ export function OptionSheet<Value extends OptionValue>({
 
   return (
     <Sheet title={title} scroll={false} onClose={onClose}>
-      <View style={styles.search}>
-        <SearchField label="Search" value={query} onChange={setQuery} />
-      </View>
+      {options.length >= MIN_SEARCHABLE_OPTION_COUNT && (
+        <View style={styles.search}>
+          <SearchField label="Search" value={query} onChange={setQuery} />
+        </View>
+      )}
       <ItemList
-        items={options.filter(({ label }) => fold(label).includes(wanted))}
+        items={options.filter(({ label }) => fold(label).includes(foldedQuery))}
         keyOf={(option) => String(option.value)}
         renderItem={renderOption}
         empty={<EmptyState icon="search" message="Nothing matches. Try another word." />}

@@ -12,11 +12,17 @@ import { PhotoPermissionNotice } from './PhotoPermissionNotice';
 interface PhotoButtonsProps {
   /** In pixels. */
   longestSide?: number;
+  /** `primary` where taking the photo is the screen's main action. */
+  cameraVariant?: 'primary' | 'tinted';
   /** What it throws is shown under the buttons. */
   onPick: (photo: Photo) => unknown;
 }
 
-export function PhotoButtons({ longestSide = 1600, onPick }: PhotoButtonsProps): ReactElement {
+export function PhotoButtons({
+  longestSide = 1600,
+  cameraVariant = 'tinted',
+  onPick,
+}: PhotoButtonsProps): ReactElement {
   const styles = useStyles();
   const { photos } = usePorts();
   const [problem, setProblem] = useState<{ denied: PhotoSource } | { failure: string } | null>(null);
@@ -36,7 +42,7 @@ export function PhotoButtons({ longestSide = 1600, onPick }: PhotoButtonsProps):
     <View style={styles.stack}>
       <Columns>
         {photos.hasCamera() && (
-          <Button variant="tinted" icon="camera" label="Take photo" onPress={() => pick('camera')} />
+          <Button variant={cameraVariant} icon="camera" label="Take photo" onPress={() => pick('camera')} />
         )}
         <Button variant="tinted" icon="image" label="Choose photo" onPress={() => pick('library')} />
       </Columns>

@@ -30,6 +30,7 @@ export function Scroller({ contentContainerStyle, children }: ScrollerProps): Re
   return (
     <ScrollView
       ref={scrollView}
+      tabIndex={0}
       onFocus={({ target }) => (focusedField.current = target)}
       onLayout={({ nativeEvent }) => (viewport.current.height = nativeEvent.layout.height)}
       onScroll={({ nativeEvent }) => (viewport.current.top = nativeEvent.contentOffset.y)}

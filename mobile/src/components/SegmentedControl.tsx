@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { useIsLargeText } from '../hooks/useIsLargeText';
 import { themedStyles } from '../theme';
 import type { Option, OptionValue } from './option';
 import { Text } from './Text';
@@ -20,6 +21,7 @@ export function SegmentedControl<Value extends OptionValue>({
   onChange,
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
+  const isLargeText = useIsLargeText();
   return (
     <View role="radiogroup" aria-label={label} style={styles.track}>
       {options.map((option) => (
@@ -28,7 +30,7 @@ export function SegmentedControl<Value extends OptionValue>({
           role="radio"
           aria-checked={option.value === value}
           onPress={() => onChange(option.value)}
-          style={styles.target}
+          style={[styles.target, isLargeText ? styles.contentWidth : styles.equalWidth]}
         >
           <View style={[styles.segment, option.value === value && styles.selected]}>
             <Text variant="label" centered numberOfLines={2}>
@@ -44,8 +46,11 @@ export function SegmentedControl<Value extends OptionValue>({
 const INSET = 3;
 
 const useStyles = themedStyles(({ colors, radii, sizes, spacing, isDark }) => ({
-  track: { flexDirection: 'row', borderRadius: radii.card, backgroundColor: colors.line },
-  target: { flex: 1, minHeight: sizes.target, padding: INSET },
+  track: { flexDirection: 'row', flexWrap: 'wrap', borderRadius: radii.card, backgroundColor: colors.line },
+  target: { minHeight: sizes.target, padding: INSET },
+  equalWidth: { flex: 1 },
+  // Segments wrap instead of breaking a word.
+  contentWidth: { flexGrow: 1, maxWidth: '100%' },
   segment: { flexGrow: 1, justifyContent: 'center', paddingHorizontal: spacing.xs, borderRadius: radii.card - INSET },
   selected: { borderWidth: 1, borderColor: isDark ? colors.outline : colors.card, backgroundColor: colors.card },
 }));

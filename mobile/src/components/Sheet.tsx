@@ -60,12 +60,16 @@ function OpenSheet({ title, onClose, scroll = true, footer, children }: SheetPro
   );
 }
 
-const useStyles = themedStyles(({ colors, radii, spacing }) => ({
+const useStyles = themedStyles(({ colors, radii, spacing, isDark }) => ({
   room: { flex: 1, justifyContent: 'flex-end', pointerEvents: 'box-none' },
   sheet: {
     flexShrink: 1,
     borderTopLeftRadius: radii.sheet,
     borderTopRightRadius: radii.sheet,
+    // In the dark theme, the scrim alone does not show the sheet's edge.
+    outlineWidth: isDark ? 1 : 0,
+    outlineStyle: 'solid',
+    outlineColor: colors.line,
     backgroundColor: colors.page,
   },
   handle: {

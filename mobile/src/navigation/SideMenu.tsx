@@ -77,7 +77,7 @@ function MenuRow({ title, icon, isCurrent, onPress }: MenuRowProps): ReactElemen
   return (
     <Touchable
       aria-label={title}
-      aria-selected={isCurrent}
+      accessibilityState={{ selected: isCurrent }}
       onPress={onPress}
       style={[styles.row, isCurrent && styles.current]}
     >

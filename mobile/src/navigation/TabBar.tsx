@@ -21,7 +21,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
 
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {areas.map(({ id, title, icon }) => {
+      {areas.map(({ id, title, tabTitle = title, icon }) => {
         const isCurrent = id === state.routes[state.index]?.name;
         const tone = isCurrent ? 'accent' : 'muted';
         return (
@@ -35,7 +35,7 @@ export function TabBar({ state, navigation, insets }: BottomTabBarProps): ReactE
           >
             <Icon name={icon} size={22} tone={tone} />
             <Text variant="tab" tone={tone} numberOfLines={1} adjustsFontSizeToFit maxFontSizeMultiplier={1.3}>
-              {title}
+              {tabTitle}
             </Text>
           </Touchable>
         );

@@ -36,6 +36,8 @@ export interface Area {
   /** Stored in the household's hidden modules, so it never changes. */
   id: string;
   title: string;
+  /** Replaces `title` in the tab bar, which fits about 12 characters. */
+  tabTitle?: string;
   icon: IconName;
   /** It cannot be hidden. */
   isEssential?: boolean;

@@ -28,7 +28,9 @@ export function ReceiptScanScreen(): ReactElement {
       {state.status === 'unreadable' && (
         <Notice variant="error" message="That photo could not be read. Try another, or enter the expense by hand." />
       )}
-      {!isRecognizing && <PhotoButtons longestSide={PHOTO_LONGEST_SIDE_PX} onPick={scanPhoto} />}
+      {!isRecognizing && (
+        <PhotoButtons cameraVariant="primary" longestSide={PHOTO_LONGEST_SIDE_PX} onPick={scanPhoto} />
+      )}
       <Button variant="plain" label="Enter by hand" onPress={() => replace({ name: 'ExpenseForm' })} />
     </>
   );

@@ -69,7 +69,6 @@ export function CalendarScreen({ route: { params } }: ScreenProps<'Calendar'>): 
       }
     >
       <View style={styles.toolbar}>
-        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
         <PeriodSwitcher
           title={formats.month(month)}
           unit="month"
@@ -77,6 +76,7 @@ export function CalendarScreen({ route: { params } }: ScreenProps<'Calendar'>): 
           onNext={() => changeMonth(1)}
           onTitlePress={() => setIsPickerOpen(true)}
         />
+        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
       </View>
       {view === 'month' ? (
         <MonthView today={today} selectedDate={selectedDate} onSelect={selectDate} onMonthChange={changeMonth} />
@@ -97,5 +97,5 @@ export function CalendarScreen({ route: { params } }: ScreenProps<'Calendar'>): 
 }
 
 const useStyles = themedStyles(({ spacing }) => ({
-  toolbar: { paddingHorizontal: spacing.gutter },
+  toolbar: { gap: spacing.xs, paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
 }));

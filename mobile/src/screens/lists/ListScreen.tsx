@@ -77,7 +77,7 @@ function ListContents({ list, highlight, onStartTyping }: ListContentsProps): Re
         <EmptyState
           icon={list.isDefault ? 'shopping-cart' : 'list'}
           message={list.isDefault ? 'Nothing to buy. Try “2 l milk”.' : 'Nothing on this list yet.'}
-          action={{ label: 'Add an item', icon: 'plus', onPress: onStartTyping }}
+          action={{ label: 'Add an item', variant: 'tinted', icon: 'plus', onPress: onStartTyping }}
         />
       )}
     </>

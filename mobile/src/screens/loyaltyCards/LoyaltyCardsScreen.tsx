@@ -28,18 +28,14 @@ export function LoyaltyCardsScreen({ route: { params } }: ScreenProps<'LoyaltyCa
   const highlightId = params?.highlightId;
 
   return (
-    <Screen
-      title="Loyalty cards"
-      scroll={false}
-      footer={cards.length > 0 ? <Button {...addAction} /> : <Button variant="plain" {...importAction} />}
-    >
+    <Screen title="Loyalty cards" scroll={false} footer={<Button {...addAction} />}>
       {cards.length > 0 ? (
         <CardGrid cards={cards} favouriteIds={favouriteIds} highlightId={highlightId} />
       ) : (
         <EmptyState
           icon="credit-card"
           message="Scan a card once, and you both have it at the till."
-          action={addAction}
+          action={{ ...importAction, variant: 'tinted' }}
         />
       )}
     </Screen>

@@ -19,6 +19,7 @@ declare module '../../navigation/routes' {
 export const loyaltyCardsArea: Area = {
   id: 'loyaltyCards',
   title: 'Loyalty cards',
+  tabTitle: 'Cards',
   icon: 'credit-card',
   home: 'LoyaltyCards',
   pages: { LoyaltyCards: LoyaltyCardsScreen },

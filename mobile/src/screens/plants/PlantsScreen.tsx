@@ -31,12 +31,8 @@ const PlantsView = memo(function PlantsView({ statuses, highlightId, onWater }: 
 
   if (statuses.length === 0) {
     return (
-      <Screen title="Plants">
-        <EmptyState
-          icon="droplet"
-          message="Add a plant, and you’ll both know when it needs water."
-          action={addAction}
-        />
+      <Screen title="Plants" footer={<Button {...addAction} />}>
+        <EmptyState icon="droplet" message="Add a plant, and you’ll both know when it needs water." />
       </Screen>
     );
   }

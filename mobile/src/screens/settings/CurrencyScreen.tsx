@@ -50,7 +50,7 @@ export function CurrencyScreen(): ReactElement {
             value={code}
             strong={code === current}
             aria-label={code === current ? `${name} ${code}, selected` : undefined}
-            trailing={code === current && <Icon name="check" tone="done" />}
+            trailing={code === current && <Icon name="check" tone="accent" />}
             onPress={() => choose(code)}
           />
         )}

@@ -28,8 +28,8 @@ export function SpecialDaysScreen({ route: { params } }: ScreenProps<'SpecialDay
 
   if (countdowns.length === 0) {
     return (
-      <Screen title="Special days">
-        <EmptyState icon="gift" message="Count down to birthdays, anniversaries and trips." action={addAction} />
+      <Screen title="Special days" footer={<Button {...addAction} />}>
+        <EmptyState icon="gift" message="Count down to birthdays, anniversaries and trips." />
       </Screen>
     );
   }

@@ -65,6 +65,7 @@ export function TasksScreen({ route: { params } }: ScreenProps<'Tasks'>): ReactE
             }
             action={{
               label: 'Add a task',
+              variant: 'tinted',
               icon: 'plus',
               onPress: () => open({ name: 'TaskForm', params: { assigneeId } }),
             }}

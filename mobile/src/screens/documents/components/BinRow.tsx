@@ -17,7 +17,7 @@ export function BinRow(): ReactElement | null {
       icon="trash-2"
       tone="muted"
       title="Bin"
-      value={summary}
+      subtitle={summary}
       aria-label={`Bin, ${summary}`}
       trailing={<Icon name="chevron-right" tone="muted" />}
       onPress={() => open({ name: 'DocumentBin' })}

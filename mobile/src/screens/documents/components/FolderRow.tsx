@@ -16,7 +16,7 @@ export function FolderRow({ folder }: { folder: DocumentFolder }): ReactElement 
       strong
       icon="folder"
       title={folder.name}
-      value={summary}
+      subtitle={summary}
       aria-label={`${folder.name}, ${summary}`}
       trailing={<Icon name="chevron-right" tone="muted" />}
       onPress={() => open({ name: 'DocumentFolder', params: { folderId: folder.id } })}

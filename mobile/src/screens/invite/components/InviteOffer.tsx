@@ -53,7 +53,7 @@ export function InviteOffer({ earlier }: { earlier: keyof typeof EARLIER_INVITES
 
   return (
     <Screen
-      title="Invite your partner"
+      title="Invite"
       footer={
         <>
           {invite.error && <Notice variant="error" message={invite.error.message} />}

@@ -48,13 +48,13 @@ export function PendingInvite({ invite: { link, expiresAt } }: { invite: SentInv
 
   return (
     <Screen
-      title="Invite your partner"
+      title="Invite"
       footer={
         <>
           {withdrawal.error && <Notice variant="error" message={withdrawal.error.message} />}
           <Columns>
-            <Button icon="share" label="Share link" onPress={() => sharing.shareText(inviteMessage(link))} />
             <Button variant="tinted" icon="copy" label="Copy link" onPress={copy} />
+            <Button icon="share" label="Share link" onPress={() => sharing.shareText(inviteMessage(link))} />
           </Columns>
         </>
       }

@@ -7,13 +7,14 @@ import { Sheet } from '../../../components/Sheet';
 import { useToast } from '../../../context/ToastContext';
 import { useFormats } from '../../../hooks/useFormats';
 import { useRecords } from '../../../hooks/useRecords';
+import { useToday } from '../../../hooks/useToday';
 import type { Destination } from '../../../navigation/routes';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { themedStyles } from '../../../theme';
 import { planRecipe, planText } from '../edits/plan';
 import type { Undo } from '../edits/undo';
 import { mealTextSchema, type SlotPosition } from '../kinds';
-import { formatPosition } from '../rules/slots';
+import { SLOT_LABELS } from '../rules/slots';
 import { NewRecipeButtons } from './NewRecipeButtons';
 import { RecipeList } from './RecipeList';
 
@@ -30,6 +31,7 @@ interface MealPickerSheetProps {
 export function MealPickerSheet({ position, isReplacing, onClose }: MealPickerSheetProps): ReactElement {
   const records = useRecords();
   const formats = useFormats();
+  const today = useToday();
   const showToast = useToast();
   const { open } = useNavigate();
   const [query, setQuery] = useState('');
@@ -46,7 +48,7 @@ export function MealPickerSheet({ position, isReplacing, onClose }: MealPickerSh
 
   return (
     <Sheet
-      title={formatPosition(position, formats)}
+      title={`${SLOT_LABELS[position.slot]} · ${formats.day(position.date, today)}`}
       scroll={false}
       onClose={onClose}
       // While typing, the results need all the height above the keyboard.

@@ -1,14 +1,14 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
+import { StyleSheet, useWindowDimensions, View } from 'react-native';
 import Svg, { Circle } from 'react-native-svg';
 import { BrandMark } from '../../../components/BrandMark';
 import { Icon } from '../../../components/Icon';
 import { themedStyles, useTheme, type IconName, type Tone } from '../../../theme';
 
-const SIZE = 264;
+const MAX_SIZE = 264;
+/** Leaves room for the text and the buttons on a short phone. */
+const MAX_WINDOW_HEIGHT_FRACTION = 0.3;
 const TOKEN = 44;
-const CENTRE = SIZE / 2;
-const ORBIT = CENTRE - TOKEN / 2;
 
 const THINGS: readonly { icon: IconName; tone: Tone }[] = [
   { icon: 'check-circle', tone: 'done' },
@@ -23,14 +23,18 @@ const THINGS: readonly { icon: IconName; tone: Tone }[] = [
 export function WelcomeArt(): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
+  const size = Math.min(MAX_SIZE, useWindowDimensions().height * MAX_WINDOW_HEIGHT_FRACTION);
+  const center = size / 2;
+  const orbitRadius = center - TOKEN / 2;
+
   return (
-    <View aria-hidden style={styles.art}>
-      <Svg width={SIZE} height={SIZE} style={StyleSheet.absoluteFill}>
-        <Circle cx={CENTRE} cy={CENTRE} r={76} fill={colors.tint} />
+    <View aria-hidden style={[styles.art, { width: size, height: size }]}>
+      <Svg width={size} height={size} style={StyleSheet.absoluteFill}>
+        <Circle cx={center} cy={center} r={orbitRadius * 0.66} fill={colors.tint} />
         <Circle
-          cx={CENTRE}
-          cy={CENTRE}
-          r={ORBIT}
+          cx={center}
+          cy={center}
+          r={orbitRadius}
           fill="none"
           stroke={colors.outline}
           strokeWidth={2}
@@ -38,9 +42,9 @@ export function WelcomeArt(): ReactElement {
           strokeLinecap="round"
         />
       </Svg>
-      <BrandMark size={84} />
-      {THINGS.map(({ icon, tone }, position) => (
-        <View key={icon} style={[styles.token, placeOnOrbit(position / THINGS.length)]}>
+      <BrandMark size={orbitRadius * 0.76} />
+      {THINGS.map(({ icon, tone }, index) => (
+        <View key={icon} style={[styles.token, getOrbitPosition(index / THINGS.length, orbitRadius)]}>
           <Icon name={icon} tone={tone} />
         </View>
       ))}
@@ -48,13 +52,13 @@ export function WelcomeArt(): ReactElement {
   );
 }
 
-function placeOnOrbit(turn: number): { left: number; top: number } {
+function getOrbitPosition(turn: number, radius: number): { left: number; top: number } {
   const angle = turn * 2 * Math.PI;
-  return { left: ORBIT * (1 + Math.cos(angle)), top: ORBIT * (1 + Math.sin(angle)) };
+  return { left: radius * (1 + Math.cos(angle)), top: radius * (1 + Math.sin(angle)) };
 }
 
 const useStyles = themedStyles(({ colors, radii }) => ({
-  art: { width: SIZE, height: SIZE, alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
+  art: { alignSelf: 'center', alignItems: 'center', justifyContent: 'center' },
   token: {
     position: 'absolute',
     width: TOKEN,

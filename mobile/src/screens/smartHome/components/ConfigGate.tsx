@@ -1,4 +1,5 @@
 import type { ReactElement } from 'react';
+import { Button } from '../../../components/Button';
 import { EmptyState } from '../../../components/EmptyState';
 import { Screen } from '../../../components/Screen';
 import { Skeleton } from '../../../components/Skeleton';
@@ -13,12 +14,18 @@ export function ConfigGate({ children }: { children: (config: SmartHomeConfig) =
   if (config) return children(config);
 
   return (
-    <Screen title="Smart home">
+    <Screen
+      title="Smart home"
+      footer={
+        config === null && (
+          <Button icon="link" label="Connect Home Assistant" onPress={() => open({ name: 'SmartHomeForm' })} />
+        )
+      }
+    >
       {config === null && (
         <EmptyState
           icon="home"
           message="Control your lights, blinds and scenes through Home Assistant. Each of you connects your own phone."
-          action={{ icon: 'link', label: 'Connect Home Assistant', onPress: () => open({ name: 'SmartHomeForm' }) }}
         />
       )}
       {config === undefined && !hasLoadFailed && <Skeleton />}

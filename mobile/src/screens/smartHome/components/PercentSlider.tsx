@@ -52,7 +52,8 @@ export function PercentSlider({
       aria-label={`${label} of ${entityName}`}
       aria-valuemin={minPercent}
       aria-valuemax={MAX_PERCENT}
-      aria-valuenow={percent ?? undefined}
+      aria-valuenow={percent ?? minPercent}
+      aria-valuetext={percent === null ? 'Not set' : `${percent}%`}
       aria-disabled={disabled}
       accessibilityActions={ACCESSIBILITY_ACTIONS}
       onAccessibilityAction={handleAccessibilityAction}
