@@ -28,6 +28,8 @@ export interface Couple {
 interface Fixtures {
   /** What the pages have logged or thrown. The test fails unless it ends empty. */
   consoleErrors: string[];
+  /** The URL of every HTTP request and WebSocket that the pages have opened. */
+  requestedUrls: string[];
   openPreview: (address: PreviewAddress, options?: BrowserContextOptions) => Promise<Page>;
   /** A fresh install, unless it is given a disk. */
   newPhone: (options?: PhoneOptions & { disk?: DiskImage }) => Promise<Phone>;
@@ -47,13 +49,17 @@ export const test = base.extend<Fixtures, { stack: Stack }>({
     expect(errors, 'errors in the browser console').toEqual([]);
   },
 
-  async openPreview({ browser, stack, consoleErrors }, use) {
+  requestedUrls: ({}, use) => use([]),
+
+  async openPreview({ browser, stack, consoleErrors, requestedUrls }, use) {
     const contexts: BrowserContext[] = [];
     await use(async ({ server = stack.serverUrl, ...address }, options) => {
       const context = await browser.newContext(options);
       contexts.push(context);
       collectErrors(context, stack.previewUrl, consoleErrors);
+      context.on('request', (request) => requestedUrls.push(request.url()));
       const page = await context.newPage();
+      page.on('websocket', (socket) => requestedUrls.push(socket.url()));
       await page.goto(stack.previewUrl + writeAddress({ ...address, server }));
       return page;
     });
