@@ -4,9 +4,10 @@ import { join } from 'node:path';
 import { parseArgs } from 'node:util';
 import { createThrowawayDatabase, dumpDatabase } from '../database';
 import { createFixture } from '../formats/createFixture';
-import { APP_MODULES, DUMP_FILE_NAME, type Fixture, FIXTURES_DIRECTORY, writeFixture } from '../formats/fixture';
+import { DUMP_FILE_NAME, type Fixture, FIXTURES_DIRECTORY, writeFixture } from '../formats/fixture';
 import { startServer } from '../server';
 import { MEMORY_SERVER_URL } from '../stand-ins/memoryBackend';
+import { areaKinds } from '../testing/areaKinds';
 
 async function writeFixtures(): Promise<void> {
   const { force } = parseArgs({ options: { force: { type: 'boolean' } } }).values;
@@ -29,7 +30,7 @@ async function writeFixtures(): Promise<void> {
 
 function printSummary(outputDirectory: string, { owner, partner }: Fixture): void {
   const recordKeys = Object.keys({ ...owner.expectedContents.records, ...partner.expectedContents.records });
-  const kindNames = APP_MODULES.flatMap(({ kinds }) => kinds.map(({ name }) => name));
+  const kindNames = areaKinds.map(({ name }) => name);
   const missingKindNames = kindNames.filter((name) => !recordKeys.some((key) => key.startsWith(`${name}/`)));
   console.log(`Wrote ${recordKeys.length} records and ${owner.files.length} files to ${outputDirectory}`);
   if (missingKindNames.length > 0) console.warn(`No sample creates these kinds: ${missingKindNames.join(', ')}`);

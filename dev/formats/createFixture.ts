@@ -11,11 +11,12 @@ import { addLines } from '../sample/lists';
 import { pairPhones } from '../sample/pairPhones';
 import { ManualClock } from '../stand-ins/manualClock';
 import { MEMORY_SERVER_URL } from '../stand-ins/memoryBackend';
+import { createAreaModules } from '../testing/areaModules';
 import { connectOverHttp } from '../testing/httpTransport';
 import { SessionPhone } from '../testing/sessionPhone';
 import { additionalKindsSample } from './additionalKinds';
 import { readContents } from './contents';
-import { APP_MODULES, type Fixture, loadDiskImage, type PhoneFixture } from './fixture';
+import { type Fixture, loadDiskImage, type PhoneFixture } from './fixture';
 
 const LIGHT: Entity = {
   id: 'light.hall',
@@ -44,7 +45,7 @@ export async function createFixture(serverUrl: string): Promise<Fixture> {
   }
 
   function launchPhone(image: DiskImage): Promise<SessionPhone> {
-    const phone = new SessionPhone({ connect }, APP_MODULES);
+    const phone = new SessionPhone({ connect }, createAreaModules());
     loadDiskImage(phone.ports, image);
     return phone.launch();
   }

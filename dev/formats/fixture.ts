@@ -1,12 +1,9 @@
-import { dashboardLayoutKind } from '@twofold/mobile/src/screens/today/kinds';
-import type { Module } from '@twofold/mobile/src/services/session/state';
 import type { SmartHomeConfig } from '@twofold/mobile/src/services/smartHome/exports';
 import { readFileSync, writeFileSync } from 'node:fs';
 import { join } from 'node:path';
 import { brotliCompressSync, brotliDecompressSync } from 'node:zlib';
 import type { DiskImage } from '../device/disk';
 import { repositoryRoot } from '../environment';
-import { samples } from '../sample';
 import type { MemoryPorts } from '../testing/memoryPorts';
 import type { HouseholdContents } from './contents';
 
@@ -14,9 +11,6 @@ import type { HouseholdContents } from './contents';
 export const FIXTURES_DIRECTORY = join(repositoryRoot, 'test/formats/fixtures');
 export const DUMP_FILE_NAME = 'database.dump';
 const PHONES_FILE_NAME = 'phones.json.br';
-
-/** Every kind that the app stores. `areas` cannot be used, because it imports React Native. */
-export const APP_MODULES: readonly Module[] = [...samples, { kinds: [dashboardLayoutKind] }];
 
 export interface PhoneFixture extends Omit<DiskImage, 'files'> {
   files: [fileId: string, base64: string][];

@@ -5,17 +5,15 @@ import type { FileReader } from '@twofold/mobile/src/services/ports/fileStreams'
 import type { Kind } from '@twofold/mobile/src/services/store/kind';
 import type { Records } from '@twofold/mobile/src/services/store/records';
 import { formatsFor } from '@twofold/mobile/src/utils/formats';
-import { budgetSample } from '../sample/budget';
-import { listsSample } from '../sample/lists';
 import { blobFileStreams } from '../stand-ins/blobFileStreams';
 import { MEMORY_SERVER_URL, MemoryServer } from '../stand-ins/memoryBackend';
 import { areaKinds } from './areaKinds';
+import { createAreaModules } from './areaModules';
 import { SessionPhone } from './sessionPhone';
 
 /** A phone at onboarding that knows `kinds`, and seeds the Shopping list and the default categories. */
 export function launchPhone(server = new MemoryServer(), kinds: readonly Kind[] = areaKinds): Promise<SessionPhone> {
-  const seedModules = [listsSample, budgetSample].map(({ seed }) => ({ kinds: [], seed }));
-  return new SessionPhone(server, [{ kinds }, ...seedModules]).launch();
+  return new SessionPhone(server, createAreaModules(kinds)).launch();
 }
 
 export async function launchCouple(server = new MemoryServer()): Promise<{ ada: SessionPhone; ben: SessionPhone }> {

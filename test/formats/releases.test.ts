@@ -1,6 +1,5 @@
 import { type HouseholdContents, readContents } from '@twofold/dev/formats/contents';
 import {
-  APP_MODULES,
   decodeDiskImage,
   DUMP_FILE_NAME,
   FIXTURES_DIRECTORY,
@@ -8,6 +7,7 @@ import {
   type PhoneFixture,
   readFixture,
 } from '@twofold/dev/formats/fixture';
+import { createAreaModules } from '@twofold/dev/testing/areaModules';
 import { getSmartHomeStore } from '@twofold/mobile/src/services/smartHome/exports';
 import { isSeeded } from '@twofold/mobile/src/services/store/kind';
 import { readdirSync } from 'node:fs';
@@ -40,7 +40,7 @@ describe.each(versions)('data written by release %s', (version) => {
   let server: TestServer;
 
   async function launchPhone(phoneFixture?: PhoneFixture) {
-    const phone = await createPhone(server, APP_MODULES);
+    const phone = await createPhone(server, createAreaModules());
     phone.ports.clock.set(fixture.writtenAt);
     if (phoneFixture) loadDiskImage(phone.ports, decodeDiskImage(phoneFixture));
     return phone.launch();
