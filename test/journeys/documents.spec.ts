@@ -13,50 +13,56 @@ const createPdfFile = (name: string, bytes: Uint8Array) => ({
 });
 
 test('Documents', async ({ couple: { owner, partner } }) => {
-  const [mine, theirs] = await Promise.all([DocumentsPage.open(owner), DocumentsPage.open(partner)]);
+  const [ownerDocuments, partnerDocuments] = await Promise.all([
+    DocumentsPage.open(owner),
+    DocumentsPage.open(partner),
+  ]);
   const lease = createPdfFile('lease_v2.pdf', await createSamplePdf('Lease', ['Rent: 900', 'Keys: 3']));
 
   await test.step('add a PDF offline', async () => {
     await owner.setAirplaneMode(true);
-    await mine.addFiles(lease);
-    await expect(mine.getRow('lease_v2')).toContainText('Not backed up yet · on this phone');
+    await ownerDocuments.addFiles(lease);
+    await expect(ownerDocuments.getRow('lease_v2')).toContainText('Not backed up yet · on this phone');
     await owner.setAirplaneMode(false);
-    await expect(mine.getRow('lease_v2')).toContainText('Backed up · on this phone');
+    await expect(ownerDocuments.getRow('lease_v2')).toContainText('Backed up · on this phone');
   });
 
   await test.step('create a folder, then rename and move the document', async () => {
-    await mine.pressButtons('Add', 'New folder');
-    await mine.submitName('Flat', 'Create folder');
-    await expect(theirs.getButton('Flat, Empty')).toBeVisible();
-    await mine.pressButtons('Back', 'Options for lease_v2', 'Rename');
-    await mine.submitName('Lease 2026/27');
-    await mine.pressButtons('Options for Lease 2026/27', 'Move', 'Flat');
+    await ownerDocuments.pressButtons('Add', 'New folder');
+    await ownerDocuments.submitName('Flat', 'Create folder');
+    await expect(partnerDocuments.getButton('Flat, Empty')).toBeVisible();
+    await ownerDocuments.pressButtons('Back', 'Options for lease_v2', 'Rename');
+    await ownerDocuments.submitName('Lease 2026/27');
+    await ownerDocuments.pressButtons('Options for Lease 2026/27', 'Move', 'Flat');
   });
 
   await test.step('the partner previews and shares it', async () => {
-    await theirs.pressButtons('Flat, 1 document');
-    await theirs.getRow('Lease 2026/27').click();
-    await expect(theirs.getVisibleText('Page 1 of 2')).toBeVisible();
-    await theirs.pressButtons('Share');
-    expect(await theirs.readOutgoingFile('Share sheet')).toEqual({ name: 'Lease 2026_27.pdf', bytes: lease.buffer });
+    await partnerDocuments.pressButtons('Flat, 1 document');
+    await partnerDocuments.getRow('Lease 2026/27').click();
+    await expect(partnerDocuments.getVisibleText('Page 1 of 2')).toBeVisible();
+    await partnerDocuments.pressButtons('Share');
+    expect(await partnerDocuments.readOutgoingFile('Share sheet')).toEqual({
+      name: 'Lease 2026_27.pdf',
+      bytes: lease.buffer,
+    });
   });
 
   await test.step('one deletes it and the other restores it', async () => {
-    await theirs.pressButtons('Options', 'Delete');
-    await mine.pressButtons('Bin, 1 document');
-    await expect(mine.getRow('Lease 2026/27')).toContainText('30 days left');
-    await mine.pressButtons('Restore Lease 2026/27');
-    await expect(theirs.getRow('Lease 2026/27')).toBeVisible();
+    await partnerDocuments.pressButtons('Options', 'Delete');
+    await ownerDocuments.pressButtons('Bin, 1 document');
+    await expect(ownerDocuments.getRow('Lease 2026/27')).toContainText('30 days left');
+    await ownerDocuments.pressButtons('Restore Lease 2026/27');
+    await expect(partnerDocuments.getRow('Lease 2026/27')).toBeVisible();
   });
 
   await test.step('rename and delete the folder, then empty the bin', async () => {
-    await theirs.pressButtons('Folder options', 'Rename folder');
-    await theirs.submitName('Old flat');
+    await partnerDocuments.pressButtons('Folder options', 'Rename folder');
+    await partnerDocuments.submitName('Old flat');
     await expect(partner.page.getByRole('heading', { name: 'Old flat' })).toBeVisible();
-    await theirs.pressButtons('Folder options', 'Delete folder', 'Delete folder');
-    await expect(theirs.getButton('Bin, 1 document')).toBeVisible();
-    await mine.pressButtons('Empty the bin', 'Delete for good');
-    await expect(theirs.getButton('Bin, 1 document')).toBeHidden();
+    await partnerDocuments.pressButtons('Folder options', 'Delete folder', 'Delete folder');
+    await expect(partnerDocuments.getButton('Bin, 1 document')).toBeVisible();
+    await ownerDocuments.pressButtons('Empty the bin', 'Delete for good');
+    await expect(partnerDocuments.getButton('Bin, 1 document')).toBeHidden();
   });
 
   expect([await owner.get(authenticationPromptCount), await partner.get(authenticationPromptCount)]).toEqual([1, 1]);
@@ -156,14 +162,17 @@ test('an expired document is erased without the module being opened', async ({ n
 test('a document binned by a slow clock keeps its 30 days on a phone with a fast clock', async ({ couple }) => {
   const { owner, partner } = couple;
   await Promise.all([owner.setClock(getInstantAfterDays(-60)), partner.setClock(getInstantAfterDays(60))]);
-  const [mine, theirs] = await Promise.all([DocumentsPage.open(owner), DocumentsPage.open(partner)]);
-  await mine.addFiles(createPdfFile('Deed.pdf', Uint8Array.of(1)));
-  await mine.pressButtons('Options for Deed', 'Delete');
-  await theirs.pressButtons('Bin, 1 document');
+  const [ownerDocuments, partnerDocuments] = await Promise.all([
+    DocumentsPage.open(owner),
+    DocumentsPage.open(partner),
+  ]);
+  await ownerDocuments.addFiles(createPdfFile('Deed.pdf', Uint8Array.of(1)));
+  await ownerDocuments.pressButtons('Options for Deed', 'Delete');
+  await partnerDocuments.pressButtons('Bin, 1 document');
   await partner.page.waitForResponse(/\/sync\?/);
-  await expect(theirs.getRow('Deed')).toContainText('30 days left');
-  await theirs.pressButtons('Restore Deed');
-  await expect(mine.getRow('Deed')).toBeVisible();
+  await expect(partnerDocuments.getRow('Deed')).toContainText('30 days left');
+  await partnerDocuments.pressButtons('Restore Deed');
+  await expect(ownerDocuments.getRow('Deed')).toBeVisible();
 });
 
 test('a pinch zooms a photo', async ({ couple: { owner } }) => {

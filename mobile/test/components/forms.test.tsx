@@ -110,7 +110,7 @@ test('a question needs no view controller on iOS', async () => {
   expect(screen.UNSAFE_queryAllByType(Modal)).toHaveLength(Platform.OS === 'ios' ? 0 : 1);
 });
 
-test('a deletion that is called off leaves the form open and still guarded', async () => {
+test('a cancelled deletion leaves the form open and still guarded', async () => {
   await openForm({ onDelete: jest.fn().mockResolvedValue(false) });
   await typeName('Basil');
   await pressButton('Delete');
