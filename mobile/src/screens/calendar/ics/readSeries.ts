@@ -1,3 +1,4 @@
+import { compareStrings } from '../../../utils/text';
 import type { EventDetails, EventFields, OccurrenceKey, Timing } from '../kinds';
 import { getOriginalStart, hasOriginalOccurrence } from '../rules/series';
 import { getProperties, InvalidEventError, type IcsComponent } from './components';
@@ -100,7 +101,7 @@ export function readSeries(
   const uniqueOverrides = [...new Map(overrides.map((override) => [override.key, override])).values()];
   return applyRangeOverrides(
     fields,
-    uniqueOverrides.sort((left, right) => (left.key < right.key ? -1 : 1)),
+    uniqueOverrides.sort((left, right) => compareStrings(left.key, right.key)),
     context,
   );
 }

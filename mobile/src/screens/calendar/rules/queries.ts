@@ -9,6 +9,7 @@ import {
   type PlainMonth,
 } from '../../../utils/dates';
 import { expandRule, getDatePart, type DateRange, type LocalDateTime } from '../../../utils/recurrence';
+import { compareStrings } from '../../../utils/text';
 import { eventExceptionKind, eventKind, type CalendarEvent, type EventFields } from '../kinds';
 import {
   addZoneMargin,
@@ -29,7 +30,7 @@ const LONG_RUNNING_KEY = 'longRunning';
 const MAX_INDEXED_MONTHS = 24;
 const NEAREST_OCCURRENCE_SEARCH_DAYS = 4 * 366;
 
-export function listMonths(firstDate: PlainDate, lastDate: PlainDate): PlainMonth[] {
+function listMonths(firstDate: PlainDate, lastDate: PlainDate): PlainMonth[] {
   const first = getMonth(firstDate);
   const length = countMonthsBetween(first, getMonth(lastDate)) + 1;
   return Array.from({ length }, (_, offset) => addMonths(first, offset));
@@ -42,7 +43,7 @@ function getMonthKeys(start: LocalDateTime, end: LocalDateTime): string[] {
 }
 
 /** An upper bound for the last start that the rule generates, or null if there is none within `searchDays`. */
-export function findLastStart({ rule, timing }: EventFields, searchDays: number): LocalDateTime | null {
+function findLastStart({ rule, timing }: EventFields, searchDays: number): LocalDateTime | null {
   if (!rule) return timing.start;
   if (rule.until) return rule.until > timing.start ? rule.until : timing.start;
   if (!rule.count) return null;
@@ -111,7 +112,9 @@ export function listOccurrences(
 function findFirstOccurrenceFrom(series: Series, from: PlainDate): Occurrence | undefined {
   const range = { from, toExclusive: addDays(from, NEAREST_OCCURRENCE_SEARCH_DAYS) };
   const zone = series.segments[0]?.timing.zone ?? 'UTC';
-  return expandSeries([series], range, zone).sort((left, right) => (left.span.start < right.span.start ? -1 : 1))[0];
+  return expandSeries([series], range, zone).sort((left, right) =>
+    compareStrings(left.span.start, right.span.start),
+  )[0];
 }
 
 /** Without an `occurrenceKey`, returns the next occurrence from `today`, or the first of a series that has ended. */
