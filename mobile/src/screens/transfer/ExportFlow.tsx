@@ -12,8 +12,9 @@ import { useExport } from './hooks/useExport';
 
 /** Takes `home` as a prop, because the screen that accepts an invite is outside `HomeProvider`. */
 export function ExportFlow({ home, onClose }: { home: Home; onClose: () => void }): ReactElement {
-  const { progress, result, error, startExport, cancelExport } = useExport(home);
-  if (result) return <ExportResult result={result} onClose={onClose} />;
+  const task = useExport(home);
+  const { progress, result, error, startExport, cancelExport } = task;
+  if (result) return <ExportResult result={result} task={task} onClose={onClose} />;
 
   return (
     <TransferPage

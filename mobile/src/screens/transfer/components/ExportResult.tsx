@@ -1,4 +1,3 @@
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
@@ -6,14 +5,22 @@ import { usePorts } from '../../../context/PortsContext';
 import { counted } from '../../../utils/text';
 import { formatFileSize } from '../../documents/exports';
 import type { HouseholdExport } from '../exporting/exportHousehold';
+import { isDocumentPath } from '../exporting/fileLocations';
+import type { ExportTask } from '../hooks/useExport';
 import { EntriesCard } from './EntriesCard';
 import { SummaryCard } from './SummaryCard';
 import { TransferPage } from './TransferPage';
 
-export function ExportResult({ result, onClose }: { result: HouseholdExport; onClose: () => void }): ReactElement {
+interface ExportResultProps {
+  result: HouseholdExport;
+  task: ExportTask;
+  onClose: () => void;
+}
+
+/** Stays visible in the app switcher and after the background, so it names no document. */
+export function ExportResult({ result, task, onClose }: ExportResultProps): ReactElement {
   const { file, size, missingFiles } = result;
-  const { fileSharing, region } = usePorts();
-  const sharing = useMutation({ mutationFn: () => fileSharing.shareFile(file) });
+  const { region } = usePorts();
   const isComplete = missingFiles.length === 0;
 
   return (
@@ -22,11 +29,9 @@ export function ExportResult({ result, onClose }: { result: HouseholdExport; onC
       onClose={onClose}
       footer={
         <>
-          {sharing.isError && (
-            <Notice variant="error" message="The export could not be shared. Free up some space and try again." />
-          )}
-          <Button icon="share" label="Save or send" busy={sharing.isPending} onPress={() => sharing.mutate()} />
-          {sharing.isSuccess && <Button variant="tinted" label="I have saved it" onPress={onClose} />}
+          {task.error ? <Notice variant="error" message={task.error} /> : null}
+          <Button icon="share" label="Save or send" onPress={task.shareExport} />
+          {task.isShared && <Button variant="tinted" label="I have saved it" onPress={onClose} />}
         </>
       }
     >
@@ -40,7 +45,7 @@ export function ExportResult({ result, onClose }: { result: HouseholdExport; onC
         icon="cloud-off"
         title="Not on this phone yet"
         items={missingFiles}
-        describeItem={({ path }) => ({ title: path })}
+        describeItem={({ path }) => ({ title: isDocumentPath(path) ? 'A document' : path })}
       />
       {!isComplete && (
         <Notice icon="refresh-cw" message="To include them, open Twofold online on both phones, then export again." />

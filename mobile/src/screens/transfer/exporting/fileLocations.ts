@@ -14,6 +14,9 @@ export interface FileLocation {
   needsExtension: boolean;
 }
 
+const DOCUMENTS_DIRECTORY = 'Documents';
+const BIN_DIRECTORY = 'Deleted documents';
+
 const EXTENSIONS_BY_SIGNATURE: readonly [RegExp, string][] = [
   [/^\xff\xd8\xff/, 'jpg'],
   [/^\x89PNG/, 'png'],
@@ -40,10 +43,14 @@ export function getFileLocations(records: Records): Map<string, FileLocation> {
   for (const { photoId, programme } of records.all(loyaltyCardKind)) addPhoto(photoId, 'Loyalty cards', programme);
   for (const document of records.all(documentKind)) {
     const folder = document.folderId ? records.get(documentFolderKind, document.folderId) : undefined;
-    const directories = [document.binnedAt ? 'Deleted documents' : 'Documents', ...(folder ? [folder.name] : [])];
+    const directories = [document.binnedAt ? BIN_DIRECTORY : DOCUMENTS_DIRECTORY, ...(folder ? [folder.name] : [])];
     locations.set(document.fileRef, { directories, name: getDocumentFileName(document), needsExtension: false });
   }
   return locations;
+}
+
+export function isDocumentPath(path: string): boolean {
+  return [DOCUMENTS_DIRECTORY, BIN_DIRECTORY].some((directory) => path.startsWith(`${directory}/`));
 }
 
 /** For a file that only an unknown kind or field refers to. */

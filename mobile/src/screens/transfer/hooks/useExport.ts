@@ -2,10 +2,10 @@ import { useEffect, useRef, useState } from 'react';
 import { failureMessage } from '../../../components/form/failureMessage';
 import { usePorts } from '../../../context/PortsContext';
 import type { Home } from '../../../services/session/home';
-import { authenticateForDocuments } from '../../documents/exports';
 import { exportHousehold, type HouseholdExport } from '../exporting/exportHousehold';
+import { useDocumentAccess } from './useDocumentAccess';
 
-interface ExportTask {
+export interface ExportTask {
   /** From 0 to 1 while the zip is being written. */
   progress: number | null;
   result: HouseholdExport | null;
@@ -13,6 +13,9 @@ interface ExportTask {
   /** Never rejects. */
   startExport: () => Promise<void>;
   cancelExport: () => void;
+  /** Opens the share sheet for `result`. Authenticates again if the app has been in the background. Never rejects. */
+  shareExport: () => Promise<void>;
+  isShared: boolean;
 }
 
 /** Unmounting aborts the export and deletes the zip, which is not encrypted. */
@@ -21,6 +24,8 @@ export function useExport(home: Home): ExportTask {
   const [progress, setProgress] = useState<number | null>(null);
   const [result, setResult] = useState<HouseholdExport | null>(null);
   const [error, setError] = useState<string | null>(null);
+  const [isShared, setIsShared] = useState(false);
+  const requestAccess = useDocumentAccess('Unlock to export your household');
   const controller = useRef<AbortController>(null);
   useEffect(() => () => controller.current?.abort(), []);
   useEffect(() => result?.dispose, [result]);
@@ -34,7 +39,7 @@ export function useExport(home: Home): ExportTask {
 
     setError(null);
     try {
-      if (!(await authenticateForDocuments(ports.deviceAuthentication, 'Unlock to export your household'))) return;
+      if (!(await requestAccess())) return;
       onProgress(0);
       const exported = await exportHousehold(home, ports, { onProgress, signal });
       if (signal.aborted) exported.dispose();
@@ -50,5 +55,18 @@ export function useExport(home: Home): ExportTask {
     setProgress(null);
   }
 
-  return { progress, result, error, startExport, cancelExport };
+  async function shareExport(): Promise<void> {
+    setError(null);
+    try {
+      if (!result || !(await requestAccess())) return;
+    } catch (cause) {
+      return setError(failureMessage(cause));
+    }
+    await ports.fileSharing.shareFile(result.file).then(
+      () => setIsShared(true),
+      () => setError('The export could not be shared. Free up some space and try again.'),
+    );
+  }
+
+  return { progress, result, error, startExport, cancelExport, shareExport, isShared };
 }
