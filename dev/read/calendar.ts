@@ -15,8 +15,9 @@ const inputSchema = z.object({ ics: z.string(), from: z.iso.date(), toExclusive:
 export async function readCalendar(input: unknown): Promise<object> {
   const { ics, ...range } = inputSchema.parse(input);
   const { owner: records } = await openCouple(calendarKinds);
-  const file = parseCalendarFile(ics, { participant: BOTH, viewerZone: 'UTC' });
-  saveImportedEvents(records, planCalendarImport(records, file).drafts);
+  const file = await parseCalendarFile(ics, { participant: BOTH, viewerZone: 'UTC' });
+  const { drafts } = await planCalendarImport(records, file);
+  saveImportedEvents(records, drafts);
 
   const starts = listOccurrences(records, range, 'UTC')
     .filter(({ span }) => span.firstDate >= range.from)

@@ -1,5 +1,6 @@
 import { derivedId } from '../../../services/household/household';
 import type { Records } from '../../../services/store/records';
+import { yieldToEventLoop } from '../../../utils/scheduling';
 import type { EventDraft } from '../ics/overrides';
 import type { ParsedCalendarFile } from '../ics/parseCalendarFile';
 import { eventExceptionKind, eventKind } from '../kinds';
@@ -11,7 +12,7 @@ export interface CalendarImportPlan extends ParsedCalendarFile {
 }
 
 /** Derives each draft's id from its UID, and skips those that the household has or has deleted. Changes nothing. */
-export function planCalendarImport(records: Records, file: ParsedCalendarFile): CalendarImportPlan {
+export async function planCalendarImport(records: Records, file: ParsedCalendarFile): Promise<CalendarImportPlan> {
   const draftsById = new Map<string, CalendarImportPlan['drafts'][number]>();
   const skipped = [...file.skipped];
 
@@ -27,6 +28,7 @@ export function planCalendarImport(records: Records, file: ParsedCalendarFile): 
     } else {
       draftsById.set(id, { ...draft, id });
     }
+    await yieldToEventLoop();
   }
 
   const drafts = [...draftsById.values()];

@@ -1,5 +1,6 @@
 import ICAL from 'ical.js';
 import { z } from 'zod';
+import { yieldToEventLoop } from '../../../utils/scheduling';
 
 /** A component whose content lines are unfolded but not yet parsed, so that one bad line cannot fail the file. */
 export interface IcsComponent {
@@ -20,29 +21,51 @@ export class CalendarFileError extends Error {}
 /** Rejects one event of a file. The message is for the user. */
 export class InvalidEventError extends Error {}
 
+/** Returns the `InvalidEventError` that `read` throws. */
+export function tryRead<Value>(read: () => Value): Value | InvalidEventError {
+  try {
+    return read();
+  } catch (error) {
+    if (error instanceof InvalidEventError) return error;
+    throw error;
+  }
+}
+
 // Only text is decoded. ical.js would turn a date that lacks VALUE=DATE into an invalid date-time.
 const DESIGN_SET = {
   ...ICAL.design.icalendar,
   value: z.object({ text: z.unknown() }).parse(ICAL.design.icalendar.value),
 };
 
-// Outlook leaves a name such as "(UTC+01:00) Amsterdam" unquoted, although it contains a colon.
-const UNQUOTED_ZONE_NAME = /^([A-Z-]+;TZID=)(\([^)"]*\)[^:;"]*)/i;
+// Producers leave names such as "(UTC+01:00) Amsterdam" and "GMT+05:30" unquoted, although they contain a colon.
+const UNQUOTED_ZONE_NAME = /^([A-Z-]+;TZID=)(\([^)"]*\)[^:;"]*|(?:UTC|GMT)?[+-]\d\d?:\d\d(?=[:;]))/i;
+/** ical.js rejects a parameter that has no value. */
+const EMPTY_PARAMETER = /^([\w-]+);[\w-]*(?=[;:])/;
 
 function createComponent(name: string): IcsComponent {
   return { name, linesByProperty: new Map(), children: [] };
 }
 
+function* unfoldLines(text: string): Generator<string> {
+  let contentLine = '';
+  for (const [line] of text.matchAll(/[^\r\n]+/g)) {
+    if (line.startsWith(' ') || line.startsWith('\t')) {
+      contentLine += line.slice(1);
+    } else {
+      yield contentLine;
+      contentLine = line;
+    }
+  }
+  yield contentLine;
+}
+
 /** Returns the VCALENDAR components of `text`. */
-export function parseCalendars(text: string): IcsComponent[] {
+export async function parseCalendars(text: string): Promise<IcsComponent[]> {
   const root = createComponent('');
   const ancestors: IcsComponent[] = [];
   let current = root;
 
-  for (const line of text
-    .replace(/[\r\n]+/g, '\n')
-    .replace(/\n[ \t]/g, '')
-    .split('\n')) {
+  for (const line of unfoldLines(text)) {
     const content = line.trim();
     const name = /^[\w-]+(?=[;:])/.exec(content)?.[0].toUpperCase();
     if (name === 'BEGIN') {
@@ -52,6 +75,7 @@ export function parseCalendars(text: string): IcsComponent[] {
       current = child;
     } else if (name === 'END') {
       current = ancestors.pop() ?? root;
+      await yieldToEventLoop();
     } else if (name) {
       const lines = current.linesByProperty.get(name) ?? [];
       lines.push(content);
@@ -74,8 +98,8 @@ export function getChildren({ children }: IcsComponent, name: string): IcsCompon
 
 function parseProperty(line: string, name: string): IcsProperty {
   try {
-    const quotedLine = line.replace(UNQUOTED_ZONE_NAME, '$1"$2"');
-    const [, parameters, , ...values] = ICAL.parse.property(quotedLine, DESIGN_SET) as [
+    const repairedLine = line.replace(EMPTY_PARAMETER, '$1').replace(UNQUOTED_ZONE_NAME, '$1"$2"');
+    const [, parameters, , ...values] = ICAL.parse.property(repairedLine, DESIGN_SET) as [
       string,
       IcsProperty['parameters'],
       string,

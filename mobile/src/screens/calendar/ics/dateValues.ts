@@ -7,14 +7,16 @@ import {
   toLocalMs,
   type LocalDateTime,
 } from '../../../utils/recurrence';
-import type { OccurrenceKey, Timing } from '../kinds';
-import { getOccurrenceKey } from '../rules/series';
-import { convertZone } from '../rules/timing';
+import type { EventFields, OccurrenceKey, Timing } from '../kinds';
+import { getOccurrenceKey, getOriginalStart, hasOriginalOccurrence } from '../rules/series';
+import { convertZone, toInstant } from '../rules/timing';
 import { getProperties, InvalidEventError, type IcsComponent, type IcsProperty } from './components';
-import type { ZonedDateTime, ZoneResolver } from './zoneResolver';
+import type { ResolvedDateTime, ZonedDateTime, ZoneResolver } from './zoneResolver';
 
-export interface DateValue extends ZonedDateTime {
+export interface DateValue extends ResolvedDateTime {
   isDateOnly: boolean;
+  /** Before any conversion to UTC. */
+  writtenDateTime: LocalDateTime;
   /** Set if the TZID could not be resolved. */
   unknownTzid?: string;
 }
@@ -28,14 +30,14 @@ export function parseDateValue(text: string): DateValue {
   const dateTime = `${year}-${month}-${day}T${hour ?? '00'}:${minute}:${second}`;
   if (!localDateTimeSchema.safeParse(dateTime).success)
     throw new InvalidEventError(`“${text.slice(0, 40)}” isn’t a valid date.`);
-  return { dateTime, isDateOnly: !hour, zone: hour && utcSuffix ? 'UTC' : null };
+  return { dateTime, writtenDateTime: dateTime, isDateOnly: !hour, zone: hour && utcSuffix ? 'UTC' : null };
 }
 
 export function parseZonedValue(text: string, { tzid }: IcsProperty['parameters'], zones: ZoneResolver): DateValue {
   const value = parseDateValue(text);
   if (value.isDateOnly || value.zone || typeof tzid !== 'string') return value;
   const resolved = zones.resolveDateTime(value.dateTime, tzid.trim());
-  return { ...resolved, isDateOnly: false, unknownTzid: resolved.zone ? undefined : tzid };
+  return { ...value, ...resolved, unknownTzid: resolved.zone ? undefined : tzid };
 }
 
 export function getDateValues(component: IcsComponent, name: string, zones: ZoneResolver): DateValue[] {
@@ -72,4 +74,18 @@ export function toAllDayDate({ dateTime, zone }: DateValue): PlainDate {
 export function toOccurrenceKey(value: DateValue, seriesTiming: Timing): OccurrenceKey {
   if (seriesTiming.isAllDay || value.isDateOnly) return toAllDayDate(value);
   return getOccurrenceKey(seriesTiming, toWallClock(value, seriesTiming.zone));
+}
+
+/** The key that an EXDATE or RECURRENCE-ID refers to. `value` can be inexact in two ways that producers emit. */
+export function findOccurrenceKey(value: DateValue, series: EventFields): OccurrenceKey {
+  const { timing } = series;
+  const key = toOccurrenceKey(value, timing);
+  const date = getDatePart(key);
+  if (key === date || !timing.zone || hasOriginalOccurrence(series, key)) return key;
+
+  // The start was in a daylight saving gap, and `value` is the time to which it moved.
+  if (toInstant(getOriginalStart(timing, date), timing.zone) === toInstant(key, timing.zone)) return date;
+  // `value` is the wall-clock time of the series, labelled with another zone.
+  const writtenKey = getOccurrenceKey(timing, value.writtenDateTime);
+  return hasOriginalOccurrence(series, writtenKey) ? writtenKey : key;
 }

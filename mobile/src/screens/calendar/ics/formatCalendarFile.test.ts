@@ -26,29 +26,28 @@ beforeEach(async () => ({ owner } = await openCouple(calendarKinds)));
 
 const RANGE = { from: '2026-12-01', toExclusive: '2027-09-01' };
 const exportFile = (records) => formatCalendarFile(records, Date.parse('2027-03-10'));
-const planImport = (records, text) =>
-  planCalendarImport(records, parseCalendarFile(text, { participant: 'both', viewerZone: BERLIN }));
+const parseExport = async (records) =>
+  parseCalendarFile(await exportFile(records), { participant: 'both', viewerZone: BERLIN });
+const planDrafts = async (source, target) => (await planCalendarImport(target, await parseExport(source))).drafts;
 
-it('defines its zones, so that ical.js reads the same instants', () => {
+it('defines its zones, so that ical.js reads the same instants', async () => {
   addEvent(owner, '2027-03-27', { pattern: createPattern('daily') });
-  const calendar = ICAL.Component.fromString(exportFile(owner));
+  const calendar = ICAL.Component.fromString(await exportFile(owner));
   const iterator = new ICAL.Event(calendar.getFirstSubcomponent('vevent')).iterator();
   const readNextStart = () => iterator.next().toJSDate().toISOString();
   expect([readNextStart(), readNextStart()]).toEqual(['2027-03-27T08:00:00.000Z', '2027-03-28T07:00:00.000Z']);
 });
 
-it('keeps text that looks like content lines as text', () => {
+it('keeps text that looks like content lines as text', async () => {
   const notes = `a;b,c\\n\nEND:VEVENT\n${'é😀 '.repeat(60)}.`;
   addEvent(owner, '2027-03-02', { notes });
-  expect(parseCalendarFile(exportFile(owner), { participant: 'both', viewerZone: BERLIN }).drafts).toMatchObject([
-    { fields: { notes } },
-  ]);
+  expect((await parseExport(owner)).drafts).toMatchObject([{ fields: { notes } }]);
 });
 
-it('adds nothing when imported into the household that exported it', () => {
+it('adds nothing when imported into the household that exported it', async () => {
   addEvent(owner, '2027-03-02', { pattern: createPattern('weekly') });
   editOccurrence(owner, '2027-03-16', { title: 'Gym' }, 'following');
-  expect(planImport(owner, exportFile(owner)).drafts).toEqual([]);
+  expect(await planDrafts(owner, owner)).toEqual([]);
 });
 
 const patterns = fc.constantFrom(
@@ -94,7 +93,7 @@ it('gives another household the same occurrences after any edits', async () => {
       const [source, target] = [(await openCouple(calendarKinds)).owner, (await openCouple(calendarKinds)).owner];
       addEvent(source, addDays('2027-01-25', startOffset), { pattern });
       for (const step of edits) applyStep(source, step);
-      saveImportedEvents(target, planImport(target, exportFile(source)).drafts);
+      saveImportedEvents(target, await planDrafts(source, target));
 
       const listDetails = (records) =>
         listSortedOccurrences(records, RANGE)

@@ -2,6 +2,7 @@ import ICAL from 'ical.js';
 import type { Records } from '../../../services/store/records';
 import { getYear } from '../../../utils/dates';
 import { fromLocalMs, type LocalDateTime, type RecurrenceRule } from '../../../utils/recurrence';
+import { yieldToEventLoop } from '../../../utils/scheduling';
 import { isKnownTimeZone } from '../../../utils/zones';
 import type { CalendarEvent, EventDetails, OccurrenceKey, Timing } from '../kinds';
 import { loadAllSeries } from '../rules/queries';
@@ -100,17 +101,21 @@ function formatZoneDefinitions(seriesList: readonly Series[], currentYear: numbe
     .flatMap(([zone, firstYear]) => formatZoneDefinition(zone, firstYear, currentYear + FUTURE_ZONE_YEARS));
 }
 
+function foldLines(lines: readonly string[]): string {
+  return lines.map((line) => `${ICAL.helpers.foldline(line)}\r\n`).join('');
+}
+
 /** All events as the text of an iCalendar file. `now` is Unix time in milliseconds. */
-export function formatCalendarFile(records: Records, now: number): string {
+export async function formatCalendarFile(records: Records, now: number): Promise<string> {
   const seriesList = loadAllSeries(records);
   const timestamp = formatDateValue(fromLocalMs(now), { isAllDay: false, zone: 'UTC' });
-  const lines = [
-    'BEGIN:VCALENDAR',
-    'VERSION:2.0',
-    'PRODID:-//Twofold//Calendar//EN',
-    ...formatZoneDefinitions(seriesList, new Date(now).getUTCFullYear()),
-    ...seriesList.flatMap((series) => series.segments.flatMap((segment) => formatSegment(series, segment, timestamp))),
-    'END:VCALENDAR',
+  const sections = [
+    foldLines(['BEGIN:VCALENDAR', 'VERSION:2.0', 'PRODID:-//Twofold//Calendar//EN']),
+    foldLines(formatZoneDefinitions(seriesList, new Date(now).getUTCFullYear())),
   ];
-  return lines.map((line) => `${ICAL.helpers.foldline(line)}\r\n`).join('');
+  for (const series of seriesList) {
+    sections.push(foldLines(series.segments.flatMap((segment) => formatSegment(series, segment, timestamp))));
+    await yieldToEventLoop();
+  }
+  return sections.join('') + foldLines(['END:VCALENDAR']);
 }

@@ -1,5 +1,5 @@
 import { addDays, daysBetween } from '../../../utils/dates';
-import { getDatePart } from '../../../utils/recurrence';
+import { fromLocalMs, getDatePart, toLocalMs } from '../../../utils/recurrence';
 import {
   MAX_OCCURRENCE_KEYS,
   type EventDetails,
@@ -38,18 +38,22 @@ export function createSingleDraft(details: EventDetails, importUid: string): Eve
 /** An override that replaces no occurrence of `fields` becomes an event of its own. */
 function applyOverrides(fields: EventDraft['fields'], overrides: readonly Override[]): EventDraft[] {
   const { timing, rule, importUid } = fields;
+  const startKey = getDatePart(timing.start);
+  if (rule?.until && rule.until < timing.start) {
+    const removedKeys = overrides.some(({ key }) => key === startKey) ? [] : [startKey];
+    return applyOverrides({ ...fields, rule: null, excludedKeys: [...fields.excludedKeys, ...removedKeys] }, overrides);
+  }
+
   const excludedKeys = new Set([
     ...fields.excludedKeys,
     ...overrides.filter(({ details }) => !details).map(({ key }) => key),
   ]);
-  const startKey = getDatePart(timing.start);
-  const hasEndedBeforeStart = rule?.until != null && rule.until < timing.start;
   const series: EventDraft = { fields: { ...fields, excludedKeys: [...excludedKeys] }, exceptions: [] };
   const detached: EventDraft[] = [];
 
   for (const { key, details } of overrides) {
     if (!details || excludedKeys.has(key)) continue;
-    if (hasEndedBeforeStart || !hasOriginalOccurrence(fields, key)) {
+    if (!hasOriginalOccurrence(fields, key)) {
       detached.push(createSingleDraft(details, `${importUid}/${key}`));
     } else if (isRepeating(fields)) {
       const original = { ...pickDetails(fields), timing: moveTiming(timing, getOriginalStart(timing, key)) };
@@ -62,7 +66,7 @@ function applyOverrides(fields: EventDraft['fields'], overrides: readonly Overri
   if (fields.addedKeys.length + series.fields.excludedKeys.length > MAX_OCCURRENCE_KEYS) {
     throw new InvalidEventError(`It lists more than ${MAX_OCCURRENCE_KEYS} added or removed dates.`);
   }
-  const isEmpty = hasEndedBeforeStart || (!isRepeating(fields) && excludedKeys.has(startKey));
+  const isEmpty = !isRepeating(fields) && excludedKeys.has(startKey);
   return isEmpty ? detached : [series, ...detached];
 }
 
@@ -96,11 +100,13 @@ export function applyRangeOverrides(
   );
   if (!details) return earlierDrafts;
 
+  const shiftDate = (value: string): string => addDays(getDatePart(value), daysBetween(key, newDate)) + value.slice(10);
+  const shiftMs = toLocalMs(details.timing.start) - toLocalMs(later.timing.start);
   const shiftKey = (value: OccurrenceKey): OccurrenceKey =>
-    addDays(getDatePart(value), daysBetween(key, newDate)) + value.slice(10);
+    value === getDatePart(value) ? shiftDate(value) : fromLocalMs(toLocalMs(value) + shiftMs);
   const laterFields = {
     ...createSingleDraft(details, `${fields.importUid}/${key}`).fields,
-    rule: { ...laterPattern, count: later.rule.count, until: later.rule.until && shiftKey(later.rule.until) },
+    rule: { ...laterPattern, count: later.rule.count, until: later.rule.until && shiftDate(later.rule.until) },
     addedKeys: later.addedKeys.map(shiftKey),
     excludedKeys: fields.excludedKeys.map(shiftKey),
   };

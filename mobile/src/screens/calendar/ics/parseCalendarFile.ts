@@ -1,5 +1,7 @@
 import { v5 as uuidV5 } from 'uuid';
 import type { Who } from '../../../services/household/people';
+import { trackProgress, type ProgressOptions } from '../../../utils/progress';
+import { yieldToEventLoop } from '../../../utils/scheduling';
 import { MAX_TEXT_LENGTH } from '../../../utils/validation';
 import {
   CalendarFileError,
@@ -7,12 +9,13 @@ import {
   getText,
   InvalidEventError,
   parseCalendars,
+  tryRead,
   type IcsComponent,
 } from './components';
 import { getDateValues, toWallClock } from './dateValues';
 import { createSingleDraft, type EventDraft } from './overrides';
-import { isCancelled, readDetails, UNTITLED, type ReadContext } from './readDetails';
-import { readSeries, type OverrideComponent } from './readSeries';
+import { getSequence, isCancelled, readDetails, UNTITLED, type ReadContext } from './readDetails';
+import { readSeries, type EventComponent, type OverrideComponent } from './readSeries';
 import { ZoneResolver } from './zoneResolver';
 
 const MAX_FILE_MEGABYTES = 20;
@@ -34,7 +37,7 @@ export interface ParsedCalendarFile {
   warnings: ImportNote[];
 }
 
-export interface ParseOptions {
+export interface ParseOptions extends ProgressOptions {
   /** Assigned to every event. */
   participant: Who;
   /** Preferred among the IANA zones that match a zone which the file defines itself. */
@@ -47,16 +50,6 @@ export function assertCalendarFileSize(byteCount: number): void {
   throw new CalendarFileError(
     `This file is larger than ${MAX_FILE_MEGABYTES} MB. Export one calendar or a shorter period at a time.`,
   );
-}
-
-/** Returns the `InvalidEventError` that `read` throws. */
-function tryRead<Value>(read: () => Value): Value | InvalidEventError {
-  try {
-    return read();
-  } catch (error) {
-    if (error instanceof InvalidEventError) return error;
-    throw error;
-  }
 }
 
 function createNote(component: IcsComponent, reason: string): ImportNote {
@@ -74,44 +67,37 @@ function getUid(event: IcsComponent): string {
   return uuidV5(JSON.stringify(uid ?? content), uuidV5.URL);
 }
 
-function getSequence(event: IcsComponent): number {
-  return Number(getText(event, 'SEQUENCE')) || 0;
-}
-
 interface EventGroup {
-  master?: IcsComponent;
+  master?: EventComponent;
   /** By original start, in UTC. */
   overrides: Map<string, OverrideComponent>;
 }
 
 /** Of the components with one UID and RECURRENCE-ID, the group keeps the highest SEQUENCE. Returns the other one. */
-function addToGroup(
-  groups: Map<string, EventGroup>,
-  component: IcsComponent,
-  zones: ZoneResolver,
-): IcsComponent | undefined {
+function addToGroup(groups: Map<string, EventGroup>, event: EventComponent): IcsComponent | undefined {
+  const { component, zones } = event;
   const uid = getUid(component);
   const group: EventGroup = groups.get(uid) ?? { overrides: new Map() };
   groups.set(uid, group);
 
   const [recurrenceId] = getDateValues(component, 'RECURRENCE-ID', zones);
-  const existing = recurrenceId ? group.overrides.get(toWallClock(recurrenceId, 'UTC'))?.component : group.master;
+  const existing = (recurrenceId ? group.overrides.get(toWallClock(recurrenceId, 'UTC')) : group.master)?.component;
   if (existing && getSequence(existing) >= getSequence(component)) return component;
-  if (recurrenceId) group.overrides.set(toWallClock(recurrenceId, 'UTC'), { component, recurrenceId });
-  else group.master = component;
+  if (recurrenceId) group.overrides.set(toWallClock(recurrenceId, 'UTC'), { ...event, recurrenceId });
+  else group.master = event;
   return existing;
 }
 
-function readCalendar(
-  calendar: IcsComponent,
-  { participant, viewerZone }: ParseOptions,
-  result: ParsedCalendarFile,
-): void {
+function listEvents(calendar: IcsComponent, viewerZone: string): EventComponent[] {
   const zones = tryRead(() => new ZoneResolver(calendar, viewerZone));
   if (zones instanceof InvalidEventError)
     throw new CalendarFileError('The time zones in this calendar file are damaged. Export it again.');
+  return getChildren(calendar, 'VEVENT').map((component) => ({ component, zones }));
+}
 
-  const addDrafts = (component: IcsComponent, read: (context: ReadContext) => EventDraft[]): void => {
+function readGroup(uid: string, { master, overrides }: EventGroup, participant: Who, result: ParsedCalendarFile): void {
+  /** Returns false if the event is cancelled or invalid. */
+  function addDrafts({ component, zones }: EventComponent, read: (context: ReadContext) => EventDraft[]): boolean {
     const warnings = new Set<string>();
     const drafts = tryRead(() => {
       if (isCancelled(component)) throw new InvalidEventError(CANCELLED);
@@ -119,53 +105,56 @@ function readCalendar(
     });
     if (drafts instanceof InvalidEventError) {
       result.skipped.push(createNote(component, drafts.message));
-    } else if (drafts.length === 0) {
-      result.skipped.push(createNote(component, 'All of its dates were removed.'));
-    } else {
-      for (const draft of drafts) result.drafts.push(draft);
-      for (const warning of warnings) result.warnings.push(createNote(component, warning));
+      return false;
     }
-  };
-
-  const groups = new Map<string, EventGroup>();
-  for (const event of getChildren(calendar, 'VEVENT')) {
-    const rejected = tryRead(() => addToGroup(groups, event, zones));
-    if (rejected instanceof InvalidEventError) result.skipped.push(createNote(event, rejected.message));
-    else if (rejected) result.skipped.push(createNote(rejected, 'The file has another version of it.'));
+    if (drafts.length === 0) result.skipped.push(createNote(component, 'All of its dates were removed.'));
+    else for (const warning of warnings) result.warnings.push(createNote(component, warning));
+    for (const draft of drafts) result.drafts.push(draft);
+    return true;
   }
 
-  for (const [uid, { master, overrides }] of groups) {
-    if (master) {
-      addDrafts(master, (context) => readSeries(uid, master, [...overrides.values()], context));
-      continue;
-    }
-    // An invitation to single occurrences of someone else's series.
-    for (const [start, { component }] of overrides) {
-      addDrafts(component, (context) => [createSingleDraft(readDetails(component, context), `${uid}/${start}`)]);
-    }
+  const hasSeries =
+    master && addDrafts(master, (context) => readSeries(uid, master.component, [...overrides.values()], context));
+  if (hasSeries) return;
+  // Each override has its own STATUS and stands alone, as in an invitation to one date of someone else's series.
+  for (const [start, override] of overrides) {
+    addDrafts(override, (context) => [createSingleDraft(readDetails(override.component, context), `${uid}/${start}`)]);
   }
-
-  for (const task of getChildren(calendar, 'VTODO'))
-    result.skipped.push(createNote(task, 'It’s a task, not an event.'));
-  for (const entry of getChildren(calendar, 'VJOURNAL'))
-    result.skipped.push(createNote(entry, 'It’s a note, not an event.'));
 }
 
-/** Reads the text of an iCalendar file. Throws `CalendarFileError` for a wrong, damaged or oversized file. */
-export function parseCalendarFile(text: string, options: ParseOptions): ParsedCalendarFile {
+function listOtherEntries(calendar: IcsComponent): ImportNote[] {
+  return [
+    ...getChildren(calendar, 'VTODO').map((task) => createNote(task, 'It’s a task, not an event.')),
+    ...getChildren(calendar, 'VJOURNAL').map((entry) => createNote(entry, 'It’s a note, not an event.')),
+  ];
+}
+
+/** Reads the text of an iCalendar file. Rejects with `CalendarFileError` for a wrong, damaged or oversized file. */
+export async function parseCalendarFile(text: string, options: ParseOptions): Promise<ParsedCalendarFile> {
   assertCalendarFileSize(text.length);
   if (!text.trim()) throw new CalendarFileError('This file is empty. Export the calendar again.');
-  if (text.startsWith('PK\u0003\u0004'))
-    throw new CalendarFileError('This is a zip file. Unpack it and choose the .ics file inside.');
 
-  const calendars = parseCalendars(text);
-  if (calendars.flatMap((calendar) => getChildren(calendar, 'VEVENT')).length > MAX_EVENT_COUNT) {
+  const calendars = await parseCalendars(text);
+  const events = calendars.flatMap((calendar) => listEvents(calendar, options.viewerZone));
+  if (events.length > MAX_EVENT_COUNT) {
     throw new CalendarFileError(
       `This file has more than ${MAX_EVENT_COUNT.toLocaleString('en-GB')} events. Export a shorter period.`,
     );
   }
 
   const result: ParsedCalendarFile = { drafts: [], skipped: [], warnings: [] };
-  for (const calendar of calendars) readCalendar(calendar, options, result);
-  return result;
+  const groups = new Map<string, EventGroup>();
+  for (const event of events) {
+    const rejected = tryRead(() => addToGroup(groups, event));
+    if (rejected instanceof InvalidEventError) result.skipped.push(createNote(event.component, rejected.message));
+    else if (rejected) result.skipped.push(createNote(rejected, 'The file has another version of it.'));
+    await yieldToEventLoop();
+  }
+
+  const advance = trackProgress(groups.size, options);
+  for (const [uid, group] of groups) {
+    readGroup(uid, group, options.participant, result);
+    await advance(1);
+  }
+  return { ...result, skipped: [...result.skipped, ...calendars.flatMap(listOtherEntries)] };
 }

@@ -11,8 +11,8 @@ import {
   type Timing,
 } from '../kinds';
 import { convertZone, createAllDayTiming, getLastDate, isSupportedDate } from '../rules/timing';
-import { getChildren, getProperties, getText, InvalidEventError, type IcsComponent } from './components';
-import { addDuration, getDateValues, parseDurationMs, toWallClock } from './dateValues';
+import { getChildren, getProperties, getText, InvalidEventError, tryRead, type IcsComponent } from './components';
+import { addDuration, getDateValues, parseDurationMs, toWallClock, type DateValue } from './dateValues';
 import type { ZonedDateTime, ZoneResolver } from './zoneResolver';
 
 export const UNTITLED = 'Untitled event';
@@ -32,13 +32,28 @@ function applyDefaultZone(start: ZonedDateTime, defaultZone: string | undefined)
   return isAmbiguous ? start : { dateTime, zone: defaultZone };
 }
 
-function readTiming(event: IcsComponent, { zones, addWarning }: ReadContext): Timing {
-  const startValue = getDateValues(event, 'DTSTART', zones)[0] ?? getDateValues(event, 'RECURRENCE-ID', zones)[0];
-  if (!startValue) throw new InvalidEventError('It has no start date.');
-  const [endValue] = getDateValues(event, 'DTEND', zones);
-  if (!isSupportedDate(startValue.dateTime) || (endValue && !isSupportedDate(endValue.dateTime))) {
+/** A series keeps its wall-clock time in the nearest zone, because UTC would shift its hours and weekdays. */
+function readDateValue(event: IcsComponent, name: string, zones: ZoneResolver): DateValue | undefined {
+  const [value] = getDateValues(event, name, zones);
+  if (value && !isSupportedDate(value.dateTime)) {
     throw new InvalidEventError('Its date is too far in the past or the future.');
   }
+  if (!value?.nearestZone || !event.linesByProperty.has('RRULE')) return value;
+  return { ...value, dateTime: value.writtenDateTime, zone: value.nearestZone };
+}
+
+function readEndValue(event: IcsComponent, { zones, addWarning }: ReadContext): DateValue | undefined {
+  const value = tryRead(() => readDateValue(event, 'DTEND', zones));
+  if (!(value instanceof InvalidEventError)) return value;
+  addWarning('Its end isn’t a valid date, so it was left out.');
+  return undefined;
+}
+
+function readTiming(event: IcsComponent, context: ReadContext): Timing {
+  const { zones, addWarning } = context;
+  const startValue = readDateValue(event, 'DTSTART', zones) ?? readDateValue(event, 'RECURRENCE-ID', zones);
+  if (!startValue) throw new InvalidEventError('It has no start date.');
+  const endValue = readEndValue(event, context);
   if (startValue.unknownTzid)
     addWarning(
       `Its time zone, “${startValue.unknownTzid.slice(0, 80)}”, is unknown, so its times are kept as written.`,
@@ -71,6 +86,10 @@ function readReminderMinutes(event: IcsComponent, isAllDay: boolean): number | n
 
 export function isCancelled(event: IcsComponent): boolean {
   return getText(event, 'STATUS')?.toUpperCase() === 'CANCELLED';
+}
+
+export function getSequence(event: IcsComponent): number {
+  return Number(getText(event, 'SEQUENCE')) || 0;
 }
 
 export function readDetails(event: IcsComponent, context: ReadContext, defaultTitle = UNTITLED): EventDetails {

@@ -1,9 +1,12 @@
+import { addDays } from '../../../utils/dates';
+import { expandRule, getDatePart } from '../../../utils/recurrence';
 import { compareStrings } from '../../../utils/text';
-import type { EventDetails, EventFields, OccurrenceKey, Timing } from '../kinds';
-import { getOriginalStart, hasOriginalOccurrence } from '../rules/series';
-import { getProperties, InvalidEventError, type IcsComponent } from './components';
+import type { EventFields, OccurrenceKey, Timing } from '../kinds';
+import { getOccurrenceKey, getOriginalStart, hasOriginalOccurrence } from '../rules/series';
+import { getProperties, getText, InvalidEventError, type IcsComponent } from './components';
 import {
   addDuration,
+  findOccurrenceKey,
   getDateValues,
   parseDurationMs,
   parseZonedValue,
@@ -12,15 +15,22 @@ import {
   type DateValue,
 } from './dateValues';
 import { applyRangeOverrides, createSingleDraft, type EventDraft, type Override } from './overrides';
-import { isCancelled, readDetails, type ReadContext } from './readDetails';
+import { getSequence, isCancelled, readDetails, type ReadContext } from './readDetails';
 import { findAmbiguousLastDate, parseRule, UNSUPPORTED_RULE } from './ruleText';
+import type { ZoneResolver } from './zoneResolver';
 
 /** Each one lengthens the derived `importUid`, which has a length limit. */
 const MAX_RANGE_OVERRIDES = 40;
+const SECONDARY_RULE_YEARS = 20;
+
+/** A VEVENT and the zones of its VCALENDAR. */
+export interface EventComponent {
+  component: IcsComponent;
+  zones: ZoneResolver;
+}
 
 /** A VEVENT that replaces one occurrence of a series. */
-export interface OverrideComponent {
-  component: IcsComponent;
+export interface OverrideComponent extends EventComponent {
   recurrenceId: DateValue;
 }
 
@@ -47,14 +57,38 @@ function readAddedDates(
   );
 }
 
-function readOverride(
+/** An event stores one rule, so any further RRULE becomes a list of added dates. */
+function expandSecondaryRule(ruleText: string, timing: Timing, { addWarning }: ReadContext): OccurrenceKey[] {
+  const rule = parseRule(ruleText, timing);
+  const from = getDatePart(timing.start);
+  const toExclusive = addDays(from, SECONDARY_RULE_YEARS * 366);
+  const starts = [...expandRule(rule, timing.start, { from, toExclusive })];
+  const isComplete = starts.length === rule.count || (rule.until !== null && rule.until < toExclusive);
+  if (!isComplete) addWarning(`It repeats in several ways, and one of them stops after ${SECONDARY_RULE_YEARS} years.`);
+  return starts.map((start) => getOccurrenceKey(timing, start));
+}
+
+/** A client can leave behind an override that carries an older rule, for a date that the series no longer has. */
+function isObsolete(
   { component, recurrenceId }: OverrideComponent,
-  series: EventDetails,
+  master: IcsComponent,
+  series: EventFields,
+): boolean {
+  return (
+    component.linesByProperty.has('RRULE') &&
+    getSequence(component) < getSequence(master) &&
+    !hasOriginalOccurrence(series, findOccurrenceKey(recurrenceId, series))
+  );
+}
+
+function readOverride(
+  { component, recurrenceId, zones }: OverrideComponent,
+  series: EventFields,
   context: ReadContext,
 ): Override {
   return {
-    key: toOccurrenceKey(recurrenceId, series.timing),
-    details: isCancelled(component) ? null : readDetails(component, context, series.title),
+    key: findOccurrenceKey(recurrenceId, series),
+    details: isCancelled(component) ? null : readDetails(component, { ...context, zones }, series.title),
     appliesToFollowing: getProperties(component, 'RECURRENCE-ID')[0]?.parameters.range === 'THISANDFUTURE',
   };
 }
@@ -76,24 +110,30 @@ export function readSeries(
   context: ReadContext,
 ): EventDraft[] {
   const details = readDetails(master, context);
-  const [ruleText, ...otherRules] = new Set(getProperties(master, 'RRULE').flatMap(({ values }) => values));
-  if (otherRules.length > 0 || getProperties(master, 'EXRULE').length > 0)
-    throw new InvalidEventError(UNSUPPORTED_RULE);
+  const [ruleText, ...secondaryRules] = new Set(getProperties(master, 'RRULE').flatMap(({ values }) => values));
+  // RFC 5545 removed EXRULE.
+  if (getText(master, 'EXRULE')) context.addWarning('It skips dates by a rule that Twofold can’t read, so they show.');
 
   const addedDates = readAddedDates(master, details.timing, context);
+  const secondaryKeys = secondaryRules.flatMap((text) => expandSecondaryRule(text, details.timing, context));
+  const excludedDates = getDateValues(master, 'EXDATE', context.zones);
+  // Outlook ends an all-day series at a local midnight in UTC, and names that zone only in EXDATE.
+  const untilZone = details.timing.isAllDay ? (excludedDates[0]?.zone ?? null) : details.timing.zone;
   const fields = {
     ...createSingleDraft(details, uid).fields,
-    rule: ruleText ? parseRule(ruleText, details.timing) : null,
-    addedKeys: [...new Set(addedDates.map(({ key }) => key))],
-    excludedKeys: getDateValues(master, 'EXDATE', context.zones).map((value) => toOccurrenceKey(value, details.timing)),
+    rule: ruleText ? parseRule(ruleText, { ...details.timing, zone: untilZone }) : null,
+    addedKeys: [...new Set([...addedDates.map(({ key }) => key), ...secondaryKeys])],
   };
+  fields.excludedKeys = excludedDates.map((value) => findOccurrenceKey(value, fields));
   if (ruleText) warnOfAmbiguousEnd(fields, ruleText, context);
 
   const overrides = [
     ...addedDates.flatMap(({ key, timing }) =>
       timing ? { key, details: { ...details, timing }, appliesToFollowing: false } : [],
     ),
-    ...overrideComponents.map((override) => readOverride(override, details, context)),
+    ...overrideComponents
+      .filter((override) => !isObsolete(override, master, fields))
+      .map((override) => readOverride(override, fields, context)),
   ];
   if (overrides.filter(({ appliesToFollowing }) => appliesToFollowing).length > MAX_RANGE_OVERRIDES)
     throw new InvalidEventError(UNSUPPORTED_RULE);

@@ -27,13 +27,15 @@ function parseUntil(text: string, timing: Timing): LocalDateTime | null {
   const value = parseDateValue(text);
   // Some producers write a year such as 4500 or 9999 to mean no end.
   if (!isSupportedDate(value.dateTime)) return null;
-  const until = toWallClock(value, timing.zone);
-  return value.isDateOnly && getDatePart(until) === getDatePart(timing.start) ? timing.start : until;
+  if (!value.isDateOnly) return toWallClock(value, timing.zone);
+  if (getDatePart(value.dateTime) === getDatePart(timing.start)) return timing.start;
+  const utcMidnight = toWallClock({ ...value, zone: 'UTC' }, timing.zone);
+  return utcMidnight > value.dateTime ? utcMidnight : value.dateTime;
 }
 
 /**
  * RFC 5545 requires UNTIL to have the value type of DTSTART. `parseRule` reads one of the other type literally, and a
- * DATE as its midnight. This returns the last date that its producer may have meant instead.
+ * DATE as the later of its local and UTC midnight. This returns the last date that its producer may have meant instead.
  */
 export function findAmbiguousLastDate(ruleText: string, timing: Timing): PlainDate | undefined {
   const untilText = /UNTIL=([^;\s]+)/i.exec(ruleText)?.[1];
@@ -69,7 +71,10 @@ function roundUntil(rule: RecurrenceRule, { start }: Timing): RecurrenceRule {
 /** Parses the value of an RRULE for a series with `timing`. */
 export function parseRule(text: string, timing: Timing): RecurrenceRule {
   const parts = new Map<string, string>();
-  for (const part of text.toUpperCase().replace(/\s/g, '').split(';')) {
+  for (const part of text
+    .toUpperCase()
+    .replace(/[\s\\]/g, '')
+    .split(';')) {
     if (IGNORED_PART.test(part)) continue;
     const [name = '', value = ''] = part.split('=');
     if (!PART_NAMES.includes(name)) throw new InvalidEventError(UNSUPPORTED_RULE);

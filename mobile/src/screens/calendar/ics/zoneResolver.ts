@@ -6,7 +6,8 @@ import { isKnownTimeZone } from '../../../utils/zones';
 import { toInstant } from '../rules/timing';
 import { getChildren, getText, type IcsComponent } from './components';
 
-type ZoneDefinition = InstanceType<typeof ICAL.Timezone>;
+/** Converts a wall-clock time to Unix time in milliseconds. */
+type ZoneDefinition = (dateTime: LocalDateTime) => number;
 
 export interface ZonedDateTime {
   dateTime: LocalDateTime;
@@ -14,6 +15,15 @@ export interface ZonedDateTime {
   zone: string | null;
 }
 
+export interface ResolvedDateTime extends ZonedDateTime {
+  /** Set if the time became UTC because this, the most similar IANA zone, has another offset at that time. */
+  nearestZone?: string;
+}
+
+/** `Intl` accepts further abbreviations, but guesses their meaning: it reads BST as Bangladesh. */
+const AMBIGUOUS_ABBREVIATION = /^(?![CEMW]ET|[CEHJMP]ST)[A-Z]{3}$/i;
+/** An abbreviation, or a numbered variant of a Windows name. A VTIMEZONE takes precedence over these. */
+const INEXACT_NAME = /^(?!UTC)[A-Z]{3}$| \d+$/i;
 const WORLD_TERRITORY = '001';
 const ZONES_BY_WINDOWS_NAME = new Map<string, string>(
   WINDOWS_TO_IANA_MAP.filter(({ territory }) => territory === WORLD_TERRITORY).map(({ windowsName, iana }) => [
@@ -25,7 +35,8 @@ const ZONES_BY_WINDOWS_NAME = new Map<string, string>(
 /** Accepts a Windows name, an IANA name, or a path that ends in one, such as "/mozilla.org/2007/Europe/Berlin". */
 function findZoneByName(tzid: string): string | undefined {
   if (/^(Etc\/)?(UTC|GMT)$/i.test(tzid)) return 'UTC';
-  const parts = tzid.split('/');
+  if (AMBIGUOUS_ABBREVIATION.test(tzid)) return undefined;
+  const parts = tzid.replace(/ /g, '_').split('/');
   const candidates = [3, 2, 1].map((partCount) => parts.slice(-partCount).join('/'));
   const windowsZone = ZONES_BY_WINDOWS_NAME.get(tzid.toLowerCase().replace(/ \d+$/, ''));
   return (windowsZone ? [windowsZone] : candidates).find((zone) => /^[a-z]/i.test(zone) && isKnownTimeZone(zone));
@@ -47,13 +58,12 @@ function findZoneByDisplayName(tzid: string): string | undefined {
   return match && findZoneByName(match[1]);
 }
 
-function parseFixedOffsetMs(tzid: string): number | undefined {
-  const [, sign, hours, minutes = '0'] = /^\(?(?:UTC|GMT)? ?([+-])(\d\d?)[:.]?(\d\d)?/i.exec(tzid) ?? [];
-  return sign ? Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) * 60_000 : undefined;
-}
-
-function getDefinedInstant(definition: ZoneDefinition, dateTime: LocalDateTime): number {
-  return toLocalMs(dateTime) - definition.utcOffset(ICAL.Time.fromDateTimeString(dateTime)) * 1000;
+/** Accepts text that starts with an offset, such as "GMT+05:30" or "-0800". */
+function parseFixedOffset(text: string): ZoneDefinition | undefined {
+  const [, sign, hours, minutes = '0'] = /^\(?(?:UTC|GMT)? ?([+-])(\d\d?)[:.]?(\d\d)?/i.exec(text) ?? [];
+  if (!sign) return undefined;
+  const offsetMs = Number(`${sign}1`) * (Number(hours) * 60 + Number(minutes)) * 60_000;
+  return (dateTime) => toLocalMs(dateTime) - offsetMs;
 }
 
 /** Undefined if `component` is invalid. */
@@ -66,11 +76,13 @@ function parseZoneDefinition(component: IcsComponent): ZoneDefinition | undefine
   // ical.js expands every transition since the first, which is unbounded for a rule that is not yearly.
   if (lines.length === 0 || lines.some((line) => /^RRULE/i.test(line) && !/FREQ=YEARLY/i.test(line))) return undefined;
   try {
-    const definition = new ICAL.Timezone(
+    const timezone = new ICAL.Timezone(
       ICAL.Component.fromString(['BEGIN:VTIMEZONE', ...lines, 'END:VTIMEZONE'].join('\n')),
     );
+    const definition: ZoneDefinition = (dateTime) =>
+      toLocalMs(dateTime) - timezone.utcOffset(ICAL.Time.fromDateTimeString(dateTime)) * 1000;
     // ical.js validates the values on first use.
-    getDefinedInstant(definition, '2000-01-01T00:00:00');
+    definition('2000-01-01T00:00:00');
     return definition;
   } catch {
     return undefined;
@@ -82,7 +94,7 @@ function findEquivalentZone(definition: ZoneDefinition, year: number, preferredZ
   const createSamples = (sampleYear: number, stepDays: number): [LocalDateTime, number][] =>
     Array.from({ length: Math.floor(365 / stepDays) }, (_, index) => {
       const dateTime = createLocalDateTime(addDays(`${sampleYear}-01-04`, index * stepDays), '12:00');
-      return [dateTime, getDefinedInstant(definition, dateTime)];
+      return [dateTime, definition(dateTime)];
     });
   const countMatches = (zone: string, samples: [LocalDateTime, number][]): number =>
     samples.filter(([dateTime, instant]) => toInstant(dateTime, zone) === instant).length;
@@ -118,32 +130,31 @@ export class ZoneResolver {
   }
 
   /** A time in a zone without an IANA equivalent becomes UTC. A time in an undefined zone stays floating. */
-  resolveDateTime(dateTime: LocalDateTime, tzid: string): ZonedDateTime {
+  resolveDateTime(dateTime: LocalDateTime, tzid: string): ResolvedDateTime {
     const { zone, definition, zonesByYear } = this.getSource(tzid);
     if (zone) return { dateTime, zone };
-    if (!definition) {
-      const offsetMs = parseFixedOffsetMs(tzid);
-      return offsetMs === undefined
-        ? { dateTime, zone: null }
-        : { dateTime: fromLocalMs(toLocalMs(dateTime) - offsetMs), zone: 'UTC' };
-    }
+    if (!definition) return { dateTime, zone: null };
 
     const year = getYear(dateTime);
     if (!zonesByYear.has(year)) zonesByYear.set(year, findEquivalentZone(definition, year, this.viewerZone));
     const equivalentZone = zonesByYear.get(year);
-    const instant = getDefinedInstant(definition, dateTime);
+    const instant = definition(dateTime);
     if (equivalentZone && toInstant(dateTime, equivalentZone) === instant) return { dateTime, zone: equivalentZone };
-    return { dateTime: fromLocalMs(instant), zone: 'UTC' };
+    return { dateTime: fromLocalMs(instant), zone: 'UTC', nearestZone: equivalentZone };
   }
 
   private getSource(tzid: string): ZoneSource {
-    const cached = this.sources.get(tzid);
-    if (cached) return cached;
-    const source: ZoneSource = { zone: findZoneByName(tzid), zonesByYear: new Map() };
-    const component = this.componentsByTzid.get(tzid);
-    if (!source.zone && component) source.definition = parseZoneDefinition(component);
-    if (!source.zone && !source.definition) source.zone = findZoneByDisplayName(tzid);
+    const source = this.sources.get(tzid) ?? { ...this.readSource(tzid), zonesByYear: new Map() };
     this.sources.set(tzid, source);
     return source;
+  }
+
+  private readSource(tzid: string): Pick<ZoneSource, 'zone' | 'definition'> {
+    const zone = findZoneByName(tzid);
+    if (zone && !INEXACT_NAME.test(tzid)) return { zone };
+    const component = this.componentsByTzid.get(tzid);
+    const definition = component && parseZoneDefinition(component);
+    if (definition) return { definition };
+    return { zone: zone ?? findZoneByDisplayName(tzid), definition: parseFixedOffset(tzid) };
   }
 }

@@ -5,7 +5,7 @@ import { isSealable } from '../../../services/store/entry';
 import type { ZipEntry } from '../../../utils/zip/centralDirectory';
 import { ZIP_ERRORS } from '../../../utils/zip/errors';
 import type { ZipReader } from '../../../utils/zip/zipReader';
-import { trackProgress, type ProgressOptions } from '../progress';
+import { trackProgress, type ProgressOptions } from '../../../utils/progress';
 import {
   ARCHIVE_LIMITS,
   FORMAT_VERSION,

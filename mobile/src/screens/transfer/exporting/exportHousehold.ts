@@ -8,7 +8,7 @@ import { wallClockAt } from '../../../utils/zones';
 import { ZipWriter } from '../../../utils/zip/zipWriter';
 import { formatCalendarFile } from '../../calendar/exports';
 import { FORMAT_NAME, FORMAT_VERSION, MANIFEST_PATH, type ArchivedFile, type Manifest } from '../archive/format';
-import { trackProgress, type AdvanceProgress, type ProgressOptions } from '../progress';
+import { trackProgress, type AdvanceProgress, type ProgressOptions } from '../../../utils/progress';
 import { formatExpensesCsv } from './expensesCsv';
 import { planFiles, writeFiles } from './exportFiles';
 
@@ -81,7 +81,7 @@ async function writeArchive(
   };
   const pathsByFileId = new Map(manifest.files.map(({ id, path }) => [id, path]));
   await zip.addText('Expenses.csv', formatExpensesCsv(records, region.locale, pathsByFileId));
-  await zip.addText('Calendar.ics', formatCalendarFile(records, clock.now()));
+  await zip.addText('Calendar.ics', await formatCalendarFile(records, clock.now()));
   await zip.addText(MANIFEST_PATH, JSON.stringify(manifest, null, 2));
   zip.end();
   await advance(FILE_WEIGHT);

@@ -12,7 +12,7 @@ import {
   saveImportedEvents,
   type ParsedCalendarFile,
 } from '../../calendar/exports';
-import { trackProgress, type ProgressOptions } from '../progress';
+import { trackProgress, type ProgressOptions } from '../../../utils/progress';
 import { IMPORT_ERRORS, requireRecords, type CalendarPlan, type ImportContext } from './plan';
 
 const SAVE_BATCH_SIZE = 250;
@@ -43,15 +43,18 @@ function decodeCalendar(bytes: Uint8Array): string {
   }
 }
 
-function parseCalendarBytes(bytes: Uint8Array, { zone }: ImportContext): ParsedCalendarFile {
-  return parseCalendarFile(decodeCalendar(bytes), { participant: BOTH, viewerZone: zone });
+function parseCalendarBytes(
+  bytes: Uint8Array,
+  { zone, onProgress, signal }: ImportContext,
+): Promise<ParsedCalendarFile> {
+  return parseCalendarFile(decodeCalendar(bytes), { participant: BOTH, viewerZone: zone, onProgress, signal });
 }
 
 export async function planCalendarFile(file: FileReader, context: ImportContext): Promise<CalendarPlan> {
   const records = requireRecords(context);
   assertCalendarFileSize(file.size);
-  const parsedFile = parseCalendarBytes(await file.read(0, file.size), context);
-  return { type: 'calendar', ...planCalendarImport(records, parsedFile) };
+  const parsedFile = await parseCalendarBytes(await file.read(0, file.size), context);
+  return { type: 'calendar', ...(await planCalendarImport(records, parsedFile)) };
 }
 
 /** Google exports one zip with a file for each calendar. The size limit applies to their sum. */
@@ -63,20 +66,23 @@ export async function planCalendarZip(
   const records = requireRecords(context);
   const totalSize = entries.reduce((sum, { size }) => sum + size, 0);
   assertCalendarFileSize(totalSize);
-  const advance = trackProgress(totalSize, context);
   const files: ParsedCalendarFile[] = [];
+  let completedSize = 0;
 
   for (const entry of entries) {
+    const onProgress = (fraction: number): void =>
+      context.onProgress?.((completedSize + fraction * entry.size) / totalSize);
     try {
-      files.push(parseCalendarBytes(await zip.readEntry(entry, MAX_CALENDAR_FILE_BYTES), context));
+      const bytes = await zip.readEntry(entry, MAX_CALENDAR_FILE_BYTES);
+      files.push(await parseCalendarBytes(bytes, { ...context, onProgress }));
     } catch (error) {
       if (!(error instanceof CalendarFileError) || entries.length === 1) throw error;
       files.push({ drafts: [], warnings: [], skipped: [{ title: entry.path, reason: error.message }] });
     }
-    await advance(entry.size);
+    completedSize += entry.size;
   }
 
-  const plan = planCalendarImport(records, {
+  const plan = await planCalendarImport(records, {
     drafts: files.flatMap(({ drafts }) => drafts),
     skipped: files.flatMap(({ skipped }) => skipped),
     warnings: files.flatMap(({ warnings }) => warnings),

@@ -5,7 +5,7 @@ import type { Records } from '../../../services/store/records';
 import type { CalendarImportPlan, ImportNote } from '../../calendar/exports';
 import type { CardImport } from '../../loyaltyCards/exports';
 import type { Archive } from '../archive/readArchive';
-import type { ProgressOptions } from '../progress';
+import type { ProgressOptions } from '../../../utils/progress';
 
 export interface ImportContext extends Pick<AreaContext, 'zone' | 'formats'>, ProgressOptions {
   /** Null before the phone has a household. */

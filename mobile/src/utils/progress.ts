@@ -1,4 +1,4 @@
-import { yieldToEventLoop } from '../../utils/scheduling';
+import { yieldToEventLoop } from './scheduling';
 
 export interface ProgressOptions {
   /** From 0 to 1. */
