@@ -6,6 +6,7 @@ import { DocumentsPage } from '../support/documents';
 import { createHousehold, createInvite, openInvitePage } from '../support/household';
 import { ListPage } from '../support/lists';
 import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
+import { readDiskWithoutKeys } from '../support/recovery';
 import { chooseImportFile, openTransferPage, saveExport } from '../support/transfer';
 
 const CALENDAR_FILE = {
@@ -75,6 +76,39 @@ test('an export needs the Documents lock, and no connection', async ({ newCouple
 
   const { bytes } = await saveExport(owner);
   expect(Object.keys(unzipSync(bytes))).toContainEqual(expect.stringMatching(/^Documents\/.+\.pdf$/));
+});
+
+test('a finished export needs the Documents lock again after the background', async ({ phone }) => {
+  const documents = new DocumentsPage(phone);
+  await createHousehold(phone);
+  await openTransferPage(phone, 'Export');
+  await getButton(phone, 'Create export').click();
+  await documents.answerPrompt();
+  await expect(getButton(phone, 'Save or send')).toBeVisible();
+
+  await phone.background();
+  await phone.foreground();
+  await getButton(phone, 'Save or send').click();
+  await documents.answerPrompt('Someone else');
+  await expect(phone.page.getByRole('alert')).toContainText('could not confirm');
+});
+
+test('a phone without keys exports before it starts afresh', async ({ phone, newPhone }) => {
+  await createHousehold(phone, 'Bedsit', 'Ben');
+  await (await ListPage.open(phone)).addItem('Noodles');
+  await expect.poll(async () => JSON.stringify((await readDiskWithoutKeys(phone)).storage)).toContain('Noodles');
+  const keyless = await newPhone({ disk: await readDiskWithoutKeys(phone) });
+
+  await getButton(keyless, 'Start afresh').click();
+  await confirmDialog(keyless, 'Export first');
+  const zip = await saveExport(keyless);
+  await getButton(keyless, 'Start afresh').click();
+  await confirmDialog(keyless, 'Erase and start afresh');
+  await getButton(keyless, 'Restore export').click();
+  await chooseImportFile(keyless, zip);
+  await getButton(keyless, 'Restore').click();
+
+  await expect((await ListPage.open(keyless)).getCheckbox('Noodles')).toBeVisible();
 });
 
 test('Import restores an export over an empty household', async ({ couple: { owner }, phone }) => {

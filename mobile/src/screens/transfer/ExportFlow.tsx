@@ -4,15 +4,14 @@ import { Card } from '../../components/Card';
 import { Notice } from '../../components/Notice';
 import { Row } from '../../components/Row';
 import { Text } from '../../components/Text';
-import type { Home } from '../../services/session/home';
 import { ExportResult } from './components/ExportResult';
 import { TransferPage } from './components/TransferPage';
 import { TransferProgress } from './components/TransferProgress';
 import { useExport } from './hooks/useExport';
 
-/** Takes `home` as a prop, because the screen that accepts an invite is outside `HomeProvider`. */
-export function ExportFlow({ home, onClose }: { home: Home; onClose: () => void }): ReactElement {
-  const task = useExport(home);
+/** Needs no `HomeProvider`, because onboarding also shows it. */
+export function ExportFlow({ onClose }: { onClose: () => void }): ReactElement {
+  const task = useExport();
   const { progress, result, error, startExport, cancelExport } = task;
   if (result) return <ExportResult result={result} task={task} onClose={onClose} />;
 

@@ -7,12 +7,11 @@ import { Notice } from '../../../components/Notice';
 import { useConfirm, type Question } from '../../../context/ConfirmContext';
 import { useSession, useSessionState } from '../../../context/SessionContext';
 import { memberKind } from '../../../services/household/kinds';
-import type { Home } from '../../../services/session/home';
 import type { Invitation } from '../../../services/session/invitation';
+import { getIdentity } from '../../../services/session/reconnection';
 import { memberColors } from '../../../theme';
-import { ExportFlow } from '../../transfer/exports';
-import { useSystemBack } from '../hooks/useSystemBack';
 import { profileSchema } from '../schemas';
+import { ExportStep } from './ExportStep';
 import { InviterCard } from './InviterCard';
 import { StepPage } from './StepPage';
 
@@ -30,11 +29,6 @@ const REPLACE: Question = {
   destructive: true,
 };
 
-function ExportStep({ home, onBack }: { home: Home; onBack: () => void }): ReactElement {
-  useSystemBack(onBack);
-  return <ExportFlow home={home} onClose={onBack} />;
-}
-
 export function AcceptForm({ invitation, isReplacing, onClose }: AcceptFormProps): ReactElement {
   const { householdName, inviter, invitee } = invitation;
   const session = useSession();
@@ -51,12 +45,14 @@ export function AcceptForm({ invitation, isReplacing, onClose }: AcceptFormProps
       color: [me?.color, ...memberColors.map(({ value }) => value)].find((color) => color && color !== inviter.color),
     },
     async onSubmit(profile) {
-      const alternative = home && { label: 'Export first', onPress: () => setIsExporting(true) };
+      const alternative = getIdentity(state)
+        ? { label: 'Export first', onPress: () => setIsExporting(true) }
+        : undefined;
       if (!isReplacing || (await confirm({ ...REPLACE, alternative }))) await session.join(invitation, profile);
     },
   });
 
-  if (isExporting && home) return <ExportStep home={home} onBack={() => setIsExporting(false)} />;
+  if (isExporting) return <ExportStep onBack={() => setIsExporting(false)} />;
 
   return (
     <StepPage

@@ -6,7 +6,7 @@ import { Notice } from '../../../components/Notice';
 import { useToast } from '../../../context/ToastContext';
 import { counted } from '../../../utils/text';
 import type { CalendarPlan, CardsPlan } from '../importing/plan';
-import type { ProgressOptions } from '../progress';
+import type { ProgressOptions } from '../../../utils/progress';
 import { PlanNotes } from './PlanNotes';
 import type { ReviewProps } from './reviewProps';
 import { SummaryCard } from './SummaryCard';

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { Button } from '../../../components/Button';
 import { Notice } from '../../../components/Notice';
 import { usePorts } from '../../../context/PortsContext';
@@ -17,11 +17,18 @@ interface ExportResultProps {
   onClose: () => void;
 }
 
-/** Stays visible in the app switcher and after the background, so it names no document. */
+/** The name of a missing document is protected like the Documents screen. */
 export function ExportResult({ result, task, onClose }: ExportResultProps): ReactElement {
   const { file, size, missingFiles } = result;
-  const { region } = usePorts();
+  const { region, screenProtection } = usePorts();
   const isComplete = missingFiles.length === 0;
+  const hasMissingDocument = missingFiles.some(({ path }) => isDocumentPath(path));
+
+  useEffect(() => {
+    if (!hasMissingDocument) return;
+    void screenProtection.setEnabled(true);
+    return () => void screenProtection.setEnabled(false);
+  }, [hasMissingDocument, screenProtection]);
 
   return (
     <TransferPage
@@ -45,7 +52,7 @@ export function ExportResult({ result, task, onClose }: ExportResultProps): Reac
         icon="cloud-off"
         title="Not on this phone yet"
         items={missingFiles}
-        describeItem={({ path }) => ({ title: isDocumentPath(path) ? 'A document' : path })}
+        describeItem={({ path }) => ({ title: isDocumentPath(path) && !task.hasDocumentAccess ? 'A document' : path })}
       />
       {!isComplete && (
         <Notice icon="refresh-cw" message="To include them, open Twofold online on both phones, then export again." />

@@ -1,9 +1,10 @@
 import type { Files } from '../../../services/files/files';
 import { References } from '../../../services/files/references';
-import type { Home } from '../../../services/session/home';
+import type { FileStorage } from '../../../services/ports/fileStorage';
 import type { Edit } from '../../../services/store/entry';
 import type { ZipWriter } from '../../../utils/zip/zipWriter';
 import type { Manifest } from '../archive/format';
+import type { ExportSource } from './exportSource';
 import { getFallbackLocation, getFileLocations, PathAllocator, type FileLocation } from './fileLocations';
 
 export interface PlannedFile {
@@ -19,10 +20,10 @@ function collectFileIds(value: unknown, localIds: ReadonlySet<string>, fileIds: 
 }
 
 /** The files of known kinds, and any local file whose id occurs in a kind or field that this version does not know. */
-export function planFiles(home: Home, edits: readonly Edit[], localIds: ReadonlySet<string>): PlannedFile[] {
-  const fileIds = new Set(new References(home.replica).all().keys());
+export function planFiles(source: ExportSource, edits: readonly Edit[], localIds: ReadonlySet<string>): PlannedFile[] {
+  const fileIds = new Set(new References(source.replica).all().keys());
   for (const { content } of edits) collectFileIds(content.fields, localIds, fileIds);
-  const locations = getFileLocations(home.records);
+  const locations = getFileLocations(source.records);
   return [...fileIds].map((id) => ({
     id,
     location: locations.get(id) ?? getFallbackLocation(id),
@@ -33,7 +34,7 @@ export function planFiles(home: Home, edits: readonly Edit[], localIds: Readonly
 /** Adds one file at a time, downloading those that are not local. One that cannot be read is listed as missing. */
 export async function writeFiles(
   zip: ZipWriter,
-  files: Files,
+  { files, fileStorage }: { files?: Files; fileStorage: FileStorage },
   plannedFiles: readonly PlannedFile[],
   onFileWritten: () => Promise<void>,
 ): Promise<Pick<Manifest, 'files' | 'missingFiles'>> {
@@ -43,9 +44,10 @@ export async function writeFiles(
   let isOffline = false;
 
   for (const { id, location, isLocal } of plannedFiles) {
-    const bytes: Uint8Array | null = isLocal || !isOffline ? await files.read(id).catch(() => null) : null;
+    const bytes: Uint8Array | null =
+      isLocal || !isOffline ? await (files ?? fileStorage).read(id).catch(() => null) : null;
     // Otherwise every remaining download would wait for its own timeout.
-    if (!bytes && files.stateOf(id).problem === 'offline') isOffline = true;
+    if (!bytes && files?.stateOf(id).problem === 'offline') isOffline = true;
     const path = paths.allocatePath(location, bytes);
     if (bytes) result.files.push({ id, path, size: bytes.length, crc32: await zip.addBytes(path, bytes) });
     else result.missingFiles.push({ id, path });

@@ -1,7 +1,6 @@
 import { householdOf } from '../../../services/household/household';
 import type { Ports } from '../../../services/ports';
 import type { OutgoingFile } from '../../../services/ports/fileSharing';
-import type { Home } from '../../../services/session/home';
 import { isRestorable } from '../../../services/session/restoration';
 import type { Edit } from '../../../services/store/entry';
 import { wallClockAt } from '../../../utils/zones';
@@ -11,6 +10,7 @@ import { FORMAT_NAME, FORMAT_VERSION, MANIFEST_PATH, type ArchivedFile, type Man
 import { trackProgress, type AdvanceProgress, type ProgressOptions } from '../../../utils/progress';
 import { formatExpensesCsv } from './expensesCsv';
 import { planFiles, writeFiles } from './exportFiles';
+import type { ExportSource } from './exportSource';
 
 export type ExportPorts = Pick<Ports, 'clock' | 'fileStorage' | 'fileStreams' | 'region'>;
 
@@ -31,12 +31,12 @@ const WRITE_FAILED = 'The export could not be saved on this phone. Free up some 
 
 /** Writes the household to a temporary zip. After a failure or an abort, nothing is left on disk. */
 export async function exportHousehold(
-  home: Home,
+  source: ExportSource,
   ports: ExportPorts,
   options: ProgressOptions = {},
 ): Promise<HouseholdExport> {
   const { date } = wallClockAt(ports.clock.now(), ports.clock.timeZone());
-  const name = `Twofold ${date} ${householdOf(home.records).name}.zip`;
+  const name = `Twofold ${date} ${householdOf(source.records).name}.zip`;
   const output = ports.fileStreams.createTemporaryFile();
   let size = 0;
   const zip = new ZipWriter((chunk) => {
@@ -49,7 +49,7 @@ export async function exportHousehold(
   });
 
   try {
-    const { missingFiles } = await writeArchive(zip, home, ports, options);
+    const { missingFiles } = await writeArchive(zip, source, ports, options);
     const file = { uri: output.close(), name, mime: 'application/zip' };
     return { file, size, missingFiles, dispose: () => output.delete() };
   } catch (error) {
@@ -60,15 +60,15 @@ export async function exportHousehold(
 
 async function writeArchive(
   zip: ZipWriter,
-  home: Home,
+  source: ExportSource,
   { clock, fileStorage, region }: ExportPorts,
   options: ProgressOptions,
 ): Promise<Manifest> {
-  const { records, replica } = home;
+  const { files, records, replica } = source;
   const localIds = new Set(await fileStorage.ids());
   // No await between these two, so that a sync cannot add a record whose file is not planned.
   const edits = replica.listEdits().filter(isRestorable);
-  const plannedFiles = planFiles(home, edits, localIds);
+  const plannedFiles = planFiles(source, edits, localIds);
   const advance = trackProgress(edits.length + (plannedFiles.length + 1) * FILE_WEIGHT, options);
 
   const manifest: Manifest = {
@@ -77,7 +77,7 @@ async function writeArchive(
     exportedAt: new Date(clock.now()).toISOString(),
     exportedBy: records.memberId,
     recordFiles: await writeRecords(zip, edits, advance),
-    ...(await writeFiles(zip, home.files, plannedFiles, () => advance(FILE_WEIGHT))),
+    ...(await writeFiles(zip, { files, fileStorage }, plannedFiles, () => advance(FILE_WEIGHT))),
   };
   const pathsByFileId = new Map(manifest.files.map(({ id, path }) => [id, path]));
   await zip.addText('Expenses.csv', formatExpensesCsv(records, region.locale, pathsByFileId));

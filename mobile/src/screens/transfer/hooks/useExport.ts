@@ -1,8 +1,10 @@
 import { useEffect, useRef, useState } from 'react';
 import { failureMessage } from '../../../components/form/failureMessage';
 import { usePorts } from '../../../context/PortsContext';
-import type { Home } from '../../../services/session/home';
+import { useSessionState } from '../../../context/SessionContext';
+import { useAreas } from '../../../navigation/AreasContext';
 import { exportHousehold, type HouseholdExport } from '../exporting/exportHousehold';
+import { openExportSource } from '../exporting/exportSource';
 import { useDocumentAccess } from './useDocumentAccess';
 
 export interface ExportTask {
@@ -16,16 +18,19 @@ export interface ExportTask {
   /** Opens the share sheet for `result`. Authenticates again if the app has been in the background. Never rejects. */
   shareExport: () => Promise<void>;
   isShared: boolean;
+  hasDocumentAccess: boolean;
 }
 
 /** Unmounting aborts the export and deletes the zip, which is not encrypted. */
-export function useExport(home: Home): ExportTask {
+export function useExport(): ExportTask {
   const ports = usePorts();
+  const sessionState = useSessionState();
+  const kinds = useAreas().flatMap((area) => area.kinds);
   const [progress, setProgress] = useState<number | null>(null);
   const [result, setResult] = useState<HouseholdExport | null>(null);
   const [error, setError] = useState<string | null>(null);
   const [isShared, setIsShared] = useState(false);
-  const requestAccess = useDocumentAccess('Unlock to export your household');
+  const { hasAccess, requestAccess } = useDocumentAccess('Unlock to export your household');
   const controller = useRef<AbortController>(null);
   useEffect(() => () => controller.current?.abort(), []);
   useEffect(() => result?.dispose, [result]);
@@ -41,7 +46,8 @@ export function useExport(home: Home): ExportTask {
     try {
       if (!(await requestAccess())) return;
       onProgress(0);
-      const exported = await exportHousehold(home, ports, { onProgress, signal });
+      const source = await openExportSource(sessionState, ports, kinds);
+      const exported = await exportHousehold(source, ports, { onProgress, signal });
       if (signal.aborted) exported.dispose();
       else setResult(exported);
     } catch (cause) {
@@ -68,5 +74,5 @@ export function useExport(home: Home): ExportTask {
     );
   }
 
-  return { progress, result, error, startExport, cancelExport, shareExport, isShared };
+  return { progress, result, error, startExport, cancelExport, shareExport, isShared, hasDocumentAccess: hasAccess };
 }
