@@ -7,7 +7,7 @@ import type { Replica } from '../store/replica';
 import { backoffDelay } from './backoff';
 import type { Outcome, Syncer } from './syncer';
 
-const POLL_INTERVAL_MS = 5000;
+export const POLL_INTERVAL_MS = 5000;
 
 export interface LiveSyncParts {
   backend: Backend;
