@@ -1,8 +1,10 @@
 import type { NestExpressApplication } from '@nestjs/platform-express';
 import { DocumentBuilder, SwaggerModule } from '@nestjs/swagger';
 import type { NextFunction, Request, Response } from 'express';
+import { Logger } from 'nestjs-pino';
 import { setTimeouts } from './http/timeouts';
 import { PlainSocketAdapter } from './live/plain-socket.adapter';
+import { createRequestLogger } from './logging/request-logger';
 import { Settings } from './settings/settings';
 
 const PREFLIGHT_CACHE_SECONDS = 7200;
@@ -11,7 +13,7 @@ export function configureApp(app: NestExpressApplication): NestExpressApplicatio
   const { CORS_ORIGINS, NODE_ENV, TRUSTED_PROXIES } = app.get(Settings);
 
   app.disable('x-powered-by').disable('etag').set('trust proxy', TRUSTED_PROXIES);
-  app.use(setCommonHeaders);
+  app.use(createRequestLogger(app.get(Logger)), setCommonHeaders);
   app.useWebSocketAdapter(new PlainSocketAdapter(app));
   setTimeouts(app.getHttpServer());
   if (CORS_ORIGINS.length > 0) app.enableCors({ origin: CORS_ORIGINS, maxAge: PREFLIGHT_CACHE_SECONDS });

@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { escapeIdentifier } from 'pg';
+import { Client, escapeIdentifier } from 'pg';
 import { DataSource } from 'typeorm';
 import { MIGRATIONS } from '../src/migrations';
 import { eventually } from './support/eventually';
@@ -21,13 +21,13 @@ it('has migrations that build just what the entities describe, also after being 
 it('spends one query on an idle poll and two on a push', async () => {
   const owner = await ownerOn(server);
   const { cursor, head } = await owner.page();
-  const log = jest.spyOn(server.app.get(DataSource).logger, 'logQuery');
-  const queries = () => log.mock.calls.filter(([query]) => !/pg_notify|^DELETE/.test(query));
+  const querySpy = jest.spyOn(Client.prototype, 'query');
+  const listQueries = () => querySpy.mock.calls.filter(([query]) => !/pg_notify|^"DELETE/.test(JSON.stringify(query)));
 
   await owner.pull({ since: cursor, head }).expect(200);
-  expect(queries()).toHaveLength(1);
+  expect(listQueries()).toHaveLength(1);
   await owner.push([envelope()], head).expect(200);
-  expect(queries()).toHaveLength(3);
+  expect(listQueries()).toHaveLength(3);
 });
 
 it('answers "unavailable" while the database is away, and recovers by itself', async () => {

@@ -24,7 +24,7 @@ export class MembershipGuard implements CanActivate {
     if (!keyHash) throw new ApiError('unauthorized');
     request.keyHash = keyHash;
 
-    const standing = await this.access.standingOf(keyHash);
+    const standing = await this.access.getStanding(keyHash);
     if (standing === 'unauthorized' && audience === 'any key') return true;
     if (typeof standing === 'string') throw new ApiError(standing);
 

@@ -6,6 +6,7 @@ import { MIGRATIONS } from '../migrations';
 import { Settings } from '../settings/settings';
 import { CONNECTION_OPTIONS } from './connection';
 import { codeOf } from './failures';
+import { PreparedStatementsService } from './prepared-statements.service';
 
 function databaseOptions({ DATABASE_URL }: Settings): TypeOrmModuleOptions {
   return {
@@ -38,5 +39,7 @@ async function openDatabase(options?: DataSourceOptions): Promise<DataSource> {
   imports: [
     TypeOrmModule.forRootAsync({ inject: [Settings], useFactory: databaseOptions, dataSourceFactory: openDatabase }),
   ],
+  providers: [PreparedStatementsService],
+  exports: [PreparedStatementsService],
 })
 export class DatabaseModule {}

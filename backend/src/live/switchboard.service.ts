@@ -33,7 +33,7 @@ export class SwitchboardService implements OnModuleInit {
   }
 
   async connect(socket: WebSocket, keyHash: string): Promise<void> {
-    const standing = await this.access.standingOf(keyHash);
+    const standing = await this.access.getStanding(keyHash);
     if (typeof standing === 'string') return hangUp(socket, standing);
     if (socket.readyState !== socket.OPEN) return;
 
@@ -81,7 +81,7 @@ export class SwitchboardService implements OnModuleInit {
     const { id: head, position, previousId, previousPosition } = commit;
     const [records, standings] = await Promise.all([
       this.pulls.between(householdId, previousPosition, position),
-      this.access.standingsOf(lines.map(({ keyHash }) => keyHash)),
+      this.access.getStandings(lines.map(({ keyHash }) => keyHash)),
     ]);
     for (const line of lines) {
       const standing = standings.get(line.keyHash) ?? 'unauthorized';
@@ -93,7 +93,7 @@ export class SwitchboardService implements OnModuleInit {
   private async recheck(lines: Line[]): Promise<void> {
     for (let start = 0; start < lines.length; start += KEYS_PER_QUERY) {
       const batch = lines.slice(start, start + KEYS_PER_QUERY);
-      const standings = await this.access.standingsOf(batch.map(({ keyHash }) => keyHash));
+      const standings = await this.access.getStandings(batch.map(({ keyHash }) => keyHash));
       for (const line of batch) line.update(standings.get(line.keyHash) ?? 'unauthorized');
     }
   }

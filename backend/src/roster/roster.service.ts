@@ -29,7 +29,7 @@ export class RosterService {
       });
     } catch (error) {
       if (codeOf(error) !== UNIQUE_VIOLATION) throw error;
-      const standing = await this.access.standingOf(keyHash);
+      const standing = await this.access.getStanding(keyHash);
       if (typeof standing === 'string') throw new ApiError(standing);
       if (standing.id !== memberId || standing.household.ownerId !== memberId) throw new ApiError('already_member');
       return standing.household.id;

@@ -1,10 +1,10 @@
 import { Injectable } from '@nestjs/common';
 import { beats, LIMITS, type Envelope, type PushReply, type PushRequest } from '@twofold/protocol';
 import { randomUUID } from 'node:crypto';
-import { DataSource } from 'typeorm';
 import type { Member } from '../access/member';
 import { CommitsService } from '../commits/commits.service';
 import { frameOf, type HouseholdState } from '../commits/news';
+import { PreparedStatementsService } from '../database/prepared-statements.service';
 import { ApiError } from '../errors/api-error';
 import { Settings } from '../settings/settings';
 
@@ -18,11 +18,13 @@ interface Merge {
 }
 type MergeOutcome = Merge | { error: 'removed' | 'storage_full' };
 
+const PUSH_RECORDS = { name: 'push_records', text: 'SELECT push_records($1, $2, $3, $4, $5, $6, $7, $8) AS outcome' };
+
 @Injectable()
 export class PushService {
   constructor(
     private readonly commits: CommitsService,
-    private readonly database: DataSource,
+    private readonly statements: PreparedStatementsService,
     private readonly settings: Settings,
   ) {}
 
@@ -31,7 +33,11 @@ export class PushService {
 
     const commitId = randomUUID();
     const offered = bestOfEach(records.filter(fits));
-    const { before, takenIds, forbiddenIds, overQuotaIds, superseded } = await this.merge(member, offered, commitId);
+    const { before, takenIds, forbiddenIds, overQuotaIds, superseded } = await this.mergeEnvelopes(
+      member,
+      offered,
+      commitId,
+    );
 
     const taken = new Set(takenIds);
     if (taken.size > 0) {
@@ -49,14 +55,12 @@ export class PushService {
     return { superseded, refused, head: taken.size > 0 ? commitId : before.head };
   }
 
-  private async merge({ id, household }: Member, envelopes: Envelope[], commitId: string): Promise<Merge> {
+  private async mergeEnvelopes({ id, household }: Member, envelopes: Envelope[], commitId: string): Promise<Merge> {
     const quotaBytes = this.settings.RECORD_QUOTA_BYTES;
     const tombstoneQuotaBytes = Math.floor(quotaBytes * (1 + LIMITS.tombstoneQuotaMargin));
     const limits = [quotaBytes, tombstoneQuotaBytes, LIMITS.minChargedRecordBytes, LIMITS.pageBytes];
-    const [{ outcome }] = await this.database.query<[{ outcome: MergeOutcome }]>(
-      'SELECT push_records($1, $2, $3, $4, $5, $6, $7, $8) AS outcome',
-      [household.id, id, JSON.stringify(envelopes), commitId, ...limits],
-    );
+    const values = [household.id, id, JSON.stringify(envelopes), commitId, ...limits];
+    const [{ outcome }] = (await this.statements.queryRows(PUSH_RECORDS, values)) as [{ outcome: MergeOutcome }];
     if ('error' in outcome) throw new ApiError(outcome.error);
     return outcome;
   }
