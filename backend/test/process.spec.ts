@@ -53,7 +53,7 @@ describe('a running server', () => {
 
     const log = server.log().replace(/^.*listening.*$/m, '');
     expect(log).toContain('"route":"/invites/:token/accept","status":201');
-    expect(log).toContain('"type":"QueryFailedError","code":"22P02"');
+    expect(log).toContain('"type":"DatabaseError","code":"22P02"');
     const secrets = [owner.key, partner.key, hashSecret(owner.key), token, owner.householdId, owner.memberId, head];
     const contents = [record.id, record.rev, record.sealed, fileId, 'oat milk', '192.0.2.7', '127.0.0.1'];
     expect([...secrets, ...contents].filter((text) => log.includes(text))).toEqual([]);
