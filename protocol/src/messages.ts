@@ -69,12 +69,16 @@ export interface PullReply extends SyncPage {
 export interface PushRequest {
   records: Envelope[];
   head?: string;
+  /** The sender's cursor, if it has applied every commit up to `head`. */
+  since?: string;
 }
 
 export interface PushReply {
   superseded: Envelope[];
   refused: { id: string; code: RefusalCode }[];
   head: string;
+  /** The cursor after this push, if `since` and `head` were the latest. The sender then needs no frame or pull for it. */
+  cursor?: string;
 }
 
 /** The phone's first frame on the socket. */

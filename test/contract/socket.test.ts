@@ -31,6 +31,17 @@ describe.each(servers)('$name', ({ stranger, inviting, couple }) => {
       .toEqual(pages.map((page) => [{ ...page, serverTime: undefined, after: head }]));
   });
 
+  it('sends no frame to the member whose push was answered with a cursor', async () => {
+    const { owner, partner } = await couple();
+    const sockets = [await greeted(owner), await greeted(partner)];
+    const { cursor, head } = await owner.pull({});
+    const first = await owner.push({ records: [envelope()], head, since: cursor });
+    const second = await partner.push({ records: [envelope()] });
+
+    const listHeads = ({ frames }) => frames.filter(({ after }) => after !== null).map((frame) => frame.head);
+    await expect.poll(() => sockets.map(listHeads)).toEqual([[second.head], [first.head, second.head]]);
+  });
+
   it('tells the owner that the partner has joined', async () => {
     const [{ owner, token }, partner] = [await inviting(), stranger()];
     const socket = await greeted(owner);

@@ -6,6 +6,8 @@ export interface News {
   householdId: string;
   /** A commit with everyone's records. Null when there is no commit, but some keys may have stopped being members'. */
   frame: SyncFrame | null;
+  /** The member who needs no frame, because the reply to their push carried the cursor. */
+  upToDateMemberId?: string;
 }
 
 export type HouseholdState = Places & Pick<Household, 'head' | 'position'>;

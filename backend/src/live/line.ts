@@ -18,7 +18,7 @@ export class Line {
 
   constructor(
     private readonly socket: WebSocket,
-    private readonly memberId: string,
+    readonly memberId: string,
     readonly keyHash: string,
   ) {
     socket.on('pong', () => (this.owesPong = false));
@@ -32,6 +32,11 @@ export class Line {
     this.lastHead = frame.head;
     const records = frame.records.filter((record) => isVisibleTo(this.memberId, record));
     this.socket.send(JSON.stringify({ ...frame, records }));
+  }
+
+  /** Records that the phone already has `frame`, so that the heartbeat does not announce its commit. */
+  skipFrame(frame: SyncFrame): void {
+    this.lastHead = frame.head;
   }
 
   /** Hangs up on a key that is no longer a member's, and tells a member of a commit that they have not heard of. */

@@ -27,7 +27,7 @@ export class SwitchboardService implements OnModuleInit {
   ) {}
 
   onModuleInit(): void {
-    this.commits.news.subscribe((news) => this.spread(news));
+    this.commits.news.subscribe((news) => this.broadcastNews(news));
     this.relay.notices.subscribe((notice) => this.queue(notice));
     this.relay.gaps.subscribe(() => void this.recheck(this.allLines()).catch(reportMiss));
   }
@@ -60,10 +60,16 @@ export class SwitchboardService implements OnModuleInit {
     await this.recheck(lines).catch(reportMiss);
   }
 
-  private spread({ householdId, frame }: News): void {
+  private broadcastNews({ householdId, frame, upToDateMemberId }: News): void {
     const lines = this.linesOf(householdId);
-    if (frame) for (const line of lines) line.send(frame);
-    else this.recheck(lines).catch(reportMiss);
+    if (frame) {
+      for (const line of lines) {
+        if (line.memberId === upToDateMemberId) line.skipFrame(frame);
+        else line.send(frame);
+      }
+    } else {
+      this.recheck(lines).catch(reportMiss);
+    }
     this.relay.tell({ householdId, commitId: frame?.head ?? null });
   }
 

@@ -28,7 +28,7 @@ export class PushService {
     private readonly settings: Settings,
   ) {}
 
-  async push(member: Member, { records, head }: PushRequest): Promise<PushReply> {
+  async push(member: Member, { records, head, since }: PushRequest): Promise<PushReply> {
     await this.commits.assertKnown(member.household, head);
 
     const commitId = randomUUID();
@@ -40,11 +40,17 @@ export class PushService {
     );
 
     const taken = new Set(takenIds);
+    const position = before.position + taken.size;
+    const isSenderUpToDate = head === before.head && since === String(before.position);
     if (taken.size > 0) {
       const inviteExpiresAt = before.inviteExpiresAt ? new Date(before.inviteExpiresAt) : null;
-      const state = { ...before, inviteExpiresAt, head: commitId, position: before.position + taken.size };
+      const state = { ...before, inviteExpiresAt, head: commitId, position };
       const written = offered.filter(({ id }) => taken.has(id));
-      this.commits.news.next({ householdId: member.household.id, frame: frameOf(state, before.head, written) });
+      this.commits.news.next({
+        householdId: member.household.id,
+        frame: frameOf(state, before.head, written),
+        upToDateMemberId: isSenderUpToDate ? member.id : undefined,
+      });
     }
 
     const refused = [
@@ -52,7 +58,8 @@ export class PushService {
       ...forbiddenIds.map((id) => ({ id, code: 'forbidden' as const })),
       ...overQuotaIds.map((id) => ({ id, code: 'storage_full' as const })),
     ];
-    return { superseded, refused, head: taken.size > 0 ? commitId : before.head };
+    const cursor = isSenderUpToDate ? String(position) : undefined;
+    return { superseded, refused, head: taken.size > 0 ? commitId : before.head, cursor };
   }
 
   private async mergeEnvelopes({ id, household }: Member, envelopes: Envelope[], commitId: string): Promise<Merge> {

@@ -53,11 +53,11 @@ export class MemoryServer implements World {
     };
   }
 
-  commit(household: Household, records: Envelope[] = []): void {
+  commit(household: Household, records: Envelope[] = [], upToDateMember?: Member): void {
     const after = household.head;
     household.head = crypto.randomUUID();
     household.commits.add(household.head);
-    this.sockets.announce(household, after, records);
+    this.sockets.announce(household, after, records, upToDateMember);
   }
 
   closeSockets(member: Member): void {

@@ -59,8 +59,14 @@ export function push(world: World, key: string, request: PushRequest): PushReply
     refused.push({ id, code: 'storage_full' });
   }
 
-  store(world, household, [...winners.values()]);
-  return { superseded: [...superseded.values()].filter(({ id }) => !winners.has(id)), refused, head: household.head };
+  const isSenderUpToDate = request.head === household.head && request.since === String(household.position);
+  storeRecords(world, household, [...winners.values()], isSenderUpToDate ? member : undefined);
+  return {
+    superseded: [...superseded.values()].filter(({ id }) => !winners.has(id)),
+    refused,
+    head: household.head,
+    cursor: isSenderUpToDate ? String(household.position) : undefined,
+  };
 }
 
 export function erasePrivateRecords(household: Household, member: Member): void {
@@ -71,7 +77,7 @@ export function erasePrivateRecords(household: Household, member: Member): void 
   }
 }
 
-function store(world: World, household: Household, winners: Envelope[]): void {
+function storeRecords(world: World, household: Household, winners: Envelope[], upToDateMember?: Member): void {
   if (winners.length === 0) return;
   const { records, files } = household;
   const growth = calculateGrowth(household, winners);
@@ -84,7 +90,7 @@ function store(world: World, household: Household, winners: Envelope[]): void {
     records.set(envelope.id, { position: ++household.position, envelope });
   }
   for (const [fileId, { recordId }] of files) if (records.get(recordId)?.envelope.deleted) files.delete(fileId);
-  world.commit(household, winners);
+  world.commit(household, winners, upToDateMember);
 }
 
 /** The tombstones that grow the household, if `winners` are all tombstones and exceed the quota's margin. */

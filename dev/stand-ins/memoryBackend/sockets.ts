@@ -41,8 +41,9 @@ export class Sockets {
     return unsubscribe;
   }
 
-  announce(household: Household, after: string, records: Envelope[]): void {
+  announce(household: Household, after: string, records: Envelope[], upToDateMember?: Member): void {
     for (const socket of [...this.open.values()].filter((each) => each.household === household)) {
+      if (socket.member === upToDateMember) continue;
       const visible = records.filter((record) => isVisibleTo(socket.member, record));
       if (household.members.includes(socket.member)) socket.send(this.frame(household, after, visible));
       else socket.close();

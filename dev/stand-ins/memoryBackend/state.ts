@@ -46,8 +46,8 @@ export interface World {
   clock: Clock;
   database: Database;
   quotas: Quotas;
-  /** Starts a new `head` and tells the household's sockets. */
-  commit(household: Household, records?: Envelope[]): void;
+  /** Starts a new `head` and tells the household's sockets, except those of `upToDateMember`. */
+  commit(household: Household, records?: Envelope[], upToDateMember?: Member): void;
   closeSockets(member: Member): void;
 }
 

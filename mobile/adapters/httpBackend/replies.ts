@@ -58,6 +58,7 @@ export const pushReply = z.object({
   superseded: z.array(envelope),
   refused: z.array(z.object({ id: z.string(), code: z.enum(['forbidden', 'too_large', 'storage_full']) })),
   head: z.string(),
+  cursor: z.string().optional(),
 }) satisfies z.ZodType<PushReply>;
 
 const errorBody = z.object({ code: z.enum(Object.keys(ERROR_STATUS) as ErrorCode[]), message: z.string() });

@@ -3,21 +3,19 @@ import { LIMITS, type Envelope, type PullQuery, type PushRequest } from '@twofol
 import { ArrayMaxSize, IsOptional, IsString, Matches } from 'class-validator';
 import { AreEnvelopes } from './envelopes.constraint';
 
-class HeadDto {
+export class PullDto implements PullQuery {
   @ApiPropertyOptional({ description: 'The latest commit that the phone has heard of.' })
   @IsOptional()
   @IsString()
   head?: string;
-}
 
-export class PullDto extends HeadDto implements PullQuery {
   @ApiPropertyOptional({ description: 'The cursor of the last page that the phone has saved.' })
   @IsOptional()
   @Matches(/^\d{0,15}$/, { message: '$property must be a cursor from this server' })
   since?: string;
 }
 
-export class PushDto extends HeadDto implements PushRequest {
+export class PushDto extends PullDto implements PushRequest {
   @ApiProperty({
     type: 'array',
     maxItems: LIMITS.recordsPerPush,

@@ -103,7 +103,8 @@ export class Exchange {
     for (let sent = 0; ;) {
       const { edits, envelopes } = await sealBatch(cipher, replica.unsent(), isDue);
       if (edits.length === 0) return sent;
-      const reply = await backend.push({ records: envelopes, head: bookmark.current.head ?? undefined });
+      const head = bookmark.current.head ?? undefined;
+      const reply = await backend.push({ records: envelopes, head, since: this.getPushCursor() });
       await bookmark.move({ head: reply.head });
       for (const { id, code } of reply.refused)
         this.flagRefused(
@@ -112,8 +113,17 @@ export class Exchange {
         );
       replica.merge(edits.filter(isDue));
       await intake.receive(reply.superseded);
+      if (reply.cursor !== undefined) await bookmark.move({ cursor: reply.cursor, cursorCommit: reply.head });
       sent += edits.length;
     }
+  }
+
+  /** The `since` of a push, with which the server does not send the pushed records back. */
+  private getPushCursor(): string | undefined {
+    const { cursor, cursorCommit, head } = this.parts.bookmark.current;
+    // An unopened envelope is discarded only when a good version arrives, which may be this phone's own.
+    const hasUnopened = this.parts.intake.status.getState().unopened > 0;
+    return cursor !== null && cursorCommit === head && !hasUnopened ? cursor : undefined;
   }
 
   private flagRefused(edit: Edit | undefined, code: RefusalCode): void {
