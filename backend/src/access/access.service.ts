@@ -1,4 +1,5 @@
 import { Injectable } from '@nestjs/common';
+import DataLoader from 'dataloader';
 import { PreparedStatementsService } from '../database/prepared-statements.service';
 import type { Household } from '../roster/household.entity';
 import type { Standing } from './member';
@@ -22,19 +23,35 @@ const SELECT_DEVICES = `
 const FIND_DEVICE = { name: 'find_device', text: `${SELECT_DEVICES} WHERE key_hash = $1` };
 const FIND_DEVICES = { name: 'find_devices', text: `${SELECT_DEVICES} WHERE key_hash = ANY ($1)` };
 
+export const KEYS_PER_QUERY = 250;
+
 @Injectable()
 export class AccessService {
+  // Requests that arrive in one iteration of the event loop share a query. Nothing is cached.
+  private readonly loader = new DataLoader((keyHashes: readonly string[]) => this.loadBatch(keyHashes), {
+    batchScheduleFn: setImmediate,
+    cache: false,
+    maxBatchSize: KEYS_PER_QUERY,
+  });
+
   constructor(private readonly statements: PreparedStatementsService) {}
 
-  async getStanding(keyHash: string): Promise<Standing> {
-    const [row] = await this.statements.queryRows<DeviceRow>(FIND_DEVICE, [keyHash]);
-    return row ? createStanding(row) : 'unauthorized';
+  getStanding(keyHash: string): Promise<Standing> {
+    return this.loader.load(keyHash);
   }
 
   /** Omits unknown keys. */
-  async getStandings(keyHashes: string[]): Promise<Map<string, Standing>> {
-    const rows = await this.statements.queryRows<DeviceRow>(FIND_DEVICES, [keyHashes]);
+  async getStandings(keyHashes: readonly string[]): Promise<Map<string, Standing>> {
+    const rows =
+      keyHashes.length === 1
+        ? await this.statements.queryRows<DeviceRow>(FIND_DEVICE, [keyHashes[0]])
+        : await this.statements.queryRows<DeviceRow>(FIND_DEVICES, [keyHashes]);
     return new Map(rows.map((row) => [row.keyHash, createStanding(row)]));
+  }
+
+  private async loadBatch(keyHashes: readonly string[]): Promise<Standing[]> {
+    const standings = await this.getStandings(keyHashes);
+    return keyHashes.map((keyHash) => standings.get(keyHash) ?? 'unauthorized');
   }
 }
 

@@ -2,8 +2,8 @@ import { Injectable, type OnApplicationShutdown, type OnModuleInit } from '@nest
 import { randomUUID } from 'node:crypto';
 import { Client } from 'pg';
 import { Subject } from 'rxjs';
-import { DataSource } from 'typeorm';
 import { CONNECTION_OPTIONS } from '../database/connection';
+import { PreparedStatementsService } from '../database/prepared-statements.service';
 import { logFault } from '../logging/log-fault';
 import { Settings } from '../settings/settings';
 
@@ -13,6 +13,7 @@ export interface Notice {
 }
 
 const CHANNEL = 'twofold_commits';
+const NOTIFY = { name: 'notify', text: 'SELECT pg_notify($1, $2)' };
 const BATCH_MS = 10;
 // A notification holds under 8,000 bytes, and a notice takes 74.
 const NOTICES_PER_NOTIFICATION = 100;
@@ -36,7 +37,7 @@ export class RelayService implements OnModuleInit, OnApplicationShutdown {
   private reconnectTimer: NodeJS.Timeout | undefined;
 
   constructor(
-    private readonly database: DataSource,
+    private readonly statements: PreparedStatementsService,
     private readonly settings: Settings,
   ) {}
 
@@ -62,8 +63,8 @@ export class RelayService implements OnModuleInit, OnApplicationShutdown {
     const batch = this.unsent.splice(0);
     while (batch.length > 0) {
       const payload = [this.instanceId, ...batch.splice(0, NOTICES_PER_NOTIFICATION)].join(' ');
-      await this.database
-        .query('SELECT pg_notify($1, $2)', [CHANNEL, payload])
+      await this.statements
+        .queryRows(NOTIFY, [CHANNEL, payload])
         .catch((error: unknown) => logFault('Other instances could not be told of commits', error));
     }
   }

@@ -1,7 +1,7 @@
 import { Injectable, type OnModuleInit } from '@nestjs/common';
 import { Interval } from '@nestjs/schedule';
 import type { WebSocket } from 'ws';
-import { AccessService } from '../access/access.service';
+import { AccessService, KEYS_PER_QUERY } from '../access/access.service';
 import { CommitsService } from '../commits/commits.service';
 import { frameOf, type News } from '../commits/news';
 import { logFault } from '../logging/log-fault';
@@ -10,7 +10,6 @@ import { hangUp, Line } from './line';
 import { RelayService, type Notice } from './relay.service';
 
 const HEARTBEAT_MS = 30_000;
-const KEYS_PER_QUERY = 250;
 
 const reportMiss = (error: unknown): void => logFault('Sockets could not be brought up to date', error);
 
