@@ -98,3 +98,9 @@ test('the hint for a denied permission opens the settings, and granting it sched
   await expect(owner.page.getByText(/^Notifications are off/)).toBeHidden();
   await expectReminders(owner, SAMPLE_REMINDERS);
 });
+
+test('a tap on the reminder of a deleted task says that it is deleted', async ({ couple: { owner } }) => {
+  await owner.set(pendingTap, { name: 'Tasks', params: { highlightId: crypto.randomUUID() } });
+
+  await expect(owner.page.getByText('This task has been deleted.')).toBeVisible();
+});

@@ -126,3 +126,12 @@ test('Today reports that the partner has left until the notice is dismissed', as
   await getButton(owner, 'Dismiss').click();
   await expect(notice).toBeHidden();
 });
+
+test('the everyday quick actions need no scrolling on a small phone', async ({ newCouple }) => {
+  const { owner } = await newCouple({ viewport: { width: 360, height: 640 } });
+  await getButton(owner, 'More actions').click();
+
+  for (const label of ['Add task', 'Add expense', 'Show a loyalty card']) {
+    await expect(getButton(owner, label)).toBeInViewport({ ratio: 0.9 });
+  }
+});

@@ -20,7 +20,7 @@ export interface Shortcut {
 }
 
 export interface QuickAction extends Shortcut {
-  /** Takes priority for the two buttons under Today's heading. */
+  /** Sorts first. The first two actions are also the buttons under Today's heading. */
   isFeatured?: boolean;
 }
 

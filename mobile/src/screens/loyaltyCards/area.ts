@@ -25,7 +25,14 @@ export const loyaltyCardsArea: Area = {
   pages: { LoyaltyCards: LoyaltyCardsScreen },
   modals: { LoyaltyCard: LoyaltyCardScreen, LoyaltyCardForm },
   kinds: loyaltyCardsKinds,
-  quickActions: [{ label: 'Show a loyalty card', icon: 'credit-card', destination: () => ({ name: 'LoyaltyCards' }) }],
+  quickActions: [
+    {
+      label: 'Show a loyalty card',
+      icon: 'credit-card',
+      destination: () => ({ name: 'LoyaltyCards' }),
+      isFeatured: true,
+    },
+  ],
   DashboardCard: LoyaltyCardsTodayCard,
   guide,
   listSearchEntries,

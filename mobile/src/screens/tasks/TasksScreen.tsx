@@ -1,20 +1,25 @@
-import { useState, type ReactElement } from 'react';
+import { useEffect, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useToast } from '../../context/ToastContext';
 import { usePeople } from '../../hooks/usePeople';
+import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { themedStyles } from '../../theme';
 import { QuickAddTask } from './components/QuickAddTask';
 import { TaskList } from './components/TaskList';
 import { useWallClock } from './hooks/useWallClock';
+import { taskKind } from './kinds';
 
 type Filter = 'mine' | 'partner' | 'all';
 
 export function TasksScreen({ route: { params } }: ScreenProps<'Tasks'>): ReactElement {
   const styles = useStyles();
+  const records = useRecords();
+  const showToast = useToast();
   const { me, partner } = usePeople();
   const { open } = useNavigate();
   const now = useWallClock();
@@ -26,6 +31,11 @@ export function TasksScreen({ route: { params } }: ScreenProps<'Tasks'>): ReactE
     setAppliedParams(params);
     if (params) setView({ filter: 'all', ...params });
   }
+
+  // A notification can be tapped after its task was deleted.
+  useEffect(() => {
+    if (params?.highlightId && !records.get(taskKind, params.highlightId)) showToast('This task has been deleted.');
+  }, [params, records, showToast]);
 
   const member = { mine: me, partner, all: null }[view.filter];
   const assigneeId = (member ?? me).id;

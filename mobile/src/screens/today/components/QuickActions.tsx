@@ -54,7 +54,7 @@ export function QuickActions(): ReactElement | null {
       <ActionSheet
         visible={isSheetOpen}
         title="Quick actions"
-        actions={actions}
+        actions={featuredFirst}
         onClose={() => setIsSheetOpen(false)}
       />
     </View>
