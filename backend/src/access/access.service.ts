@@ -1,7 +1,10 @@
 import { Injectable } from '@nestjs/common';
+import { InjectRepository } from '@nestjs/typeorm';
 import DataLoader from 'dataloader';
-import { PreparedStatementsService } from '../database/prepared-statements.service';
+import { Repository } from 'typeorm';
+import { type PreparedStatement, PreparedStatementsService } from '../database/prepared-statements.service';
 import type { Household } from '../roster/household.entity';
+import { Device } from './device.entity';
 import type { Standing } from './member';
 
 /** A device with its household's columns, which are null after a removal. pg returns a bigint as text. */
@@ -13,15 +16,7 @@ interface DeviceRow extends Omit<Household, 'id' | 'position' | 'recordBytes'> {
   recordBytes: string;
 }
 
-// Includes the household, which makes this the only query of an idle poll.
-const SELECT_DEVICES = `
-  SELECT key_hash AS "keyHash", member_id AS "memberId", id, owner_id AS "ownerId", partner_id AS "partnerId",
-    invite_expires_at AS "inviteExpiresAt", head, position, record_bytes AS "recordBytes"
-  FROM devices LEFT JOIN households ON households.id = devices.household_id`;
-
-// Separate from FIND_DEVICES, because PostgreSQL plans `= ANY` again for each short array.
-const FIND_DEVICE = { name: 'find_device', text: `${SELECT_DEVICES} WHERE key_hash = $1` };
-const FIND_DEVICES = { name: 'find_devices', text: `${SELECT_DEVICES} WHERE key_hash = ANY ($1)` };
+const HOUSEHOLD_COLUMNS = ['id', 'ownerId', 'partnerId', 'inviteExpiresAt', 'head', 'position', 'recordBytes'];
 
 export const KEYS_PER_QUERY = 250;
 
@@ -34,7 +29,17 @@ export class AccessService {
     maxBatchSize: KEYS_PER_QUERY,
   });
 
-  constructor(private readonly statements: PreparedStatementsService) {}
+  private readonly singleKeyStatement: PreparedStatement;
+  private readonly multiKeyStatement: PreparedStatement;
+
+  constructor(
+    @InjectRepository(Device) devices: Repository<Device>,
+    private readonly statements: PreparedStatementsService,
+  ) {
+    // Two statements, because PostgreSQL plans `= ANY` again for each short array.
+    this.singleKeyStatement = { name: 'find_device', text: buildDeviceQuery(devices, 'device.keyHash = $1') };
+    this.multiKeyStatement = { name: 'find_devices', text: buildDeviceQuery(devices, 'device.keyHash = ANY ($1)') };
+  }
 
   getStanding(keyHash: string): Promise<Standing> {
     return this.loader.load(keyHash);
@@ -44,8 +49,8 @@ export class AccessService {
   async getStandings(keyHashes: readonly string[]): Promise<Map<string, Standing>> {
     const rows =
       keyHashes.length === 1
-        ? await this.statements.queryRows<DeviceRow>(FIND_DEVICE, [keyHashes[0]])
-        : await this.statements.queryRows<DeviceRow>(FIND_DEVICES, [keyHashes]);
+        ? await this.statements.queryRows<DeviceRow>(this.singleKeyStatement, [keyHashes[0]])
+        : await this.statements.queryRows<DeviceRow>(this.multiKeyStatement, [keyHashes]);
     return new Map(rows.map((row) => [row.keyHash, createStanding(row)]));
   }
 
@@ -53,6 +58,17 @@ export class AccessService {
     const standings = await this.getStandings(keyHashes);
     return keyHashes.map((keyHash) => standings.get(keyHash) ?? 'unauthorized');
   }
+}
+
+/** Includes the household, which makes this the only query of an idle poll. */
+function buildDeviceQuery(devices: Repository<Device>, condition: string): string {
+  const query = devices
+    .createQueryBuilder('device')
+    .leftJoin('device.household', 'household')
+    .select('device.keyHash', 'keyHash')
+    .addSelect('device.memberId', 'memberId');
+  for (const column of HOUSEHOLD_COLUMNS) query.addSelect(`household.${column}`, column);
+  return query.where(condition).getQuery();
 }
 
 function createStanding(row: DeviceRow): Standing {
