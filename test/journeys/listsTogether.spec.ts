@@ -79,9 +79,9 @@ for (const { actor, other, name } of directions) {
       await localList.page.clock.runFor(1000);
       await localList.page.mouse.click(x + 8, y + 8);
     }
-    await expect(localList.page.getByText('4 of 6')).toBeVisible();
 
     await localList.page.clock.resume();
+    await expect(localList.page.getByText('4 of 6')).toBeVisible();
     for (const list of [localList, remoteList])
       await list.expectRows(
         'Fruit and vegetables · 2',
