@@ -18,7 +18,6 @@ const DELETE_DISTANCE = 110;
 
 /** Deletes when its row is let go far enough to the left. It never rests open, so a list can recycle it. */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
-  const styles = useStyles();
   const offset = useSharedValue(0);
   const isSwiping = useRef(false);
   const [hasBackdrop, setHasBackdrop] = useState(false);
