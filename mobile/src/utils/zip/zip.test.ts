@@ -75,6 +75,17 @@ it('directories and macOS metadata are not listed', async () => {
   expect(await readAllEntries(zip)).toEqual({ 'export/a.ics': TEXT });
 });
 
+it('an ordinary file in a directory named __MACOSX is listed', async () => {
+  expect(await readAllEntries(zipSync({ __MACOSX: { a: TEXT } }))).toEqual({ '__MACOSX/a': TEXT });
+});
+
+it('an entry is written as a readable Unix file, so that unzip keeps its UTF-8 name', async () => {
+  const zip = Buffer.from(await writeZip({ 'ä.txt': TEXT }));
+  const header = zip.subarray(zip.indexOf('PK\x01\x02'));
+
+  expect({ system: header[5], mode: header.readUInt16LE(40) }).toEqual({ system: 3, mode: 0o100644 });
+});
+
 it.each([
   ['truncated', zipSync({ a: TEXT }).subarray(0, 60), ZIP_ERRORS.damaged],
   ['encrypted', patchHeader(zipSync({ a: TEXT }), 8, 1), ZIP_ERRORS.encrypted],

@@ -14,7 +14,8 @@ import { ZIP_ERRORS } from './errors';
 
 /** Deflate expands at most 1032 times, so this bounds the memory of an entry that understates its size. */
 const INFLATE_CHUNK_BYTES = 32 * 1024;
-const METADATA_PATH = /\/$|(^|\/)(__MACOSX\/|\._|\.DS_Store$)/;
+/** Every file that macOS puts in `__MACOSX` starts with "._". A user’s folder can have that name too. */
+const METADATA_PATH = /\/$|(^|\/)(\._|\.DS_Store$)/;
 
 export interface ZipReader {
   /** Excludes directories and macOS metadata. */

@@ -2,6 +2,9 @@ import { deflateSync, Zip, type ZipInputFile } from 'fflate';
 import { DEFLATE_METHOD } from './centralDirectory';
 import { calculateCrc32 } from './crc32';
 
+/** A regular file from Unix. With fflate's default, MS-DOS, `unzip` ignores the UTF-8 flag and corrupts the name. */
+const UNIX_FILE = { os: 3, attrs: 0o100644 * 2 ** 16 };
+
 /** Passes each entry to `onChunk` as it is added, and retains only the central directory. */
 export class ZipWriter {
   private readonly zip: Zip;
@@ -30,7 +33,7 @@ export class ZipWriter {
   // as Java's reject a stored entry whose size follows its data.
   private async addEntry(path: string, bytes: Uint8Array, level: 0 | 1): Promise<number> {
     const crc = await calculateCrc32(bytes);
-    const entry: ZipInputFile = { filename: path, size: bytes.length, crc, compression: DEFLATE_METHOD };
+    const entry: ZipInputFile = { ...UNIX_FILE, filename: path, size: bytes.length, crc, compression: DEFLATE_METHOD };
     this.zip.add(entry);
     entry.ondata?.(null, deflateSync(bytes, { level }), true);
     return crc;
