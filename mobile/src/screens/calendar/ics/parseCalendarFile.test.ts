@@ -227,10 +227,15 @@ it('does not mark imported events as seeded, which would make the household coun
 describe('importing twice', () => {
   const text = createFile(createEvent(WEEKLY));
 
-  it.each(['a', ''])('adds nothing for UID "%s"', async (uid) => {
+  it.each(['a', '', '1'])('adds nothing for UID "%s"', async (uid) => {
     const file = createFile(createEvent(WEEKLY, uid));
     await importFile(file);
     expect(await planDrafts(file)).toEqual([]);
+  });
+
+  it('adds an event of another feed that has the same serial number as UID', async () => {
+    await importFile(createFile(createEvent(WEEKLY, '1')));
+    expect(await planDrafts(createFile(createEvent('DTSTART:20270501', '1')))).toHaveLength(1);
   });
 
   it('does not restore a deleted event', async () => {

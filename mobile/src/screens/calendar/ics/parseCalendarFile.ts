@@ -95,6 +95,12 @@ function listEvents(calendar: IcsComponent, viewerZone: string): EventComponent[
   return getChildren(calendar, 'VEVENT').map((component) => ({ component, zones }));
 }
 
+/** Some feeds number their events, so an unrelated file can have the same UID. The start distinguishes them. */
+function qualifyUid(uid: string, { master }: EventGroup): string {
+  if (!master || !/^\d{1,9}$/.test(uid)) return uid;
+  return uuidV5(JSON.stringify([uid, master.component.linesByProperty.get('DTSTART')]), uuidV5.URL);
+}
+
 function readGroup(uid: string, { master, overrides }: EventGroup, participant: Who, result: ParsedCalendarFile): void {
   /** Returns false if the event is cancelled or invalid. */
   function addDrafts({ component, zones }: EventComponent, read: (context: ReadContext) => EventDraft[]): boolean {
@@ -153,7 +159,7 @@ export async function parseCalendarFile(text: string, options: ParseOptions): Pr
 
   const advance = trackProgress(groups.size, options);
   for (const [uid, group] of groups) {
-    readGroup(uid, group, options.participant, result);
+    readGroup(qualifyUid(uid, group), group, options.participant, result);
     await advance(1);
   }
   return { ...result, skipped: [...result.skipped, ...calendars.flatMap(listOtherEntries)] };
