@@ -3,18 +3,36 @@ import { App } from '../src/App';
 import { areas } from '../src/areas';
 import { Frame } from '../src/components/Frame';
 import { sessionFor } from '../src/services/session/sessionFor';
-import { launchApp } from './launch';
+import { createHousehold, launchApp } from './launch';
+
+const INVITE_LINK = `https://twofold.example/join/${'t'.repeat(22)}#${'s'.repeat(43)}`;
+const INVITATION = {
+  token: 't'.repeat(22),
+  serverUrl: 'https://twofold.example',
+  householdName: 'Rose Cottage',
+  inviter: { id: 'ben', displayName: 'Ben', color: '#77604F' },
+  invitee: null,
+};
 
 async function launchAtStage(state) {
   launchApp();
   const session = sessionFor(screen.UNSAFE_getByType(App).props.ports, areas);
   await act(() => session.start());
   await act(async () => session.state.setState(state, true));
+  return session;
+}
+
+async function submitInviteLink() {
+  fireEvent.press(await screen.findByText('Join with an invite'));
+  fireEvent.changeText(await screen.findByLabelText('Invite link'), INVITE_LINK);
+  fireEvent.press(screen.getByText('Continue'));
 }
 
 async function expectFramedText(text) {
   await screen.findAllByText(text);
-  expect(within(screen.UNSAFE_getByType(Frame)).getAllByText(text)[0]).toBeOnTheScreen();
+  // AcceptScreen covers the screen that opened it, which stays mounted.
+  const topFrame = screen.UNSAFE_getAllByType(Frame).at(-1);
+  expect(within(topFrame).getAllByText(text)[0]).toBeOnTheScreen();
 }
 
 test.each([
@@ -39,4 +57,38 @@ test.each([
   await launchAtStage({ stage, farewell: null });
   for (const label of buttonLabels) fireEvent.press(await screen.findByText(label));
   await expectFramedText(expectedText);
+});
+
+test.each([
+  ['a new member', INVITATION, null, 'Join Rose Cottage'],
+  ['a former member', INVITATION, 'ada', 'Rejoin Rose Cottage'],
+  ['an expired token', 'expired', null, 'This invite has expired'],
+])('AcceptScreen for %s renders inside the shared frame', async (_case, invitation, localMemberId, expectedText) => {
+  const session = await launchAtStage({ stage: 'onboarding', farewell: null });
+  jest.spyOn(session, 'readInvite').mockResolvedValue(invitation);
+  jest.spyOn(session, 'findLocalMemberId').mockReturnValue(localMemberId);
+  await submitInviteLink();
+  await expectFramedText(expectedText);
+});
+
+// Last in the file, because the household stays on the device.
+describe('with a household', () => {
+  let openState;
+
+  beforeAll(async () => {
+    const session = await launchAtStage({ stage: 'onboarding', farewell: null });
+    await createHousehold();
+    openState = session.state.getState();
+    screen.unmount();
+  });
+
+  test('FirstSyncScreen renders inside the shared frame', async () => {
+    await launchAtStage({ stage: 'firstSync', home: openState.home });
+    await expectFramedText(/^(Fetching your household|Waiting for a connection)$/);
+  });
+
+  test('CodeReviewScreen renders inside the shared frame', async () => {
+    await launchAtStage({ ...openState, needsCodeReview: true });
+    await expectFramedText('Is your old phone lost or stolen?');
+  });
 });

@@ -5,7 +5,7 @@ import { DocumentsPage } from '../support/documents';
 import { createHousehold, openInvitePage } from '../support/household';
 import { getButton, getTextbox } from '../support/locators';
 import { readDiskWithoutKeys, submitRecoveryCode } from '../support/recovery';
-import { auditScreen } from '../support/screens/audit';
+import { auditScreen, auditStep } from '../support/screens/audit';
 import { LONG_TITLE, LONG_WORD, longTitlesSample } from '../support/screens/longTitles';
 import { prepareTour, visitRoutes } from '../support/screens/tour';
 import { test } from '../support/smartHome';
@@ -55,13 +55,6 @@ async function auditRoute(phone: Phone, prefix: string, routeName: string) {
     await page.getByRole('radio', { name: viewName, exact: true }).check();
     await auditScreen(page, `${prefix}-${routeName}-${viewName}`);
   }
-}
-
-/** Presses `buttonNames` in order, waits for `expectedText` and audits the screen that shows it. */
-async function auditStep(phone: Phone, buttonNames: (string | RegExp)[], expectedText: string) {
-  for (const buttonName of buttonNames) await getButton(phone, buttonName).click();
-  await expect(phone.page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
-  await auditScreen(phone.page, `step-${expectedText}`);
 }
 
 test.describe('Every screen', () => {

@@ -1,6 +1,8 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { join } from 'node:path';
+import { getButton } from '../locators';
+import type { Phone } from '../phone';
 
 const SMALL = { width: 360, height: 640 };
 const LARGE = { width: 430, height: 932 };
@@ -34,6 +36,13 @@ export async function auditScreen(page: Page, screenName: string) {
     const overflows = await page.evaluate(findHorizontalOverflows);
     expect.soft([...violations, ...overflows], `${screenName} at ${variantName}`).toEqual([]);
   }
+}
+
+/** Presses `buttonNames` in order, waits for `expectedText` and audits the screen that shows it. */
+export async function auditStep(phone: Phone, buttonNames: (string | RegExp)[], expectedText: string) {
+  for (const buttonName of buttonNames) await getButton(phone, buttonName).click();
+  await expect(phone.page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await auditScreen(phone.page, `step-${expectedText}`);
 }
 
 // The functions below run in the page.

@@ -40,7 +40,7 @@ export async function visitRoutes(phone: Phone, visits: RouteVisit[], onScreen?:
   await phone.page.removeLocatorHandler(documents.prompt);
 }
 
-async function openRoute(phone: Phone, { destination, heading }: RouteVisit) {
+export async function openRoute(phone: Phone, { destination, heading }: RouteVisit) {
   await phone.set(pendingTap, destination);
   await phone.page.evaluate(waitForStableDom);
   await expect(phone.page.getByRole('heading', { name: heading, exact: true }).first()).toBeVisible();
