@@ -1,5 +1,5 @@
 import { BLANK_DISK } from '@twofold/dev/device/disk';
-import { test } from '../support';
+import { expect, test } from '../support';
 import { createHousehold, createInvite } from '../support/household';
 import { confirmDialog, getButton } from '../support/locators';
 import { Phone } from '../support/phone';
@@ -87,4 +87,14 @@ test.describe('Every screen', () => {
     await keylessPhone.openLink(link);
     await auditStep(keylessPhone, [], 'Rejoin and merge');
   });
+});
+
+test('the link at the end of the server row stays on one line', async ({ phone }) => {
+  await getButton(phone, 'Create a household').click();
+  const lineCount = await phone.page.getByText('Change', { exact: true }).evaluate((label) => {
+    const range = document.createRange();
+    range.selectNodeContents(label);
+    return range.getClientRects().length;
+  });
+  expect(lineCount).toBe(1);
 });
