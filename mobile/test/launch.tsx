@@ -1,6 +1,7 @@
 import { timeoutManager } from '@tanstack/react-query';
 import { render, screen, userEvent } from '@testing-library/react-native';
-import { AppRegistry, AppState } from 'react-native';
+import { AppRegistry } from 'react-native';
+import { setAppState } from './appState';
 
 // The query cache's five-minute garbage collection timers must not keep Jest running.
 timeoutManager.setTimeoutProvider({
@@ -16,10 +17,7 @@ jest.requireActual('../index');
 const [, provideRoot] = registerComponent.mock.calls.findLast(([name]) => name === 'main');
 
 // The session outlives the rendered tree. Its timers stop in the background, which lets Jest exit.
-afterAll(() => {
-  AppState.currentState = 'background';
-  for (const [type, listener] of AppState.addEventListener.mock.calls) if (type === 'change') listener('background');
-});
+afterAll(() => setAppState('background'));
 
 /** Renders the root component that the production entry point registers. Device state is fresh in each test file. */
 export function launchApp() {
