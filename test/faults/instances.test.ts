@@ -57,7 +57,7 @@ describe('with the phones on different instances', () => {
     const sharedId = owner.addNote('Shared');
     await syncPhones(owner, partner);
     partner.ports.clock.advance(60_000);
-    const notes = ['Partner 19'];
+    const notes = ['Partner, last'];
     async function makeEdits(phone: TestPhone, name: string) {
       for (let index = 0; index < 20; index++) {
         phone.home.records.update(noteKind, sharedId, { text: `${name} ${index}` });
@@ -68,6 +68,10 @@ describe('with the phones on different instances', () => {
     }
 
     const files = await Promise.all([makeEdits(owner, 'Owner'), makeEdits(partner, 'Partner')]);
+    // Either loop can end last, so only two edits of unsynced versions have a known winner.
+    partner.ports.clock.advance(60_000);
+    partner.home.records.update(noteKind, sharedId, { text: 'Partner, last' });
+    owner.home.records.update(noteKind, sharedId, { text: 'Owner, last' });
 
     await expectConvergence(first, [owner, partner], { notes, files });
   });
