@@ -82,8 +82,11 @@ test('Today renders an edit only once it is in front again', async ({ couple: { 
 test('the carousel pages by swipe and by button', async ({ newCouple }) => {
   const { owner } = await newCouple({ now: WEDNESDAY, samples: [plantsSample] });
   await getButton(owner, 'Hide').click();
-  const { x, y } = await getButton(owner, 'Next plants').boundingBox();
-  await dragBy(owner, { x: x + 100, y: y - 20 }, -260, 0);
+  await expect(getHeading(owner, 'Make yourselves at home')).toBeHidden();
+  // Hovering waits until the carousel has measured itself and stopped moving.
+  await getButton(owner, 'Watered Basil').hover();
+  const { x, y } = await getButton(owner, 'Watered Basil').boundingBox();
+  await dragBy(owner, { x: x + 110, y: y + 20 }, -260, 0);
   await expect(owner.page.getByText('2 of 2')).toBeVisible();
   await getButton(owner, 'Previous plants').click();
   await expect(owner.page.getByText('1 of 2')).toBeVisible();
