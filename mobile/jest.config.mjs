@@ -5,6 +5,7 @@ const require = createRequire(import.meta.url);
 
 const ESM_ONLY_PACKAGES = [
   '@exodus/bytes',
+  '@shopify/flash-list',
   'bwip-js',
   'dom-serializer',
   'domelementtype',

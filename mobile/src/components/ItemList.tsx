@@ -2,6 +2,7 @@ import { FlashList, type FlashListRef } from '@shopify/flash-list';
 import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../theme';
+import { ListCell } from './ListCell';
 import { listEntries, type ListEntry, type Section } from './listEntries';
 import { SectionHeading } from './SectionHeading';
 import { useListHighlight } from './useListHighlight';
@@ -48,7 +49,6 @@ export function ItemList<Item>({
   const drawDistance = useDeferredValue(isLaidOut ? DRAW_DISTANCE : 0);
 
   const tintedKey = useListHighlight(list, entries, isLaidOut ? highlightKey : null);
-  const generation = useItemTypeGeneration(entries.length === 0);
 
   function renderEntry({ item: entry }: { item: ListEntry<Item> }): ReactElement {
     if (entry.type === 'item')
@@ -67,7 +67,8 @@ export function ItemList<Item>({
       drawDistance={drawDistance}
       renderItem={renderEntry}
       keyExtractor={({ key }) => key}
-      getItemType={({ type }) => `${type}/${generation}`}
+      getItemType={({ type }) => type}
+      CellRendererComponent={ListCell}
       ListHeaderComponent={header}
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
@@ -78,17 +79,6 @@ export function ItemList<Item>({
       contentContainerStyle={styles.content}
     />
   );
-}
-
-/**
- * A counter that increases whenever `isEmpty` changes. As part of the item types, it resets FlashList's estimated row
- * heights. Rows of a hidden screen measure 0, and rounding can leave their running average just below 0. FlashList 2.0
- * never renders a row of negative height, so a list without another row to measure would stay blank.
- */
-function useItemTypeGeneration(isEmpty: boolean): number {
-  const [state, setState] = useState({ isEmpty, generation: 0 });
-  if (state.isEmpty !== isEmpty) setState({ isEmpty, generation: state.generation + 1 });
-  return state.generation;
 }
 
 const useStyles = themedStyles(({ spacing }) => ({

@@ -10,8 +10,7 @@ jest.mock(
   () => jest.requireActual('react-native-safe-area-context/jest/mock').default,
 );
 
-// Nothing is laid out here, so lists are told their size. FlashList's own jestSetup does the same, but in 2.0.2 it
-// also replaces FlashList with an export that no longer exists.
+// Nothing is laid out here. Unlike FlashList's own jestSetup, these sizes fit as many rows as a phone does.
 jest.mock('@shopify/flash-list/dist/recyclerview/utils/measureLayout', () => ({
   ...jest.requireActual('@shopify/flash-list/dist/recyclerview/utils/measureLayout'),
   measureParentSize: () => ({ x: 0, y: 0, width: 390, height: 844 }),
