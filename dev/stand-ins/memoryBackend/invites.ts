@@ -1,5 +1,5 @@
+import { toBase64url } from '@exodus/bytes/base64.js';
 import { LIMITS, type InviteReply } from '@twofold/protocol';
-import { fromUint8Array } from 'js-base64';
 import { asOwner, decodedLength, findMembership, reject, type Household, type World } from './state';
 
 export const MEMORY_SERVER_URL = 'https://twofold.test';
@@ -11,7 +11,7 @@ export function createInvite(world: World, key: string, sealed: string): InviteR
   if (decodedLength(sealed) > LIMITS.sealedInviteBytes) reject('malformed');
   if (household.members.length >= LIMITS.members) reject('household_full');
 
-  const token = fromUint8Array(crypto.getRandomValues(new Uint8Array(32)), true);
+  const token = toBase64url(crypto.getRandomValues(new Uint8Array(32)));
   const expiresAt = world.clock.now() + INVITE_LIFE_MS;
   household.invite = { token, sealed, expiresAt };
   world.commit(household);

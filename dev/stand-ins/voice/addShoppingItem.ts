@@ -1,3 +1,4 @@
+import { fromBase64url } from '@exodus/bytes/base64.js';
 import type { Ports } from '@twofold/mobile/src/services/ports';
 import type { Cipher } from '@twofold/mobile/src/services/ports/cryptography';
 import type { IntentConfig } from '@twofold/mobile/src/services/ports/voice';
@@ -5,7 +6,6 @@ import { sealRecord } from '@twofold/mobile/src/services/sync/sealing';
 import { VOICE_REPLIES } from '@twofold/mobile/src/services/voice/replies';
 import { collapseWhitespace } from '@twofold/mobile/src/utils/text';
 import type { PushRequest } from '@twofold/protocol';
-import { toUint8Array } from 'js-base64';
 import { z } from 'zod';
 import type { MemoryVoice } from '../memoryVoice';
 
@@ -48,7 +48,7 @@ export async function addShoppingItem(ports: IntentPorts, transcript: string): P
   voice.writeInboxFile(id, entry);
 
   try {
-    const cipher = await cryptography.cipherFor(toUint8Array(membership.householdKey));
+    const cipher = await cryptography.cipherFor(fromBase64url(membership.householdKey));
     const request = await createPushRequest({ id, rev: cryptography.randomId(), entry, config }, cipher);
     const { refused } = await connectBackend(membership.serverUrl, membership.deviceKey).push(request);
     return refused.length === 0 ? VOICE_REPLIES.added(text) : VOICE_REPLIES.queued(text);

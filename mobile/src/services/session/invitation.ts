@@ -1,4 +1,4 @@
-import { toUint8Array } from 'js-base64';
+import { fromBase64url } from '@exodus/bytes/base64.js';
 import { z } from 'zod';
 import { isRejected, type Backend } from '../ports/backend';
 import type { Cryptography } from '../ports/cryptography';
@@ -36,7 +36,7 @@ export async function sendInvite(
   contents: InviteContents,
 ): Promise<SentInvite> {
   const secret = newKey(cryptography);
-  const cipher = await cryptography.cipherFor(toUint8Array(secret));
+  const cipher = await cryptography.cipherFor(fromBase64url(secret));
   const { url, expiresAt } = await backend.createInvite(
     await sealJson(cipher, contentsSchema.parse(contents), SEAL_LABEL),
   );
@@ -69,6 +69,6 @@ export function inviteProblemOf(error: unknown): InviteProblem | null {
 }
 
 async function unseal(cryptography: Cryptography, sealed: string, secret: string): Promise<InviteContents> {
-  const cipher = await cryptography.cipherFor(toUint8Array(secret));
+  const cipher = await cryptography.cipherFor(fromBase64url(secret));
   return contentsSchema.parse(await openJson(cipher, sealed, SEAL_LABEL));
 }

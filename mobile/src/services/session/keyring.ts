@@ -1,4 +1,4 @@
-import { fromUint8Array } from 'js-base64';
+import { toBase64url } from '@exodus/bytes/base64.js';
 import { z } from 'zod';
 import type { Cryptography } from '../ports/cryptography';
 import type { Keychain } from '../ports/keychain';
@@ -70,7 +70,7 @@ const FIRST_RUN: Keys = {
 
 /** A device key, household key or invite secret, as base64url. */
 export function newKey(cryptography: Cryptography): string {
-  return fromUint8Array(cryptography.randomBytes(KEY_BYTES), true);
+  return toBase64url(cryptography.randomBytes(KEY_BYTES));
 }
 
 export function newSeat(cryptography: Cryptography, serverUrl: string): Seat {

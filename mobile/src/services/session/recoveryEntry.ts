@@ -1,4 +1,4 @@
-import { fromUint8Array } from 'js-base64';
+import { toBase64url } from '@exodus/bytes/base64.js';
 import type { Backend } from '../ports/backend';
 import type { Cipher, Cryptography } from '../ports/cryptography';
 import { openJson, sealJson } from '../sync/sealing';
@@ -25,7 +25,7 @@ export async function createRecoveryClient(
   // `code` is uniformly random, so domain-separated hashes need no key stretching.
   const deriveBytes = (purpose: string): Promise<Uint8Array> =>
     cryptography.computeSha256(new TextEncoder().encode(`twofold recovery ${purpose}|${code}`));
-  const proof = fromUint8Array(await deriveBytes('proof'), true);
+  const proof = toBase64url(await deriveBytes('proof'));
   const cipher = await cryptography.cipherFor(await deriveBytes('key'));
 
   return {

@@ -1,4 +1,4 @@
-import { toUint8Array } from 'js-base64';
+import { fromBase64url } from '@exodus/bytes/base64.js';
 import { householdOf } from '../household/household';
 import { memberKind } from '../household/kinds';
 import { peopleFrom } from '../household/people';
@@ -43,7 +43,7 @@ export class Residence {
     const registration = new Registration(backend, keyring, membership);
     const home: Home = await openHome(ports, kinds, {
       backend,
-      householdKey: toUint8Array(membership.householdKey),
+      householdKey: fromBase64url(membership.householdKey),
       memberId: membership.memberId,
       prepare: async () => void (await registration.householdId()),
       resend: {

@@ -1,4 +1,3 @@
-// js-base64 decodes through one string per character, which is too slow for a first sync.
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { Envelope, Stamp } from '@twofold/protocol';
 import type { Cipher } from '../ports/cryptography';

@@ -1,4 +1,4 @@
-import { toUint8Array } from 'js-base64';
+import { fromBase64, fromBase64url } from '@exodus/bytes/base64.js';
 import { afterEach, expect, test, vi } from 'vitest';
 import { MemoryStorage } from '../../../../dev/stand-ins/memoryStorage';
 import { createPushRequest } from '../../../../dev/stand-ins/voice/addShoppingItem';
@@ -8,13 +8,13 @@ import { listItemKind } from '../../screens/lists/kinds';
 import { Replica } from '../store/replica';
 import { openRecord } from '../sync/sealing';
 
-const cipher = await webCryptography.cipherFor(toUint8Array(vector.householdKey));
+const cipher = await webCryptography.cipherFor(fromBase64url(vector.householdKey));
 const expectedRequest = JSON.parse(vector.pushBody);
 
 afterEach(() => vi.restoreAllMocks());
 
 test("the app's sealing produces the vector's push", async () => {
-  vi.spyOn(crypto, 'getRandomValues').mockReturnValue(toUint8Array(vector.nonce));
+  vi.spyOn(crypto, 'getRandomValues').mockReturnValue(fromBase64(vector.nonce));
 
   expect(await createPushRequest(vector, cipher)).toEqual(expectedRequest);
 });
