@@ -53,6 +53,25 @@ test('both phones fill the same dinner offline and converge on one meal', async 
   for (const phone of [owner, partner]) await expect(getButton(phone, TUESDAY_DINNER)).toContainText('Pizza');
 });
 
+test('one meal added offline and the whole week leave each ingredient once', async ({ couple: { owner, partner } }) => {
+  for (const phone of [owner, partner]) await phone.openModule('Meals');
+  await planMeal(owner, MONDAY_DINNER, 'Mushroom risotto');
+  await expect(getButton(partner, MONDAY_DINNER)).toContainText('Mushroom risotto');
+  await partner.setAirplaneMode(true);
+  await getButton(partner, MONDAY_DINNER).click();
+  await getSheetButton(partner, 'Add ingredients to list').click();
+  await getButton(partner, /^Add \d+ items$/).click();
+  await planMeal(owner, TUESDAY_DINNER, 'Mushroom risotto');
+  await getButton(owner, 'Add ingredients to list').click();
+  await getButton(owner, /^Add \d+ items$/).click();
+
+  await partner.setAirplaneMode(false);
+
+  await ListPage.open(partner);
+  await expect(getButton(partner, 'Edit mushrooms, 500 g')).toBeVisible();
+  await expect(getButton(partner, /^Edit mushrooms/)).toHaveCount(1);
+});
+
 test('a meal moves to the next week', async ({ couple: { owner } }) => {
   const nextFridayLunch = /^Lunch, Friday,? 19 March:/;
   await owner.openModule('Meals');

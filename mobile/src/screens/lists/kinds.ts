@@ -19,6 +19,8 @@ export const listItemSchema = z.object({
   checked: z.boolean().default(false),
   checkedBy: z.uuid().nullable().default(null),
   order: z.int().default(0),
+  /** Identifies the recipe amounts that `quantity` sums, equally on both phones. Empty for a typed item. */
+  sourceIds: z.array(z.uuid()).default([]),
 });
 
 export const listKind = defineKind({ name: 'list', version: 1, schema: listSchema });

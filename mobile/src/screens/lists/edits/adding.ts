@@ -4,11 +4,12 @@ import { inOrder, orderAfter } from '../rules/contents';
 import type { Entry } from '../rules/entry';
 import { keyOf } from '../rules/names';
 import { findReuse, type Addition } from '../rules/reuse';
+import { findCoveredItems, mergeSourceIds } from '../rules/sources';
 import { forgetUse, rememberUse } from './history';
 import { readItems } from './lists';
 
 /** `id` is used if the entry becomes a new item. It must be unused, and defaults to a random id. */
-type NewEntry = Entry & { id?: string };
+type NewEntry = Entry & { id?: string; sourceIds?: string[] };
 
 /** Adds `entries` to a list, merged with each other and with existing items of the same name. */
 export function addEntries(records: Records, listId: string, entries: readonly NewEntry[]): Addition[] {
@@ -24,7 +25,9 @@ export function addEntries(records: Records, listId: string, entries: readonly N
     entries.flatMap((entry, index): Addition[] => {
       const reuse = findReuse(inOrder([...(byName.get(keyOf(entry))?.values() ?? [])]), entry);
       const id = reuse?.item.id ?? createItem(records, { ...entry, listId, order: firstOrder + index });
-      if (reuse) records.update(listItemKind, id, reuse.changes);
+      if (reuse) {
+        records.update(listItemKind, id, { ...reuse.changes, sourceIds: mergeSourceIds(reuse, entry.sourceIds ?? []) });
+      }
       const after = records.get(listItemKind, id);
       if (!after) return [];
       indexItem(after);
@@ -48,8 +51,14 @@ export function undoAdditions(records: Records, additions: readonly Addition[]):
         records.remove(listItemKind, after.id);
         continue;
       }
-      const { quantity, checked, checkedBy } = before;
-      records.update(listItemKind, after.id, checked ? { quantity, checked, checkedBy } : { quantity });
+      const { quantity, sourceIds, checked, checkedBy } = before;
+      records.update(listItemKind, after.id, { quantity, sourceIds, ...(checked && { checked, checkedBy }) });
     }
   });
+}
+
+/** Removes the duplicates that two offline phones create by adding the same recipe amounts to Shopping. */
+export function removeCoveredItems(records: Records): void {
+  const coveredItems = findCoveredItems(records.all(listItemKind));
+  records.batch(() => coveredItems.forEach(({ id }) => records.remove(listItemKind, id)));
 }

@@ -17,11 +17,12 @@ export function setTicked(records: Records, itemId: string, checked: boolean): v
 
 /** Saves the item's form. `opened` is the item as the form first showed it. */
 export function saveItem(records: Records, opened: ListItem, { aisle, ...fields }: ItemDraft): void {
-  const { text, listId } = fields;
+  const { text, quantity, listId } = fields;
   const isMoved = listId !== opened.listId;
   const order = isMoved ? orderAfter(readItems(records, listId)) : opened.order;
+  const sourceIds = isMoved || text !== opened.text || quantity !== opened.quantity ? [] : opened.sourceIds;
   records.batch(() => {
-    saveDraft(records, listItemKind, opened, { ...fields, order });
+    saveDraft(records, listItemKind, opened, { ...fields, order, sourceIds });
     if (aisle) chooseAisle(records, text, aisle);
     if (isMoved || text !== opened.text) {
       forgetUse(records, opened.text);

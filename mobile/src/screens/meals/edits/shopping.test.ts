@@ -1,7 +1,8 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addLines, listsSample } from '../../../../../dev/sample/lists';
 import { openCouple } from '../../../../../dev/testing/couple';
-import { listItemKind, readOpenShopping, shoppingListId } from '../../lists/exports';
+import { saveItem, setTicked } from '../../lists/edits/items';
+import { listItemKind, readOpenShopping, removeCoveredItems, shoppingListId } from '../../lists/exports';
 import { mealsByWeek, mealsKinds, mealSlotKind, recipeKind } from '../kinds';
 import { buildReviewLines } from '../rules/review';
 import { planRecipe, swapMeals } from './plan';
@@ -124,5 +125,110 @@ describe('a review of the week after one meal was added', () => {
     addLinesToShopping(owner, readLines(owner));
 
     expect(readList(owner)).toEqual(TWO_BATCHES);
+  });
+});
+
+describe('additions on two offline phones', () => {
+  const FROM_FRIDAY = { ...WEEK, fromDate: FRIDAY.date };
+
+  const addTuesday = (records) => addPendingLines(records, { mealSlotId: tuesdaySlotId });
+  const findOnions = (records) => readOpenShopping(records).find(({ text }) => text === 'onions');
+  const readOnionRows = () =>
+    readList(owner)
+      .filter((row) => row.endsWith('onions'))
+      .sort();
+
+  function syncAndRemoveCoveredItems() {
+    syncPhones();
+    [owner, partner].forEach(removeCoveredItems);
+    syncPhones();
+  }
+
+  beforeEach(() => {
+    planRecipe(owner, FRIDAY, pie);
+    syncPhones();
+  });
+
+  it("leave the week's amounts when the other phone added one meal", () => {
+    addTuesday(owner);
+    addPendingLines(partner);
+    syncAndRemoveCoveredItems();
+
+    expect([readList(owner), readList(partner)]).toEqual([TWO_BATCHES, TWO_BATCHES]);
+  });
+
+  it("leave the week's amounts when the other phone added each meal separately", () => {
+    addTuesday(owner);
+    addPendingLines(owner, FROM_FRIDAY);
+    addPendingLines(partner);
+    syncAndRemoveCoveredItems();
+
+    expect(readList(owner)).toEqual(TWO_BATCHES);
+  });
+
+  it("leave one row when the week's amount was merged into a typed item", () => {
+    addTuesday(owner);
+    addLines(partner, shoppingListId(partner), '3 onions');
+    addPendingLines(partner);
+    syncAndRemoveCoveredItems();
+
+    expect(readOnionRows()).toEqual(['7 onions']);
+  });
+
+  it('keep the amounts of two different meals', () => {
+    addTuesday(owner);
+    addPendingLines(partner, FROM_FRIDAY);
+    syncAndRemoveCoveredItems();
+
+    expect(readOnionRows()).toEqual(['2 onions', '2 onions']);
+  });
+
+  it('keep the amount of a meal whose addition the other phone undid', () => {
+    addTuesday(owner);
+    addPendingLines(owner, FROM_FRIDAY)();
+    addPendingLines(partner, FROM_FRIDAY);
+    syncAndRemoveCoveredItems();
+
+    expect(readOnionRows()).toEqual(['2 onions', '2 onions']);
+  });
+
+  it.each([
+    ['a typed amount', () => addLines(owner, shoppingListId(owner), '3 onions'), '5 onions'],
+    [
+      'an edited quantity',
+      () => saveItem(owner, findOnions(owner), { ...findOnions(owner), quantity: '9', aisle: null }),
+      '9 onions',
+    ],
+    [
+      'an already added line that was selected again',
+      () => addLinesToShopping(owner, readLines(owner, { mealSlotId: tuesdaySlotId })),
+      '4 onions',
+    ],
+  ])('keep an item with %s', (_change, editItem, expectedRow) => {
+    addTuesday(owner);
+    editItem();
+    addPendingLines(partner);
+    syncAndRemoveCoveredItems();
+
+    expect(readOnionRows()).toEqual(['4 onions', expectedRow]);
+  });
+
+  it('keep a ticked item', () => {
+    addTuesday(owner);
+    const { id } = findOnions(owner);
+    setTicked(owner, id, true);
+    addPendingLines(partner);
+    syncAndRemoveCoveredItems();
+
+    expect(owner.get(listItemKind, id)).toMatchObject({ checked: true });
+  });
+
+  it("leave no open row when the week's amount is ticked", () => {
+    addTuesday(owner);
+    addPendingLines(partner);
+    setTicked(partner, findOnions(partner).id, true);
+    syncAndRemoveCoveredItems();
+
+    expect(readOnionRows()).toEqual([]);
   });
 });

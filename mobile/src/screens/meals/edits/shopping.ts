@@ -31,6 +31,8 @@ export function addLinesToShopping(records: Records, lines: readonly ReviewLine[
     text: line.text,
     quantity: line.quantity,
     checked: false,
+    // A line that is selected again is a deliberate repeat, so it counts as typed.
+    sourceIds: line.isAdded ? [] : deriveSourceIds(records, line),
   }));
   const origins = lines.flatMap((line) => line.origins);
   const sources = [...new Set(origins.map(({ source }) => source))];
@@ -86,4 +88,12 @@ function deriveItemId(records: Records, line: ReviewLine): string {
     const id = derivedId(records, listItemKind.name, line.key, ...mealIds, String(attempt));
     if (!records.get(listItemKind, id) && !records.isDeleted(listItemKind, id)) return id;
   }
+}
+
+/** One id for each meal's share of `line`. It differs for a later share, such as that of additional servings. */
+function deriveSourceIds(records: Records, line: ReviewLine): string[] {
+  return line.origins.map(({ source, ingredient }) => {
+    const factorRange = `${source.addedFactors.get(ingredient) ?? 0}-${source.factor}`;
+    return derivedId(records, 'ingredientShare', line.key, source.mealId, ingredient, factorRange);
+  });
 }
