@@ -38,6 +38,7 @@ export async function addShoppingItem(ports: IntentPorts, transcript: string): P
   const sessionJson = await keychain.read('session');
   const membership = sessionJson === null ? null : sessionItemSchema.parse(JSON.parse(sessionJson)).membership;
   if (!config || config.memberId !== membership?.memberId) return VOICE_REPLIES.noHousehold();
+  if (config.isListHidden) return VOICE_REPLIES.hidden();
 
   const text = collapseWhitespace(transcript);
   if (text === '') return VOICE_REPLIES.empty();

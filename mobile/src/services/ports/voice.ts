@@ -12,6 +12,8 @@ export interface IntentConfig {
   order: number;
   /** In UTF-16 code units. */
   maxTextLength: number;
+  /** If true, the intent adds nothing and says why. */
+  isListHidden: boolean;
 }
 
 export interface InboxFile {

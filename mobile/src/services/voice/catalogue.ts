@@ -30,6 +30,7 @@ export function createCatalogueProjection(
         updatedAt: SEEDED_AT,
         ...target.getNextPosition(records),
         maxTextLength: MAX_TEXT_LENGTH,
+        isListHidden: target.isHidden(records),
       });
 
       // iOS rebuilds its phrase index on each publication, so a change of order alone is not published.

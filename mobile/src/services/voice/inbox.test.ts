@@ -4,6 +4,7 @@ import { EMPTY_VOICE_STATE } from '../../../../dev/stand-ins/memoryVoice';
 import { createVoiceCouple, VoicePhone } from '../../../../dev/testing/voicePhone';
 import { removeItem, setTicked } from '../../screens/lists/edits/items';
 import { listItemKind } from '../../screens/lists/kinds';
+import { setModuleVisible } from '../../screens/settings/edits';
 import { VOICE_REPLIES } from './replies';
 
 let server, speaker, partner;
@@ -152,6 +153,43 @@ describe('the import', () => {
     await speaker.runApp();
 
     expect(getVoiceState(speaker).spokenText).toBe(expected);
+  });
+});
+
+describe('while Lists is hidden', () => {
+  async function setListsVisible(isVisible) {
+    setModuleVisible(partner.home.records, 'lists', isVisible);
+    await partner.runApp();
+    await speaker.runApp();
+  }
+
+  beforeEach(() => setListsVisible(false));
+
+  test('the iOS intent rejects the item', async () => {
+    expect(await speaker.runIntent('eggs')).toMatch(/^Lists is hidden/);
+    await expectRowsAfterSync([]);
+  });
+
+  test('the import rejects an Android entry aloud', async () => {
+    writeInboxFile({ text: 'eggs', needsReply: true });
+
+    await expectRowsAfterSync([]);
+    expect(getVoiceState(speaker).spokenText).toMatch(/^Lists is hidden/);
+  });
+
+  test.each([
+    ['an item that Siri has confirmed', {}],
+    ['an Android entry that is too old for a reply', { needsReply: true, createdAt: '2020-01-01T00:00:00Z' }],
+  ])('the import keeps %s', async (_name, entry) => {
+    writeInboxFile({ text: 'eggs', ...entry });
+
+    await expectRowsAfterSync(['eggs']);
+  });
+
+  test('showing it again enables the iOS intent', async () => {
+    await setListsVisible(true);
+
+    expect(await speaker.runIntent('eggs')).toBe(VOICE_REPLIES.added('eggs'));
   });
 });
 

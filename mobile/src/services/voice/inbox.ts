@@ -36,20 +36,21 @@ export function createInboxImporter(
       const files = await voice.readInbox();
       if (files.length === 0) return;
       const { listId } = target.getNextPosition(records);
+      const isListHidden = target.isHidden(records);
       const entries = files
         .flatMap((file) => parseInboxFile(file) ?? [])
         .filter((entry) => entry.listId === null || entry.listId === listId)
+        .map((entry) => ({ ...entry, needsReply: isReplyAwaited(entry, now) }))
         .sort((a, b) => compareStrings(a.createdAt, b.createdAt));
 
       records.batch(() => {
-        for (const entry of entries) if (getOutcome(entry) === 'added') target.addItem(records, entry);
+        for (const entry of entries) if (getOutcome(entry, isListHidden) === 'added') target.addItem(records, entry);
       });
       await replica.save();
       for (const { id } of files) await voice.removeInboxFile(id);
 
       for (const entry of entries) {
-        const isRecent = now - Date.parse(entry.createdAt) < MAX_REPLY_DELAY_MS;
-        if (entry.needsReply && isRecent) voice.speak(VOICE_REPLIES[getOutcome(entry)](entry.text));
+        if (entry.needsReply) voice.speak(VOICE_REPLIES[getOutcome(entry, isListHidden)](entry.text));
       }
       // A background task ends with this update, and the system then suspends any request.
       const sync = syncer.sync();
@@ -67,7 +68,13 @@ function parseInboxFile({ id, json }: InboxFile): InboxEntry | null {
   }
 }
 
-function getOutcome({ text }: InboxEntry): VoiceOutcome {
+function isReplyAwaited({ createdAt, needsReply }: InboxEntry, now: number): boolean {
+  return needsReply && now - Date.parse(createdAt) < MAX_REPLY_DELAY_MS;
+}
+
+function getOutcome({ text, needsReply }: InboxEntry, isListHidden: boolean): VoiceOutcome {
+  // Without a reply the speaker would not learn of the rejection, so such an entry is kept.
+  if (isListHidden && needsReply) return 'hidden';
   if (text === '') return 'empty';
   return text.length > MAX_TEXT_LENGTH ? 'tooLong' : 'added';
 }

@@ -11,8 +11,10 @@ export interface SpokenItem {
 /** The list that receives spoken items. An area provides it, because services do not import areas. */
 export interface VoiceTarget {
   itemKind: Kind;
-  /** The kinds that `getNextPosition` and `listItemNames` read. */
+  /** The kinds that `isHidden`, `getNextPosition` and `listItemNames` read. */
   kinds: readonly Kind[];
+  /** Whether the list's area is hidden in Settings. */
+  isHidden(records: Records): boolean;
   getNextPosition(records: Records): { listId: string; order: number };
   /** At most `limit` distinct names. */
   listItemNames(records: Records, limit: number): string[];

@@ -1,3 +1,5 @@
+import { householdOf } from '../../../services/household/household';
+import { householdKind } from '../../../services/household/kinds';
 import { isSeeded, SEEDED_AT } from '../../../services/store/kind';
 import type { Records } from '../../../services/store/records';
 import type { SpokenItem, VoiceTarget } from '../../../services/voice/target';
@@ -11,7 +13,8 @@ import { readItems, shoppingListId } from './lists';
 
 export const shoppingVoiceTarget: VoiceTarget = {
   itemKind: listItemKind,
-  kinds: [listItemKind, pastItemKind],
+  kinds: [householdKind, listItemKind, pastItemKind],
+  isHidden: (records) => householdOf(records).hiddenModules.includes('lists'),
   getNextPosition,
   listItemNames,
   addItem: addSpokenItem,
