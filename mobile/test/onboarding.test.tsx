@@ -3,6 +3,7 @@ import { App } from '../src/App';
 import { areas } from '../src/areas';
 import { Frame } from '../src/components/Frame';
 import { sessionFor } from '../src/services/session/sessionFor';
+import { memberColors } from '../src/theme';
 import { createHousehold, launchApp } from './launch';
 
 const INVITE_LINK = `https://twofold.example/join/${'t'.repeat(22)}#${'s'.repeat(43)}`;
@@ -12,6 +13,7 @@ const INVITATION = {
   householdName: 'Rose Cottage',
   inviter: { id: 'ben', displayName: 'Ben', color: '#77604F' },
   invitee: null,
+  formerMemberColors: [],
 };
 
 async function launchAtStage(state) {
@@ -69,6 +71,16 @@ test.each([
   jest.spyOn(session, 'findLocalMemberId').mockReturnValue(localMemberId);
   await submitInviteLink();
   await expectFramedText(expectedText);
+});
+
+test("AcceptScreen does not preselect a former member's colour", async () => {
+  const [teal, purple] = memberColors;
+  const session = await launchAtStage({ stage: 'onboarding', farewell: null });
+  const inviter = { ...INVITATION.inviter, color: teal.value };
+  jest.spyOn(session, 'readInvite').mockResolvedValue({ ...INVITATION, inviter, formerMemberColors: [purple.value] });
+  jest.spyOn(session, 'findLocalMemberId').mockReturnValue(null);
+  await submitInviteLink();
+  expect(await screen.findByRole('radio', { name: 'Rust' })).toBeChecked();
 });
 
 // Last in the file, because the household stays on the device.

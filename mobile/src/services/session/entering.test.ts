@@ -34,6 +34,27 @@ describe('an invite', () => {
     expect((await ada.launch()).state).toMatchObject({ invite: { link: expect.stringContaining(link.secret) } });
   });
 
+  describe('after a partner was removed', () => {
+    let formerMember;
+
+    beforeEach(async () => {
+      const { records } = (await ben.join(link)).home;
+      formerMember = records.get(memberKind, records.memberId);
+      await ada.session.syncOnce();
+      await ada.session.stopSharing();
+    });
+
+    it("lists the former member's colour", async () => {
+      const invitation = await new SessionPhone(server).read(await ada.invite());
+      expect(invitation.formerMemberColors).toEqual([formerMember.color]);
+    });
+
+    it('omits that colour if it is for the former member', async () => {
+      const invitation = await new SessionPhone(server).read(await ada.invite(formerMember.id));
+      expect(invitation.formerMemberColors).toEqual([]);
+    });
+  });
+
   it('says why it cannot be used', async () => {
     expect(await ada.session.readInvite(link)).toBe('own');
     expect(await ben.session.readInvite({ ...link, secret: 'A'.repeat(43) })).toBe('damaged');

@@ -17,6 +17,8 @@ const contentsSchema = householdSecretsSchema.extend({
   inviter: personSchema,
   /** The former member whose id the accepting phone takes, and with it their history. Null for a new member. */
   invitee: personSchema.nullable().default(null),
+  /** The colours that mark the entries of former members other than `invitee`. */
+  formerMemberColors: z.array(z.string()).default([]),
 });
 
 type InviteContents = z.infer<typeof contentsSchema>;

@@ -75,11 +75,14 @@ export class Residence {
     assertSynced(await syncer.sync());
     // If the reply is lost, the server has still replaced the earlier link.
     await this.discardInvite();
+    const members = records.all(memberKind);
+    const otherMembers = members.filter(({ id }) => id !== records.memberId && id !== formerMemberId);
     const invite = await sendInvite(this.backend, this.ports.cryptography, {
       ...this.getSecrets(),
       householdName: householdOf(records).name,
-      inviter: peopleFrom(records.all(memberKind), records.memberId, null).me,
-      invitee: records.all(memberKind).find(({ id }) => id === formerMemberId) ?? null,
+      inviter: peopleFrom(members, records.memberId, null).me,
+      invitee: members.find(({ id }) => id === formerMemberId) ?? null,
+      formerMemberColors: otherMembers.map(({ color }) => color),
     });
     await this.registration.amend({ invite });
     await syncer.sync();

@@ -9,7 +9,7 @@ import { useSession, useSessionState } from '../../../context/SessionContext';
 import { memberKind } from '../../../services/household/kinds';
 import type { Invitation } from '../../../services/session/invitation';
 import { getIdentity } from '../../../services/session/reconnection';
-import { memberColors } from '../../../theme';
+import { chooseDefaultColor } from '../defaultColor';
 import { profileSchema } from '../schemas';
 import { ExportStep } from './ExportStep';
 import { InviterCard } from './InviterCard';
@@ -42,7 +42,7 @@ export function AcceptForm({ invitation, isReplacing, onClose }: AcceptFormProps
     schema: profileSchema,
     defaults: {
       displayName: me?.displayName ?? '',
-      color: [me?.color, ...memberColors.map(({ value }) => value)].find((color) => color && color !== inviter.color),
+      color: chooseDefaultColor(invitation, me?.color),
     },
     async onSubmit(profile) {
       const alternative = getIdentity(state)
