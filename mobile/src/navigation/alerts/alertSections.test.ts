@@ -3,11 +3,13 @@ import { addLines } from '@twofold/dev/sample/lists';
 import { openCouple } from '@twofold/dev/testing/couple';
 import { beforeEach, describe, expect, it } from 'vitest';
 import * as calendar from '../../screens/calendar/alerts';
-import { calendarKinds, eventExceptionKind } from '../../screens/calendar/kinds';
+import { splitSegment } from '../../screens/calendar/edits/segments';
+import { calendarKinds, eventExceptionKind, eventKind } from '../../screens/calendar/kinds';
 import * as lists from '../../screens/lists/alerts';
 import { seedShoppingList, shoppingListId } from '../../screens/lists/edits/lists';
 import { listItemKind, listsKinds } from '../../screens/lists/kinds';
 import * as plants from '../../screens/plants/alerts';
+import { addWatering, seedWateringLog } from '../../screens/plants/edits/plants';
 import { plantKind, plantsKinds, wateringLogKind } from '../../screens/plants/kinds';
 import * as specialDays from '../../screens/specialDays/alerts';
 import { specialDayKind } from '../../screens/specialDays/kinds';
@@ -93,6 +95,18 @@ describe('partner changes', () => {
     expect(listChanges()).toEqual(['Bins: Completed by Ben']);
   });
 
+  it('reports a new plant without its initial watering', () => {
+    seedWateringLog(partner, partner.create(plantKind, { name: 'Fern', intervalDays: 4 }), '2027-03-10');
+    expect(listChanges()).toEqual(['Fern: Added by Ben']);
+  });
+
+  it('reports a watering after the initial one', () => {
+    const plantId = partner.create(plantKind, { name: 'Fern', intervalDays: 4 });
+    seedWateringLog(partner, plantId, '2027-03-08');
+    addWatering(partner, plantId, '2027-03-10', '2027-03-10');
+    expect(listChanges()).toContain('Fern: Watered by Ben');
+  });
+
   it.each([
     [['2027-03-10', '2027-03-09'], ['Fern: Watered by Ben']],
     [['2027-03-09'], []],
@@ -112,6 +126,15 @@ describe('partner changes', () => {
     });
     partner.create(eventExceptionKind, { seriesId, key: '2027-03-17', ...fields });
     expect(listChanges()).toEqual(expected);
+  });
+
+  it('reports an edit of several segments of a series once', () => {
+    const seriesId = addSampleEvent(owner, 'Choir', createTiming('18:00', '19:00'), {
+      rule: createRule({ frequency: 'weekly' }),
+    });
+    syncPhones();
+    splitSegment(partner, partner.get(eventKind, seriesId), '2027-03-24');
+    expect(listChanges()).toEqual(['Choir: Changed by Ben']);
   });
 });
 

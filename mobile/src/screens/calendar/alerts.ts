@@ -1,13 +1,14 @@
 import { defineChangeSource, getEditVerb } from '../../navigation/alerts/changeSource';
 import type { Summary, SummaryContext } from '../../navigation/summary';
 import { involves } from '../../services/household/people';
+import type { Records } from '../../services/store/records';
 import { addDays } from '../../utils/dates';
 import { getDatePart } from '../../utils/recurrence';
 import { compareStrings } from '../../utils/text';
 import { wallClockAt } from '../../utils/zones';
-import { eventExceptionKind, eventKind } from './kinds';
+import { eventExceptionKind, eventKind, type CalendarEvent } from './kinds';
 import { describeSpanOnDate } from './rules/describeTime';
-import { listOccurrences, loadSeries } from './rules/queries';
+import { getSeriesId, listOccurrences, loadSeries } from './rules/queries';
 import { findOccurrence, findSegment, isEdited } from './rules/series';
 import { summarizeEvent, summarizeOccurrence } from './summaries';
 
@@ -24,12 +25,18 @@ export function listDueItems(context: SummaryContext): Summary[] {
     }));
 }
 
+function findLastEditedSegment(records: Records, seriesId: string): CalendarEvent | undefined {
+  const segments = loadSeries(records, seriesId).segments.flatMap(({ id }) => records.get(eventKind, id) ?? []);
+  return segments.sort((left, right) => compareStrings(left.updatedAt, right.updatedAt)).at(-1);
+}
+
 export const changeSources = [
-  defineChangeSource(eventKind, (event, context) => ({
-    ...summarizeEvent(event, context),
+  defineChangeSource(eventKind, (event, context) => {
+    // One edit of a series can write several segments.
+    if (findLastEditedSegment(context.records, getSeriesId(event))?.id !== event.id) return null;
     // A later segment is a new record, but results from an edit to its series.
-    action: event.seriesId ? 'changed' : getEditVerb(event),
-  })),
+    return { ...summarizeEvent(event, context), action: event.seriesId ? 'changed' : getEditVerb(event) };
+  }),
   defineChangeSource(eventExceptionKind, (exception, context) => {
     const series = loadSeries(context.records, exception.seriesId);
     const occurrence = isEdited(exception) && findOccurrence(series, exception.key);

@@ -23,6 +23,11 @@ export function hasOwnWatering(records: Records, plantId: string, date: PlainDat
   return readOwnDates(records, plantId).includes(date);
 }
 
+/** Starts the log of a new plant with `date`. It is seeded, so Alerts reports only the plant. */
+export function seedWateringLog(records: Records, plantId: string, date: PlainDate): void {
+  records.seed(wateringLogKind, getOwnLogId(records, plantId), { plantId, memberId: records.memberId, dates: [date] });
+}
+
 /** Adds `date` to this member's log. Adding the same date twice has no further effect. */
 export function addWatering(records: Records, plantId: string, date: PlainDate, today: PlainDate): void {
   const maxDate = getMaxWateringDate(today);

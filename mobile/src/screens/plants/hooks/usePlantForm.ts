@@ -4,7 +4,7 @@ import { useSchemaForm, type SchemaForm } from '../../../components/form/useSche
 import { useRecords } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 import { plainDateSchema } from '../../../utils/dates';
-import { addWatering } from '../edits/plants';
+import { seedWateringLog } from '../edits/plants';
 import { plantKind, plantSchema, type Plant } from '../kinds';
 import { FUTURE_DATE_MESSAGE } from '../rules/labels';
 
@@ -31,7 +31,7 @@ export function usePlantForm(plantId: string | undefined): PlantFormState {
       if (lastWatered && lastWatered > today) return form.setError('lastWatered', { message: FUTURE_DATE_MESSAGE });
       records.batch(() => {
         const savedId = save(fields);
-        if (lastWatered) addWatering(records, savedId, lastWatered, today);
+        if (lastWatered) seedWateringLog(records, savedId, lastWatered);
       });
     },
   });
