@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { use, type ReactElement } from 'react';
 import { ActivityIndicator } from 'react-native';
+import { IsConfirmingContext } from '../context/ConfirmContext';
 import { useSinglePress } from '../hooks/useSinglePress';
 import { themedStyles, useTheme, type IconName } from '../theme';
 import { Icon } from './Icon';
@@ -39,17 +40,19 @@ export function Button({
   const { colors } = useTheme();
   const { press, isRunning } = useSinglePress(onPress);
   const isBusy = busy || isRunning;
+  // An action that awaits a confirmation has not started. The conditional `use` keeps idle buttons from re-rendering.
+  const hasSpinner = isBusy && !use(IsConfirmingContext);
   const tone = TONES[variant];
 
   return (
     <Touchable
       aria-label={label}
-      aria-busy={isBusy}
+      aria-busy={hasSpinner}
       {...rest}
       onPress={isBusy ? undefined : press}
       style={[styles.button, styles[variant], compact && styles.compact]}
     >
-      {isBusy ? (
+      {hasSpinner ? (
         <ActivityIndicator aria-hidden color={colors[tone]} />
       ) : (
         icon && <Icon name={icon} size={18} tone={tone} />

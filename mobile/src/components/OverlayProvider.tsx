@@ -1,5 +1,5 @@
 import { useCallback, useEffect, useRef, useState, type ReactElement, type ReactNode } from 'react';
-import { ConfirmProvider, type Confirm, type Question } from '../context/ConfirmContext';
+import { ConfirmProvider, IsConfirmingContext, type Confirm, type Question } from '../context/ConfirmContext';
 import { ToastsProvider } from '../context/ToastContext';
 import { Toasts } from '../context/toasts';
 import { ConfirmDialog } from './ConfirmDialog';
@@ -30,7 +30,9 @@ export function OverlayProvider({ children }: { children: ReactNode }): ReactEle
 
   return (
     <ToastsProvider value={toasts}>
-      <ConfirmProvider value={confirm}>{children}</ConfirmProvider>
+      <ConfirmProvider value={confirm}>
+        <IsConfirmingContext value={question !== null}>{children}</IsConfirmingContext>
+      </ConfirmProvider>
       {question && <ConfirmDialog question={question} onAnswer={answer} />}
     </ToastsProvider>
   );

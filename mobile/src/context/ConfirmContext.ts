@@ -1,3 +1,4 @@
+import { createContext } from 'react';
 import { requiredContext } from './requiredContext';
 
 export interface Question {
@@ -15,3 +16,6 @@ export interface Question {
 export type Confirm = (question: Question) => Promise<boolean>;
 
 export const [ConfirmProvider, useConfirm] = requiredContext<Confirm>('Confirm');
+
+/** Whether a question from `useConfirm` is open. */
+export const IsConfirmingContext = createContext(false);
