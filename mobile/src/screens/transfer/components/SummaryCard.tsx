@@ -16,10 +16,10 @@ export function SummaryCard({ icon, title, detail }: { icon: IconName; title: st
       <View style={styles.summary}>
         <Icon name={icon} size={28} tone="accent" />
         <View style={styles.text}>
-          <Text role="heading" aria-level={2} variant="heading" numberOfLines={3}>
+          <Text role="heading" aria-level={2} variant="heading">
             {title}
           </Text>
-          <Text variant="caption" tone="muted" numberOfLines={3}>
+          <Text variant="caption" tone="muted">
             {detail}
           </Text>
         </View>
