@@ -32,7 +32,7 @@ function project(platform) {
       '^bwip-js/generic$': fileURLToPath(import.meta.resolve('bwip-js/generic')),
     },
     setupFiles: [...preset.setupFiles, 'react-native-gesture-handler/jestSetup.js'],
-    setupFilesAfterEnv: ['nativeModules', 'nativeViews', 'offlineNetwork'].map(
+    setupFilesAfterEnv: ['bytesPlatform', 'nativeModules', 'nativeViews', 'offlineNetwork'].map(
       (name) => `<rootDir>/test/setup/${name}.ts`,
     ),
     // The presets for one platform expect a Babel config file, which the app does not need.

@@ -100,7 +100,7 @@ it.each([
 it.each([
   ['empty', new Uint8Array()],
   ['notCatima', strToU8('date,amount\n2027-01-01,5')],
-  ['notText', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
+  ['unknownEncoding', Uint8Array.of(0xff, 0xd8, 0xff, 0xe0)],
   ['damagedCsv', strToU8(VERSION_2.slice(0, VERSION_2.indexOf('loaf')))],
   ['newerVersion', strToU8(VERSION_2.replace('2', '3'))],
   ['oversizedCsv', new Uint8Array(CATIMA_LIMITS.csvBytes + 1)],

@@ -1,4 +1,5 @@
 import { BOTH } from '../../../services/household/people';
+import { decodeText } from '../../../utils/decodeText';
 import { MAX_TEXT_LENGTH } from '../../../utils/validation';
 import { loyaltyCardSchema, MAX_NOTE_LENGTH, type LoyaltyCardFields } from '../kinds';
 import { getCardIdentity } from '../rules/cards';
@@ -49,9 +50,9 @@ export function parseCatimaExport(csv: Uint8Array, context: DateContext): CardIm
 function decodeCsv(bytes: Uint8Array): string {
   if (bytes.length > CATIMA_LIMITS.csvBytes) throw new Error(CATIMA_ERRORS.oversizedCsv);
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(bytes);
+    return decodeText(bytes, { fatal: true });
   } catch (error) {
-    throw new Error(CATIMA_ERRORS.notText, { cause: error });
+    throw new Error(CATIMA_ERRORS.unknownEncoding, { cause: error });
   }
 }
 

@@ -1,6 +1,7 @@
 import { BOTH, type Who } from '../../../services/household/people';
 import type { FileReader } from '../../../services/ports/fileStreams';
 import type { Records } from '../../../services/store/records';
+import { decodeText, getTextEncoding } from '../../../utils/decodeText';
 import type { ZipEntry } from '../../../utils/zip/centralDirectory';
 import type { ZipReader } from '../../../utils/zip/zipReader';
 import {
@@ -19,7 +20,7 @@ const SAVE_BATCH_SIZE = 250;
 const [TAB, LINE_FEED, CARRIAGE_RETURN, SPACE] = [0x09, 0x0a, 0x0d, 0x20];
 
 /** Runs before decoding, because RFC 5545 section 3.1 allows a fold inside a multi-byte character. */
-function unfoldLines(bytes: Uint8Array): Uint8Array {
+function unfoldUtf8Lines(bytes: Uint8Array): Uint8Array {
   const output = new Uint8Array(bytes.length);
   let outputLength = 0;
   let start = 0;
@@ -37,9 +38,9 @@ function unfoldLines(bytes: Uint8Array): Uint8Array {
 
 function decodeCalendar(bytes: Uint8Array): string {
   try {
-    return new TextDecoder('utf-8', { fatal: true }).decode(unfoldLines(bytes));
+    return decodeText(getTextEncoding(bytes) === 'utf-8' ? unfoldUtf8Lines(bytes) : bytes, { fatal: true });
   } catch (cause) {
-    throw new CalendarFileError(IMPORT_ERRORS.notUtf8, { cause });
+    throw new CalendarFileError(IMPORT_ERRORS.unknownEncoding, { cause });
   }
 }
 

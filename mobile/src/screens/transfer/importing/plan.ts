@@ -51,7 +51,7 @@ export const IMPORT_ERRORS = {
   unknownZip: 'This zip holds no calendar file (.ics), Catima export or Twofold export.',
   partOfExport: 'This is only one part of a Twofold export. Choose the whole zip.',
   needsHousehold: 'Calendars and cards are added to a household. Create or join one, then import this in Settings.',
-  notUtf8: 'This calendar file is not saved as UTF-8 text. Use the file as your calendar exported it.',
+  unknownEncoding: 'This calendar file’s text encoding is unknown. Save it as UTF-8, or export it again.',
   noHousehold: 'This export is damaged: its household or its people are missing. Use the zip as it was exported.',
   duplicateRecord: 'This export is damaged: it holds an entry twice. Use the zip as it was exported.',
 } as const;

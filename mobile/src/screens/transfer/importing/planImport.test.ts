@@ -113,6 +113,30 @@ describe.each([
   });
 });
 
+describe.each([
+  ['UTF-8', (text) => Buffer.from(`\ufeff${text}`)],
+  ['UTF-16LE', (text) => Buffer.from(`\ufeff${text}`, 'utf16le')],
+  ['UTF-16BE', (text) => Buffer.from(`\ufeff${text}`, 'utf16le').swap16()],
+])('%s with a byte-order mark', (_encoding, encodeText) => {
+  const encodeCalendar = (title) => encodeText(TRIP.toString().replace('SUMMARY:Trip', `SUMMARY:${title}`));
+
+  it.each([
+    ['non-ASCII characters', 'Café 🎉', 'Café 🎉'],
+    ['a folded line', 'Ca\r\n fé', 'Café'],
+    ['a character whose UTF-16 bytes equal a fold', 'ਪਾਠ', 'ਪਾਠ'],
+  ])('imports a calendar with %s', async (_content, title, expectedTitle) => {
+    await importCalendar(encodeCalendar(title));
+
+    expect(records.all(eventKind)).toMatchObject([{ title: expectedTitle }]);
+  });
+
+  it('imports a Catima export', async () => {
+    const plan = await planBytes(encodeText(CARDS_V2.replace('Pool', 'Bäckerei')), 'download', records);
+
+    expect(plan).toMatchObject({ cards: [{ draft: { programme: 'Bäckerei' } }] });
+  });
+});
+
 it('images in a Catima zip are reported as skipped', async () => {
   const zip = zipSync({ 'catima.csv': strToU8(CARDS_V2), 'card_1_front.png': new Uint8Array(99) });
 
@@ -124,7 +148,8 @@ it.each([
   ['photo.jpg', Uint8Array.of(0xff, 0xd8, 0xff), IMPORT_ERRORS.unknownFile],
   ['letter.docx', zipSync({ 'word/document.xml': TRIP }), IMPORT_ERRORS.unknownZip],
   ['twofold.json', strToU8('{"format":"twofold-export"}'), IMPORT_ERRORS.partOfExport],
-  ['latin1.ics', createCalendar('Caf\xe9', 'DTSTART:20270302T190000Z'), IMPORT_ERRORS.notUtf8],
+  ['latin1.ics', createCalendar('Caf\xe9', 'DTSTART:20270302T190000Z'), IMPORT_ERRORS.unknownEncoding],
+  ['latin1.csv', Buffer.from(CARDS_V1.replace('Pool', 'Café'), 'latin1'), 'Save it as UTF-8'],
   ['login.ics', strToU8('<html></html>'), 'isn’t a calendar file'],
   ['truncated.ics', TRIP.subarray(0, 50), 'part of it is missing'],
   ['truncated.zip', zipSync({ 'a.ics': TRIP }).subarray(0, 50), 'damaged or incomplete'],

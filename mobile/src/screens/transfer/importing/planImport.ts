@@ -1,4 +1,5 @@
 import type { FileReader } from '../../../services/ports/fileStreams';
+import { decodeText } from '../../../utils/decodeText';
 import { isZip, openZip, type ZipReader } from '../../../utils/zip/zipReader';
 import { FORMAT_NAME } from '../archive/format';
 import { findManifestEntry, openArchive } from '../archive/readArchive';
@@ -19,7 +20,7 @@ export async function planImport(file: FileReader, fileName: string, context: Im
   const head = await file.read(0, HEAD_BYTES);
   if (isZip(head)) return planZipImport(await openZip(file), context);
 
-  const headText = new TextDecoder().decode(head);
+  const headText = decodeText(head, { fatal: false });
   if (/^[ \t]*BEGIN:VCALENDAR/im.test(headText)) return planCalendarFile(file, context);
   if (/\bcardid\b/i.test(headText) || /\.csv$/i.test(fileName)) return planCatimaCsv(file, context);
   if (CALENDAR_FILE_NAME.test(fileName)) return planCalendarFile(file, context);
