@@ -25,7 +25,10 @@ export function Frame({ footer, children }: FrameProps): ReactElement {
   const paddingBottom = isAboveTabs ? 0 : insets.bottom;
 
   return (
-    <View onLayout={({ nativeEvent }) => setHeight(nativeEvent.layout.height)} style={styles.page}>
+    <View
+      onLayout={isAboveTabs ? undefined : ({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
+      style={styles.page}
+    >
       {/* Edge to edge, Android no longer resizes the window for the keyboard, so it needs the padding too. */}
       <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={gapAbove - paddingBottom} style={styles.fill}>
         <View

@@ -1,4 +1,4 @@
-import { memo, useState, type ReactElement } from 'react';
+import { memo, useEffect, useState, type ReactElement } from 'react';
 import { IconButton } from '../components/IconButton';
 import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { BellButton } from './alerts/BellButton';
@@ -14,22 +14,42 @@ type OverlayName = 'alerts' | 'search' | 'help' | 'menu';
 export const HeaderButtons = memo(function HeaderButtons({ isCompact }: { isCompact: boolean }): ReactElement {
   const currentArea = useCurrentArea();
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
-  // A link or a notification can bring another screen to the front.
-  if (!useIsScreenFocused() && overlay) setOverlay(null);
-
-  const closeOverlay = (): void => setOverlay(null);
-  const openHelp = (): void => setOverlay('help');
 
   return (
     <>
       <BellButton currentArea={currentArea} onPress={() => setOverlay('alerts')} />
       <IconButton icon="search" label="Search" onPress={() => setOverlay('search')} />
-      {!isCompact && <IconButton icon="help-circle" label="Help" onPress={openHelp} />}
+      {!isCompact && <IconButton icon="help-circle" label="Help" onPress={() => setOverlay('help')} />}
       <IconButton icon="menu" label="Menu" onPress={() => setOverlay('menu')} />
-      {overlay === 'alerts' && <BellSheet currentArea={currentArea} onClose={closeOverlay} />}
-      {overlay === 'search' && <SearchSheet currentArea={currentArea} onClose={closeOverlay} />}
-      {overlay === 'help' && <GuideSheet currentArea={currentArea} onClose={closeOverlay} />}
-      {overlay === 'menu' && <SideMenu onClose={closeOverlay} onHelp={isCompact ? openHelp : undefined} />}
+      {overlay && <HeaderOverlay name={overlay} isCompact={isCompact} onChange={setOverlay} />}
     </>
   );
 });
+
+interface HeaderOverlayProps {
+  name: OverlayName;
+  isCompact: boolean;
+  onChange: (name: OverlayName | null) => void;
+}
+
+function HeaderOverlay({ name, isCompact, onChange }: HeaderOverlayProps): ReactElement {
+  const currentArea = useCurrentArea();
+  const isFocused = useIsScreenFocused();
+  const handleClose = (): void => onChange(null);
+
+  // A link or a notification can bring another screen to the front.
+  useEffect(() => {
+    if (!isFocused) onChange(null);
+  }, [isFocused, onChange]);
+
+  switch (name) {
+    case 'alerts':
+      return <BellSheet currentArea={currentArea} onClose={handleClose} />;
+    case 'search':
+      return <SearchSheet currentArea={currentArea} onClose={handleClose} />;
+    case 'help':
+      return <GuideSheet currentArea={currentArea} onClose={handleClose} />;
+    case 'menu':
+      return <SideMenu onClose={handleClose} onHelp={isCompact ? () => onChange('help') : undefined} />;
+  }
+}

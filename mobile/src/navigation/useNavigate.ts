@@ -18,7 +18,8 @@ export function useNavigate(): Navigate {
 
   return useMemo(() => {
     function open(destination: Destination): void {
-      navigation.dispatch(openAction(areas, destination));
+      const isInsideTabs = navigation.isFocused() && navigation.getParent() !== undefined;
+      navigation.dispatch(openAction(areas, destination, { isInsideTabs }));
     }
 
     // A screen that has already gone does nothing, so a double tap closes only one.
