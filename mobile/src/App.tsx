@@ -7,6 +7,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { areas } from './areas';
 import { ErrorBoundary } from './components/ErrorBoundary';
 import { OverlayProvider } from './components/OverlayProvider';
+import { PeopleProvider } from './components/PeopleProvider';
 import { PortsProvider } from './context/PortsContext';
 import { SessionProvider } from './context/SessionContext';
 import { AreasProvider } from './navigation/AreasContext';
@@ -54,9 +55,11 @@ function Screens(): ReactElement {
     <OverlayProvider>
       <ErrorBoundary>
         <SessionGate>
-          <CodeReviewGate>
-            <Navigation pendingAppLink={pendingAppLink} />
-          </CodeReviewGate>
+          <PeopleProvider>
+            <CodeReviewGate>
+              <Navigation pendingAppLink={pendingAppLink} />
+            </CodeReviewGate>
+          </PeopleProvider>
         </SessionGate>
       </ErrorBoundary>
     </OverlayProvider>

@@ -1,12 +1,5 @@
-import { useMemo } from 'react';
-import { memberKind } from '../services/household/kinds';
-import { peopleFrom, type People } from '../services/household/people';
-import { useAllRecords, useRecords } from './useRecords';
-import { useSyncStatus } from './useSyncStatus';
+import { requiredContext } from '../context/requiredContext';
+import type { People } from '../services/household/people';
 
-export function usePeople(): People {
-  const { memberId } = useRecords();
-  const members = useAllRecords(memberKind);
-  const roster = useSyncStatus((status) => status.roster);
-  return useMemo(() => peopleFrom(members, memberId, roster), [members, memberId, roster]);
-}
+/** A context, because nearly every row reads it, and each would otherwise subscribe to the store and the syncer. */
+export const [PeopleContextProvider, usePeople] = requiredContext<People>('People');
