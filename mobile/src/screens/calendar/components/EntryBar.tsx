@@ -11,6 +11,7 @@ export const DAY_NUMBER_HEIGHT = 28;
 export const LANE_HEIGHT = 16;
 export const COMPACT_LANE_HEIGHT = 5;
 
+const LANE_GAP = 1.5;
 const COLUMN_PERCENT = 100 / 7;
 
 interface EntryBarProps {
@@ -26,9 +27,9 @@ export const EntryBar = memo(function EntryBar({ bar, people, isCompact }: Entry
   const laneHeight = isCompact ? COMPACT_LANE_HEIGHT : LANE_HEIGHT;
   const position: ViewStyle = {
     top: DAY_NUMBER_HEIGHT + lane * laneHeight,
-    height: laneHeight,
+    height: laneHeight - LANE_GAP,
     left: `${firstColumn * COLUMN_PERCENT}%`,
-    width: `${(lastColumn - firstColumn + 1) * COLUMN_PERCENT}%`,
+    right: `${100 - (lastColumn + 1) * COLUMN_PERCENT}%`,
   };
   // The grid has fixed lanes. The day's list below it carries the same text at the user's font size.
   const title = !isCompact && (
@@ -43,29 +44,35 @@ export const EntryBar = memo(function EntryBar({ bar, people, isCompact }: Entry
     </Text>
   );
 
+  if (entry.icon) {
+    return (
+      <View style={[styles.bar, isCompact ? styles.neutralLine : styles.neutral, position]}>
+        {!isCompact && <Icon name={entry.icon} size={9} tone="accent" />}
+        {title}
+      </View>
+    );
+  }
   return (
-    <View style={[styles.slot, position]}>
-      {entry.icon ? (
-        <View style={[styles.bar, isCompact ? styles.neutralLine : styles.neutral]}>
-          {!isCompact && <Icon name={entry.icon} size={9} tone="accent" />}
-          {title}
-        </View>
-      ) : (
-        <ParticipantFill
-          members={entry.participant ? membersFor(entry.participant, people) : []}
-          direction="horizontal"
-          style={styles.bar}
-        >
-          {title}
-        </ParticipantFill>
-      )}
-    </View>
+    <ParticipantFill
+      members={entry.participant ? membersFor(entry.participant, people) : []}
+      direction="horizontal"
+      style={[styles.bar, position]}
+    >
+      {title}
+    </ParticipantFill>
   );
 });
 
 const useStyles = themedStyles(({ colors }) => ({
-  slot: { position: 'absolute', paddingHorizontal: 1, paddingBottom: 1.5 },
-  bar: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: 2, paddingLeft: 3, borderRadius: 4 },
+  bar: {
+    position: 'absolute',
+    marginHorizontal: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: 2,
+    paddingLeft: 3,
+    borderRadius: 4,
+  },
   neutral: { backgroundColor: colors.line },
   neutralLine: { backgroundColor: colors.outline },
   title: { flex: 1 },

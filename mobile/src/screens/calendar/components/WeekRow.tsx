@@ -49,6 +49,17 @@ export const WeekRow = memo(function WeekRow({
       isToday && 'today',
       entryCount > 0 && counted(entryCount, 'entry', 'entries'),
     ];
+    const hasMarker = isSelected || isToday;
+    const dayNumber = (
+      <Text
+        variant={isInMonth ? 'label' : 'caption'}
+        tone={isToday ? 'onAccent' : tone}
+        maxFontSizeMultiplier={1.2}
+        style={!hasMarker && styles.plainNumber}
+      >
+        {getDayOfMonth(date)}
+      </Text>
+    );
     return (
       <Touchable
         key={column}
@@ -59,15 +70,13 @@ export const WeekRow = memo(function WeekRow({
         onLongPress={() => onAdd(date)}
         style={[styles.day, isSelected && styles.selectedDay]}
       >
-        <View style={[styles.number, isSelected && styles.selectedNumber, isToday && styles.todayNumber]}>
-          <Text
-            variant={isInMonth ? 'label' : 'caption'}
-            tone={isToday ? 'onAccent' : tone}
-            maxFontSizeMultiplier={1.2}
-          >
-            {getDayOfMonth(date)}
-          </Text>
-        </View>
+        {hasMarker ? (
+          <View style={[styles.marker, isSelected && styles.selectedMarker, isToday && styles.todayMarker]}>
+            {dayNumber}
+          </View>
+        ) : (
+          dayNumber
+        )}
         {overflowCount > 0 && !isCompact && (
           <Text variant="micro" tone="muted" allowFontScaling={false}>
             +{overflowCount}
@@ -93,7 +102,8 @@ const useStyles = themedStyles(({ colors, radii }) => ({
   week: { flexDirection: 'row', borderTopWidth: 1, borderColor: colors.line },
   day: { flex: 1, alignItems: 'center', justifyContent: 'space-between', paddingVertical: 2 },
   selectedDay: { backgroundColor: colors.tint },
-  number: {
+  plainNumber: { paddingVertical: 3 },
+  marker: {
     minWidth: 24,
     height: 24,
     alignItems: 'center',
@@ -101,7 +111,7 @@ const useStyles = themedStyles(({ colors, radii }) => ({
     borderRadius: radii.round,
     overflow: 'hidden',
   },
-  selectedNumber: { borderWidth: 1.5, borderColor: colors.accent },
-  todayNumber: { backgroundColor: colors.accent },
+  selectedMarker: { borderWidth: 1.5, borderColor: colors.accent },
+  todayMarker: { backgroundColor: colors.accent },
   bars: { pointerEvents: 'none' },
 }));
