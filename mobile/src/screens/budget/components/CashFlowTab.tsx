@@ -1,4 +1,4 @@
-import { useMemo, type ReactElement } from 'react';
+import { useDeferredValue, useMemo, type ReactElement } from 'react';
 import { Scroller } from '../../../components/Scroller';
 import { usePeople } from '../../../hooks/usePeople';
 import { themedStyles } from '../../../theme';
@@ -20,7 +20,9 @@ export function CashFlowTab({ month, onSelectTab }: CashFlowTabProps): ReactElem
   const styles = useStyles();
   const { me, byId } = usePeople();
   const data = useBudgetData();
-  const history = useMemo(() => calculateCashFlowHistory(data, month), [data, month]);
+  // The chart is last on the page, so it renders after the cards above it.
+  const chartMonth = useDeferredValue<PlainMonth | null>(month, null);
+  const history = useMemo(() => (chartMonth ? calculateCashFlowHistory(data, chartMonth) : []), [data, chartMonth]);
   const otherMembers = [...byId.values()].filter(({ id }) => id !== me.id);
 
   return (

@@ -37,9 +37,10 @@ export function CategoryBars({ data, month }: { data: BudgetData; month: PlainMo
     >
       {totals.length === 0 && <Text tone="muted">Nothing has been spent in this month.</Text>}
       <View>
-        {totals.map(({ category, amountMinor }) => (
+        {/* Keyed by rank, so that another month updates the views instead of moving them. */}
+        {totals.map(({ category, amountMinor }, rank) => (
           <Touchable
-            key={category.id}
+            key={rank}
             aria-label={`${category.name}, ${formatAmount(amountMinor)}`}
             onPress={() => setSelectedCategoryId(category.id)}
             style={styles.bar}

@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Rect, Svg } from 'react-native-svg';
 import { Card } from '../../../components/Card';
@@ -19,7 +19,11 @@ const LEGEND = [
 ] as const;
 
 /** Stacked fixed and variable spending for each month of `history`, with a line at that month's income. */
-export function SpendingChart({ history }: { history: readonly CashFlow[] }): ReactElement | null {
+export const SpendingChart = memo(function SpendingChart({
+  history,
+}: {
+  history: readonly CashFlow[];
+}): ReactElement | null {
   const styles = useStyles();
   const { colors } = useTheme();
   const formats = useFormats();
@@ -68,7 +72,7 @@ export function SpendingChart({ history }: { history: readonly CashFlow[] }): Re
       </View>
     </Card>
   );
-}
+});
 
 function MonthBar({ cashFlow, maxMinor }: { cashFlow: CashFlow; maxMinor: number }): ReactElement {
   const styles = useStyles();
