@@ -1,5 +1,5 @@
 import { FlashList, type FlashListRef } from '@shopify/flash-list';
-import { useDeferredValue, useMemo, useRef, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { themedStyles } from '../theme';
 import { ListCell } from './ListCell';
@@ -26,6 +26,8 @@ type ItemListProps<Item> = Contents<Item> & {
 };
 
 const DRAW_DISTANCE = 250;
+// By default the first frame is built two rows at a time, with a render and a layout pass for each pair.
+const INITIAL_BATCH = { initialDrawBatchSize: 12 };
 // Following a row that moves, such as one just ticked, would scroll the list away under the thumb.
 const STAY_PUT = { disabled: true };
 
@@ -45,26 +47,28 @@ export function ItemList<Item>({
   const list = useRef<FlashListRef<ListEntry<Item>>>(null);
   const entries = useMemo(() => listEntries(sections ?? [{ items }], keyOf), [items, sections, keyOf]);
   const [isLaidOut, setIsLaidOut] = useState(false);
-  // Rows outside the viewport are rendered after the first frame.
-  const drawDistance = useDeferredValue(isLaidOut ? DRAW_DISTANCE : 0);
-
   const tintedKey = useListHighlight(list, entries, isLaidOut ? highlightKey : null);
 
-  function renderEntry({ item: entry }: { item: ListEntry<Item> }): ReactElement {
-    if (entry.type === 'item')
-      return <View style={styles.item}>{renderItem(entry.item, entry.key === tintedKey)}</View>;
-    return (
-      <View style={!entry.action && styles.heading}>
-        <SectionHeading title={entry.title} count={counted ? entry.count : undefined} action={entry.action} />
-      </View>
-    );
-  }
+  // FlashList renders every row again when this function changes.
+  const renderEntry = useCallback(
+    ({ item: entry }: { item: ListEntry<Item> }): ReactElement => {
+      if (entry.type === 'item')
+        return <View style={styles.item}>{renderItem(entry.item, entry.key === tintedKey)}</View>;
+      return (
+        <View style={!entry.action && styles.heading}>
+          <SectionHeading title={entry.title} count={counted ? entry.count : undefined} action={entry.action} />
+        </View>
+      );
+    },
+    [renderItem, tintedKey, counted, styles],
+  );
 
   return (
     <FlashList
       ref={list}
       data={entries}
-      drawDistance={drawDistance}
+      drawDistance={DRAW_DISTANCE}
+      overrideProps={INITIAL_BATCH}
       renderItem={renderEntry}
       keyExtractor={({ key }) => key}
       getItemType={({ type }) => type}

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { useCallback, useMemo, useState, type ReactElement } from 'react';
 import { IconButton } from '../../../components/IconButton';
 import { ItemList, type Section } from '../../../components/ItemList';
 import { useFormats } from '../../../hooks/useFormats';
@@ -36,25 +36,28 @@ export function DocumentList({ folders, documents, highlightId, empty, footer }:
     [folders, documents],
   );
 
-  function renderEntry(entry: Entry, highlighted: boolean): ReactElement {
-    if (!('fileRef' in entry)) return <FolderRow folder={entry} />;
-    return (
-      <DocumentRow
-        document={entry}
-        note={formats.date(wallClockAt(Date.parse(entry.addedAt), zone).date)}
-        highlighted={highlighted}
-        onPress={() => open({ name: 'DocumentViewer', params: { documentId: entry.id } })}
-        trailing={
-          <IconButton
-            icon="more-horizontal"
-            tone="muted"
-            label={`Options for ${entry.name}`}
-            onPress={() => setMenuDocumentId(entry.id)}
-          />
-        }
-      />
-    );
-  }
+  const renderEntry = useCallback(
+    (entry: Entry, highlighted: boolean): ReactElement => {
+      if (!('fileRef' in entry)) return <FolderRow folder={entry} />;
+      return (
+        <DocumentRow
+          document={entry}
+          note={formats.date(wallClockAt(Date.parse(entry.addedAt), zone).date)}
+          highlighted={highlighted}
+          onPress={() => open({ name: 'DocumentViewer', params: { documentId: entry.id } })}
+          trailing={
+            <IconButton
+              icon="more-horizontal"
+              tone="muted"
+              label={`Options for ${entry.name}`}
+              onPress={() => setMenuDocumentId(entry.id)}
+            />
+          }
+        />
+      );
+    },
+    [formats, zone, open],
+  );
 
   return (
     <>

@@ -12,6 +12,12 @@ interface ItemSectionsProps {
   highlightId: string | null;
 }
 
+const getItemId = ({ id }: ListItem): string => id;
+
+function renderItem(item: ListItem, highlighted: boolean): ReactElement {
+  return <ItemRow listedItem={item} highlighted={highlighted} />;
+}
+
 export const ItemSections = memo(function ItemSections({ list, items, highlightId }: ItemSectionsProps): ReactElement {
   const aisleOf = useAisleFinder(list);
   const { clearTickedOn } = useItemRemoval();
@@ -21,12 +27,5 @@ export const ItemSections = memo(function ItemSections({ list, items, highlightI
     return sectionsOf(items, aisleOf).map((each) => (each.key === TICKED_SECTION ? { ...each, action } : each));
   }, [items, aisleOf, clearTickedOn, list.id]);
 
-  return (
-    <ItemList
-      sections={sections}
-      keyOf={({ id }) => id}
-      renderItem={(item, highlighted) => <ItemRow listedItem={item} highlighted={highlighted} />}
-      highlightKey={highlightId}
-    />
-  );
+  return <ItemList sections={sections} keyOf={getItemId} renderItem={renderItem} highlightKey={highlightId} />;
 });
