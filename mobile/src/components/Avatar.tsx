@@ -38,8 +38,8 @@ export function Avatars({ members }: { members: readonly Member[] }): ReactEleme
 }
 
 const useStyles = themedStyles(({ radii, sizes, spacing }) => ({
-  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round, pointerEvents: 'none' },
+  avatar: { alignItems: 'center', justifyContent: 'center', borderRadius: radii.round },
   small: { width: sizes.mark, height: sizes.mark },
   large: { width: sizes.target, height: sizes.target },
-  avatars: { flexDirection: 'row', gap: spacing.xs, pointerEvents: 'none' },
+  avatars: { flexDirection: 'row', gap: spacing.xs },
 }));

@@ -20,6 +20,5 @@ const useStyles = themedStyles(({ colors, radii }) => ({
     paddingVertical: 3,
     borderRadius: radii.round,
     backgroundColor: colors.tint,
-    pointerEvents: 'none',
   },
 }));

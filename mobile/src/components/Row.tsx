@@ -1,5 +1,5 @@
 import { use, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, StyleSheet, View } from 'react-native';
+import { Pressable, View } from 'react-native';
 import { themedStyles, type IconName, type Tone } from '../theme';
 import { RowSetting } from './Card';
 import { Icon } from './Icon';
@@ -45,16 +45,15 @@ export function Row({
     onPressOut: () => setIsPressed(false),
   };
 
-  return (
-    <View style={[styles.row, styles[setting]]}>
+  const rowStyle = [styles.row, styles[setting]];
+  const content = (
+    <>
       {(highlighted || isPressed) && (
         <View
           testID={highlighted ? 'highlight' : undefined}
           style={[styles.tint, setting === 'alone' ? styles.rounded : styles.bled]}
         />
       )}
-      {/* Takes the taps that land around the text, so that the controls beside it need not sit inside a button. */}
-      {onPress && <Pressable aria-hidden accessible={false} tabIndex={-1} {...press} style={StyleSheet.absoluteFill} />}
       {leading ? <View style={styles.side}>{leading}</View> : null}
       {onPress ? (
         <Pressable role="button" aria-label={label} {...press} style={styles.main}>
@@ -66,7 +65,15 @@ export function Row({
         </View>
       )}
       {trailing ? <View style={styles.side}>{trailing}</View> : null}
-    </View>
+    </>
+  );
+
+  if (!onPress) return <View style={rowStyle}>{content}</View>;
+  return (
+    // Takes the taps around the text. It is not an accessibility element, so no control is nested in a button.
+    <Pressable accessible={false} tabIndex={-1} {...press} style={rowStyle}>
+      {content}
+    </Pressable>
   );
 }
 
@@ -122,10 +129,10 @@ const useStyles = themedStyles(({ colors, spacing, radii, sizes }) => ({
   bare: { minHeight: sizes.target },
   divided: { minHeight: sizes.control, borderTopWidth: 1 },
   dividedTightly: { minHeight: sizes.target + 1, borderTopWidth: 1 },
-  tint: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.tint, pointerEvents: 'none' },
+  tint: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.tint },
   rounded: { left: 0, right: 0, borderRadius: radii.card - 1 },
   bled: { left: -spacing.lg, right: -spacing.lg },
-  side: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm, pointerEvents: 'box-none' },
+  side: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
   main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
   titles: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },

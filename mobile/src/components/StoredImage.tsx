@@ -54,7 +54,7 @@ export function StoredImage({
 }
 
 const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
-  frame: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, overflow: 'hidden', pointerEvents: 'none' },
+  frame: { alignItems: 'center', justifyContent: 'center', gap: spacing.sm, overflow: 'hidden' },
   thumbnail: { width: sizes.control, height: sizes.control, borderRadius: radii.card, backgroundColor: colors.page },
   banner: { width: '100%', aspectRatio: 16 / 9, borderRadius: radii.card, backgroundColor: colors.tint },
   whole: { flex: 1, alignSelf: 'stretch' },

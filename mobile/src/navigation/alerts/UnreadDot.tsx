@@ -8,5 +8,5 @@ export function UnreadDot(): ReactElement {
 }
 
 const useStyles = themedStyles(({ colors, radii }) => ({
-  dot: { width: 9, height: 9, borderRadius: radii.round, backgroundColor: colors.accent, pointerEvents: 'none' },
+  dot: { width: 9, height: 9, borderRadius: radii.round, backgroundColor: colors.accent },
 }));

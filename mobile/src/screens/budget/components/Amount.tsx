@@ -1,5 +1,4 @@
 import type { ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 import { Text } from '../../../components/Text';
 import { useMoneyFormat } from '../../../hooks/useMoneyFormat';
 import type { TextVariant, Tone } from '../../../theme';
@@ -10,16 +9,12 @@ interface AmountProps {
   tone?: Tone;
 }
 
-/** An amount in the household's currency. Touches pass through to the row beneath it. */
+/** An amount in the household's currency. */
 export function Amount({ amountMinor, variant = 'strong', tone }: AmountProps): ReactElement {
   const { formatAmount } = useMoneyFormat();
   return (
-    <View style={styles.container}>
-      <Text variant={variant} tone={tone} maxFontSizeMultiplier={1.4}>
-        {formatAmount(amountMinor)}
-      </Text>
-    </View>
+    <Text variant={variant} tone={tone} maxFontSizeMultiplier={1.4}>
+      {formatAmount(amountMinor)}
+    </Text>
   );
 }
-
-const styles = StyleSheet.create({ container: { pointerEvents: 'none' } });

@@ -58,6 +58,5 @@ const useStyles = themedStyles(({ colors, radii, sizes }) => ({
     justifyContent: 'center',
     borderRadius: radii.round,
     backgroundColor: colors.tint,
-    pointerEvents: 'none',
   },
 }));

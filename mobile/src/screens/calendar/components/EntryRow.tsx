@@ -47,6 +47,5 @@ const useStyles = themedStyles(({ radii, spacing }) => ({
     alignSelf: 'stretch',
     marginVertical: spacing.md,
     borderRadius: radii.round,
-    pointerEvents: 'none',
   },
 }));

@@ -71,4 +71,4 @@ export function EventsCard(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ time: { minWidth: 42, pointerEvents: 'none' }, wideTime: { minWidth: 62 } });
+const styles = StyleSheet.create({ time: { minWidth: 42 }, wideTime: { minWidth: 62 } });

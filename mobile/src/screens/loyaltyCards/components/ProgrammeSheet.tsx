@@ -50,5 +50,5 @@ export function ProgrammeSheet({ onSelect, onClose }: ProgrammeSheetProps): Reac
 
 const useStyles = themedStyles(({ sizes, spacing }) => ({
   search: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
-  swatch: { width: 40, height: sizes.mark, borderRadius: 6, pointerEvents: 'none' },
+  swatch: { width: 40, height: sizes.mark, borderRadius: 6 },
 }));

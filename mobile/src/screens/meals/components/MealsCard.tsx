@@ -59,4 +59,4 @@ function MealRow({ meal }: { meal: MealSlot }): ReactElement {
   );
 }
 
-const useStyles = themedStyles(({ sizes }) => ({ slot: { minWidth: sizes.target, pointerEvents: 'none' } }));
+const useStyles = themedStyles(({ sizes }) => ({ slot: { minWidth: sizes.target } }));

@@ -1,5 +1,6 @@
-import { useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { ItemList } from '../../../components/ItemList';
 import { Row } from '../../../components/Row';
 import { SearchField } from '../../../components/SearchField';
@@ -36,34 +37,40 @@ export function RecipeList({
   const recipes = useAllRecords(recipeKind);
   const deferredQuery = useValueAfterFrame(query);
   const matches = useMemo(() => searchRecipes(recipes, deferredQuery), [recipes, deferredQuery]);
+  const handleSelect = useLatestCallback(onSelect);
+  const renderMatch = useCallback(
+    (match: RecipeMatch) => <RecipeRow {...match} onSelect={handleSelect} />,
+    [handleSelect],
+  );
 
   return (
     <>
       <View style={styles.search}>
         <SearchField label={searchLabel} value={query} onChange={onQueryChange} />
       </View>
-      <ItemList
-        items={matches}
-        keyOf={getMatchKey}
-        header={header}
-        empty={empty}
-        renderItem={({ recipe, ingredient }) => (
-          <Row
-            strong
-            title={recipe.title}
-            subtitle={ingredient ?? describeRecipe(recipe)}
-            leading={
-              <View aria-hidden style={styles.thumbnail}>
-                <StoredImage fileId={recipe.imageRef} label={recipe.title} icon="book-open" />
-              </View>
-            }
-            onPress={() => onSelect(recipe)}
-          />
-        )}
-      />
+      <ItemList items={matches} keyOf={getMatchKey} header={header} empty={empty} renderItem={renderMatch} />
     </>
   );
 }
+
+type RecipeRowProps = RecipeMatch & Pick<RecipeListProps, 'onSelect'>;
+
+const RecipeRow = memo(function RecipeRow({ recipe, ingredient, onSelect }: RecipeRowProps): ReactElement {
+  const styles = useStyles();
+  return (
+    <Row
+      strong
+      title={recipe.title}
+      subtitle={ingredient ?? describeRecipe(recipe)}
+      leading={
+        <View aria-hidden style={styles.thumbnail}>
+          <StoredImage fileId={recipe.imageRef} label={recipe.title} icon="book-open" />
+        </View>
+      }
+      onPress={() => onSelect(recipe)}
+    />
+  );
+});
 
 function describeRecipe({ ingredients, servings }: Recipe): string {
   const ingredientCount = counted(ingredients.filter((line) => !isGroupHeading(line)).length, 'ingredient');
@@ -72,5 +79,5 @@ function describeRecipe({ ingredients, servings }: Recipe): string {
 
 const useStyles = themedStyles(({ spacing }) => ({
   search: { paddingHorizontal: spacing.gutter, paddingTop: spacing.sm, paddingBottom: spacing.md },
-  thumbnail: { marginLeft: -spacing.sm, paddingVertical: spacing.sm, pointerEvents: 'none' },
+  thumbnail: { marginLeft: -spacing.sm, paddingVertical: spacing.sm },
 }));

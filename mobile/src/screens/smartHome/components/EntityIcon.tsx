@@ -30,6 +30,6 @@ export function EntityIcon({ entity, isStale }: { entity: Entity; isStale: boole
 }
 
 const useStyles = themedStyles(({ colors, radii }) => ({
-  badge: { padding: 9, borderRadius: radii.small, backgroundColor: colors.page, pointerEvents: 'none' },
+  badge: { padding: 9, borderRadius: radii.small, backgroundColor: colors.page },
   active: { backgroundColor: colors.tint },
 }));
