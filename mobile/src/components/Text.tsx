@@ -1,5 +1,5 @@
 import type { ReactElement } from 'react';
-import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { themedStyles, type TextVariant, type Tone } from '../theme';
 
 interface TextProps extends NativeTextProps {
@@ -8,12 +8,28 @@ interface TextProps extends NativeTextProps {
   centered?: boolean;
 }
 
-export function Text({ variant = 'body', tone = 'text', centered, style, ...rest }: TextProps): ReactElement {
+const MAX_FONT_SCALE = 2;
+
+/** Text that may wrap gets more lines as the font grows, so that the same words fit. */
+function scaleLineLimit(numberOfLines: number | undefined): number | undefined {
+  if (!numberOfLines || numberOfLines === 1) return numberOfLines;
+  return Math.ceil(numberOfLines * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE));
+}
+
+export function Text({
+  variant = 'body',
+  tone = 'text',
+  centered,
+  numberOfLines,
+  style,
+  ...rest
+}: TextProps): ReactElement {
   const styles = useStyles();
   const toneStyles = useToneStyles();
   return (
     <NativeText
-      maxFontSizeMultiplier={2}
+      maxFontSizeMultiplier={MAX_FONT_SCALE}
+      numberOfLines={scaleLineLimit(numberOfLines)}
       {...rest}
       style={[styles[variant], toneStyles[tone], centered && styles.centered, style]}
     />

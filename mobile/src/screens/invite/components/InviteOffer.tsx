@@ -20,7 +20,7 @@ const EARLIER_INVITES = {
   none: 'No invite yet',
   expired: 'Last invite expired',
   /** The server made it, but its link never reached this phone. */
-  unknown: 'Pending, but its link was lost',
+  unknown: 'Invite link lost',
 };
 
 const NEW_MEMBER = 'new';
