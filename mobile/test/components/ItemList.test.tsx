@@ -23,3 +23,13 @@ it.each([
 
   expect(() => act(() => onLayout({ nativeEvent: { layout: { width: 390, height: 58 } } }))).not.toThrow();
 });
+
+it('calls renderItem once for each row while the list loads', () => {
+  const items = ['Milk', 'Bread', 'Tea'];
+  const renderItem = jest.fn((item) => <Text>{item}</Text>);
+
+  render(<ItemList items={items} keyOf={String} renderItem={renderItem} />);
+  act(() => jest.runAllTimers());
+
+  expect(renderItem.mock.calls.map(([item]) => item)).toEqual(items);
+});
