@@ -2,6 +2,8 @@ import type { Cryptography } from '@twofold/mobile/src/services/ports/cryptograp
 
 const NONCE_BYTES = 12;
 
+const encoder = new TextEncoder();
+
 const randomBytes = (count: number): Uint8Array<ArrayBuffer> => crypto.getRandomValues(new Uint8Array(count));
 
 /** The same sealing as the phone's, on the Web Crypto that Node and browsers have. */
@@ -12,17 +14,17 @@ export const webCryptography: Cryptography = {
   async cipherFor(keyBytes) {
     const key = await crypto.subtle.importKey('raw', keyBytes.slice(), 'AES-GCM', false, ['encrypt', 'decrypt']);
     return {
-      async seal(plain, additionalData) {
+      async seal(plain, label) {
         const iv = randomBytes(NONCE_BYTES);
-        const algorithm = { name: 'AES-GCM', iv, additionalData: additionalData.slice() };
+        const algorithm = { name: 'AES-GCM', iv, additionalData: encoder.encode(label) };
         const ciphertext = await crypto.subtle.encrypt(algorithm, key, plain.slice());
         const sealed = new Uint8Array(NONCE_BYTES + ciphertext.byteLength);
         sealed.set(iv);
         sealed.set(new Uint8Array(ciphertext), NONCE_BYTES);
         return sealed;
       },
-      async open(sealed, additionalData) {
-        const algorithm = { name: 'AES-GCM', iv: sealed.slice(0, NONCE_BYTES), additionalData: additionalData.slice() };
+      async open(sealed, label) {
+        const algorithm = { name: 'AES-GCM', iv: sealed.slice(0, NONCE_BYTES), additionalData: encoder.encode(label) };
         return new Uint8Array(await crypto.subtle.decrypt(algorithm, key, sealed.slice(NONCE_BYTES)));
       },
     };

@@ -17,13 +17,14 @@ export const cryptography: Cryptography = {
   computeSha256: async (bytes) => new Uint8Array(await digest(CryptoDigestAlgorithm.SHA256, bytes.slice())),
   async cipherFor(keyBytes) {
     const key = await AESEncryptionKey.import(keyBytes);
+    // The native module takes `additionalData` as base64. Given bytes, the library converts them one by one.
     return {
-      async seal(plain, additionalData) {
-        const sealed = await aesEncryptAsync(plain, key, { additionalData });
+      async seal(plain, label) {
+        const sealed = await aesEncryptAsync(plain, key, { additionalData: btoa(label) });
         return sealed.combined();
       },
-      async open(sealed, additionalData) {
-        return aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData });
+      async open(sealed, label) {
+        return aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData: btoa(label) });
       },
     };
   },

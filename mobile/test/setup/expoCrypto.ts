@@ -18,7 +18,7 @@ export const AESSealedData = { fromCombined: (bytes) => ({ combined: async () =>
 
 export async function aesEncryptAsync(plain, key, { additionalData }) {
   const nonce = randomBytes(NONCE_BYTES);
-  const cipher = createCipheriv('aes-256-gcm', key.bytes, nonce).setAAD(additionalData);
+  const cipher = createCipheriv('aes-256-gcm', key.bytes, nonce).setAAD(Buffer.from(additionalData, 'base64'));
   const parts = [nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()];
   return AESSealedData.fromCombined(new Uint8Array(Buffer.concat(parts)));
 }
@@ -26,7 +26,7 @@ export async function aesEncryptAsync(plain, key, { additionalData }) {
 export async function aesDecryptAsync(sealed, key, { additionalData }) {
   const bytes = await sealed.combined();
   const decipher = createDecipheriv('aes-256-gcm', key.bytes, bytes.subarray(0, NONCE_BYTES))
-    .setAAD(additionalData)
+    .setAAD(Buffer.from(additionalData, 'base64'))
     .setAuthTag(bytes.subarray(-TAG_BYTES));
   return new Uint8Array(Buffer.concat([decipher.update(bytes.subarray(NONCE_BYTES, -TAG_BYTES)), decipher.final()]));
 }

@@ -1,8 +1,9 @@
 /** AES-256-GCM under one key. Sealed bytes are a fresh 12-byte nonce, the ciphertext and a 16-byte tag. */
 export interface Cipher {
-  seal(plain: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
-  /** Rejects if the bytes or the additional data were changed. */
-  open(sealed: Uint8Array, additionalData: Uint8Array): Promise<Uint8Array>;
+  /** `label` is the additional authenticated data. It must be ASCII. */
+  seal(plain: Uint8Array, label: string): Promise<Uint8Array>;
+  /** Rejects if `sealed` or `label` was changed. */
+  open(sealed: Uint8Array, label: string): Promise<Uint8Array>;
 }
 
 export interface Cryptography {

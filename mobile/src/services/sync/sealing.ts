@@ -8,11 +8,11 @@ const decoder = new TextDecoder();
 
 /** Seals a value as JSON and gives base64. It opens only with the same `label`. */
 export async function sealJson(cipher: Cipher, value: unknown, label: string): Promise<string> {
-  return toBase64(await cipher.seal(encoder.encode(JSON.stringify(value)), encoder.encode(label)));
+  return toBase64(await cipher.seal(encoder.encode(JSON.stringify(value)), label));
 }
 
 export async function openJson(cipher: Cipher, sealed: string, label: string): Promise<unknown> {
-  return JSON.parse(decoder.decode(await cipher.open(fromBase64(sealed), encoder.encode(label))));
+  return JSON.parse(decoder.decode(await cipher.open(fromBase64(sealed), label)));
 }
 
 const recordLabel = ({ id, updatedAt, rev, deleted, privateTo }: Stamp): string =>
@@ -29,7 +29,7 @@ export async function openRecord(cipher: Cipher, envelope: Envelope): Promise<Ed
   return { id, updatedAt, rev, deleted, privateTo, content };
 }
 
-const fileLabel = (fileId: string): Uint8Array => encoder.encode(`file|${fileId}`);
+const fileLabel = (fileId: string): string => `file|${fileId}`;
 
 export function sealFile(cipher: Cipher, fileId: string, bytes: Uint8Array): Promise<Uint8Array> {
   return cipher.seal(bytes, fileLabel(fileId));
