@@ -7,7 +7,10 @@ export const contentSchema = z.looseObject({
   version: z.int(),
   author: z.string(),
   createdAt: z.string(),
-  fields: z.record(z.string(), z.unknown()),
+  // Not `z.record`, which would copy the fields. The kind's schema validates them.
+  fields: z.custom<Record<string, unknown>>(
+    (value) => typeof value === 'object' && value !== null && !Array.isArray(value),
+  ),
 });
 
 export type Content = z.infer<typeof contentSchema>;

@@ -6,8 +6,8 @@ import type { Cipher } from '../ports/cryptography';
 import type { Edit } from '../store/entry';
 import type { Replica } from '../store/replica';
 import { sealBatch } from './batch';
-import type { Bookmark } from './bookmark';
-import type { Intake } from './intake';
+import type { Bookmark, Position } from './bookmark';
+import type { Intake, OpenResult } from './intake';
 
 export interface ExchangeParts {
   backend: Backend;
@@ -46,13 +46,16 @@ export class Exchange {
   }
 
   async pull(): Promise<void> {
-    const { backend, bookmark, clock } = this.parts;
-    let page: PullReply;
-    do {
-      const { cursor, head } = bookmark.current;
-      page = await backend.pull({ since: cursor ?? undefined, head: head ?? undefined });
+    const { bookmark, clock } = this.parts;
+    let page = await this.fetchPageAfter(bookmark.current);
+    while (page.more) {
+      // The next page is downloaded and opened while this one is stored. If `takePage` rejects, it is discarded.
+      const nextPage = this.fetchPageAfter(page);
+      nextPage.catch(() => undefined);
       await this.takePage(page);
-    } while (page.more);
+      page = await nextPage;
+    }
+    await this.takePage(page);
     await bookmark.markSynced(clock.now(), Date.parse(page.serverTime));
   }
 
@@ -62,7 +65,7 @@ export class Exchange {
     // Once a push has told of some third commit, only the server knows whether this frame leads up to it.
     const followsOn =
       frame.after !== null && frame.after === cursorCommit && (head === frame.after || head === frame.head);
-    await (followsOn ? this.takePage(frame) : this.pull());
+    await (followsOn ? this.takePage(await this.openPage(frame)) : this.pull());
   }
 
   /** For a server that lost some of what it had acknowledged. The order makes it safe to kill at any point. */
@@ -71,7 +74,15 @@ export class Exchange {
     await this.parts.bookmark.move({ cursor: null, head: null, cursorCommit: null });
   }
 
-  private async takePage(page: SyncPage): Promise<void> {
+  private async fetchPageAfter({ cursor, head }: Pick<Position, 'cursor' | 'head'>): Promise<PullReply & OpenResult> {
+    return this.openPage(await this.parts.backend.pull({ since: cursor ?? undefined, head: head ?? undefined }));
+  }
+
+  private async openPage<Page extends SyncPage>(page: Page): Promise<Page & OpenResult> {
+    return { ...page, ...(await this.parts.intake.openEnvelopes(page.records)) };
+  }
+
+  private async takePage(page: SyncPage & OpenResult): Promise<void> {
     const { bookmark, intake } = this.parts;
     await bookmark.move({ head: page.head });
     const { cursor, roster } = bookmark.current;
@@ -79,7 +90,7 @@ export class Exchange {
     if (cursor !== null && roster && JSON.stringify(roster) !== JSON.stringify(page.household)) {
       this.parts.onRosterChange(roster, page.household);
     }
-    await intake.receive(page.records);
+    await intake.receive(page);
     await bookmark.move({ cursor: page.cursor, cursorCommit: page.more ? null : page.head, roster: page.household });
     this.status.setState(({ received }) => ({ received: received + page.records.length }));
   }
@@ -112,7 +123,7 @@ export class Exchange {
           code,
         );
       replica.merge(edits.filter(isDue));
-      await intake.receive(reply.superseded);
+      await intake.receive(await intake.openEnvelopes(reply.superseded));
       if (reply.cursor !== undefined) await bookmark.move({ cursor: reply.cursor, cursorCommit: reply.head });
       sent += edits.length;
     }

@@ -2,12 +2,18 @@ import type { Envelope, Stamp } from '@twofold/protocol';
 import { createStore } from 'zustand/vanilla';
 import type { Cipher } from '../ports/cryptography';
 import type { KeyValueStorage } from '../ports/storage';
+import type { Edit } from '../store/entry';
 import type { Replica } from '../store/replica';
 import { openRecord } from './sealing';
 
 const KEY_PREFIX = 'sync.unopened/';
 
 export type RecordVersion = Pick<Stamp, 'id' | 'rev'>;
+
+export interface OpenResult {
+  edits: Edit[];
+  unopened: Envelope[];
+}
 
 /**
  * Opens incoming envelopes into the replica. One that does not open could be forged, so it replaces nothing:
@@ -29,13 +35,20 @@ export class Intake {
       text ? [JSON.parse(text) as Envelope] : [],
     );
     for (const { id, rev } of envelopes) this.unopenedRevsById.set(id, rev);
-    await this.mergeWhatOpens(envelopes);
+    await this.mergeEdits((await this.openEnvelopes(envelopes)).edits);
     this.status.setState({ unopened: this.unopenedRevsById.size });
   }
 
-  /** Resolves once all of them are in storage. */
-  async receive(envelopes: readonly Envelope[]): Promise<void> {
-    for (const envelope of await this.mergeWhatOpens(envelopes)) {
+  /** Changes nothing, so it may overlap any other call. */
+  async openEnvelopes(envelopes: readonly Envelope[]): Promise<OpenResult> {
+    const opened = await Promise.all(envelopes.map((envelope) => openRecord(this.cipher, envelope).catch(() => null)));
+    return { edits: opened.filter((edit) => edit !== null), unopened: envelopes.filter((_, index) => !opened[index]) };
+  }
+
+  /** Resolves once `edits` and `unopened` are in storage. */
+  async receive({ edits, unopened }: OpenResult): Promise<void> {
+    await this.mergeEdits(edits);
+    for (const envelope of unopened) {
       await this.storage.write(KEY_PREFIX + envelope.id, JSON.stringify(envelope));
       this.unopenedRevsById.set(envelope.id, envelope.rev);
     }
@@ -46,15 +59,11 @@ export class Intake {
     return Array.from(this.unopenedRevsById, ([id, rev]) => ({ id, rev }));
   }
 
-  /** Gives the rest. */
-  private async mergeWhatOpens(envelopes: readonly Envelope[]): Promise<Envelope[]> {
-    const opened = await Promise.all(envelopes.map((envelope) => openRecord(this.cipher, envelope).catch(() => null)));
-    const edits = opened.filter((edit) => edit !== null);
+  private async mergeEdits(edits: readonly Edit[]): Promise<void> {
     this.replica.merge(edits);
     await this.replica.save();
 
     const repairedKeys = edits.filter(({ id }) => this.unopenedRevsById.delete(id)).map(({ id }) => KEY_PREFIX + id);
     if (repairedKeys.length > 0) await this.storage.remove(repairedKeys);
-    return envelopes.filter((_, position) => !opened[position]);
   }
 }
