@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '@twofold/mobile/src/services/ports/storage';
+import type { KeyValuePair, KeyValueStorage } from '@twofold/mobile/src/services/ports/storage';
 
 export class MemoryStorage implements KeyValueStorage {
   /** Called before each write. Throwing fails that write. */
@@ -22,6 +22,10 @@ export class MemoryStorage implements KeyValueStorage {
     await Promise.resolve();
     this.beforeWrite(key, value);
     this.values.set(key, value);
+  }
+
+  async writeMany(pairs: readonly KeyValuePair[]): Promise<void> {
+    for (const [key, value] of pairs) await this.write(key, value);
   }
 
   remove(keys: readonly string[]): Promise<void> {

@@ -6,14 +6,24 @@ const IOS_INLINE_LENGTH = 1024;
 // A control character, which JSON always escapes.
 const FILLER = '\u001f';
 
+// `multiGet` removes duplicate keys with `indexOf`, so one call is quadratic in its key count.
+const MAX_KEYS_PER_READ = 200;
+
 const asyncStorage: KeyValueStorage = {
   keys: () => AsyncStorage.getAllKeys(),
   read: (key) => AsyncStorage.getItem(key),
   async readMany(keys) {
-    const pairs = await AsyncStorage.multiGet(keys);
-    return pairs.map(([, value]) => value ?? null);
+    const values: (string | null)[] = [];
+    // Sequential, because `multiGet` merges concurrent calls into one.
+    for (let start = 0; start < keys.length; start += MAX_KEYS_PER_READ) {
+      const pairs = await AsyncStorage.multiGet(keys.slice(start, start + MAX_KEYS_PER_READ));
+      values.push(...pairs.map(([, value]) => value ?? null));
+    }
+    return values;
   },
   write: (key, value) => AsyncStorage.setItem(key, value),
+  // Android commits one transaction for each call, and iOS rewrites its whole index for each call that adds a key.
+  writeMany: (pairs) => AsyncStorage.multiSet(pairs),
   remove: (keys) => AsyncStorage.multiRemove(keys),
 };
 
@@ -26,13 +36,15 @@ export function openStorage(): KeyValueStorage {
  * the index is written, so a kill or a full disk in between loses it. Padded, every write replaces one file whole.
  */
 function withFilePerValue(storage: KeyValueStorage): KeyValueStorage {
+  const pad = (text: string): string => text.padEnd(IOS_INLINE_LENGTH + 1, FILLER);
   const unpad = (text: string | null): string | null =>
     text?.endsWith(FILLER) ? text.slice(0, text.indexOf(FILLER)) : text;
   return {
     ...storage,
     read: async (key) => unpad(await storage.read(key)),
     readMany: async (keys) => (await storage.readMany(keys)).map(unpad),
-    write: (key, value) => storage.write(key, value.padEnd(IOS_INLINE_LENGTH + 1, FILLER)),
+    write: (key, value) => storage.write(key, pad(value)),
+    writeMany: (pairs) => storage.writeMany(pairs.map(([key, value]) => [key, pad(value)])),
   };
 }
 
@@ -52,6 +64,7 @@ function haltingAfterFailedRead(storage: KeyValueStorage): KeyValueStorage {
     read: (key) => unlessHalted(() => storage.read(key).catch(halt)),
     readMany: (keys) => unlessHalted(() => storage.readMany(keys).catch(halt)),
     write: (key, value) => unlessHalted(() => storage.write(key, value)),
+    writeMany: (pairs) => unlessHalted(() => storage.writeMany(pairs)),
     remove: (keys) => unlessHalted(() => storage.remove(keys)),
   };
 }

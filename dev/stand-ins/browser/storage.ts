@@ -1,5 +1,5 @@
 import type { KeyValueStorage } from '@twofold/mobile/src/services/ports/storage';
-import { delMany, get, getMany, keys, set } from 'idb-keyval';
+import { delMany, get, getMany, keys, set, setMany } from 'idb-keyval';
 import type { Device } from '../../device/device';
 import { partitionOf } from '../../device/disk';
 
@@ -10,6 +10,7 @@ export function browserStorage(device: Device): KeyValueStorage {
     read: async (key) => (await get<string>(key, store)) ?? null,
     readMany: async (many) => (await getMany<string | undefined>([...many], store)).map((value) => value ?? null),
     write: (key, value) => set(key, value, store),
+    writeMany: (pairs) => setMany([...pairs], store),
     remove: (many) => delMany([...many], store),
   };
 }

@@ -12,6 +12,14 @@ test.each([1, 1023, 1024, 1025, 24_000])('a value of %i characters comes back as
   expect(await storage.readMany(['missing', 'page'])).toEqual([null, value]);
 });
 
+test('readMany returns the values of writeMany in the order of 450 keys', async () => {
+  const storage = openStorage();
+  const keys = Array.from({ length: 450 }, (_, index) => `page${index}`);
+  await storage.writeMany(keys.map((key) => [key, `value of ${key}`]));
+
+  expect(await storage.readMany(keys)).toEqual(keys.map((key) => `value of ${key}`));
+});
+
 test('removing takes only the keys named', async () => {
   const storage = openStorage();
   await storage.write('one', '1');
