@@ -15,7 +15,15 @@ export const DAY_MS = 24 * 60 * MINUTE_MS;
 
 // Days are counted on UTC's calendar because it has no clock changes. No zone is ever applied to them.
 const dayNumber = (date: PlainDate): number => Date.parse(date) / DAY_MS;
-const dateAt = (time: number): PlainDate => new Date(time).toISOString().slice(0, 10);
+
+const datesByTime = new Map<number, PlainDate>();
+
+// Cached, because `toISOString` is slow and building an index asks for the same few dates thousands of times.
+function dateAt(time: number): PlainDate {
+  const date = datesByTime.get(time) ?? new Date(time).toISOString().slice(0, 10);
+  datesByTime.set(time, date);
+  return date;
+}
 
 export function addDays(date: PlainDate, days: number): PlainDate {
   return dateAt((dayNumber(date) + days) * DAY_MS);

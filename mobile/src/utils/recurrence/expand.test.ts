@@ -1,8 +1,8 @@
 import fc from 'fast-check';
 import { RRule, Weekday } from 'rrule';
 import { describe, expect, it } from 'vitest';
-import { addDays } from '../dates';
-import { createRule, expandRule, getNextOccurrenceDate, type RecurrenceRule } from '.';
+import { addDays, daysBetween } from '../dates';
+import { createRule, expandRule, getMaxGapDays, getNextOccurrenceDate, type RecurrenceRule } from '.';
 
 function listDates(parts: Parameters<typeof createRule>[0], startDate: string, toExclusive = '2040-01-01') {
   const starts = expandRule(createRule(parts), `${startDate}T09:00:00`, { from: startDate, toExclusive });
@@ -63,6 +63,30 @@ describe('expandRule', () => {
 
   it('terminates for a rule that matches no date', () => {
     expect(listDates({ frequency: 'daily', byMonth: [2], byMonthDay: [30] }, '2027-01-01')).toEqual(['2027-01-01']);
+  });
+});
+
+describe('getMaxGapDays', () => {
+  const createList = <Value>(value: fc.Arbitrary<Value>) => fc.array(value, { maxLength: 1 });
+  const ruleParts = fc.record({
+    frequency: fc.constantFrom('hourly' as const, 'daily' as const, 'weekly' as const),
+    interval: fc.integer({ min: 1, max: 30 }),
+    count: fc.constant(6),
+    weekStart: fc.nat(6),
+    byWeekday: createList(fc.record({ weekday: fc.nat(6), ordinal: fc.nat(1) })),
+    byHour: createList(fc.nat(23)),
+    byMonth: createList(fc.constant(2)),
+  });
+
+  it('is never exceeded by two consecutive occurrences', () => {
+    const property = fc.property(ruleParts, fc.nat(6), (parts, startOffset) => {
+      const maxGapDays = getMaxGapDays(createRule(parts));
+      fc.pre(maxGapDays !== null);
+      const dates = listDates(parts, addDays('2027-03-01', startOffset));
+      const gaps = dates.slice(1).map((date, index) => daysBetween(dates[index], date));
+      expect(Math.max(...gaps)).toBeLessThanOrEqual(maxGapDays);
+    });
+    fc.assert(property, { seed: 1, numRuns: 200 });
   });
 });
 

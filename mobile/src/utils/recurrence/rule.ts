@@ -37,6 +37,14 @@ export function createRule(parts: z.input<typeof recurrenceRuleSchema>): Recurre
   return recurrenceRuleSchema.parse(parts);
 }
 
+/** An upper bound for the days from one occurrence to the next. Null unless `rule` is a plain daily or weekly one. */
+export function getMaxGapDays(rule: RecurrenceRule): number | null {
+  const { frequency, interval, byWeekday, byMonthDay, byYearDay, byWeekNumber, byMonth, bySetPosition } = rule;
+  if ([byMonthDay, byYearDay, byWeekNumber, byMonth, bySetPosition].some(({ length }) => length > 0)) return null;
+  if (frequency === 'weekly') return 7 * interval;
+  return frequency === 'daily' && byWeekday.length === 0 ? interval : null;
+}
+
 /**
  * A rule that keeps the day of `anchorDate`, or takes the last day of a shorter month.
  * A bare RFC 5545 rule would skip that month.

@@ -8,7 +8,7 @@ import {
   type PlainDate,
   type PlainMonth,
 } from '../../../utils/dates';
-import { expandRule, getDatePart, type DateRange, type LocalDateTime } from '../../../utils/recurrence';
+import { expandRule, getDatePart, getMaxGapDays, type DateRange, type LocalDateTime } from '../../../utils/recurrence';
 import { compareStrings } from '../../../utils/text';
 import { eventExceptionKind, eventKind, type CalendarEvent, type EventFields } from '../kinds';
 import {
@@ -23,7 +23,7 @@ import {
   type OccurrenceReference,
   type Series,
 } from './series';
-import { moveTiming } from './timing';
+import { getEndOfDay, moveTiming } from './timing';
 
 /** The index key of events that cover more than `MAX_INDEXED_MONTHS`. Every query reads this group. */
 const LONG_RUNNING_KEY = 'longRunning';
@@ -48,6 +48,8 @@ function findLastStart({ rule, timing }: EventFields, searchDays: number): Local
   if (rule.until) return rule.until > timing.start ? rule.until : timing.start;
   if (!rule.count) return null;
   const from = getDatePart(timing.start);
+  const maxSpanDays = (rule.count - 1) * (getMaxGapDays(rule) ?? searchDays);
+  if (maxSpanDays < searchDays) return getEndOfDay(addDays(from, maxSpanDays));
   return [...expandRule(rule, timing.start, { from, toExclusive: addDays(from, searchDays) })][rule.count - 1] ?? null;
 }
 
