@@ -1,6 +1,7 @@
 import { compareStrings } from '../../utils/text';
 import type { AreaContext } from '../household/areaContext';
 import { householdOf } from '../household/household';
+import { memoizeAreaSource } from '../projections/memoizeAreaSource';
 import type { Module } from '../session/state';
 import { MAX_REMINDERS, type Reminder } from './reminder';
 
@@ -16,6 +17,19 @@ export function planReminders(modules: readonly Module[], context: AreaContext):
     .filter(({ triggerAt }) => triggerAt > context.now)
     .sort(compareReminders)
     .slice(0, MAX_REMINDERS);
+}
+
+/** Returns `module` with its reminders cached until its inputs change, one of them is due or the clock is set back. */
+export function memoizeReminders(module: Module): Module {
+  const { kinds, getReminders } = module;
+  if (!getReminders) return module;
+  const getPlan = memoizeAreaSource(
+    kinds,
+    (context: AreaContext) => ({ plannedAt: context.now, reminders: getReminders(context) }),
+    ({ plannedAt, reminders }, { now }) =>
+      now < plannedAt || reminders.some(({ triggerAt }) => triggerAt > plannedAt && triggerAt <= now),
+  );
+  return { ...module, getReminders: (context) => getPlan(context).reminders };
 }
 
 // `key` breaks ties, so that the cut at `MAX_REMINDERS` does not depend on the order of the records.

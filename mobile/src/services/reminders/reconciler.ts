@@ -1,7 +1,7 @@
 import { DAY_MS } from '../../utils/dates';
 import type { Projection } from '../projections/projectionRunner';
 import type { Module, SessionPorts } from '../session/state';
-import { planReminders } from './planner';
+import { memoizeReminders, planReminders } from './planner';
 import type { Reminder } from './reminder';
 
 /** Android delivers inexact alarms late, so a reminder can still be scheduled after its `triggerAt`. */
@@ -12,13 +12,14 @@ export function createReminderProjection(
   { lifecycle, notifications }: Pick<SessionPorts, 'lifecycle' | 'notifications'>,
   modules: readonly Module[],
 ): Projection {
+  const memoizedModules = modules.map(memoizeReminders);
   let hasRequestedPermission = false;
 
   return {
     kinds: modules.flatMap(({ kinds, getReminders }) => (getReminders ? kinds : [])),
     async update(context) {
       const permission = await notifications.getPermission();
-      const planned = permission === 'denied' ? [] : planReminders(modules, context);
+      const planned = permission === 'denied' ? [] : planReminders(memoizedModules, context);
 
       // A member can receive reminders from the partner without ever opening a form that requests the permission.
       const needsPermission = permission === 'undetermined' && planned.length > 0;

@@ -67,10 +67,12 @@ function listTransitions({ context: { now, today, zone }, updatedAt }: SnapshotI
 function createTimeline(kind: WidgetKind, transitions: readonly Transition[], input: SnapshotInput): WidgetEntry[] {
   const entries = transitions.map((transition) => ({
     startsAt: transition.startsAt,
-    content: createContent(kind, getBodyAtTransition(kind, transition, input)),
+    body: getBodyAtTransition(kind, transition, input),
   }));
-  const serializedContents = entries.map(({ content }) => JSON.stringify(content));
-  return entries.filter((_entry, index) => serializedContents[index] !== serializedContents[index - 1]);
+  const serializedBodies = entries.map(({ body }) => JSON.stringify(body));
+  return entries
+    .filter((_entry, index) => serializedBodies[index] !== serializedBodies[index - 1])
+    .map(({ startsAt, body }) => ({ startsAt, content: createContent(kind, body) }));
 }
 
 function getBodyAtTransition(kind: WidgetKind, { date, freshness }: Transition, input: SnapshotInput): WidgetBody {

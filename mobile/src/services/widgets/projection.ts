@@ -1,3 +1,4 @@
+import { memoizeAreaSource } from '../projections/memoizeAreaSource';
 import type { Projection } from '../projections/projectionRunner';
 import type { Module, SessionPorts } from '../session/state';
 import { getSmartHomeStore } from '../smartHome/exports';
@@ -9,6 +10,11 @@ import { importLightReports } from './lights';
 export function createWidgetProjection(ports: SessionPorts, modules: readonly Module[], syncer: Syncer): Projection {
   const { lifecycle, region, widgets } = ports;
   const smartHomeStore = getSmartHomeStore(ports);
+  const memoizedModules = modules.map(({ id, kinds, getWidgetBody }) => ({
+    id,
+    kinds,
+    getWidgetBody: getWidgetBody && memoizeAreaSource(kinds, getWidgetBody),
+  }));
 
   /** A background run whose sync failed has no newer data, so it must not postpone the stale message. */
   function getUpdatedAt(now: number): number {
@@ -27,7 +33,7 @@ export function createWidgetProjection(ports: SessionPorts, modules: readonly Mo
         createWidgetSnapshot({
           context,
           locale: region.locale,
-          modules,
+          modules: memoizedModules,
           smartHomeConfig: smartHomeStore.getConfig() ?? null,
           updatedAt: getUpdatedAt(context.now),
         }),
