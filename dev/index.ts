@@ -30,6 +30,7 @@ import { createBrowserNotifications } from './stand-ins/browser/notifications';
 import { createBrowserPhoneCalendar } from './stand-ins/browser/phoneCalendar';
 import { browserPhotos } from './stand-ins/browser/photos';
 import { browserPrinter } from './stand-ins/browser/printer';
+import { browserScheduler } from './stand-ins/browser/scheduler';
 import { createBrowserScreenProtection } from './stand-ins/browser/screenLock';
 import { openSettingsApp } from './stand-ins/browser/settingsApp';
 import { browserSharing } from './stand-ins/browser/sharing';
@@ -71,6 +72,7 @@ function standInsFor(device: Device): Ports {
     photos: browserPhotos(device),
     printer: browserPrinter,
     region: readRegion(),
+    scheduler: browserScheduler,
     screenProtection: createBrowserScreenProtection(device),
     sharing: browserSharing(device),
     storage: browserStorage(device),

@@ -29,6 +29,7 @@ import { phoneCalendar } from './adapters/phoneCalendar';
 import { photos } from './adapters/photos';
 import { printer } from './adapters/printer';
 import { readRegion } from './adapters/region';
+import { scheduler } from './adapters/scheduler';
 import { screenProtection } from './adapters/screenProtection';
 import { sharing } from './adapters/sharing';
 import { openStorage } from './adapters/storage';
@@ -69,6 +70,7 @@ const ports: Ports = {
   photos,
   printer,
   region: readRegion(),
+  scheduler,
   screenProtection,
   sharing,
   storage: openStorage(),

@@ -5,6 +5,7 @@ import { Records } from '@twofold/mobile/src/services/store/records';
 import { Replica } from '@twofold/mobile/src/services/store/replica';
 import type { Roster } from '@twofold/protocol';
 import { ManualClock } from '../stand-ins/manualClock';
+import { ManualScheduler } from '../stand-ins/manualScheduler';
 import { MemoryStorage } from '../stand-ins/memoryStorage';
 import { webCryptography as cryptography } from '../stand-ins/webCryptography';
 
@@ -20,7 +21,12 @@ export interface Couple {
 /** Two real stores of one household with no server between them, for testing an area's rules. */
 export async function openCouple(kinds: readonly Kind[]): Promise<Couple> {
   const clock = new ManualClock();
-  const openReplica = (): Promise<Replica> => Replica.open(new MemoryStorage(), [householdKind, memberKind, ...kinds]);
+  const openReplica = (): Promise<Replica> =>
+    Replica.open({ scheduler: new ManualScheduler(), storage: new MemoryStorage() }, [
+      householdKind,
+      memberKind,
+      ...kinds,
+    ]);
   const [first, second] = [await openReplica(), await openReplica()];
   const owner = new Records(first, cryptography.randomId(), { clock, cryptography });
   const partner = new Records(second, cryptography.randomId(), { clock, cryptography });

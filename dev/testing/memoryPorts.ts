@@ -2,6 +2,7 @@ import type { Ports } from '@twofold/mobile/src/services/ports';
 import { ManualClock } from '../stand-ins/manualClock';
 import { ManualLifecycle } from '../stand-ins/manualLifecycle';
 import { ManualNetwork } from '../stand-ins/manualNetwork';
+import { ManualScheduler } from '../stand-ins/manualScheduler';
 import { Faults, MEMORY_SERVER_URL, type MemoryServer } from '../stand-ins/memoryBackend';
 import { MemoryFileStorage } from '../stand-ins/memoryFileStorage';
 import { MemoryKeychain } from '../stand-ins/memoryKeychain';
@@ -21,6 +22,7 @@ export interface MemoryPorts extends Pick<Ports, 'connectBackend' | 'cryptograph
   /** `setConnected` is airplane mode: it sets `faults` too. */
   network: ManualNetwork;
   notifications: MemoryNotifications;
+  scheduler: ManualScheduler;
   storage: MemoryStorage;
   voice: MemoryVoice;
   widgets: MemoryWidgets;
@@ -45,6 +47,7 @@ export function memoryPorts(server: Pick<MemoryServer, 'connect'>): MemoryPorts 
     network,
     notifications: new MemoryNotifications(),
     region: { locale: 'en-GB', country: 'DE', currency: 'EUR' },
+    scheduler: new ManualScheduler(),
     storage: new MemoryStorage(),
     voice: new MemoryVoice(lifecycle),
     widgets: new MemoryWidgets(),

@@ -38,6 +38,11 @@ export class Phone {
   /** Kills the app and starts it again, by a tap on `link` if there is one. */
   async restart(link: string | null = null) {
     await this.set(launchLink, link);
+    // An edit is saved from a zero-delay timer, and `readDisk` queues behind that write.
+    await this.page.evaluate(async () => {
+      await new Promise((resolve) => setTimeout(resolve));
+      await window.phone.readDisk();
+    });
     await this.page.reload();
     await this.untilStarted();
   }

@@ -87,3 +87,6 @@ jest.mock('expo-constants', () => ({
 }));
 
 AppState.currentState = 'active';
+
+// React Native installs it from a native module.
+globalThis.requestIdleCallback = (callback) => setImmediate(callback);

@@ -24,8 +24,11 @@ export function UnreadAreasProvider({ children }: { children: ReactNode }): Reac
 
   useEffect(() => {
     let timer: ReturnType<typeof setTimeout> | undefined;
+    let isCancelled = false;
 
-    function updateAreaIds(): void {
+    async function updateAreaIds(): Promise<void> {
+      await replica.preloadKinds(replica.kinds.filter(({ name }) => name in readState.unseenRanges.getState()));
+      if (isCancelled) return;
       timer = undefined;
       const context = { ...createAreaContext(records, roster, ports), money };
       const unseenRanges = readState.unseenRanges.getState();
@@ -36,12 +39,13 @@ export function UnreadAreasProvider({ children }: { children: ReactNode }): Reac
     }
 
     function scheduleUpdate(): void {
-      timer ??= setTimeout(updateAreaIds, UPDATE_DELAY_MS);
+      timer ??= setTimeout(() => void updateAreaIds(), UPDATE_DELAY_MS);
     }
 
     scheduleUpdate();
     const subscriptions = [replica.onChange(scheduleUpdate), readState.unseenRanges.subscribe(scheduleUpdate)];
     return () => {
+      isCancelled = true;
       clearTimeout(timer);
       for (const unsubscribe of subscriptions) unsubscribe();
     };

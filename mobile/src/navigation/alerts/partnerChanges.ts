@@ -26,8 +26,10 @@ function* iterateChanges(
   context: SummaryContext,
 ): Generator<Omit<PartnerChange, 'isUnseen'>> {
   const { records, people } = context;
-  const dates = records
-    .listKeys(source.index)
+  const allDates = records.listKeys(source.index);
+  const startIndex = allDates.findLastIndex((date) => ranges.every(({ from }) => date < getUtcDate(from))) + 1;
+  const dates = allDates
+    .slice(startIndex)
     .filter((date) => ranges.some(({ from, to }) => date >= getUtcDate(from) && date <= getUtcDate(to)));
 
   for (const date of dates.reverse()) {

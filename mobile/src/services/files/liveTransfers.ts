@@ -100,6 +100,7 @@ export class LiveTransfers {
   }
 
   private async moveAll(): Promise<void> {
+    await this.parts.replica.preloadKinds(this.parts.references.kinds);
     this.noticeFreedRoom();
     for (;;) {
       const attempt = await this.parts.queue.run((ready) => this.choose(ready));

@@ -23,6 +23,7 @@ import type { PhoneCalendar } from './phoneCalendar';
 import type { Photos } from './photos';
 import type { Printer } from './printer';
 import type { Region } from './region';
+import type { Scheduler } from './scheduler';
 import type { ScreenProtection } from './screenProtection';
 import type { Sharing } from './sharing';
 import type { KeyValueStorage } from './storage';
@@ -61,6 +62,7 @@ export interface Ports {
   photos: Photos;
   printer: Printer;
   region: Region;
+  scheduler: Scheduler;
   screenProtection: ScreenProtection;
   sharing: Sharing;
   storage: KeyValueStorage;

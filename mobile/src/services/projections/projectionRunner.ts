@@ -83,6 +83,7 @@ export class ProjectionRunner {
   }
 
   private async runUpdate(): Promise<void> {
+    await this.home.replica.preloadKinds(this.projection.kinds);
     this.isUpdateQueued = false;
     if (this.isStopped) return;
     try {

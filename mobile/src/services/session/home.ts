@@ -21,7 +21,10 @@ export const SESSION_KINDS: readonly Kind[] = [
   repairRequestKind,
 ];
 
-export type HomePorts = Pick<Ports, 'clock' | 'cryptography' | 'fileStorage' | 'lifecycle' | 'network' | 'storage'>;
+export type HomePorts = Pick<
+  Ports,
+  'clock' | 'cryptography' | 'fileStorage' | 'lifecycle' | 'network' | 'scheduler' | 'storage'
+>;
 
 export interface HomeAccess {
   backend: Backend;
@@ -47,10 +50,10 @@ export interface Home {
 
 /** Opens what the phone has stored, without touching the network. */
 export async function openHome(ports: HomePorts, kinds: readonly Kind[], access: HomeAccess): Promise<Home> {
-  const { clock, cryptography, lifecycle, network, storage } = ports;
+  const { clock, cryptography, lifecycle, network, scheduler, storage } = ports;
   const { backend, memberId, prepare, resend } = access;
   const cipher = await cryptography.cipherFor(access.householdKey);
-  const replica = await Replica.open(storage, [...SESSION_KINDS, ...kinds]);
+  const replica = await Replica.open(ports, [...SESSION_KINDS, ...kinds]);
   const records = new Records(replica, memberId, ports);
   const readState = await ReadState.open(storage, memberId);
   const syncer = await Syncer.open({
@@ -78,7 +81,7 @@ export async function openHome(ports: HomePorts, kinds: readonly Kind[], access:
     replica,
     syncer,
     keepInSync() {
-      liveSync ??= new LiveSync({ backend, lifecycle, network, replica, syncer });
+      liveSync ??= new LiveSync({ backend, lifecycle, network, replica, scheduler, syncer });
       files.keepInSync();
     },
     async close() {

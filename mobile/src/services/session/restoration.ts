@@ -77,10 +77,10 @@ export async function restoreHousehold(
   request: RestoreRequest,
   showState: (state: SessionState) => void,
 ): Promise<void> {
-  const { cryptography, fileStorage, storage } = ports;
+  const { cryptography, fileStorage } = ports;
   const { serverUrl, memberId } = request;
   await wipePhone(ports);
-  const replica = await Replica.open(storage, [...SESSION_KINDS, ...modules.flatMap(({ kinds }) => kinds)]);
+  const replica = await Replica.open(ports, [...SESSION_KINDS, ...modules.flatMap(({ kinds }) => kinds)]);
 
   function writeEdits(edits: readonly Edit[]): Promise<void> {
     replica.importEdits(

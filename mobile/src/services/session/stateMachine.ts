@@ -113,6 +113,7 @@ export class SessionStateMachine {
     if (outcome !== 'synced' || syncedAt === null || serverTime === null) return;
     requestRepairs(home.records, home.syncer.listUnopenedVersions());
     resendRequestedVersions(home.records, home.replica);
+    await home.replica.preloadKinds(this.modules.flatMap(({ kinds, onSynced }) => (onSynced ? kinds : [])));
     for (const module of this.modules)
       module.onSynced?.(home.records, syncedAt, this.ports.clock.timeZone(), serverTime);
     await residence.stay();

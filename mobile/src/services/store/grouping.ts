@@ -1,4 +1,5 @@
-import type { Stored } from './kind';
+import type { RecordIndex, Stored } from './kind';
+import { RecordGroup } from './recordGroup';
 
 type AnyRecord = Stored<object>;
 
@@ -6,23 +7,18 @@ const NONE: readonly AnyRecord[] = [];
 
 /** Records by key. A group's array stays the same object until one of its records changes. */
 export class Grouping {
-  private readonly groups = new Map<string, Map<string, AnyRecord>>();
-  private readonly arrays = new Map<string, readonly AnyRecord[]>();
+  private readonly groups = new Map<string, RecordGroup>();
   private sortedKeys: readonly string[] | null = null;
 
   constructor(
-    private readonly keysOf: (record: AnyRecord) => readonly string[],
+    private readonly index: RecordIndex,
     records: Iterable<AnyRecord>,
   ) {
     for (const record of records) this.add(record);
   }
 
   get(key: string): readonly AnyRecord[] {
-    const group = this.groups.get(key);
-    if (!group?.size) return NONE;
-    const array = this.arrays.get(key) ?? [...group.values()];
-    this.arrays.set(key, array);
-    return array;
+    return this.groups.get(key)?.getSnapshot() ?? NONE;
   }
 
   listKeys(): readonly string[] {
@@ -30,26 +26,22 @@ export class Grouping {
   }
 
   add(record: AnyRecord): void {
-    for (const key of this.keysOf(record)) {
-      (this.groups.get(key) ?? this.createGroup(key)).set(record.id, record);
-      this.arrays.delete(key);
-    }
+    for (const key of this.index.keysOf(record)) (this.groups.get(key) ?? this.createGroup(key)).addRecord(record);
   }
 
   remove(record: AnyRecord): void {
-    for (const key of this.keysOf(record)) {
+    for (const key of this.index.keysOf(record)) {
       const group = this.groups.get(key);
-      group?.delete(record.id);
-      this.arrays.delete(key);
-      if (group?.size === 0) {
+      group?.removeRecord(record);
+      if (group?.isEmpty) {
         this.groups.delete(key);
         this.sortedKeys = null;
       }
     }
   }
 
-  private createGroup(key: string): Map<string, AnyRecord> {
-    const group = new Map<string, AnyRecord>();
+  private createGroup(key: string): RecordGroup {
+    const group = new RecordGroup(this.index.compare);
     this.groups.set(key, group);
     this.sortedKeys = null;
     return group;

@@ -34,13 +34,16 @@ export type RecordOf<K extends Kind> = Stored<z.output<K['schema']>>;
 export interface RecordIndex<Fields extends object = object> {
   kind: Kind<Fields>;
   keysOf(record: Stored<Fields>): readonly string[];
+  /** Keeps each group sorted. An edit moves one record instead of sorting its group again. */
+  compare?(this: void, left: Stored<Fields>, right: Stored<Fields>): number;
 }
 
 export function defineIndex<Fields extends object>(
   kind: Kind<Fields>,
   keysOf: (record: Stored<Fields>) => readonly string[],
+  compare?: (left: Stored<Fields>, right: Stored<Fields>) => number,
 ): RecordIndex<Fields> {
-  return { kind, keysOf };
+  return { kind, keysOf, compare };
 }
 
 /** What the app creates by itself carries this date, so that any real edit wins over it. */

@@ -1,4 +1,4 @@
-import type { KeyValueStorage } from '../ports/storage';
+import type { KeyValuePair, KeyValueStorage } from '../ports/storage';
 import type { PageText, Shelf } from './shelf';
 
 const PAGE_KEY = /^records\/(\w+)\/(\d+)$/;
@@ -18,10 +18,20 @@ export async function readPages(storage: KeyValueStorage): Promise<Map<string, P
   return pages;
 }
 
-/** Writes changed pages one after another. What a failed write left over goes first the next time. */
+/** Groups the changed pages of `shelf` into batches that must be written in order. */
+function takeBatches(kindName: string, shelf: Shelf): KeyValuePair[][] {
+  const pages = shelf.takeChanges();
+  // `writeMany` keeps no order, so a page that an entry may have left is a batch of its own.
+  const batches = [pages.filter(({ isNew }) => isNew), ...pages.filter(({ isNew }) => !isNew).map((page) => [page])];
+  return batches
+    .filter((batch) => batch.length > 0)
+    .map((batch) => batch.map(({ number, text }) => [`records/${kindName}/${number}`, text]));
+}
+
+/** Writes changed pages, one batch at a time. What a failed write left over goes first the next time. */
 export class PageWriter {
   private readonly changed = new Map<string, Shelf>();
-  private readonly backlog: { key: string; text: string }[] = [];
+  private readonly backlog: KeyValuePair[][] = [];
   private latest: Promise<void> = Promise.resolve();
 
   constructor(private readonly storage: KeyValueStorage) {}
@@ -38,17 +48,14 @@ export class PageWriter {
 
   private async writeAll(): Promise<void> {
     await this.writeBacklog();
-    for (const [kindName, shelf] of this.changed) {
-      for (const { number, text } of shelf.takeChanges())
-        this.backlog.push({ key: `records/${kindName}/${number}`, text });
-    }
+    for (const [kindName, shelf] of this.changed) this.backlog.push(...takeBatches(kindName, shelf));
     this.changed.clear();
     await this.writeBacklog();
   }
 
   private async writeBacklog(): Promise<void> {
-    for (const { key, text } of [...this.backlog]) {
-      await this.storage.write(key, text);
+    for (const batch of [...this.backlog]) {
+      await this.storage.writeMany(batch);
       this.backlog.shift();
     }
   }

@@ -19,7 +19,7 @@ interface Revision {
 
 /**
  * How screens and rules read and edit the household. Every call answers at once; saving and syncing follow.
- * Arrays come in no particular order, and stay the same object until one of their records changes.
+ * Arrays stay the same object until one of their records changes. Only an index with `compare` orders them.
  * An edit that fails its kind's schema throws and changes nothing.
  */
 export class Records {

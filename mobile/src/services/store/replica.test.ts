@@ -1,6 +1,8 @@
 import { ManualClock } from '@twofold/dev/stand-ins/manualClock';
+import { ManualScheduler } from '@twofold/dev/stand-ins/manualScheduler';
 import { MemoryStorage } from '@twofold/dev/stand-ins/memoryStorage';
 import { webCryptography as cryptography } from '@twofold/dev/stand-ins/webCryptography';
+import { setImmediate } from 'node:timers/promises';
 import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { migrateStorage } from './format';
@@ -11,9 +13,10 @@ import { Replica } from './replica';
 const noteKind = defineKind({ name: 'note', version: 1, schema: z.object({ text: z.string() }) });
 
 async function launch(storage = new MemoryStorage(), kinds = [noteKind]) {
-  const replica = await Replica.open(storage, kinds);
+  const scheduler = new ManualScheduler();
+  const replica = await Replica.open({ scheduler, storage }, kinds);
   const records = new Records(replica, cryptography.randomId(), { clock: new ManualClock(), cryptography });
-  return { storage, replica, records };
+  return { scheduler, storage, replica, records };
 }
 
 async function withNotes(count) {
@@ -79,6 +82,44 @@ describe('saving', () => {
     expect(again.records.get(noteKind, ids[0]).text).toBe(writes === 0 ? 'Note 0' : long);
   });
 
+  it('writes all new pages of a kind in one call', async () => {
+    const edits = (await withNotes(300)).replica.listEdits();
+    const { storage, replica } = await launch();
+    const writeMany = vi.spyOn(storage, 'writeMany');
+    replica.merge(edits);
+    await replica.save();
+    expect(writeMany).toHaveBeenCalledOnce();
+  });
+
+  it.each([1, 2, 3, 4])('loses no moved record if writeMany reorders and is killed after %i writes', async (writes) => {
+    const { storage, replica, records, ids } = await withNotes(200);
+    const writeMany = storage.writeMany.bind(storage);
+    storage.writeMany = (pairs) => writeMany(pairs.toReversed());
+    failAfter(storage, writes);
+    for (const id of [ids[0], ids[100], ids[199]]) records.update(noteKind, id, { text: 'x'.repeat(20_000) });
+    await expect(replica.save()).rejects.toThrow('Disk full');
+    expect((await launch(new MemoryStorage(storage.values))).records.all(noteKind)).toHaveLength(200);
+  });
+
+  it('stores an edit only once the phone is idle', async () => {
+    const { scheduler, storage, records } = await launch();
+    const endBusyPeriod = scheduler.startBusyPeriod();
+    records.create(noteKind, { text: 'Kept' });
+    await setImmediate();
+    expect(storage.values.has('records/note/0')).toBe(false);
+    endBusyPeriod();
+    await setImmediate();
+    expect(storage.values.get('records/note/0')).toContain('Kept');
+  });
+
+  it('stores an edit on close without waiting until the phone is idle', async () => {
+    const { scheduler, storage, replica, records } = await launch();
+    scheduler.startBusyPeriod();
+    records.create(noteKind, { text: 'Kept' });
+    await replica.close();
+    expect(storage.values.get('records/note/0')).toContain('Kept');
+  });
+
   it('shows a failed write, and makes it good with the next save', async () => {
     const { storage, replica, records } = await launch();
     failAfter(storage, 0);
@@ -95,6 +136,39 @@ describe('saving', () => {
     const { storage } = await withNotes(3);
     storage.readMany = async (keys) => keys.map(() => null);
     await expect(launch(storage)).rejects.toThrow('could not be read');
+  });
+});
+
+describe('preloading', () => {
+  const NOTE_COUNT = 2000;
+
+  it('leaves nothing to parse on the first read', async () => {
+    const { replica, records } = await launch((await withNotes(NOTE_COUNT)).storage);
+    await replica.preloadKinds([noteKind]);
+    const parse = vi.spyOn(JSON, 'parse');
+    onTestFinished(() => parse.mockRestore());
+    expect(records.all(noteKind)).toHaveLength(NOTE_COUNT);
+    expect(parse).not.toHaveBeenCalled();
+  });
+
+  it('keeps an edit that is made between two steps', async () => {
+    const { storage, ids } = await withNotes(NOTE_COUNT);
+    const { scheduler, replica, records } = await launch(storage);
+    const preloading = replica.preloadKinds([noteKind]);
+    const endBusyPeriod = scheduler.startBusyPeriod();
+    await setImmediate();
+    records.remove(noteKind, ids.at(-1));
+    endBusyPeriod();
+    await Promise.all([preloading, replica.save()]);
+    expect((await launch(storage)).records.all(noteKind)).toHaveLength(NOTE_COUNT - 1);
+  });
+
+  it('leaves the error of a damaged page to the first read', async () => {
+    const { storage } = await withNotes(3);
+    storage.values.set('records/note/0', storage.values.get('records/note/0').slice(0, -1));
+    const { replica, records } = await launch(storage);
+    await replica.preloadKinds([noteKind]);
+    expect(() => records.all(noteKind)).toThrow(SyntaxError);
   });
 });
 

@@ -1,13 +1,18 @@
 import { beats } from '@twofold/protocol';
 import { createStore } from 'zustand/vanilla';
-import type { KeyValueStorage } from '../ports/storage';
+import type { Ports } from '../ports';
+import type { Scheduler } from '../ports/scheduler';
 import type { Unsubscribe } from '../ports/subscription';
 import type { Edit, Entry } from './entry';
 import { migrateStorage } from './format';
 import type { Kind } from './kind';
 import { PageWriter, readPages } from './pageWriter';
-import { hasLiveEntry, isSettled, type PageText } from './shelf';
+import { hasLiveEntry, isSettled, Shelf } from './shelf';
+import { ShelfLoader } from './shelfLoader';
 import { Table } from './table';
+
+/** About 200 kB of JSON, which parses within a frame. */
+const PAGES_PER_PRELOAD_STEP = 16;
 
 export interface ReplicaStatus {
   /** Edits that the server has not acknowledged. */
@@ -35,16 +40,22 @@ export class Replica {
 
   private constructor(
     readonly kinds: readonly Kind[],
-    private readonly unparsed: Map<string, PageText[]>,
+    private readonly unparsed: Map<string, ShelfLoader>,
     private readonly writer: PageWriter,
+    private readonly scheduler: Scheduler,
   ) {
-    for (const [kindName, pages] of unparsed) if (!pages.every(isSettled)) this.table(kindName);
+    for (const [kindName, { pages }] of unparsed) if (!pages.every(isSettled)) this.table(kindName);
     this.count();
   }
 
-  static async open(storage: KeyValueStorage, kinds: readonly Kind[]): Promise<Replica> {
+  static async open(
+    { scheduler, storage }: Pick<Ports, 'scheduler' | 'storage'>,
+    kinds: readonly Kind[],
+  ): Promise<Replica> {
     await migrateStorage(storage);
-    return new Replica(kinds, await readPages(storage), new PageWriter(storage));
+    const loaders = new Map<string, ShelfLoader>();
+    for (const [kindName, pages] of await readPages(storage)) loaders.set(kindName, new ShelfLoader(pages));
+    return new Replica(kinds, loaders, new PageWriter(storage), scheduler);
   }
 
   /** A kind is parsed when first read, so launch pays only for what the first screen shows. */
@@ -52,15 +63,23 @@ export class Replica {
     const known = this.tables.get(kindName);
     if (known) return known;
     const kind = this.kinds.find(({ name }) => name === kindName);
-    const table = new Table(kind, this.unparsed.get(kindName) ?? []);
+    const table = new Table(kind, this.unparsed.get(kindName)?.loadShelf() ?? new Shelf());
     this.tables.set(kindName, table);
     this.unparsed.delete(kindName);
     return table;
   }
 
+  /**
+   * Parses `kinds` in short steps between input and rendering, so that their first read is not one long task.
+   * Never rejects: if a page is damaged, that read throws.
+   */
+  async preloadKinds(kinds: readonly Kind[]): Promise<void> {
+    for (const { name } of kinds) await this.preloadTable(name).catch(() => undefined);
+  }
+
   /** Does not parse a kind that has not been read yet. */
   hasLiveRecord(kindName: string): boolean {
-    const pages = this.unparsed.get(kindName);
+    const pages = this.unparsed.get(kindName)?.pages;
     return pages ? pages.findLast(hasLiveEntry) !== undefined : this.table(kindName).hasAny();
   }
 
@@ -166,8 +185,18 @@ export class Replica {
     await Promise.allSettled([lastSave]);
   }
 
+  private async preloadTable(kindName: string): Promise<void> {
+    const loader = this.unparsed.get(kindName);
+    if (!loader) return;
+    while (!loader.isComplete) {
+      await this.scheduler.waitUntilIdle();
+      loader.parsePages(PAGES_PER_PRELOAD_STEP);
+    }
+    this.table(kindName);
+  }
+
   private listEntries(): Entry[] {
-    return this.listTables().flatMap(({ shelf }) => [...shelf.entries()]);
+    return this.listTables().flatMap(({ shelf }) => shelf.listEntries());
   }
 
   private listTables(): Table[] {
@@ -181,8 +210,11 @@ export class Replica {
   }
 
   private publish(change: Change): void {
-    // The status shows a failure.
-    this.save().catch(() => undefined);
+    // Deferred, so that a tap's frame is rendered first. The status shows a failure.
+    this.scheduler
+      .waitUntilIdle()
+      .then(() => this.save())
+      .catch(() => undefined);
     this.count();
     if (change.kindNames.size > 0) for (const listener of [...this.listeners]) listener(change);
   }

@@ -9,13 +9,19 @@ const SETTLED_PAGE = '{"settled":true';
 
 interface Page {
   number: number;
-  entries: Map<string, Entry>;
+  entries: Entry[];
   size: number;
+  isNew: boolean;
 }
 
 export interface PageText {
   number: number;
   text: string;
+}
+
+export interface ChangedPage extends PageText {
+  /** This is the page's first version, so writing it removes no entry from storage. */
+  isNew: boolean;
 }
 
 interface StoredPage {
@@ -37,72 +43,74 @@ const sizeOf = (entry: Entry | undefined): number => (entry ? JSON.stringify(ent
 
 /** One kind's entries, packed into small pages that are each one value in storage. */
 export class Shelf {
+  private readonly pages: Page[] = [];
   private readonly pageOf = new Map<string, Page>();
   private readonly changed = new Set<Page>();
-  private lastPage: Page = { number: 0, entries: new Map(), size: 0 };
 
-  constructor(stored: readonly PageText[]) {
-    for (const { number, text } of [...stored].sort((one, other) => one.number - other.number)) {
-      this.lastPage = { number, entries: new Map(), size: text.length };
-      for (const entry of (JSON.parse(text) as StoredPage).entries) this.load(entry);
+  /** Pages must be loaded in ascending order of `number`, and before any `put`. */
+  loadPage({ number, text }: PageText): void {
+    const { entries } = JSON.parse(text) as StoredPage;
+    const page: Page = { number, entries: [], size: text.length, isNew: false };
+    this.pages.push(page);
+    for (const entry of entries) {
+      // A kill in the middle of a move leaves an entry in two pages.
+      const duplicate = this.get(entry.id);
+      if (duplicate && beats(duplicate, entry)) continue;
+      if (duplicate) this.takeOut(entry.id);
+      page.entries.push(entry);
+      this.pageOf.set(entry.id, page);
     }
   }
 
   get(id: string): Entry | undefined {
-    return this.pageOf.get(id)?.entries.get(id);
+    return this.pageOf.get(id)?.entries.find((entry) => entry.id === id);
   }
 
-  *entries(): Iterable<Entry> {
-    for (const page of new Set(this.pageOf.values())) yield* page.entries.values();
+  listEntries(): Entry[] {
+    return this.pages.flatMap(({ entries }) => entries);
   }
 
   put(entry: Entry): void {
     const size = sizeOf(entry);
     const former = this.takeOut(entry.id);
     const page = former && fits(former, size, PAGE_CAP) ? former : this.pageWithRoom(size);
-    page.entries.set(entry.id, entry);
+    page.entries.push(entry);
     page.size += size;
     this.pageOf.set(entry.id, page);
     this.changed.add(page);
   }
 
   /** The pages to write, the last first: an entry that moved is in its new page before it leaves the old. */
-  takeChanges(): PageText[] {
-    const pages = [...this.changed].sort((one, other) => other.number - one.number);
+  takeChanges(): ChangedPage[] {
+    const changes = [...this.changed]
+      .sort((one, other) => other.number - one.number)
+      .map(({ number, entries, isNew }) => {
+        const stored: StoredPage = { settled: !entries.some((entry) => entry.unsent ?? entry.held), entries };
+        return { number, text: JSON.stringify(stored), isNew };
+      });
+    for (const page of this.changed) page.isNew = false;
     this.changed.clear();
-    return pages.map((page) => {
-      const entries = [...page.entries.values()];
-      const stored: StoredPage = { settled: !entries.some((entry) => entry.unsent ?? entry.held), entries };
-      return { number: page.number, text: JSON.stringify(stored) };
-    });
-  }
-
-  // A kill in the middle of a move leaves an entry in two pages.
-  private load(entry: Entry): void {
-    const twin = this.get(entry.id);
-    if (twin && beats(twin, entry)) return;
-    if (twin) this.takeOut(entry.id);
-    this.lastPage.entries.set(entry.id, entry);
-    this.pageOf.set(entry.id, this.lastPage);
+    return changes;
   }
 
   private takeOut(id: string): Page | undefined {
     const page = this.pageOf.get(id);
     if (!page) return undefined;
-    page.size -= sizeOf(page.entries.get(id));
-    page.entries.delete(id);
+    page.size -= sizeOf(this.get(id));
+    page.entries = page.entries.filter((entry) => entry.id !== id);
     this.changed.add(page);
     return page;
   }
 
   private pageWithRoom(size: number): Page {
-    if (!fits(this.lastPage, size, PAGE_FILL)) {
-      this.lastPage = { number: this.lastPage.number + 1, entries: new Map(), size: 0 };
-    }
-    return this.lastPage;
+    const lastPage = this.pages.at(-1);
+    if (lastPage && fits(lastPage, size, PAGE_FILL)) return lastPage;
+    const page: Page = { number: lastPage ? lastPage.number + 1 : 0, entries: [], size: 0, isNew: true };
+    this.pages.push(page);
+    return page;
   }
 }
 
 function fits(page: Page, size: number, limit: number): boolean {
-  return page.entries.size === 0 || page.size + size <= limit;
+  return page.entries.length === 0 || page.size + size <= limit;
 }

@@ -2,12 +2,11 @@ import { z } from 'zod';
 import type { Edit, Entry } from './entry';
 import { Grouping } from './grouping';
 import type { Kind, RecordIndex, Stored } from './kind';
-import { Shelf, type PageText } from './shelf';
+import type { Shelf } from './shelf';
 import { RunningSums, type SumIndex } from './sums';
 
 /** Everything of one kind: the stored entries, and the live records that screens read. */
 export class Table {
-  readonly shelf: Shelf;
   readonly unsent = new Map<string, Entry>();
   readonly held = new Set<string>();
   /** Increases with every change to a live record. */
@@ -20,11 +19,10 @@ export class Table {
   /** `kind` is undefined for a kind that only a newer app knows. */
   constructor(
     private readonly kind: Kind | undefined,
-    pages: readonly PageText[],
+    readonly shelf: Shelf,
   ) {
-    this.shelf = new Shelf(pages);
     const fieldNames = kind?.schema instanceof z.ZodObject ? Object.keys(kind.schema.shape) : [];
-    for (const entry of [...this.shelf.entries()]) {
+    for (const entry of shelf.listEntries()) {
       if (entry.held || hasMissingField(entry, fieldNames)) this.revalidateEntry(entry);
       else this.track(entry);
     }
@@ -79,7 +77,7 @@ export class Table {
   }
 
   private getGrouping(index: RecordIndex): Grouping {
-    const grouping = this.groupings.get(index) ?? new Grouping((record) => index.keysOf(record), this.live.values());
+    const grouping = this.groupings.get(index) ?? new Grouping(index, this.live.values());
     this.groupings.set(index, grouping);
     return grouping;
   }

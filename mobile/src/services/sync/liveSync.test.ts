@@ -35,6 +35,17 @@ it('gets an edit to the partner at once, with no pull on either phone', async ()
   expect([ada.pull.mock.calls, ben.pull.mock.calls]).toEqual([[], []]);
 });
 
+it('pushes an edit only once the phone is idle', async () => {
+  const [ada, ben] = await livePhones();
+  const endBusyPeriod = ada.ports.scheduler.startBusyPeriod();
+  ada.records.create(itemKind, { text: 'Milk' });
+  await pass(0);
+  expect(ben.records.all(itemKind)).toEqual([]);
+  endBusyPeriod();
+  await pass(0);
+  expect(ben.records.all(itemKind)).toHaveLength(1);
+});
+
 it('polls every five seconds while open, not in the background, and at once on return', async () => {
   const [ada] = await livePhones();
   await pass(15_000);

@@ -2,6 +2,7 @@ import { coalesce } from '../../utils/coalesce';
 import type { Backend } from '../ports/backend';
 import type { Lifecycle } from '../ports/lifecycle';
 import type { Network } from '../ports/network';
+import type { Scheduler } from '../ports/scheduler';
 import type { Unsubscribe } from '../ports/subscription';
 import type { Replica } from '../store/replica';
 import { backoffDelay } from './backoff';
@@ -14,6 +15,7 @@ export interface LiveSyncParts {
   lifecycle: Lifecycle;
   network: Network;
   replica: Replica;
+  scheduler: Scheduler;
   syncer: Syncer;
 }
 
@@ -24,7 +26,7 @@ export class LiveSync {
   private timer: ReturnType<typeof setTimeout> | undefined;
   private failures = 0;
   private isAwake = false;
-  private readonly push = coalesce(() => this.parts.syncer.push().then((outcome) => this.afterCall(outcome)));
+  private readonly push = coalesce(() => this.pushWhenIdle());
   private readonly poll = coalesce(() => this.parts.syncer.sync().then((outcome) => this.afterPoll(outcome)));
 
   constructor(private readonly parts: LiveSyncParts) {
@@ -39,6 +41,11 @@ export class LiveSync {
   stop(): void {
     for (const unsubscribe of this.subscriptions) unsubscribe();
     this.pause();
+  }
+
+  private async pushWhenIdle(): Promise<void> {
+    await this.parts.scheduler.waitUntilIdle();
+    this.afterCall(await this.parts.syncer.push());
   }
 
   private wake(): void {

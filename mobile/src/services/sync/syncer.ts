@@ -1,4 +1,5 @@
 import type { Roster, SyncFrame } from '@twofold/protocol';
+import { shallow } from 'zustand/vanilla/shallow';
 import { createStore, type StoreApi } from 'zustand/vanilla';
 import { isRejected, Rejected, Unreachable, type Backend } from '../ports/backend';
 import type { Clock } from '../ports/clock';
@@ -73,7 +74,7 @@ export class Syncer {
     this.exchange = new Exchange({ ...parts, bookmark, intake });
     this.status = createStore(() => this.summary());
     for (const source of [parts.replica.status, bookmark.position, intake.status, this.exchange.status]) {
-      source.subscribe(() => this.status.setState(this.summary()));
+      source.subscribe(() => this.publishStatus());
     }
   }
 
@@ -124,7 +125,7 @@ export class Syncer {
       await this.retryFailedSave();
       const outcome = await this.attempt(step).then((): Outcome => 'synced', outcomeOf);
       this.outcome = outcome;
-      this.status.setState(this.summary());
+      this.publishStatus();
       return outcome;
     });
   }
@@ -155,6 +156,11 @@ export class Syncer {
   private async pushAndPull(): Promise<void> {
     await this.exchange.push();
     await this.exchange.pull();
+  }
+
+  private publishStatus(): void {
+    const status = this.summary();
+    if (!shallow(status, this.status.getState())) this.status.setState(status);
   }
 
   private summary(): SyncStatus {

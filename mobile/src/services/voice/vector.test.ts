@@ -1,5 +1,6 @@
 import { fromBase64, fromBase64url } from '@exodus/bytes/base64.js';
 import { afterEach, expect, test, vi } from 'vitest';
+import { ManualScheduler } from '../../../../dev/stand-ins/manualScheduler';
 import { MemoryStorage } from '../../../../dev/stand-ins/memoryStorage';
 import { createPushRequest } from '../../../../dev/stand-ins/voice/addShoppingItem';
 import { webCryptography } from '../../../../dev/stand-ins/webCryptography';
@@ -20,7 +21,9 @@ test("the app's sealing produces the vector's push", async () => {
 });
 
 test("the vector's envelope is read as an open list item", async () => {
-  const replica = await Replica.open(new MemoryStorage(), [listItemKind]);
+  const replica = await Replica.open({ scheduler: new ManualScheduler(), storage: new MemoryStorage() }, [
+    listItemKind,
+  ]);
 
   replica.merge([await openRecord(cipher, expectedRequest.records[0])]);
 

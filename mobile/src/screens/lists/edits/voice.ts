@@ -7,7 +7,7 @@ import { listItemKind, pastItemKind } from '../kinds';
 import { COMMON_ITEM_NAMES } from '../rules/commonItems';
 import { orderAfter } from '../rules/contents';
 import { findRedundantSpokenItems, parseSpokenEntry } from '../rules/spokenEntry';
-import { bestMatches, pastItemsIndex } from '../rules/suggestions';
+import { pastItemsIndex } from '../rules/suggestions';
 import { rememberUse } from './history';
 import { readItems, shoppingListId } from './lists';
 
@@ -51,7 +51,8 @@ function getNextPosition(records: Records): { listId: string; order: number } {
 /** Shopping's most used names, then the common ones. Other lists are excluded, because iOS displays these names. */
 function listItemNames(records: Records, limit: number): string[] {
   const listId = shoppingListId(records);
-  const pastNames = bestMatches(records.where(pastItemsIndex, listId), '', listId)
+  const pastNames = records
+    .where(pastItemsIndex, listId)
     .slice(0, limit - COMMON_ITEM_NAMES.length)
     .map(({ text }) => text);
   // Not compared by `nameKey`, because Siri needs "egg" and "eggs" as separate phrases.

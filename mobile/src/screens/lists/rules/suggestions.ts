@@ -1,14 +1,17 @@
 import { defineIndex } from '../../../services/store/kind';
-import { fold } from '../../../utils/text';
+import { memoizeByIdentity } from '../../../utils/memoize';
+import { compareStrings, fold } from '../../../utils/text';
 import { pastItemKind, type ListItem, type PastItem } from '../kinds';
 import { readEntries, type Entry } from './entry';
 import { keyOf, wordsOf } from './names';
 
 const MAX_SUGGESTIONS = 4;
 
-/** By the first letter of each word, and by list for when nothing is typed yet. */
-export const pastItemsIndex = defineIndex(pastItemKind, ({ text, uses, lastListId }) =>
-  uses > 0 ? [lastListId, ...wordsOf(fold(text)).map((word) => word.charAt(0))] : [],
+/** By the first letter of each word, and by list for when nothing is typed yet. The most used come first, then the latest. */
+export const pastItemsIndex = defineIndex(
+  pastItemKind,
+  ({ text, uses, lastListId }) => (uses > 0 ? [lastListId, ...wordsOf(fold(text)).map((word) => word.charAt(0))] : []),
+  (left, right) => right.uses - left.uses || compareStrings(right.updatedAt, left.updatedAt),
 );
 
 /** The group of `pastItemsIndex` that holds every match. */
@@ -24,23 +27,26 @@ export function entryUnderWay(input: string): Entry | null {
   return reading.entries[0] ?? { text: '', quantity: null, checked: false };
 }
 
-/** Past names with a word that starts as typed: this list's first, then the most used, then the latest. */
-export function bestMatches(pastItems: readonly PastItem[], typed: string, listId: string): PastItem[] {
+const getSpacedText = memoizeByIdentity(({ text }: PastItem) => spaced(text));
+
+/** The names with a word that starts as `typed`, this list's first. `pastItems` is the group at `pastItemsKey`. */
+export function bestMatches(pastItems: readonly PastItem[], typed: string, listId: string): readonly PastItem[] {
+  if (!typed) return pastItems;
   const start = spaced(typed);
-  const isFromHere = (past: PastItem): number => Number(past.lastListId === listId);
-  return pastItems
-    .filter(({ text }) => !typed || spaced(text).includes(start))
-    .sort((a, b) => isFromHere(b) - isFromHere(a) || b.uses - a.uses || (a.updatedAt < b.updatedAt ? 1 : -1));
+  const matches = pastItems.filter((past) => getSpacedText(past).includes(start));
+  const isFromHere = (past: PastItem): boolean => past.lastListId === listId;
+  return [...matches.filter(isFromHere), ...matches.filter((past) => !isFromHere(past))];
 }
 
 /** The first few matches that are not open among `items` already. */
 export function suggest(matches: readonly PastItem[], items: readonly ListItem[]): string[] {
-  const open = new Set(items.filter(({ checked }) => !checked).map(keyOf));
-  return matches
-    .slice(0, open.size + MAX_SUGGESTIONS)
-    .filter((past) => !open.has(keyOf(past)))
-    .slice(0, MAX_SUGGESTIONS)
-    .map(({ text }) => text);
+  const openKeys = new Set(items.filter(({ checked }) => !checked).map(keyOf));
+  const names: string[] = [];
+  for (const past of matches) {
+    if (!openKeys.has(keyOf(past))) names.push(past.text);
+    if (names.length === MAX_SUGGESTIONS) break;
+  }
+  return names;
 }
 
 function spaced(text: string): string {

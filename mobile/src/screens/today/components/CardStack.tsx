@@ -1,6 +1,7 @@
-import { memo, useCallback, useDeferredValue, useState, type ComponentType, type ReactElement } from 'react';
+import { memo, useCallback, useState, type ComponentType, type ReactElement } from 'react';
 import { EmptyState } from '../../../components/EmptyState';
 import { TodayCardRegistry } from '../../../components/TodayCard';
+import { useArePreloaded } from '../hooks/useArePreloaded';
 import type { AvailableCard } from '../hooks/useDashboardLayout';
 
 /** Enough to fill the first screen. The other cards load their records after the first frame. */
@@ -19,10 +20,9 @@ export function CardStack({ cards, hasEmptyState }: CardStackProps): ReactElemen
     return () => setMountedCount((count) => count - 1);
   }, []);
 
-  const isComplete = useDeferredValue(true, false);
-  const renderedCards = cards
-    .filter(({ isVisible }) => isVisible)
-    .slice(0, isComplete ? undefined : INITIAL_CARD_COUNT);
+  const visibleCards = cards.filter(({ isVisible }) => isVisible);
+  const isComplete = useArePreloaded(visibleCards.slice(INITIAL_CARD_COUNT).flatMap(({ area }) => area.kinds));
+  const renderedCards = isComplete ? visibleCards : visibleCards.slice(0, INITIAL_CARD_COUNT);
 
   return (
     <TodayCardRegistry value={registerCard}>

@@ -13,11 +13,11 @@ export interface ExportSource extends Pick<Home, 'records' | 'replica'> {
 /** The open household, or else the stored one: records and files are not sealed on the phone, so they need no keys. */
 export async function openExportSource(
   state: SessionState,
-  ports: Pick<Ports, 'clock' | 'cryptography' | 'storage'>,
+  ports: Pick<Ports, 'clock' | 'cryptography' | 'scheduler' | 'storage'>,
   kinds: readonly Kind[],
 ): Promise<ExportSource> {
   if (state.stage === 'open') return state.home;
   if (state.stage !== 'keysMissing' || !state.identity) throw new Error('This phone has no household to export.');
-  const replica = await Replica.open(ports.storage, [...SESSION_KINDS, ...kinds]);
+  const replica = await Replica.open(ports, [...SESSION_KINDS, ...kinds]);
   return { replica, records: new Records(replica, state.identity.memberId, ports) };
 }

@@ -1,0 +1,29 @@
+import { Shelf, type PageText } from './shelf';
+
+/** Parses one kind's stored pages into a `Shelf`, in one step or in several. */
+export class ShelfLoader {
+  readonly pages: readonly PageText[];
+  private readonly shelf = new Shelf();
+  private parsedCount = 0;
+
+  constructor(pages: readonly PageText[]) {
+    this.pages = [...pages].sort((left, right) => left.number - right.number);
+  }
+
+  get isComplete(): boolean {
+    return this.parsedCount === this.pages.length;
+  }
+
+  parsePages(maxCount: number): void {
+    for (const page of this.pages.slice(this.parsedCount, this.parsedCount + maxCount)) {
+      this.shelf.loadPage(page);
+      this.parsedCount++;
+    }
+  }
+
+  /** Parses all remaining pages. */
+  loadShelf(): Shelf {
+    this.parsePages(this.pages.length);
+    return this.shelf;
+  }
+}
