@@ -1,5 +1,6 @@
 import type { Area, Shortcut } from '../../navigation/area';
 import { changeSources } from './alerts';
+import { removeCoveredItems } from './edits/adding';
 import { seedShoppingList, shoppingListId } from './edits/lists';
 import { removeRedundantSpokenItems, shoppingVoiceTarget } from './edits/voice';
 import { guide } from './guide';
@@ -34,7 +35,10 @@ export const listsArea: Area = {
   modals: { ListForm, ListItemForm },
   kinds: listsKinds,
   seed: seedShoppingList,
-  onSynced: removeRedundantSpokenItems,
+  onSynced(records) {
+    removeRedundantSpokenItems(records);
+    removeCoveredItems(records);
+  },
   voiceTarget: shoppingVoiceTarget,
   quickActions: [{ label: 'Add to list', icon: 'plus', destination: addToShopping, isFeatured: true }],
   setupSteps: [

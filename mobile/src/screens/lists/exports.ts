@@ -1,4 +1,4 @@
-export { addEntries, removeCoveredItems, undoAdditions } from './edits/adding';
+export { addEntries, undoAdditions } from './edits/adding';
 export { readOpenShopping, shoppingListId } from './edits/lists';
 export { aisleChoiceKind, listItemKind, type ListItem } from './kinds';
 export { aisleFinder, AISLES } from './rules/aisles';

@@ -1,6 +1,5 @@
 import type { Area } from '../../navigation/area';
 import type { PlainDate } from '../../utils/dates';
-import { removeCoveredItems } from '../lists/exports';
 import { changeSources } from './alerts';
 import { MealsCard } from './components/MealsCard';
 import type { ReviewScope } from './edits/shopping';
@@ -36,7 +35,6 @@ export const mealsArea: Area = {
   pages: { Meals: MealsScreen, Recipe: RecipeScreen },
   modals: { RecipeForm, RecipePasteForm, RecipeImport: RecipeImportScreen, IngredientReview: IngredientReviewScreen },
   kinds: mealsKinds,
-  onSynced: removeCoveredItems,
   quickActions: [{ label: 'Import a recipe', icon: 'download', destination: () => ({ name: 'RecipePasteForm' }) }],
   setupSteps: [
     {

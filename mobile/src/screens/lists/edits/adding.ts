@@ -19,7 +19,9 @@ export function addEntries(records: Records, listId: string, entries: readonly N
     entries.map((entry) => [keyOf(entry), new Map<string, ListItem>()]),
   );
   const indexItem = (item: ListItem): unknown => byName.get(keyOf(item))?.set(item.id, item);
-  items.forEach(indexItem);
+  // The partner's phone may be removing a covered item, and would remove a merged amount with it.
+  const coveredItems = new Set(findCoveredItems(items));
+  items.filter((item) => !coveredItems.has(item)).forEach(indexItem);
 
   return records.batch(() =>
     entries.flatMap((entry, index): Addition[] => {
@@ -57,8 +59,11 @@ export function undoAdditions(records: Records, additions: readonly Addition[]):
   });
 }
 
-/** Removes the duplicates that two offline phones create by adding the same recipe amounts to Shopping. */
+/**
+ * Removes the duplicates that two offline phones create by adding the same recipe amounts to Shopping. Only an item's
+ * `author` removes it, because the partner's copy may lack an amount that was added since.
+ */
 export function removeCoveredItems(records: Records): void {
-  const coveredItems = findCoveredItems(records.all(listItemKind));
+  const coveredItems = findCoveredItems(records.all(listItemKind)).filter(({ author }) => author === records.memberId);
   records.batch(() => coveredItems.forEach(({ id }) => records.remove(listItemKind, id)));
 }

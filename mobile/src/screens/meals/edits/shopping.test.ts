@@ -1,8 +1,9 @@
 import { beforeEach, describe, expect, it } from 'vitest';
 import { addLines, listsSample } from '../../../../../dev/sample/lists';
 import { openCouple } from '../../../../../dev/testing/couple';
+import { removeCoveredItems } from '../../lists/edits/adding';
 import { saveItem, setTicked } from '../../lists/edits/items';
-import { listItemKind, readOpenShopping, removeCoveredItems, shoppingListId } from '../../lists/exports';
+import { listItemKind, readOpenShopping, shoppingListId } from '../../lists/exports';
 import { mealsByWeek, mealsKinds, mealSlotKind, recipeKind } from '../kinds';
 import { buildReviewLines } from '../rules/review';
 import { planRecipe, swapMeals } from './plan';
@@ -211,6 +212,28 @@ describe('additions on two offline phones', () => {
     syncAndRemoveCoveredItems();
 
     expect(readOnionRows()).toEqual(['4 onions', expectedRow]);
+  });
+
+  it.each(['owner', 'partner'])('keep an amount that the %s types while the other phone removes duplicates', (role) => {
+    const [typist, other] = role === 'owner' ? [owner, partner] : [partner, owner];
+    addTuesday(owner);
+    addPendingLines(partner);
+    syncPhones();
+    addLines(typist, shoppingListId(typist), '10 onions');
+    removeCoveredItems(other);
+    syncAndRemoveCoveredItems();
+
+    expect(readOnionRows()).toEqual(['14 onions']);
+  });
+
+  it('are not removed by the phone that did not write them', () => {
+    addTuesday(owner);
+    addPendingLines(partner);
+    syncPhones();
+    removeCoveredItems(partner);
+    syncPhones();
+
+    expect(readOnionRows()).toEqual(['2 onions', '4 onions']);
   });
 
   it('keep a ticked item', () => {
