@@ -1,12 +1,9 @@
 import type { Scheduler } from '../src/services/ports/scheduler';
 
-// Without a timeout, React Native lets other tasks overtake an idle callback for five minutes.
-const IDLE_TIMEOUT_MS = 100;
-
 /**
  * React Native runs an idle callback as soon as its task queue is empty. `setImmediate` is a microtask, which delays
  * rendering. `setTimeout` waits for the next display frame, and Android suspends it in the background.
  */
 export const scheduler: Scheduler = {
-  waitUntilIdle: () => new Promise((resolve) => requestIdleCallback(() => resolve(), { timeout: IDLE_TIMEOUT_MS })),
+  waitUntilIdle: () => new Promise((resolve) => requestIdleCallback(() => resolve())),
 };

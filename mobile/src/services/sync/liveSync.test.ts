@@ -46,6 +46,15 @@ it('pushes an edit only once the phone is idle', async () => {
   expect(ben.records.all(itemKind)).toHaveLength(1);
 });
 
+it('saves an edit on entering the background, without waiting until the phone is idle', async () => {
+  const [ada] = await livePhones();
+  ada.ports.scheduler.startBusyPeriod();
+  ada.records.create(itemKind, { text: 'Milk' });
+  ada.ports.lifecycle.set('background');
+  await pass(0);
+  expect(await ada.ports.storage.read('records/item/0')).toContain('Milk');
+});
+
 it('polls every five seconds while open, not in the background, and at once on return', async () => {
   const [ada] = await livePhones();
   await pass(15_000);

@@ -56,6 +56,8 @@ export class LiveSync {
 
   private sleep(): void {
     this.pause();
+    // The system may end the app before it is idle again. `replica.status` reports a failure.
+    this.parts.replica.save().catch(() => undefined);
     void this.parts.syncer.rest();
   }
 
