@@ -36,15 +36,15 @@ export function openStorage(): KeyValueStorage {
  * the index is written, so a kill or a full disk in between loses it. Padded, every write replaces one file whole.
  */
 function withFilePerValue(storage: KeyValueStorage): KeyValueStorage {
-  const pad = (text: string): string => text.padEnd(IOS_INLINE_LENGTH + 1, FILLER);
-  const unpad = (text: string | null): string | null =>
+  const addPadding = (text: string): string => text.padEnd(IOS_INLINE_LENGTH + 1, FILLER);
+  const removePadding = (text: string | null): string | null =>
     text?.endsWith(FILLER) ? text.slice(0, text.indexOf(FILLER)) : text;
   return {
     ...storage,
-    read: async (key) => unpad(await storage.read(key)),
-    readMany: async (keys) => (await storage.readMany(keys)).map(unpad),
-    write: (key, value) => storage.write(key, pad(value)),
-    writeMany: (pairs) => storage.writeMany(pairs.map(([key, value]) => [key, pad(value)])),
+    read: async (key) => removePadding(await storage.read(key)),
+    readMany: async (keys) => (await storage.readMany(keys)).map(removePadding),
+    write: (key, value) => storage.write(key, addPadding(value)),
+    writeMany: (pairs) => storage.writeMany(pairs.map(([key, value]) => [key, addPadding(value)])),
   };
 }
 

@@ -19,14 +19,14 @@ const dayNumber = (date: PlainDate): number => Date.parse(date) / DAY_MS;
 const datesByTime = new Map<number, PlainDate>();
 
 // Cached, because `toISOString` is slow and building an index asks for the same few dates thousands of times.
-function dateAt(time: number): PlainDate {
+function formatUtcDate(time: number): PlainDate {
   const date = datesByTime.get(time) ?? new Date(time).toISOString().slice(0, 10);
   datesByTime.set(time, date);
   return date;
 }
 
 export function addDays(date: PlainDate, days: number): PlainDate {
-  return dateAt((dayNumber(date) + days) * DAY_MS);
+  return formatUtcDate((dayNumber(date) + days) * DAY_MS);
 }
 
 /** Negative if `to` is the earlier. */
@@ -62,7 +62,7 @@ export function getDayOfMonth(date: PlainDate): number {
 
 export function addMonths(month: PlainMonth, months: number): PlainMonth {
   const first = new Date(`${month}-01`);
-  return getMonth(dateAt(first.setUTCMonth(first.getUTCMonth() + months)));
+  return getMonth(formatUtcDate(first.setUTCMonth(first.getUTCMonth() + months)));
 }
 
 /** Negative if `to` is the earlier. */

@@ -6,7 +6,7 @@ import { themedStyles } from '../../../theme';
 import { useItemsOn } from '../hooks/useItemsOn';
 import type { ListItem, PastItem } from '../kinds';
 import type { Entry } from '../rules/entry';
-import { bestMatches, entryUnderWay, pastItemsIndex, pastItemsKey, suggest } from '../rules/suggestions';
+import { findBestMatches, entryUnderWay, pastItemsIndex, pastItemsKey, suggest } from '../rules/suggestions';
 
 interface SuggestionsProps {
   listId: string;
@@ -35,7 +35,7 @@ const SuggestionChips = memo(function SuggestionChips(props: SuggestionChipsProp
   const styles = useStyles();
   const entry = entryUnderWay(text);
   const typed = entry?.text ?? '';
-  const matches = useMemo(() => bestMatches(pastItems, typed, listId), [pastItems, typed, listId]);
+  const matches = useMemo(() => findBestMatches(pastItems, typed, listId), [pastItems, typed, listId]);
   const names = suggest(matches, items);
   if (!entry || names.length === 0) return null;
 

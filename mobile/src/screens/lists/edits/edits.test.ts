@@ -5,7 +5,7 @@ import { aisleFinder } from '../rules/aisles';
 import { inOrder } from '../rules/contents';
 import { readEntries } from '../rules/entry';
 import { describeAdditions } from '../rules/reuse';
-import { bestMatches, pastItemsIndex, pastItemsKey, suggest } from '../rules/suggestions';
+import { findBestMatches, pastItemsIndex, pastItemsKey, suggest } from '../rules/suggestions';
 import { addEntries, undoAdditions } from './adding';
 import { clearHistory } from './history';
 import { clearTicked, removeItem, restoreItems, saveItem, setTicked, undoItemRemoval } from './items';
@@ -29,7 +29,7 @@ const shown = (records, listId = shopping) =>
 
 function suggested(records, typed, listId = shopping) {
   const pastItems = records.where(pastItemsIndex, pastItemsKey(typed, listId));
-  return suggest(bestMatches(pastItems, typed, listId), readItems(records, listId));
+  return suggest(findBestMatches(pastItems, typed, listId), readItems(records, listId));
 }
 
 function editItem(records, id, changes) {

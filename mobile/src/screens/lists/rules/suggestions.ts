@@ -30,7 +30,7 @@ export function entryUnderWay(input: string): Entry | null {
 const getSpacedText = memoizeByIdentity(({ text }: PastItem) => spaced(text));
 
 /** The names with a word that starts as `typed`, this list's first. `pastItems` is the group at `pastItemsKey`. */
-export function bestMatches(pastItems: readonly PastItem[], typed: string, listId: string): readonly PastItem[] {
+export function findBestMatches(pastItems: readonly PastItem[], typed: string, listId: string): readonly PastItem[] {
   if (!typed) return pastItems;
   const start = spaced(typed);
   const matches = pastItems.filter((past) => getSpacedText(past).includes(start));
