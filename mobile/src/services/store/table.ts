@@ -73,6 +73,7 @@ export class Table {
     const parsed =
       this.kind && content.version <= this.kind.version ? this.kind.schema.safeParse(content.fields) : null;
     if (!parsed?.success) return { ...edit, held: true };
+    if (!hasMissingField(edit, Object.keys(parsed.data))) return edit;
     return { ...edit, content: { ...content, fields: { ...parsed.data, ...content.fields } } };
   }
 
