@@ -193,6 +193,8 @@ export class Replica {
       loader.parsePages(PAGES_PER_PRELOAD_STEP);
     }
     this.table(kindName);
+    // The caller's own work gets a separate task.
+    await this.scheduler.waitUntilIdle();
   }
 
   private listEntries(): Entry[] {
