@@ -24,8 +24,14 @@ export const webCryptography: Cryptography = {
         return sealed;
       },
       async open(sealed, label) {
-        const algorithm = { name: 'AES-GCM', iv: sealed.slice(0, NONCE_BYTES), additionalData: encoder.encode(label) };
-        return new Uint8Array(await crypto.subtle.decrypt(algorithm, key, sealed.slice(NONCE_BYTES)));
+        // Views instead of copies, which a first sync would pay for on every record. No buffer here is shared.
+        const bytes = sealed as Uint8Array<ArrayBuffer>;
+        const algorithm = {
+          name: 'AES-GCM',
+          iv: bytes.subarray(0, NONCE_BYTES),
+          additionalData: encoder.encode(label),
+        };
+        return new Uint8Array(await crypto.subtle.decrypt(algorithm, key, bytes.subarray(NONCE_BYTES)));
       },
     };
   },
