@@ -5,7 +5,7 @@ import { themedStyles } from '../../../theme';
 import type { PlainMonth } from '../../../utils/dates';
 import { useBudgetData } from '../hooks/useBudgetData';
 import type { BudgetTab } from '../hooks/useBudgetView';
-import { calculateCashFlow, calculateCashFlowHistory } from '../rules/cashFlow';
+import { calculateCashFlow, calculateCashFlowHistory, type BudgetData } from '../rules/cashFlow';
 import { BalanceRow } from './BalanceRow';
 import { CashFlowSummary } from './CashFlowSummary';
 import { CategoryBars } from './CategoryBars';
@@ -20,9 +20,6 @@ export function CashFlowTab({ month, onSelectTab }: CashFlowTabProps): ReactElem
   const styles = useStyles();
   const { me, byId } = usePeople();
   const data = useBudgetData();
-  // The chart is last on the page, so it renders after the cards above it.
-  const chartMonth = useDeferredValue<PlainMonth | null>(month, null);
-  const history = useMemo(() => (chartMonth ? calculateCashFlowHistory(data, chartMonth) : []), [data, chartMonth]);
   const otherMembers = [...byId.values()].filter(({ id }) => id !== me.id);
 
   return (
@@ -32,9 +29,16 @@ export function CashFlowTab({ month, onSelectTab }: CashFlowTabProps): ReactElem
         <BalanceRow key={member.id} member={member} />
       ))}
       <CategoryBars data={data} month={month} />
-      <SpendingChart history={history} />
+      <DeferredSpendingChart data={data} month={month} />
     </Scroller>
   );
+}
+
+/** The chart is last on the page, so it renders after the cards above it. */
+function DeferredSpendingChart({ data, month }: { data: BudgetData; month: PlainMonth }): ReactElement {
+  const lastMonth = useDeferredValue<PlainMonth | null>(month, null);
+  const history = useMemo(() => (lastMonth ? calculateCashFlowHistory(data, lastMonth) : []), [data, lastMonth]);
+  return <SpendingChart history={history} />;
 }
 
 const useStyles = themedStyles(({ spacing }) => ({
