@@ -35,8 +35,8 @@ export const listsArea: Area = {
   modals: { ListForm, ListItemForm },
   kinds: listsKinds,
   seed: seedShoppingList,
-  onSynced(records) {
-    removeRedundantSpokenItems(records);
+  onSynced(records, syncedAt) {
+    removeRedundantSpokenItems(records, syncedAt);
     removeCoveredItems(records);
   },
   voiceTarget: shoppingVoiceTarget,
