@@ -56,8 +56,8 @@ function isMatchingDay(rule: RecurrenceRule, day: EpochDay): boolean {
   if (!hasPosition(rule.byMonth, monthIndex, 12)) return false;
 
   const [monthStart, monthEnd] = [toEpochDay(year, monthIndex, 1), toEpochDay(year, monthIndex + 1, 1)];
-  const [yearStart, yearEnd] = [toEpochDay(year, 0, 1), toEpochDay(year + 1, 0, 1)];
   if (!hasPosition(rule.byMonthDay, day - monthStart, monthEnd - monthStart)) return false;
+  const [yearStart, yearEnd] = [toEpochDay(year, 0, 1), toEpochDay(year + 1, 0, 1)];
   if (!hasPosition(rule.byYearDay, day - yearStart, yearEnd - yearStart)) return false;
   if (!hasWeekNumber(rule, day)) return false;
 

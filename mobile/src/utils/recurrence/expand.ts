@@ -52,6 +52,7 @@ function createPeriods({ frequency, interval, weekStart }: RecurrenceRule, start
 }
 
 function selectPositions({ bySetPosition }: RecurrenceRule, values: number[]): number[] {
+  if (bySetPosition.length === 0) return values;
   return values.filter((_, index) => hasPosition(bySetPosition, index, values.length));
 }
 
@@ -102,7 +103,8 @@ function* generateMatches(rule: RecurrenceRule, start: Date, firstDay: EpochDay,
     if (rule.frequency === 'hourly' || rule.frequency === 'minutely') {
       yield* days.flatMap((day) => listSubDailyStarts(rule, start, day));
     } else {
-      const candidates = days.flatMap((day) => dailyTimes.map((timeMs) => day * DAY_MS + timeMs));
+      const candidates: number[] = [];
+      for (const day of days) for (const timeMs of dailyTimes) candidates.push(day * DAY_MS + timeMs);
       yield* selectPositions(rule, candidates);
     }
   }

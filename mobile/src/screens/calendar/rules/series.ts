@@ -133,7 +133,8 @@ export function getSeriesEnd(segments: readonly EventFields[]): SeriesEnd {
 
 function createOccurrence(series: Series, segment: CalendarEvent, key: OccurrenceKey): Occurrence {
   const timing = moveTiming(segment.timing, getOriginalStart(segment.timing, key));
-  return { ...pickDetails(segment), timing, series, segment, key };
+  // Spreading and then adding properties is several times slower.
+  return Object.assign(pickDetails(segment), { timing, series, segment, key });
 }
 
 /** The segment whose period contains `key`, or undefined if the series has ended by then. */
@@ -160,8 +161,7 @@ export function findOccurrence(series: Series, key: OccurrenceKey): Occurrence |
 }
 
 function listUneditedOccurrences(series: Series, segment: CalendarEvent, range: DateRange): Occurrence[] {
-  if (!isRepeating(segment))
-    return [{ ...pickDetails(segment), series, segment, key: getDatePart(segment.timing.start) }];
+  if (!isRepeating(segment)) return [createOccurrence(series, segment, getDatePart(segment.timing.start))];
   const replaced = series.exceptions.filter((exception) => exception.isCancelled || isEdited(exception));
   const omittedKeys = new Set([...segment.excludedKeys, ...replaced.map(({ key }) => key)]);
   const from = addDays(range.from, -Math.ceil(getDurationMs(segment.timing) / DAY_MS));
@@ -184,6 +184,6 @@ export function expandSeries(seriesList: readonly Series[], range: DateRange, vi
       ...listEditedOccurrences(series),
     ])
     .filter(({ timing }) => timing.start < searchRange.toExclusive && timing.end >= searchRange.from)
-    .map((occurrence) => ({ ...occurrence, span: getLocalSpan(occurrence.timing, viewerZone) }))
+    .map((occurrence) => Object.assign(occurrence, { span: getLocalSpan(occurrence.timing, viewerZone) }))
     .filter(({ span }) => span.firstDate < range.toExclusive && span.lastDate >= range.from);
 }

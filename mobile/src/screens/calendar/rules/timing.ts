@@ -70,6 +70,7 @@ export function getDurationMs({ start, end }: Timing): number {
 
 /** Keeps the wall-clock duration. */
 export function moveTiming(timing: Timing, start: LocalDateTime): Timing {
+  if (start === timing.start) return timing;
   return { ...timing, start, end: fromLocalMs(toLocalMs(start) + getDurationMs(timing)) };
 }
 
