@@ -15,6 +15,10 @@ describe.each(['America/Los_Angeles', 'Europe/Berlin', 'Pacific/Auckland'])('pla
     expect(['2027-01-03', '2027-01-04'].map(getWeekStart)).toEqual(['2026-12-28', '2027-01-04']);
   });
 
+  it('starts the week on Monday before 1970', () => {
+    expect(getWeekStart('1969-07-20')).toBe('1969-07-14');
+  });
+
   it('counts months across years', () => {
     expect(addMonths('2027-01', -2)).toBe('2026-11');
     expect(countMonthsBetween('2026-11', '2028-01')).toBe(14);

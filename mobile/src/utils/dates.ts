@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { memoizeByValue } from './memoize';
 
 /** `YYYY-MM-DD`: a day on the calendar, the same in every time zone. Text order is time order. */
 export type PlainDate = string;
@@ -6,6 +7,8 @@ export type PlainDate = string;
 export type PlainTime = string;
 /** `YYYY-MM`. */
 export type PlainMonth = string;
+/** Days since 1970-01-01. */
+export type EpochDay = number;
 
 export const plainDateSchema = z.iso.date('Choose a date.');
 export const plainTimeSchema = z.iso.time({ precision: -1, error: 'Choose a time.' });
@@ -13,25 +16,26 @@ export const plainTimeSchema = z.iso.time({ precision: -1, error: 'Choose a time
 export const MINUTE_MS = 60_000;
 export const DAY_MS = 24 * 60 * MINUTE_MS;
 
+/** 1970-01-01 was a Thursday. */
+const EPOCH_WEEKDAY_INDEX = 3;
+
 // Days are counted on UTC's calendar because it has no clock changes. No zone is ever applied to them.
-const dayNumber = (date: PlainDate): number => Date.parse(date) / DAY_MS;
-
-const datesByTime = new Map<number, PlainDate>();
-
-// Cached, because `toISOString` is slow and building an index asks for the same few dates thousands of times.
-function formatUtcDate(time: number): PlainDate {
-  const date = datesByTime.get(time) ?? new Date(time).toISOString().slice(0, 10);
-  datesByTime.set(time, date);
-  return date;
+function parseEpochDay(date: PlainDate): EpochDay {
+  return Date.parse(date) / DAY_MS;
 }
 
+// Cached, because `toISOString` is slow and building an index asks for the same few dates thousands of times.
+export const formatEpochDay = memoizeByValue((day: EpochDay): PlainDate =>
+  new Date(day * DAY_MS).toISOString().slice(0, 10),
+);
+
 export function addDays(date: PlainDate, days: number): PlainDate {
-  return formatUtcDate((dayNumber(date) + days) * DAY_MS);
+  return formatEpochDay(parseEpochDay(date) + days);
 }
 
 /** Negative if `to` is the earlier. */
 export function daysBetween(from: PlainDate, to: PlainDate): number {
-  return dayNumber(to) - dayNumber(from);
+  return parseEpochDay(to) - parseEpochDay(from);
 }
 
 /** `count` consecutive dates, starting at `first`. */
@@ -40,12 +44,18 @@ export function listDates(first: PlainDate, count: number): PlainDate[] {
 }
 
 /** 0 for Monday to 6 for Sunday. */
+export function getWeekdayOfEpochDay(day: EpochDay): number {
+  return (((day + EPOCH_WEEKDAY_INDEX) % 7) + 7) % 7;
+}
+
+/** 0 for Monday to 6 for Sunday. */
 export function getWeekdayIndex(date: PlainDate): number {
-  return (new Date(date).getUTCDay() + 6) % 7;
+  return getWeekdayOfEpochDay(parseEpochDay(date));
 }
 
 export function getWeekStart(date: PlainDate): PlainDate {
-  return addDays(date, -getWeekdayIndex(date));
+  const day = parseEpochDay(date);
+  return formatEpochDay(day - getWeekdayOfEpochDay(day));
 }
 
 export function getYear(date: PlainDate): number {
@@ -62,7 +72,7 @@ export function getDayOfMonth(date: PlainDate): number {
 
 export function addMonths(month: PlainMonth, months: number): PlainMonth {
   const first = new Date(`${month}-01`);
-  return getMonth(formatUtcDate(first.setUTCMonth(first.getUTCMonth() + months)));
+  return getMonth(formatEpochDay(first.setUTCMonth(first.getUTCMonth() + months) / DAY_MS));
 }
 
 /** Negative if `to` is the earlier. */

@@ -1,4 +1,5 @@
 import { daysBetween, type PlainDate, type PlainMonth, type PlainTime } from './dates';
+import { memoizeByValue } from './memoize';
 
 /** Dates and times as the phone's region writes them. */
 export interface Formats {
@@ -25,20 +26,16 @@ export interface Formats {
 
 const NEARBY_DAYS: Partial<Record<number, string>> = { [-1]: 'Yesterday', 0: 'Today', 1: 'Tomorrow' };
 
-const byLocale = new Map<string, Formats>();
-
-export function formatsFor(locale: string): Formats {
-  const formats = byLocale.get(locale) ?? createFormats(locale);
-  byLocale.set(locale, formats);
-  return formats;
-}
+export const formatsFor = memoizeByValue(createFormats);
 
 function createFormats(locale: string): Formats {
   // Plain values are read and written as UTC, so the phone's zone cannot shift them.
   function writer(options: Intl.DateTimeFormatOptions): (plain: string) => string {
     let formatter: Intl.DateTimeFormat | undefined;
-    return (plain) =>
-      (formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })).format(Date.parse(plain));
+    // Cached, because Hermes calls the operating system for each `format`, and a month has 42 labelled days.
+    return memoizeByValue((plain: string) =>
+      (formatter ??= new Intl.DateTimeFormat(locale, { ...options, timeZone: 'UTC' })).format(Date.parse(plain)),
+    );
   }
 
   const date = writer({ day: 'numeric', month: 'short', year: 'numeric' });

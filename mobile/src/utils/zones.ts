@@ -1,17 +1,16 @@
 import { z } from 'zod';
 import { DAY_MS, MINUTE_MS, type PlainDate, type PlainTime } from './dates';
+import { memoizeByValue } from './memoize';
 
 export interface WallClock {
   date: PlainDate;
   time: PlainTime;
 }
 
-const formatters = new Map<string, Intl.DateTimeFormat>();
 const dayStartOffsets = new Map<string, number>();
 
-function formatterFor(timeZone: string): Intl.DateTimeFormat {
-  const formatter =
-    formatters.get(timeZone) ??
+const getFormatter = memoizeByValue(
+  (timeZone: string) =>
     new Intl.DateTimeFormat('en-US', {
       timeZone,
       hour12: false,
@@ -20,14 +19,12 @@ function formatterFor(timeZone: string): Intl.DateTimeFormat {
       day: 'numeric',
       hour: 'numeric',
       minute: 'numeric',
-    });
-  formatters.set(timeZone, formatter);
-  return formatter;
-}
+    }),
+);
 
 function readOffsetMs(instant: number, zone: string): number {
   // Hermes only guesses at `formatToParts`, so read the numbers from the text.
-  const numbers = formatterFor(zone).format(instant).match(/\d+/g) ?? [];
+  const numbers = getFormatter(zone).format(instant).match(/\d+/g) ?? [];
   const [month = 1, day = 1, year = 0, hour = 0, minute = 0] = numbers.map(Number);
   return Date.UTC(year, month - 1, day, hour % 24, minute) - Math.floor(instant / MINUTE_MS) * MINUTE_MS;
 }
@@ -63,7 +60,7 @@ export function instantOf({ date, time }: WallClock, zone: string): number {
 
 export function isKnownTimeZone(zone: string): boolean {
   try {
-    formatterFor(zone);
+    getFormatter(zone);
     return true;
   } catch {
     return false;

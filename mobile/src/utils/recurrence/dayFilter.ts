@@ -1,22 +1,34 @@
-import { DAY_MS } from '../dates';
+import { DAY_MS, getWeekdayOfEpochDay, type EpochDay } from '../dates';
 import type { RecurrenceRule } from './rule';
 
-/** Days since 1970-01-01. */
-export type EpochDay = number;
-
-const EPOCH_WEEKDAY = 3;
+/** A month and its year. The ends are exclusive. */
+interface MonthBounds {
+  monthIndex: number;
+  monthStart: EpochDay;
+  monthEnd: EpochDay;
+  yearStart: EpochDay;
+  yearEnd: EpochDay;
+}
 
 /** `monthIndex` is 0 for January, and overflows into later years. */
 export function toEpochDay(year: number, monthIndex: number, dayOfMonth: number): EpochDay {
   return Date.UTC(year, monthIndex, dayOfMonth) / DAY_MS;
 }
 
-function getWeekday(day: EpochDay): number {
-  return (((day + EPOCH_WEEKDAY) % 7) + 7) % 7;
+function getMonthBounds(day: EpochDay): MonthBounds {
+  const date = new Date(day * DAY_MS);
+  const [year, monthIndex] = [date.getUTCFullYear(), date.getUTCMonth()];
+  return {
+    monthIndex,
+    monthStart: toEpochDay(year, monthIndex, 1),
+    monthEnd: toEpochDay(year, monthIndex + 1, 1),
+    yearStart: toEpochDay(year, 0, 1),
+    yearEnd: toEpochDay(year + 1, 0, 1),
+  };
 }
 
 export function getFirstDayOfWeek(day: EpochDay, weekStart: number): EpochDay {
-  return day - ((getWeekday(day) - weekStart + 7) % 7);
+  return day - ((getWeekdayOfEpochDay(day) - weekStart + 7) % 7);
 }
 
 /** Whether `positions` (1-based, or negative from the end) select the 0-based `index` of `length` items. */
@@ -39,7 +51,7 @@ function addImpliedParts(rule: RecurrenceRule, startDay: EpochDay): RecurrenceRu
   if (rule.byWeekday.length + rule.byMonthDay.length + rule.byYearDay.length > 0) return rule;
   const start = new Date(startDay * DAY_MS);
   if (rule.frequency === 'weekly' || rule.byWeekNumber.length > 0) {
-    return { ...rule, byWeekday: [{ weekday: getWeekday(startDay), ordinal: 0 }] };
+    return { ...rule, byWeekday: [{ weekday: getWeekdayOfEpochDay(startDay), ordinal: 0 }] };
   }
   if (rule.frequency === 'monthly') return { ...rule, byMonthDay: [start.getUTCDate()] };
   if (rule.frequency !== 'yearly') return rule;
@@ -47,34 +59,43 @@ function addImpliedParts(rule: RecurrenceRule, startDay: EpochDay): RecurrenceRu
   return { ...rule, byMonth, byMonthDay: [start.getUTCDate()] };
 }
 
-function isMatchingDay(rule: RecurrenceRule, day: EpochDay): boolean {
-  const ordinals = rule.byWeekday.filter(({ weekday }) => weekday === getWeekday(day)).map(({ ordinal }) => ordinal);
-  if (rule.byWeekday.length > 0 && ordinals.length === 0) return false;
-
-  const date = new Date(day * DAY_MS);
-  const [year, monthIndex] = [date.getUTCFullYear(), date.getUTCMonth()];
-  if (!hasPosition(rule.byMonth, monthIndex, 12)) return false;
-
-  const [monthStart, monthEnd] = [toEpochDay(year, monthIndex, 1), toEpochDay(year, monthIndex + 1, 1)];
-  if (!hasPosition(rule.byMonthDay, day - monthStart, monthEnd - monthStart)) return false;
-  const [yearStart, yearEnd] = [toEpochDay(year, 0, 1), toEpochDay(year + 1, 0, 1)];
-  if (!hasPosition(rule.byYearDay, day - yearStart, yearEnd - yearStart)) return false;
-  if (!hasWeekNumber(rule, day)) return false;
-
-  if (ordinals.includes(0) || (rule.frequency !== 'monthly' && rule.frequency !== 'yearly')) return true;
+/** Whether `day` is a weekday that `rule` selects by its ordinal, as in "the second Tuesday". */
+function hasWeekdayOrdinal(rule: RecurrenceRule, day: EpochDay, bounds: MonthBounds): boolean {
+  if (rule.frequency !== 'monthly' && rule.frequency !== 'yearly') return true;
+  const ordinals = rule.byWeekday
+    .filter(({ weekday }) => weekday === getWeekdayOfEpochDay(day))
+    .map(({ ordinal }) => ordinal);
+  if (ordinals.includes(0)) return true;
   const isWithinMonth = rule.frequency === 'monthly' || rule.byMonth.length > 0;
-  const [first, end] = isWithinMonth ? [monthStart, monthEnd] : [yearStart, yearEnd];
+  const [first, end] = isWithinMonth ? [bounds.monthStart, bounds.monthEnd] : [bounds.yearStart, bounds.yearEnd];
   const earlierCount = Math.floor((day - first) / 7);
   return hasPosition(ordinals, earlierCount, earlierCount + Math.ceil((end - day) / 7));
+}
+
+function isMatchingDate(rule: RecurrenceRule, day: EpochDay, bounds: MonthBounds): boolean {
+  const { monthIndex, monthStart, monthEnd, yearStart, yearEnd } = bounds;
+  return (
+    hasPosition(rule.byMonth, monthIndex, 12) &&
+    hasPosition(rule.byMonthDay, day - monthStart, monthEnd - monthStart) &&
+    hasPosition(rule.byYearDay, day - yearStart, yearEnd - yearStart) &&
+    hasWeekNumber(rule, day) &&
+    hasWeekdayOrdinal(rule, day, bounds)
+  );
 }
 
 /** Returns a predicate for the day-level parts of `rule`, in a series that starts on `startDay`. */
 export function createDayFilter(rule: RecurrenceRule, startDay: EpochDay): (day: EpochDay) => boolean {
   const completeRule = addImpliedParts(rule, startDay);
   const { frequency, byWeekday, byMonth, byMonthDay, byYearDay, byWeekNumber } = completeRule;
-  const hasDateParts = byMonth.length + byMonthDay.length + byYearDay.length + byWeekNumber.length > 0;
-  if (hasDateParts || frequency === 'monthly' || frequency === 'yearly')
-    return (day) => isMatchingDay(completeRule, day);
   const weekdays = byWeekday.map(({ weekday }) => weekday);
-  return (day) => weekdays.length === 0 || weekdays.includes(getWeekday(day));
+  const hasWeekday = (day: EpochDay): boolean => weekdays.length === 0 || weekdays.includes(getWeekdayOfEpochDay(day));
+  const hasDateParts = byMonth.length + byMonthDay.length + byYearDay.length + byWeekNumber.length > 0;
+  if (!hasDateParts && frequency !== 'monthly' && frequency !== 'yearly') return hasWeekday;
+
+  let bounds: MonthBounds | undefined;
+  return (day) => {
+    if (!hasWeekday(day)) return false;
+    if (!bounds || day < bounds.monthStart || day >= bounds.monthEnd) bounds = getMonthBounds(day);
+    return isMatchingDate(completeRule, day, bounds);
+  };
 }

@@ -1,5 +1,5 @@
-import { addDays, DAY_MS, MINUTE_MS, type PlainDate } from '../dates';
-import { createDayFilter, getFirstDayOfWeek, hasPosition, toEpochDay, type EpochDay } from './dayFilter';
+import { addDays, DAY_MS, MINUTE_MS, type EpochDay, type PlainDate } from '../dates';
+import { createDayFilter, getFirstDayOfWeek, hasPosition, toEpochDay } from './dayFilter';
 import {
   createLocalDateTime,
   fromLocalMs,
@@ -85,28 +85,31 @@ function listSubDailyStarts(rule: RecurrenceRule, start: Date, day: EpochDay): n
   return starts;
 }
 
-/** Yields at least the matches of `rule` from `firstDay` to `lastDay`, ignoring `count` and `until`. */
-function* generateMatches(rule: RecurrenceRule, start: Date, firstDay: EpochDay, lastDay: EpochDay): Generator<number> {
+/** Yields, for each period, at least the matches of `rule` from `firstDay` to `lastDay`, ignoring `count` and `until`. */
+function* generateMatches(
+  rule: RecurrenceRule,
+  start: Date,
+  firstDay: EpochDay,
+  lastDay: EpochDay,
+): Generator<number[]> {
   const startDay = Math.floor(start.getTime() / DAY_MS);
   const { step, getIndex, getFirstDay } = createPeriods(rule, startDay);
   const isMatchingDay = createDayFilter(rule, startDay);
   const dailyTimes = listDailyTimes(rule, start);
+  const isSubDaily = rule.frequency === 'hourly' || rule.frequency === 'minutely';
   const lastIndex = getIndex(lastDay);
   // `bySetPosition` counts within the whole period, including its days outside the range.
   const [minDay, maxDay] = rule.bySetPosition.length > 0 ? [-Infinity, Infinity] : [firstDay, lastDay];
 
   for (let index = Math.max(0, Math.ceil(getIndex(firstDay) / step) * step); index <= lastIndex; index += step) {
-    const days: EpochDay[] = [];
+    const matches: number[] = [];
     const endDay = Math.min(getFirstDay(index + 1), maxDay + 1);
-    for (let day = Math.max(getFirstDay(index), minDay); day < endDay; day++) if (isMatchingDay(day)) days.push(day);
-
-    if (rule.frequency === 'hourly' || rule.frequency === 'minutely') {
-      yield* days.flatMap((day) => listSubDailyStarts(rule, start, day));
-    } else {
-      const candidates: number[] = [];
-      for (const day of days) for (const timeMs of dailyTimes) candidates.push(day * DAY_MS + timeMs);
-      yield* selectPositions(rule, candidates);
+    for (let day = Math.max(getFirstDay(index), minDay); day < endDay; day++) {
+      if (!isMatchingDay(day)) continue;
+      if (isSubDaily) matches.push(...listSubDailyStarts(rule, start, day));
+      else for (const timeMs of dailyTimes) matches.push(day * DAY_MS + timeMs);
     }
+    yield isSubDaily ? matches : selectPositions(rule, matches);
   }
 }
 
@@ -124,11 +127,13 @@ export function* expandRule(rule: RecurrenceRule, start: LocalDateTime, range: D
   if (lastMs < fromMs || remainingCount === 0) return;
 
   const firstDay = Math.floor((rule.count ? startMs : fromMs) / DAY_MS);
-  for (const localMs of generateMatches(rule, new Date(startMs), firstDay, Math.floor(lastMs / DAY_MS))) {
-    if (localMs <= startMs) continue;
-    if (localMs > lastMs) return;
-    if (localMs >= fromMs) yield fromLocalMs(localMs);
-    if (--remainingCount === 0) return;
+  for (const matches of generateMatches(rule, new Date(startMs), firstDay, Math.floor(lastMs / DAY_MS))) {
+    for (const localMs of matches) {
+      if (localMs <= startMs) continue;
+      if (localMs > lastMs) return;
+      if (localMs >= fromMs) yield fromLocalMs(localMs);
+      if (--remainingCount === 0) return;
+    }
   }
 }
 

@@ -1,5 +1,6 @@
 import { z } from 'zod';
-import type { PlainDate, PlainTime } from '../dates';
+import { DAY_MS, formatEpochDay, type PlainDate, type PlainTime } from '../dates';
+import { memoizeByValue } from '../memoize';
 
 /** `YYYY-MM-DDTHH:mm:ss`: a wall-clock time without a zone. Lexicographic order is chronological order. */
 export type LocalDateTime = string;
@@ -28,6 +29,10 @@ export function toLocalMs(dateTime: LocalDateTime): number {
   return Date.parse(`${dateTime}Z`);
 }
 
+/** `THH:mm:ss`. Cached, because `toISOString` is slow and the occurrences of a series share their times. */
+const formatTimeSuffix = memoizeByValue((timeOfDayMs: number) => new Date(timeOfDayMs).toISOString().slice(10, 19));
+
 export function fromLocalMs(localMs: number): LocalDateTime {
-  return new Date(localMs).toISOString().slice(0, 19);
+  const day = Math.floor(localMs / DAY_MS);
+  return formatEpochDay(day) + formatTimeSuffix(localMs - day * DAY_MS);
 }
