@@ -37,8 +37,9 @@ function listMonths(firstDate: PlainDate, lastDate: PlainDate): PlainMonth[] {
 }
 
 function getMonthKeys(start: LocalDateTime, end: LocalDateTime): string[] {
-  if (getMonth(start) === getMonth(end)) return [getMonth(start)];
-  const isIndexable = countMonthsBetween(getMonth(start), getMonth(end)) < MAX_INDEXED_MONTHS;
+  const firstMonth = getMonth(start);
+  if (end.startsWith(firstMonth)) return [firstMonth];
+  const isIndexable = countMonthsBetween(firstMonth, getMonth(end)) < MAX_INDEXED_MONTHS;
   return isIndexable ? listMonths(start, end) : [LONG_RUNNING_KEY];
 }
 

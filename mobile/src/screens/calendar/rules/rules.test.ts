@@ -68,6 +68,18 @@ describe('listOccurrences', () => {
     expect(getOccurrence(owner, '2027-03-10').key).toBe('2027-02-20');
   });
 
+  it('finds a renamed multi-day occurrence on its last day', () => {
+    addEvent(owner, '2026-02-20', { isAllDay: true, endDate: '2026-03-10', pattern: createPattern('yearly') });
+    editOccurrence(owner, '2027-02-20', { title: 'Retreat' }, 'this');
+    expect(getOccurrence(owner, '2027-03-10').title).toBe('Retreat');
+  });
+
+  it('finds an occurrence that was moved from another month', () => {
+    addEvent(owner, '2027-01-05', { pattern: createPattern('yearly') });
+    editOccurrence(owner, '2027-01-05', { startDate: '2027-03-16', endDate: '2027-03-16' }, 'this');
+    expect(listSummaries(owner)).toEqual(['03-16 09:00 Yoga']);
+  });
+
   it('does not extend an event that ends at midnight into the next day', () => {
     addEvent(owner, '2027-03-02', { endDate: '2027-03-03', endTime: '00:00' });
     expect(listSpans()).toMatchObject([{ lastDate: '2027-03-02' }]);

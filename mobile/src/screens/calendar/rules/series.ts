@@ -8,7 +8,7 @@ import {
 } from '../../../utils/recurrence';
 import { compareStrings } from '../../../utils/text';
 import type { CalendarEvent, EventDetails, EventFields, ExceptionFields, OccurrenceKey, Timing } from '../kinds';
-import { getDurationMs, getEndOfDay, getLocalSpan, moveTiming, type LocalSpan } from './timing';
+import { getDurationMs, getEndOfDay, getLocalSpan, isWithinOneDate, moveTiming, type LocalSpan } from './timing';
 
 /** The wall clocks of two zones differ by at most 26 hours. */
 const ZONE_MARGIN_DAYS = 2;
@@ -80,6 +80,7 @@ export function createSeries(
   events: readonly CalendarEvent[],
   exceptions: readonly ExceptionFields[],
 ): Series {
+  if (events.length === 1) return { id, segments: events, exceptions };
   const getSortKey = (event: CalendarEvent): string => event.timing.start + event.id;
   const sorted = [...events].sort((left, right) => compareStrings(getSortKey(left), getSortKey(right)));
   const segments = sorted.map((segment, index) => {
@@ -95,9 +96,10 @@ export function createSeries(
 
 /** The original starts of `segment` in `range`, on its own wall clock. Exclusions are not applied. */
 export function listOriginalStarts({ rule, timing, addedKeys }: EventFields, range: DateRange): LocalDateTime[] {
-  const starts = new Set(rule ? expandRule(rule, timing.start, range) : [timing.start]);
-  for (const key of addedKeys) starts.add(getOriginalStart(timing, key));
-  return [...starts].filter((start) => start >= range.from && start < range.toExclusive);
+  const ruleStarts = rule ? [...expandRule(rule, timing.start, range)] : [timing.start];
+  const addedStarts = addedKeys.map((key) => getOriginalStart(timing, key));
+  const starts = addedStarts.length > 0 ? [...new Set([...ruleStarts, ...addedStarts])] : ruleStarts;
+  return starts.filter((start) => start >= range.from && start < range.toExclusive);
 }
 
 function getDayRange(key: OccurrenceKey): DateRange {
@@ -171,19 +173,34 @@ function listUneditedOccurrences(series: Series, segment: CalendarEvent, range: 
     .map((key) => createOccurrence(series, segment, key));
 }
 
-export function listEditedOccurrences(series: Series): Occurrence[] {
-  return series.exceptions.filter(isEdited).flatMap((exception) => applyException(series, exception) ?? []);
+export function listEditedOccurrences(series: Series, exceptions = series.exceptions): Occurrence[] {
+  return exceptions.filter(isEdited).flatMap((exception) => applyException(series, exception) ?? []);
+}
+
+/** False if the occurrence of `exception` is certain to lie outside `range`, so that it need not be created. */
+function mayOverlapRange(series: Series, { key, overrides }: ExceptionFields, range: DateRange): boolean {
+  if (overrides.timing) return true;
+  if (key >= range.from) return key < range.toExclusive;
+  return !series.segments.every(({ timing }) => isWithinOneDate(timing));
 }
 
 /** The occurrences that cover a date of `range` in `viewerZone`, unsorted. */
 export function expandSeries(seriesList: readonly Series[], range: DateRange, viewerZone: string): LocalOccurrence[] {
   const searchRange = addZoneMargin(range);
-  return seriesList
-    .flatMap((series) => [
-      ...series.segments.flatMap((segment) => listUneditedOccurrences(series, segment, searchRange)),
-      ...listEditedOccurrences(series),
-    ])
-    .filter(({ timing }) => timing.start < searchRange.toExclusive && timing.end >= searchRange.from)
-    .map((occurrence) => Object.assign(occurrence, { span: getLocalSpan(occurrence.timing, viewerZone) }))
-    .filter(({ span }) => span.firstDate < range.toExclusive && span.lastDate >= range.from);
+  const occurrences: LocalOccurrence[] = [];
+
+  function addIfInRange(occurrence: Occurrence): void {
+    const { timing } = occurrence;
+    if (timing.start >= searchRange.toExclusive || timing.end < searchRange.from) return;
+    const span = getLocalSpan(timing, viewerZone);
+    if (span.firstDate >= range.toExclusive || span.lastDate < range.from) return;
+    occurrences.push(Object.assign(occurrence, { span }));
+  }
+
+  for (const series of seriesList) {
+    for (const segment of series.segments) listUneditedOccurrences(series, segment, searchRange).forEach(addIfInRange);
+    const nearbyExceptions = series.exceptions.filter((exception) => mayOverlapRange(series, exception, searchRange));
+    if (nearbyExceptions.length > 0) listEditedOccurrences(series, nearbyExceptions).forEach(addIfInRange);
+  }
+  return occurrences;
 }

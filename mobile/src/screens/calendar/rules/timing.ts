@@ -68,10 +68,19 @@ export function getDurationMs({ start, end }: Timing): number {
   return toLocalMs(end) - toLocalMs(start);
 }
 
+export function isWithinOneDate({ start, end }: Timing): boolean {
+  return end.startsWith(getDatePart(start));
+}
+
 /** Keeps the wall-clock duration. */
 export function moveTiming(timing: Timing, start: LocalDateTime): Timing {
   if (start === timing.start) return timing;
-  return { ...timing, start, end: fromLocalMs(toLocalMs(start) + getDurationMs(timing)) };
+  // Most occurrences differ from their series only in the date, which needs no parsing.
+  const isOnlyDateChanged = isWithinOneDate(timing) && start.endsWith(timing.start.slice(10));
+  const end = isOnlyDateChanged
+    ? getDatePart(start) + timing.end.slice(10)
+    : fromLocalMs(toLocalMs(start) + getDurationMs(timing));
+  return { ...timing, start, end };
 }
 
 /** Keeps the time of day and the wall-clock duration. */
