@@ -18,8 +18,8 @@ export function useNavigate(): Navigate {
 
   return useMemo(() => {
     function open(destination: Destination): void {
-      const isInsideTabs = navigation.isFocused() && navigation.getParent() !== undefined;
-      navigation.dispatch(openAction(areas, destination, { isInsideTabs }));
+      const tabsState = navigation.isFocused() ? navigation.getParent()?.getState() : undefined;
+      navigation.dispatch(openAction(areas, destination, tabsState));
     }
 
     // A screen that has already gone does nothing, so a double tap closes only one.
