@@ -6,6 +6,7 @@ import { Cover } from '../ui/Cover';
 import { readAddress, writeAddress } from './address';
 import type { Device } from './device';
 import { readDisk, writeDisk } from './disk';
+import './handset.css';
 import { useSetting } from './useSetting';
 
 /** The page of one phone: the real app, and what covers it while it is not in front. */
