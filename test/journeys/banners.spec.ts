@@ -1,5 +1,5 @@
 import { expect, test } from '../support';
-import { getButton } from '../support/locators';
+import { getButton, getText } from '../support/locators';
 
 async function renameHousehold(phone, name) {
   await phone.openModule('Settings');
@@ -38,7 +38,7 @@ test('an unknown device key gives a persistent error and wipes nothing', async (
   await renameHousehold(owner, 'The Old Mill');
   await expect(error).toContainText('The server does not recognise this phone.');
   await getButton(owner, 'Sync now').click();
-  await expect(owner.page.getByText('The server still does not recognise this phone.')).toBeVisible();
+  await expect(getText(owner, 'The server still does not recognise this phone.')).toBeVisible();
 
   await owner.restart();
   await expect(error).toBeVisible();
@@ -61,7 +61,7 @@ test('with the server’s storage full, edits stay on the phone until there is r
   await renameHousehold(owner, 'The Old Mill by the River');
   await expect(error).toContainText('storage is full');
   await getButton(owner, 'Try again').click();
-  await expect(owner.page.getByText('There is still no room on the server.')).toBeVisible();
+  await expect(getText(owner, 'There is still no room on the server.')).toBeVisible();
 
   await addStoredBytes(-(2 ** 40));
   await getButton(owner, 'Sync now').click();

@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
 import { BudgetPage } from '../support/budget';
+import { getText } from '../support/locators';
 
 test('Acceptance 8: income 5000, a yearly 1200 and expenses of 300 leave a net of 4600', async ({ couple }) => {
   const budget = await BudgetPage.open(couple.owner);
@@ -13,7 +14,7 @@ test('Acceptance 8: income 5000, a yearly 1200 and expenses of 300 leave a net o
   await budget.selectRadio('Yearly');
   await budget.submitForm({ Name: 'Insurance', Amount: '1200' });
 
-  await expect(couple.partner.page.getByText('€4,600.00')).toBeVisible();
+  await expect(getText(couple.partner, '€4,600.00')).toBeVisible();
   const partnerBudget = await BudgetPage.open(couple.partner);
   await partnerBudget.expectButtons('Fixed costs, −€100.00', 'Variable expenses, −€300.00');
   await expect(partnerBudget.page.getByRole('group', { name: 'Net this month, €4,600.00' })).toBeVisible();
@@ -23,7 +24,7 @@ test('an invalid amount is rejected with its reason and kept in the field', asyn
   const budget = await BudgetPage.open(couple.owner);
   await budget.addExpense('Grocer', '1,2,3');
 
-  await expect(budget.page.getByText('Check the commas, points and spaces in this amount.')).toBeVisible();
+  await expect(getText(budget, 'Check the commas, points and spaces in this amount.')).toBeVisible();
   await expect(budget.getField('Amount')).toHaveValue('1,2,3');
 });
 
@@ -35,7 +36,7 @@ test('an expense is edited, deleted and restored', async ({ couple }) => {
   await budget.submitForm({ Amount: '15.99' });
   await budget.pressButton('Grocer, €15.99, Groceries');
   await budget.pressButton('Delete expense');
-  await expect(budget.page.getByText(/^No expenses in/)).toBeVisible();
+  await expect(getText(budget, /^No expenses in/)).toBeVisible();
   await budget.pressButton('Undo');
 
   await budget.expectButtons('Grocer, €15.99, Groceries');

@@ -9,6 +9,7 @@ import { householdKind } from '@twofold/mobile/src/services/household/kinds';
 import { createRule } from '@twofold/mobile/src/utils/recurrence';
 import { expect, test } from '../support';
 import { CalendarPage } from '../support/calendar';
+import { getText } from '../support/locators';
 
 const now = '2027-03-10T09:00:00Z';
 
@@ -46,7 +47,7 @@ test('an end before the start is refused and the input is kept', async ({ newCou
   await calendar.pickValue('End time', '08:00');
   await calendar.getButton('Save').click();
 
-  await expect(calendar.page.getByText('The end cannot be before the start.')).toBeVisible();
+  await expect(getText(calendar, 'The end cannot be before the start.')).toBeVisible();
   await expect(calendar.page.getByRole('textbox', { name: 'Title' })).toHaveValue('Lunch');
 });
 
@@ -74,7 +75,7 @@ test('a weekly event repeats on its chosen days until its last day', async ({ ne
   await calendar.selectOption('On a date');
   await calendar.pickValue('Last day', '2027-03-01');
   await calendar.getButton('Save').click();
-  await expect(calendar.page.getByText('The repeat cannot end before the event starts.')).toBeVisible();
+  await expect(getText(calendar, 'The repeat cannot end before the event starts.')).toBeVisible();
   await calendar.pickValue('Last day', '2027-03-17');
   await calendar.getButton('Save').click();
 
@@ -130,7 +131,7 @@ test('deleting one occurrence can be undone', async ({ newCouple }) => {
   await calendar.openEvent('17 March', 'Climbing');
   await calendar.getButton('Delete').click();
   await calendar.getButton('Only this event').click();
-  await expect(calendar.page.getByText('Nothing planned for this day.')).toBeVisible();
+  await expect(getText(calendar, 'Nothing planned for this day.')).toBeVisible();
 
   await calendar.getButton('Undo').click();
   await expect(calendar.getRows('Climbing')).toBeVisible();
@@ -149,7 +150,7 @@ test('an event is added to the phone calendar once permission is granted', async
     /17 Mar 2027, 19:00.*weekly/s,
   );
   await calendar.getButton('Add').click();
-  await expect(calendar.page.getByText('Added to your phone’s calendar')).toBeVisible();
+  await expect(getText(calendar, 'Added to your phone’s calendar')).toBeVisible();
 });
 
 for (const hiddenModules of [[], ['tasks', 'specialDays']]) {
@@ -163,7 +164,7 @@ for (const hiddenModules of [[], ['tasks', 'specialDays']]) {
     await calendar.selectOption('Agenda');
 
     await expect(
-      calendar.page.getByText(hiddenModules.length > 0 ? /^Nothing planned up to/ : /^Task due/).first(),
+      getText(calendar, hiddenModules.length > 0 ? /^Nothing planned up to/ : /^Task due/).first(),
     ).toBeVisible();
   });
 }

@@ -1,7 +1,7 @@
 import { BLANK_DISK } from '@twofold/dev/device/disk';
 import { expect, test } from '../support';
 import { createHousehold, createInvite } from '../support/household';
-import { confirmDialog, getButton } from '../support/locators';
+import { confirmDialog, getButton, getText } from '../support/locators';
 import { Phone } from '../support/phone';
 import { readDiskWithoutKeys, saveRecoveryCode, submitRecoveryCode } from '../support/recovery';
 import { auditStep } from '../support/screens/audit';
@@ -91,7 +91,7 @@ test.describe('Every screen', () => {
 
 test('the link at the end of the server row stays on one line', async ({ phone }) => {
   await getButton(phone, 'Create a household').click();
-  const lineCount = await phone.page.getByText('Change', { exact: true }).evaluate((label) => {
+  const lineCount = await getText(phone, 'Change', { exact: true }).evaluate((label) => {
     const range = document.createRange();
     range.selectNodeContents(label);
     return range.getClientRects().length;

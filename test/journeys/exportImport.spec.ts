@@ -5,7 +5,7 @@ import { expect, test } from '../support';
 import { DocumentsPage } from '../support/documents';
 import { createHousehold, createInvite, openInvitePage } from '../support/household';
 import { ListPage } from '../support/lists';
-import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getText, getTextbox } from '../support/locators';
 import { readDiskWithoutKeys } from '../support/recovery';
 import { chooseImportFile, openTransferPage, saveExport } from '../support/transfer';
 
@@ -151,16 +151,16 @@ test('a calendar imported offline reaches the partner, and adds nothing the seco
   await owner.setAirplaneMode(true);
   await openTransferPage(owner, 'Import');
   await chooseImportFile(owner, CALENDAR_FILE);
-  await expect(owner.page.getByText('It’s a task, not an event.')).toBeVisible();
+  await expect(getText(owner, 'It’s a task, not an event.')).toBeVisible();
   await getButton(owner, 'Add 1 event').click();
-  await expect(owner.page.getByText('1 event added')).toBeVisible();
+  await expect(getText(owner, '1 event added')).toBeVisible();
   await owner.setAirplaneMode(false);
-  await expect(partner.page.getByText('Choir')).toBeVisible();
+  await expect(getText(partner, 'Choir')).toBeVisible();
 
   await openTransferPage(partner, 'Import');
   await chooseImportFile(partner, CALENDAR_FILE);
   await expect(getHeading(partner, 'Nothing to add')).toBeVisible();
-  await expect(partner.page.getByText('It’s already in your calendar.')).toBeVisible();
+  await expect(getText(partner, 'It’s already in your calendar.')).toBeVisible();
 });
 
 test('a truncated Catima zip is rejected, and the whole one imports', async ({ phone }) => {

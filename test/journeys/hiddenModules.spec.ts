@@ -1,6 +1,6 @@
 import { pendingTap } from '@twofold/dev/stand-ins/browser/notifications';
 import { expect, test } from '../support';
-import { getButton } from '../support/locators';
+import { getButton, getText } from '../support/locators';
 import { getSheetButton, MONDAY_DINNER, NOW, planMeal, recipesSample } from '../support/meals';
 
 async function hideModule(phone, title) {
@@ -17,7 +17,7 @@ test('Meals does not offer to add ingredients while Lists is hidden', async ({ n
 
   await getButton(owner, MONDAY_DINNER).click();
   await expect(getSheetButton(owner, 'Open recipe')).toBeVisible();
-  await expect(owner.page.getByText('Add ingredients to list')).toHaveCount(0);
+  await expect(getText(owner, 'Add ingredients to list')).toHaveCount(0);
 
   await getSheetButton(owner, 'Open recipe').click();
   await expect(owner.page.getByRole('heading', { name: 'Ingredients' })).toBeVisible();
@@ -29,5 +29,5 @@ test('a tap on a notification of a hidden module says that it is hidden', async 
 
   await owner.set(pendingTap, { name: 'Plants' });
 
-  await expect(owner.page.getByText('Plants is hidden. You can show it again in Settings.')).toBeVisible();
+  await expect(getText(owner, 'Plants is hidden. You can show it again in Settings.')).toBeVisible();
 });

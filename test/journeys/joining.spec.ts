@@ -1,7 +1,7 @@
 import { expect, test, type Phone } from '../support';
 import { acceptInvite, countHouseholds, createHousehold, createInvite, openInvitePage } from '../support/household';
 import { addToShopping, openShopping } from '../support/lists';
-import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getText, getTextbox } from '../support/locators';
 
 async function expectRefusal(phone: Phone, link: string, title: string) {
   await phone.openLink(link);
@@ -11,7 +11,7 @@ async function expectRefusal(phone: Phone, link: string, title: string) {
 
 test('Acceptance 1: onboarding leads to an empty dashboard and a Shopping list', async ({ phone }) => {
   await getButton(phone, 'Create a household').click();
-  await expect(phone.page.getByText('The server answers')).toBeVisible();
+  await expect(getText(phone, 'The server answers')).toBeVisible();
   await getButton(phone, 'Create household').click();
   await expect(phone.page.getByRole('alert')).toHaveText(['Give your household a name.', 'Enter a name.']);
   await getButton(phone, 'Back').click();
@@ -30,7 +30,7 @@ test('Acceptance 2: the partner taps the link and sees the items, and the invite
   await ben.restart(await createInvite(ada));
 
   await expect(getHeading(ben, 'Join Rose Cottage')).toBeVisible();
-  await expect(ben.page.getByText('Ada invited you')).toBeVisible();
+  await expect(getText(ben, 'Ada invited you')).toBeVisible();
   await expect(ben.page.getByRole('radio', { name: 'Teal' })).toBeHidden();
   await getTextbox(ben, 'Your name').fill('Ben');
   await getButton(ben, 'Accept invite').click();
@@ -67,7 +67,7 @@ test('a wrong server address can be corrected before and after creating the hous
     const phone = await newPhone({ serverUrl: `${stack.serverUrl}/typo` });
     if (isCreated) await createHousehold(phone).then(() => openInvitePage(phone));
     else await getButton(phone, 'Create a household').click();
-    await expect(phone.page.getByText('The server does not answer')).toBeVisible();
+    await expect(getText(phone, 'The server does not answer')).toBeVisible();
 
     await getButton(phone, 'Change').click();
     await getTextbox(phone, 'Server address').fill('our server');
@@ -78,7 +78,7 @@ test('a wrong server address can be corrected before and after creating the hous
 
     if (isCreated) await expect(getHeading(phone, 'Today at home')).toBeVisible();
     if (isCreated) expect(await createInvite(phone)).toContain('/join/');
-    else await expect(phone.page.getByText('The server answers')).toBeVisible();
+    else await expect(getText(phone, 'The server answers')).toBeVisible();
   }
 });
 
@@ -106,7 +106,7 @@ test('an invite is kept, and can be copied, pasted, scanned and withdrawn', asyn
 
   await getButton(ada, 'Withdraw invite').click();
   await confirmDialog(ada, 'Withdraw');
-  await expect(ada.page.getByText('No invite yet')).toBeVisible();
+  await expect(getText(ada, 'No invite yet')).toBeVisible();
   await getButton(ben, 'Accept invite').click();
   await expect(getHeading(ben, 'This invite has expired')).toBeVisible();
   await getButton(ben, 'Close').click();

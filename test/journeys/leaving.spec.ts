@@ -1,7 +1,7 @@
 import { expect, test, type Phone } from '../support';
 import { countHouseholds, createHousehold } from '../support/household';
 import { addToShopping, openShopping } from '../support/lists';
-import { confirmDialog, getButton } from '../support/locators';
+import { confirmDialog, getButton, getText } from '../support/locators';
 
 async function endMembership(phone: Phone, actionLabel: string) {
   await phone.openModule('Settings');
@@ -12,7 +12,7 @@ async function endMembership(phone: Phone, actionLabel: string) {
 test('stopping sharing wipes the partner, and the next invite warns', async ({ couple: { owner, partner } }) => {
   await addToShopping(owner, 'Milk');
   await endMembership(owner, 'Stop sharing');
-  await expect(partner.page.getByText('Your partner stopped sharing')).toBeVisible();
+  await expect(getText(partner, 'Your partner stopped sharing')).toBeVisible();
   await createHousehold(partner, 'Bedsit', 'Ben');
   await partner.openModule('Lists');
   await expect(getButton(partner, 'Shopping, 0 open items')).toBeVisible();
@@ -30,7 +30,7 @@ test('leaving needs a connection and pushes the queued edits', async ({ couple: 
 
   await partner.setAirplaneMode(false);
   await endMembership(partner, 'Leave');
-  await expect(partner.page.getByText('You have left the household')).toBeVisible();
+  await expect(getText(partner, 'You have left the household')).toBeVisible();
   await openShopping(owner);
   await expect(owner.page.getByRole('checkbox', { name: 'Spare keys' })).toBeVisible();
 });
@@ -41,7 +41,7 @@ test('erasing clears the phone and the server', async ({ phone, stack }) => {
   await expect.poll(() => countHouseholds(stack)).not.toEqual(initialCount);
   await endMembership(phone, 'Erase household');
 
-  await expect(phone.page.getByText('Your household has been erased')).toBeVisible();
+  await expect(getText(phone, 'Your household has been erased')).toBeVisible();
   expect(await countHouseholds(stack)).toEqual(initialCount);
   await phone.restart();
   await expect(getButton(phone, 'Create a household')).toBeVisible();

@@ -2,13 +2,14 @@ import { listsSample } from '@twofold/dev/sample/lists';
 import { isKeptAwake } from '@twofold/dev/stand-ins/browser/wakeLock';
 import { expect, test } from '../support';
 import { ListPage, createShoppingSample } from '../support/lists';
+import { getText } from '../support/locators';
 
 test('one creates a list, and the other renames and deletes it', async ({ couple }) => {
   const ownerList = new ListPage(couple.owner.page);
   await ownerList.page.getByRole('tab', { name: 'Lists' }).click();
   await ownerList.getButton('New list').click();
   await ownerList.getButton('Create list').click();
-  await expect(ownerList.page.getByText('Give the list a name.')).toBeVisible();
+  await expect(getText(ownerList, 'Give the list a name.')).toBeVisible();
   await ownerList.page.getByRole('textbox', { name: 'Name' }).fill(' Packing ');
   await ownerList.getButton('Create list').click();
   await expect(ownerList.field).toBeFocused();
@@ -22,7 +23,7 @@ test('one creates a list, and the other renames and deletes it', async ({ couple
   await expect(ownerList.page.getByRole('heading', { name: 'Lisbon' })).toBeVisible();
 
   await partnerList.selectMenuOption('Delete list');
-  await expect(partnerList.page.getByText('The list and its 1 item will be gone for both of you.')).toBeVisible();
+  await expect(getText(partnerList, 'The list and its 1 item will be gone for both of you.')).toBeVisible();
   await partnerList.getButton('Cancel').click();
   await partnerList.selectMenuOption('Delete list');
   await partnerList.getButton('Delete list').click();
@@ -60,7 +61,7 @@ test('an item is edited and moved, and keeps the tick that it got meanwhile', as
 
   await text.fill(' ');
   await partnerList.getButton('Save').click();
-  await expect(partnerList.page.getByText('Enter an item.')).toBeVisible();
+  await expect(getText(partnerList, 'Enter an item.')).toBeVisible();
   await text.fill('Lemon tree');
   await partnerList.page.getByRole('textbox', { name: 'Quantity' }).fill('a small one');
   await partnerList.getButton('List, Shopping').click();
@@ -97,7 +98,7 @@ test('a swipe, Delete item and Clear ticked each remove for both, and Undo bring
   await ownerList.expectRows(...allRows);
 
   await partnerList.getButton('Clear ticked').click();
-  await expect(partnerList.page.getByText('Cleared 2 items')).toBeVisible();
+  await expect(getText(partnerList, 'Cleared 2 items')).toBeVisible();
   await ownerList.expectRows('Dairy and eggs · 2', 'Milk', 'Eggs');
   await partnerList.getButton('Undo').click();
   await ownerList.expectRows(...allRows);

@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
 import { ListPage, createShoppingSample } from '../support/lists';
+import { getText } from '../support/locators';
 
 async function pasteText({ page, field }: ListPage, text: string) {
   await page.evaluate((copied) => navigator.clipboard.writeText(copied), text);
@@ -35,11 +36,11 @@ test('pasted lines become items, which Undo takes back', async ({ couple }) => {
   await expect(partnerList.field).toBeFocused();
   await pasteText(partnerList, 'For Sunday:\r\n- ½ lemon\r\n\r\n2. Onions\r\n[x] 00 flour\r\n');
   await partnerList.field.press('Enter');
-  await expect(partnerList.page.getByText('Added 3 items')).toBeVisible();
+  await expect(getText(partnerList, 'Added 3 items')).toBeVisible();
   await ownerList.expectRows('Fruit and vegetables · 2', 'lemon, 1/2', 'Onions', 'Ticked · 1', '00 flour');
 
   await partnerList.getButton('Undo').click();
-  await expect(ownerList.page.getByText('Nothing to buy')).toBeVisible();
+  await expect(getText(ownerList, 'Nothing to buy')).toBeVisible();
 });
 
 test('too long a name or too many lines get a message and stay in the field', async ({ couple }) => {
@@ -69,7 +70,7 @@ test('a name that is on the list reuses its item and shows a toast', async ({ ne
     ['milk 500ml', 'Milk is now 1.5 l'],
   ]) {
     await partnerList.addItem(text);
-    await expect(partnerList.page.getByText(message)).toBeVisible();
+    await expect(getText(partnerList, message)).toBeVisible();
   }
   await partnerList.addItem('coconut milk');
 

@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
 import { ListPage, createShoppingSample } from '../support/lists';
+import { getText } from '../support/locators';
 import { startTcpProxy } from '../support/tcpProxy';
 
 const directions = [
@@ -15,7 +16,7 @@ for (const { actor, other, name } of directions) {
     await localList.getCheckbox('Milk').click();
     await expect(remoteList.getCheckbox('Milk')).toBeChecked({ timeout: 10_000 });
     await expect(remoteList.page.getByRole('img', { name })).toBeVisible();
-    await expect(remoteList.page.getByText('1 of 2 in the basket')).toBeVisible();
+    await expect(getText(remoteList, '1 of 2 in the basket')).toBeVisible();
     await expect(remoteList.page.getByRole('progressbar')).toHaveAttribute('aria-valuenow', '50');
 
     await remoteList.getCheckbox('Milk').click();
@@ -81,7 +82,7 @@ for (const { actor, other, name } of directions) {
     }
 
     await localList.page.clock.resume();
-    await expect(localList.page.getByText('4 of 6')).toBeVisible();
+    await expect(getText(localList, '4 of 6')).toBeVisible();
     for (const list of [localList, remoteList])
       await list.expectRows(
         'Fruit and vegetables · 2',

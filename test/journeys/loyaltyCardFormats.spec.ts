@@ -1,5 +1,6 @@
 import { BARCODE_FORMATS } from '@twofold/mobile/src/screens/loyaltyCards/rules/barcodeFormats';
 import { expect, test } from '../support';
+import { getText } from '../support/locators';
 import { CardsPage, createCardsSample, decodeScreenshot } from '../support/loyaltyCards';
 
 const SMALL_DARK_PHONE = { colorScheme: 'dark', viewport: { width: 360, height: 640 }, deviceScaleFactor: 2 } as const;
@@ -70,7 +71,7 @@ for (const format of ['upcE', 'gs1_128']) {
 
     await owner.deny('Camera');
     await cards.getButton('Add card').click();
-    await expect(cards.page.getByText('You can choose a photo or type the number instead.')).toBeVisible();
+    await expect(getText(cards, 'You can choose a photo or type the number instead.')).toBeVisible();
     await owner.chooseFiles(cards.getButton('From a photo'), { name: 'card.png', mimeType: 'image/png', buffer });
     await cards.enterCustomProgramme('Copy');
     await cards.getButton('Save').click();

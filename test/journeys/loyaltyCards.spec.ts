@@ -2,7 +2,7 @@ import { isAtFullBrightness } from '@twofold/dev/stand-ins/browser/brightness';
 import { isKeptAwake } from '@twofold/dev/stand-ins/browser/wakeLock';
 import { expect, test } from '../support';
 import { ListPage } from '../support/lists';
-import { confirmDialog } from '../support/locators';
+import { confirmDialog, getText } from '../support/locators';
 import { CardsPage, createCardsSample, decodeScreenshot } from '../support/loyaltyCards';
 
 const samples = [
@@ -43,7 +43,7 @@ test('Loyalty cards', async ({ couple: { owner, partner } }) => {
     await ben.getRadio('Both').click();
     await ben.getButton('Save').click();
     await expect(ada.page.getByRole('heading', { name: 'Shared card' })).toBeVisible();
-    await expect(ada.page.getByText('NC 42')).toBeVisible();
+    await expect(getText(ada, 'NC 42')).toBeVisible();
     expect(await decodeScreenshot(ada.page)).toMatchObject([{ text: '0012345678905' }]);
   });
 
@@ -51,8 +51,8 @@ test('Loyalty cards', async ({ couple: { owner, partner } }) => {
     await ben.getButton('Edit card').click();
     await ben.getButton('Delete card').click();
     await confirmDialog(partner, 'Delete card');
-    await expect(ben.page.getByText('Scan a card once')).toBeVisible();
-    await expect(ada.page.getByText('This card has been deleted.')).toBeVisible();
+    await expect(getText(ben, 'Scan a card once')).toBeVisible();
+    await expect(getText(ada, 'This card has been deleted.')).toBeVisible();
   });
 });
 
@@ -63,18 +63,18 @@ test('Loyalty cards: a wrong check digit is refused until it is corrected', asyn
 
   await cards.getField('Card number').fill('0012345678906');
   await cards.getButton('Save').click();
-  await expect(cards.page.getByText('the check digit at the end does not match')).toBeVisible();
+  await expect(getText(cards, 'the check digit at the end does not match')).toBeVisible();
 
   await cards.getField('Card number').fill('00 1234 5678 905');
   await cards.getButton('Save').click();
-  await expect(cards.page.getByText('0 012345 678905')).toBeVisible();
+  await expect(getText(cards, '0 012345 678905')).toBeVisible();
 });
 
 test('Loyalty cards: a value that the format cannot draw is refused until the format changes', async ({
   couple: { owner },
 }) => {
   const cards = await CardsPage.open(owner);
-  const error = cards.page.getByText('ITF needs an even number of digits, and this has 5.');
+  const error = getText(cards, 'ITF needs an even number of digits, and this has 5.');
   await cards.openEmptyForm();
   await cards.enterCustomProgramme('Library');
   await cards.getRadio('Other').click();
@@ -99,7 +99,7 @@ test('Loyalty cards: closing the scanner returns to the unsaved form', async ({ 
   await expect(cards.getField('Card number')).toHaveValue('G-42');
 
   await cards.getButton('Close').click();
-  await expect(cards.page.getByText('Discard your changes?')).toBeVisible();
+  await expect(getText(cards, 'Discard your changes?')).toBeVisible();
 });
 
 test('Loyalty cards: the display is bright and awake only while a card is shown', async ({ newCouple }) => {

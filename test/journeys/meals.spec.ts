@@ -1,7 +1,7 @@
 import { isKeptAwake } from '@twofold/dev/stand-ins/browser/wakeLock';
 import { expect, test as base } from '../support';
 import { createShoppingSample, ListPage } from '../support/lists';
-import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getText, getTextbox } from '../support/locators';
 import {
   getSheetButton,
   MONDAY_DINNER,
@@ -33,7 +33,7 @@ test("the week's ingredients are scaled, merged and added only once", async ({ c
   });
   await getButton(owner, 'Add ingredients to list').click();
 
-  await expect(owner.page.getByText('All of this has been added already.')).toBeVisible();
+  await expect(getText(owner, 'All of this has been added already.')).toBeVisible();
   await ListPage.open(partner);
   await expect(getButton(partner, 'Edit Onions, 5')).toBeVisible();
 });
@@ -112,7 +112,7 @@ test('a new recipe is validated, saved and found by an ingredient', async ({ cou
   await getButton(owner, 'New recipe').click();
   await getTextbox(owner, 'Ingredients').fill('3 eggs\n\n50 g Gruyère');
   await getButton(owner, 'Save').click();
-  await expect(owner.page.getByText('Give the recipe a title.')).toBeVisible();
+  await expect(getText(owner, 'Give the recipe a title.')).toBeVisible();
   await getTextbox(owner, 'Title').fill('Omelette');
   await getButton(owner, 'Save').click();
   await expect(getHeading(owner, 'Omelette')).toBeVisible();

@@ -2,7 +2,7 @@ import { budgetSample } from '@twofold/dev/sample/budget';
 import { expect, test } from '../support';
 import { BudgetPage } from '../support/budget';
 import { CalendarPage } from '../support/calendar';
-import { getButton } from '../support/locators';
+import { getButton, getText } from '../support/locators';
 
 /** A Sunday and the last day of a month. */
 const now = '2027-02-28T20:00:00+01:00';
@@ -10,13 +10,13 @@ const NEXT_MORNING = '2027-03-01T08:00:00+01:00';
 
 test('Budget opened from its card on Today dates an expense in the new month', async ({ newCouple }) => {
   const { owner } = await newCouple({ now, samples: [budgetSample] });
-  await owner.page.getByText(/^left of /).click();
+  await getText(owner, /^left of /).click();
   await expect(getButton(owner, 'Add expense')).toBeVisible();
 
   await owner.setClock(NEXT_MORNING);
   await new BudgetPage(owner.page).addExpense('Bakery', '4');
 
-  await expect(owner.page.getByText('Added €4.00 to March 2027')).toBeVisible();
+  await expect(getText(owner, 'Added €4.00 to March 2027')).toBeVisible();
 });
 
 test('Meals moves to the new week after a return to the current one', async ({ newCouple }) => {
@@ -46,5 +46,5 @@ test('Today rolls over at midnight soon after a return to the foreground', async
 
   await owner.setClock('2027-02-28T23:59:58+01:00');
 
-  await expect(owner.page.getByText(/^Monday,? 1 March$/)).toBeVisible();
+  await expect(getText(owner, /^Monday,? 1 March$/)).toBeVisible();
 });

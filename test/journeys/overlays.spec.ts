@@ -1,5 +1,6 @@
 import { expect, test } from '../support';
 import { createShoppingSample, ListPage } from '../support/lists';
+import { getText } from '../support/locators';
 
 test('an open confirmation closes when the household is wiped', async ({ couple: { owner, partner } }) => {
   await partner.openModule('Settings');
@@ -10,7 +11,7 @@ test('an open confirmation closes when the household is wiped', async ({ couple:
   await owner.page.getByRole('button', { name: 'Stop sharing' }).click();
   await owner.page.getByRole('dialog').getByRole('button', { name: 'Stop sharing' }).click();
 
-  await expect(partner.page.getByText('Your partner stopped sharing')).toBeVisible();
+  await expect(getText(partner, 'Your partner stopped sharing')).toBeVisible();
   await expect(partner.page.getByRole('dialog')).toBeHidden();
 });
 

@@ -1,6 +1,6 @@
 import { plantsSample } from '@twofold/dev/sample/plants';
 import { expect, test } from '../support';
-import { getButton, getTextbox } from '../support/locators';
+import { getButton, getText, getTextbox } from '../support/locators';
 
 const now = '2027-03-10T10:00:00+01:00';
 
@@ -19,7 +19,7 @@ test('Acceptance 5: a 4-day plant watered 3 days ago shows 25%, and 100% after W
   await owner.pick('2027-03-07');
   await getButton(owner, 'Save').click();
   await expectLevel(owner, 'Fern', 25);
-  await expect(owner.page.getByText('25%')).toBeVisible();
+  await expect(getText(owner, '25%')).toBeVisible();
 
   await getButton(owner, 'Watered Fern').click();
   await expectLevel(owner, 'Fern', 100);
@@ -33,7 +33,7 @@ test('an offline watering reaches the partner with the member name', async ({ ne
   await owner.setAirplaneMode(false);
 
   await expectLevel(partner, 'Peace lily', 100);
-  await expect(partner.page.getByText('Watered today by Ada')).toBeVisible();
+  await expect(getText(partner, 'Watered today by Ada')).toBeVisible();
 });
 
 test('a double tap waters one plant, and Undo reverts it', async ({ newCouple }) => {
@@ -55,7 +55,7 @@ test('a later tap on the same day offers no Undo that would erase the first wate
 
   await getButton(owner, 'Watered Fern').click();
 
-  await expect(owner.page.getByText('Already watered today')).toBeVisible();
+  await expect(getText(owner, 'Already watered today')).toBeVisible();
   await expect(getButton(owner, 'Undo')).toBeHidden();
 });
 
@@ -98,7 +98,7 @@ test('an edit and a deletion reach the partner', async ({ newCouple }) => {
   await getButton(owner, 'Delete plant').click();
   await getButton(owner, 'Delete').click();
   await expect(getButton(owner, 'Add plant')).toBeVisible();
-  await expect(partner.page.getByText('This plant has been deleted.')).toBeVisible();
+  await expect(getText(partner, 'This plant has been deleted.')).toBeVisible();
 });
 
 test('the form rejects an empty name and a future watering date', async ({ newCouple }) => {
@@ -106,11 +106,11 @@ test('the form rejects an empty name and a future watering date', async ({ newCo
   await owner.openModule('Plants');
   await getButton(owner, 'Add plant').click();
   await getButton(owner, 'Save').click();
-  await expect(owner.page.getByText('Give the plant a name.')).toBeVisible();
+  await expect(getText(owner, 'Give the plant a name.')).toBeVisible();
 
   await getTextbox(owner, 'Name').fill('Fern');
   await getButton(owner, /^Last watered/).click();
   await owner.pick('2027-03-11');
   await getButton(owner, 'Save').click();
-  await expect(owner.page.getByText('Choose today or an earlier day.')).toBeVisible();
+  await expect(getText(owner, 'Choose today or an earlier day.')).toBeVisible();
 });

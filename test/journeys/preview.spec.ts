@@ -1,5 +1,6 @@
 import type { Page } from '@playwright/test';
 import { expect, test } from '../support';
+import { getText } from '../support/locators';
 
 // An emulated colour scheme would override the one that each frame is given.
 test.use({ viewport: { width: 1440, height: 900 }, hasTouch: false, colorScheme: null });
@@ -40,10 +41,10 @@ test('the sample household is live on both phones, through airplane mode and a r
   await left.press('Restart');
   await left.openShopping();
   await expect(left.offlineBanner).toBeVisible();
-  for (const { app } of [left, right]) await expect(app.getByText('3 of 9')).toBeVisible();
+  for (const { app } of [left, right]) await expect(getText({ page: app }, '3 of 9')).toBeVisible();
 
   await left.controls.getByRole('switch', { name: 'Airplane mode' }).uncheck();
-  for (const { app } of [left, right]) await expect(app.getByText('4 of 9')).toBeVisible();
+  for (const { app } of [left, right]) await expect(getText({ page: app }, '4 of 9')).toBeVisible();
 
   await page.getByRole('button', { name: 'Reset' }).click();
   for (const { app } of [left, right])
@@ -84,10 +85,10 @@ test('each phone has its own clock and colour scheme, and opens alone in one tab
   await left.controls.getByRole('heading', { name: 'Clock' }).click();
   await left.controls.getByLabel('Date and time').fill('2024-02-29T12:00');
   await left.press('Set clock');
-  await expect(left.app.getByText('29 February')).toBeVisible();
+  await expect(getText({ page: left.app }, '29 February')).toBeVisible();
 
   await left.controls.getByRole('link', { name: 'Open alone' }).click();
-  await expect(page.getByText('29 February')).toBeVisible();
+  await expect(getText({ page }, '29 February')).toBeVisible();
   const secondTab = await page.context().newPage();
   await secondTab.goto(page.url());
   await expect(page.getByText('This phone is open in another tab.')).toBeVisible();

@@ -4,6 +4,7 @@ import { GROCER_RECEIPT_TEXT } from '@twofold/dev/stand-ins/fixedTextRecognizer'
 import { join } from 'node:path';
 import { expect, test } from '../support';
 import { BudgetPage } from '../support/budget';
+import { getText } from '../support/locators';
 import type { Phone } from '../support/phone';
 
 const RECEIPT_PHOTO_PATH = join(repositoryRoot, 'dev/sample/receipt.jpg');
@@ -83,7 +84,7 @@ test('the same receipt is saved twice only after confirmation', async ({ newCoup
 
 test('an unreadable photo offers another photo or manual entry', async ({ couple }) => {
   const budget = await scanReceipt(couple.owner, '');
-  await expect(budget.page.getByText('That photo could not be read.')).toBeVisible();
+  await expect(getText(budget, 'That photo could not be read.')).toBeVisible();
   await budget.expectButtons('Choose photo');
   await budget.pressButton('Enter by hand');
 
@@ -96,6 +97,6 @@ test('a denied camera offers the picker or manual entry', async ({ couple: { own
   await budget.pressButton('Scan receipt');
   await budget.pressButton('Take photo');
 
-  await expect(owner.page.getByText('not allowed to use the camera')).toBeVisible();
+  await expect(getText(owner, 'not allowed to use the camera')).toBeVisible();
   await budget.expectButtons('Choose photo', 'Enter by hand');
 });

@@ -1,7 +1,7 @@
 import { incomingShare, launchShare } from '@twofold/dev/stand-ins/browser/incomingShares';
 import { RECIPE_SITE_URLS } from '@twofold/dev/stand-ins/recipeSite';
 import { expect, test } from '../support';
-import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getText, getTextbox } from '../support/locators';
 import { getSheetButton, MONDAY_DINNER, NOW, openLibrary } from '../support/meals';
 
 const TITLE = 'Roast tomato & basil soup';
@@ -30,7 +30,7 @@ test('a share that starts the app opens the import', async ({ couple: { owner } 
 test('an offline import keeps the URL and succeeds on retry', async ({ couple: { owner } }) => {
   await owner.setAirplaneMode(true);
   await owner.send(incomingShare, RECIPE_SITE_URLS.recipe);
-  await expect(owner.page.getByText('The page could not be reached.')).toBeVisible();
+  await expect(getText(owner, 'The page could not be reached.')).toBeVisible();
   await expect(getTextbox(owner, 'Link')).toHaveValue(RECIPE_SITE_URLS.recipe);
 
   await owner.setAirplaneMode(false);

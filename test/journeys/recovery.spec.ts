@@ -6,7 +6,7 @@ import { expect, test } from '../support';
 import { DocumentsPage } from '../support/documents';
 import { createHousehold, openInvitePage } from '../support/household';
 import { createShoppingSample, ListPage } from '../support/lists';
-import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getText, getTextbox } from '../support/locators';
 import { readDiskWithoutKeys, saveRecoveryCode, scanQrCode, submitRecoveryCode } from '../support/recovery';
 
 const expectToday = (phone) => expect(getHeading(phone, 'Today at home')).toBeVisible();
@@ -61,7 +61,7 @@ test('a stolen phone cannot reconnect once the new phone has replaced the code',
   await phone.restart();
   for (const name of ['Reconnect', 'Use this phone again', 'Use this phone', 'It’s me'])
     await getButton(phone, name).click();
-  await expect(phone.page.getByText(/^The code on this phone no longer works/)).toBeVisible();
+  await expect(getText(phone, /^The code on this phone no longer works/)).toBeVisible();
 });
 
 test('the printed page recovers the household', async ({ phone, newPhone }) => {

@@ -2,7 +2,7 @@ import { plantsSample } from '@twofold/dev/sample/plants';
 import { deliveredReminders, pendingTap, scheduledReminders } from '@twofold/dev/stand-ins/browser/notifications';
 import { expect, test } from '../support';
 import { CalendarPage } from '../support/calendar';
-import { getButton, getHeading } from '../support/locators';
+import { getButton, getHeading, getText } from '../support/locators';
 import { Phone } from '../support/phone';
 import { listScheduledReminders } from '../support/reminders';
 
@@ -80,7 +80,7 @@ test('a repeating event is reminded at its wall-clock time, and a tap opens that
   await partner.set(pendingTap, delivered[0].destination);
 
   await expect(getHeading(partner, 'Climbing')).toBeVisible();
-  await expect(partner.page.getByText(/24 March/)).toBeVisible();
+  await expect(getText(partner, /24 March/)).toBeVisible();
 });
 
 test('the hint for a denied permission opens the settings, and granting it schedules the reminders', async ({
@@ -95,12 +95,12 @@ test('the hint for a denied permission opens the settings, and granting it sched
   await owner.page.getByRole('dialog', { name: 'Phone settings' }).getByLabel('Notifications').click();
   await getButton(owner, 'Back to Twofold').click();
 
-  await expect(owner.page.getByText(/^Notifications are off/)).toBeHidden();
+  await expect(getText(owner, /^Notifications are off/)).toBeHidden();
   await expectReminders(owner, SAMPLE_REMINDERS);
 });
 
 test('a tap on the reminder of a deleted task says that it is deleted', async ({ couple: { owner } }) => {
   await owner.set(pendingTap, { name: 'Tasks', params: { highlightId: crypto.randomUUID() } });
 
-  await expect(owner.page.getByText('This task has been deleted.')).toBeVisible();
+  await expect(getText(owner, 'This task has been deleted.')).toBeVisible();
 });

@@ -1,6 +1,6 @@
 import { expect, test } from '../support';
 import { countHouseholds } from '../support/household';
-import { getButton, getHeading } from '../support/locators';
+import { getButton, getHeading, getText } from '../support/locators';
 
 test('a new household name and currency reach the partner', async ({ couple: { owner, partner } }) => {
   await partner.openModule('Settings');
@@ -11,17 +11,17 @@ test('a new household name and currency reach the partner', async ({ couple: { o
   await expect(name).toHaveValue('Rose Cottage');
   await name.fill('   ');
   await getButton(owner, 'Save').click();
-  await expect(owner.page.getByText('Give your household a name.')).toBeVisible();
+  await expect(getText(owner, 'Give your household a name.')).toBeVisible();
 
   // The open form must not undo what the partner changes meanwhile.
   await getButton(partner, /^Currency/).click();
   const search = partner.page.getByRole('searchbox');
   await search.fill('narnia');
-  await expect(partner.page.getByText('No currency matches')).toBeVisible();
+  await expect(getText(partner, 'No currency matches')).toBeVisible();
   await search.fill(' switz');
   await getButton(partner, /^Swiss Franc/).click();
   await expect(getHeading(partner, 'Settings')).toBeVisible();
-  await expect(partner.page.getByText('Nothing', { exact: true })).toBeVisible();
+  await expect(getText(partner, 'Nothing', { exact: true })).toBeVisible();
   await owner.page.waitForResponse(/\/sync\?/);
 
   await name.fill('  The Old Mill ');
@@ -61,23 +61,23 @@ test('each role has its own exit action, and neither can invite a third member',
 test('Settings shows the queued edits, and Sync now shows its result', async ({ newCouple, stack }) => {
   const { owner } = await newCouple({ now: '2027-03-10T08:30:00Z' });
   await owner.openModule('Settings');
-  await expect(owner.page.getByText(stack.serverUrl)).toBeVisible();
-  await expect(owner.page.getByText(/^Today, 09:3\d$/)).toBeVisible();
+  await expect(getText(owner, stack.serverUrl)).toBeVisible();
+  await expect(getText(owner, /^Today, 09:3\d$/)).toBeVisible();
 
   await owner.setAirplaneMode(true);
   await owner.setClock('2027-03-11T17:00:00Z');
   await getButton(owner, /^Currency/).click();
   await getButton(owner, /^UAE Dirham/).click();
-  await expect(owner.page.getByText('1 change', { exact: true })).toBeVisible();
-  await expect(owner.page.getByText(/^Yesterday, 09:3\d$/)).toBeVisible();
+  await expect(getText(owner, '1 change', { exact: true })).toBeVisible();
+  await expect(getText(owner, /^Yesterday, 09:3\d$/)).toBeVisible();
   await getButton(owner, 'Sync now').click();
-  await expect(owner.page.getByText('The server did not answer.')).toBeVisible();
+  await expect(getText(owner, 'The server did not answer.')).toBeVisible();
 
   await owner.setAirplaneMode(false);
   await getButton(owner, 'Sync now').click();
-  await expect(owner.page.getByText('Synced just now.')).toBeVisible();
-  await expect(owner.page.getByText('Nothing', { exact: true })).toBeVisible();
-  await expect(owner.page.getByText(/^Today, 18:0\d$/)).toBeVisible();
+  await expect(getText(owner, 'Synced just now.')).toBeVisible();
+  await expect(getText(owner, 'Nothing', { exact: true })).toBeVisible();
+  await expect(getText(owner, /^Today, 18:0\d$/)).toBeVisible();
 });
 
 test('an owner who is alone sees the invite’s status, and can erase only with a connection', async ({

@@ -1,5 +1,5 @@
 import { expect } from '../support';
-import { confirmDialog, getButton, getHeading } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getText } from '../support/locators';
 import { getSwitch, openConnectForm, searchEntities, starEntity, submitConnectForm, test } from '../support/smartHome';
 
 const readDisk = ({ page }) => page.evaluate(() => window.phone.readDisk());
@@ -18,7 +18,7 @@ async function countPolls({ page }, { requests }) {
 test('Acceptance 10: toggling a light updates its state', async ({ connectedPhone, homeAssistant }) => {
   await getSwitch(connectedPhone, 'Bedside lamp').click();
 
-  await expect(connectedPhone.page.getByText('On · 100%')).toBeVisible();
+  await expect(getText(connectedPhone, 'On · 100%')).toBeVisible();
   expect(homeAssistant.devices.getState('light.bedside_lamp').state).toBe('on');
 });
 
@@ -26,7 +26,7 @@ test('Acceptance 10: a wrong token shows "Token rejected" and saves nothing', as
   await openConnectForm(couple.owner);
   await submitConnectForm(couple.owner, `${homeAssistant.url}/lovelace/0`, 'wrong-token');
 
-  await expect(couple.owner.page.getByText(/^Token rejected/)).toBeVisible();
+  await expect(getText(couple.owner, /^Token rejected/)).toBeVisible();
   expect(homeAssistant.requests).toHaveLength(1);
   expect(JSON.stringify(await readDisk(couple.owner))).not.toMatch(/wrong-token|homeAssistant|smartHome\//);
 });
@@ -36,14 +36,14 @@ test('a command that has no effect is shown at once, then rolled back', async ({
   await getSwitch(connectedPhone, 'Hall').click();
   await expect(getSwitch(connectedPhone, 'Hall')).toBeChecked();
 
-  await expect(connectedPhone.page.getByText('Hall didn’t respond')).toBeVisible();
+  await expect(getText(connectedPhone, 'Hall didn’t respond')).toBeVisible();
   await expect(getSwitch(connectedPhone, 'Hall')).not.toBeChecked();
 });
 
 test('the brightness slider sends one command', async ({ connectedPhone: { page }, homeAssistant }) => {
   await page.getByRole('slider', { name: 'Brightness of Bedside lamp' }).click();
 
-  await expect(page.getByText(/^On · 4\d%$/)).toBeVisible();
+  await expect(getText({ page }, /^On · 4\d%$/)).toBeVisible();
   await expect
     .poll(() => getServiceCalls(homeAssistant).map(({ body }) => body))
     .toEqual([{ entity_id: 'light.bedside_lamp', brightness: expect.any(Number) }]);
@@ -66,7 +66,7 @@ test('a favourite is controlled from Today after a restart', async ({ connectedP
   await connectedPhone.restart();
 
   await getButton(connectedPhone, 'Activate Film night').click();
-  await expect(connectedPhone.page.getByText('Film night activated')).toBeVisible();
+  await expect(getText(connectedPhone, 'Film night activated')).toBeVisible();
 });
 
 test('an unreachable server disables the controls until it answers again', async ({ connectedPhone }) => {

@@ -1,6 +1,6 @@
 import { specialDaysSample } from '@twofold/dev/sample/specialDays';
 import { expect, test } from '../support';
-import { getButton, getTextbox } from '../support/locators';
+import { getButton, getText, getTextbox } from '../support/locators';
 
 const now = '2027-03-10T10:00:00+01:00';
 
@@ -18,15 +18,15 @@ test('Acceptance 6: on 10 March, a yearly birthday on 12 March shows "2 days"', 
   await getButton(owner, 'Save').click();
 
   await expect(getButton(owner, /^Mum, 2 days, .*Turns 64$/)).toBeVisible();
-  await expect(partner.page.getByText('2 days', { exact: true })).toBeVisible();
+  await expect(getText(partner, '2 days', { exact: true })).toBeVisible();
 });
 
 test('the form requires a title and a date', async ({ couple: { owner } }) => {
   await openNewForm(owner);
   await getButton(owner, 'Save').click();
 
-  await expect(owner.page.getByText('Give the day a title.')).toBeVisible();
-  await expect(owner.page.getByText('Choose a date.')).toBeVisible();
+  await expect(getText(owner, 'Give the day a title.')).toBeVisible();
+  await expect(getText(owner, 'Choose a date.')).toBeVisible();
 });
 
 test('a countdown shows "Today" on its date and "past" afterwards', async ({ newCouple }) => {

@@ -1,7 +1,7 @@
 import { tasksSample } from '@twofold/dev/sample/tasks';
 import { scheduledReminders } from '@twofold/dev/stand-ins/browser/notifications';
 import { expect, test } from '../support';
-import { getButton, getHeading, getTextbox } from '../support/locators';
+import { getButton, getHeading, getText, getTextbox } from '../support/locators';
 
 const WEDNESDAY = '2027-03-10T09:00:00Z';
 
@@ -22,7 +22,7 @@ test('completing a task that takes turns moves it and its reminder to the partne
   await getRadio(owner, 'Weekly').click();
   await getSwitch(owner, 'Take turns').click();
   await getSwitch(owner, 'Reminder').click();
-  await expect(owner.page.getByText('Ben’s reminder takes effect once their phone has synced.')).toBeVisible();
+  await expect(getText(owner, 'Ben’s reminder takes effect once their phone has synced.')).toBeVisible();
   await getButton(owner, 'Save').click();
   await expect.poll(() => getReminderTitles(owner)).toEqual(['Bins']);
 
@@ -43,7 +43,7 @@ test('quick add parses the schedule and assigns the task to the filtered member'
   await getRadio(partner, 'Mine').click();
   await expect(getButton(partner, 'Edit Hoover · Tomorrow, 19:00 · Weekly')).toBeVisible();
   await getRadio(partner, 'Ada’s').click();
-  await expect(partner.page.getByText('Nothing for Ada to do.')).toBeVisible();
+  await expect(getText(partner, 'Nothing for Ada to do.')).toBeVisible();
 });
 
 test('completing a repeating task on both phones offline creates one next instance', async ({ newCouple }) => {
@@ -89,7 +89,7 @@ test.describe('the form', () => {
 
   test('rejects an empty title', async ({ couple: { owner } }) => {
     await getButton(owner, 'Save').click();
-    await expect(owner.page.getByText('Say what needs doing.')).toBeVisible();
+    await expect(getText(owner, 'Say what needs doing.')).toBeVisible();
     await expect(getHeading(owner, 'New task')).toBeVisible();
   });
 

@@ -2,7 +2,7 @@ import { budgetSample } from '@twofold/dev/sample/budget';
 import { plantsSample } from '@twofold/dev/sample/plants';
 import { tasksSample } from '@twofold/dev/sample/tasks';
 import { expect, test } from '../support';
-import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getText, getTextbox } from '../support/locators';
 
 const WEDNESDAY = '2027-03-10T09:00:00Z';
 
@@ -87,14 +87,14 @@ test('the carousel pages by swipe and by button', async ({ newCouple }) => {
   await getButton(owner, 'Watered Basil').hover();
   const { x, y } = await getButton(owner, 'Watered Basil').boundingBox();
   await dragBy(owner, { x: x + 110, y: y + 20 }, -260, 0);
-  await expect(owner.page.getByText('2 of 2')).toBeVisible();
+  await expect(getText(owner, '2 of 2')).toBeVisible();
   await getButton(owner, 'Previous plants').click();
-  await expect(owner.page.getByText('1 of 2')).toBeVisible();
+  await expect(getText(owner, '1 of 2')).toBeVisible();
 });
 
 test('a dismissed checklist can be restored in Edit', async ({ couple: { owner } }) => {
   await getButton(owner, 'Hide').click();
-  await expect(owner.page.getByText(/^Nothing to show yet/)).toBeVisible();
+  await expect(getText(owner, /^Nothing to show yet/)).toBeVisible();
   await getButton(owner, 'Edit').click();
   await owner.page.getByRole('switch', { name: 'Show the setup checklist' }).click();
   await getButton(owner, 'Done').click();
@@ -112,14 +112,14 @@ for (const [action, fieldName, message] of [
     await getButton(owner, 'Save').click();
 
     await expect(getHeading(owner, 'Today at home')).toBeVisible();
-    await expect(owner.page.getByText(message)).toBeVisible();
+    await expect(getText(owner, message)).toBeVisible();
   });
 }
 
 test('Today reports that the partner has left until the notice is dismissed', async ({
   couple: { owner, partner },
 }) => {
-  const notice = owner.page.getByText('Ben is no longer in this household.');
+  const notice = getText(owner, 'Ben is no longer in this household.');
   await partner.openModule('Settings');
   await getButton(partner, 'Leave').click();
   await confirmDialog(partner, 'Leave');

@@ -4,7 +4,7 @@ import { householdOf } from '@twofold/mobile/src/services/household/household';
 import { householdKind } from '@twofold/mobile/src/services/household/kinds';
 import { createAppLink } from '@twofold/mobile/src/services/links/appLinks';
 import { expect } from '../support';
-import { confirmDialog, getButton, getHeading, getTextbox } from '../support/locators';
+import { confirmDialog, getButton, getHeading, getText, getTextbox } from '../support/locators';
 import { starEntity, test } from '../support/smartHome';
 
 const EXPECTED_HEADINGS = {
@@ -53,7 +53,7 @@ test('an app link to a hidden module says that it is hidden', async ({ newCouple
 
   await owner.openLink(createAppLink('add-expense'));
 
-  await expect(owner.page.getByText('Budget is hidden. You can show it again in Settings.')).toBeVisible();
+  await expect(getText(owner, 'Budget is hidden. You can show it again in Settings.')).toBeVisible();
 });
 
 test('the favourite light is switched with the app in the background', async ({ connectedPhone, homeAssistant }) => {

@@ -1,7 +1,7 @@
 import { expect, type Page } from '@playwright/test';
 import axe from 'axe-core';
 import { join } from 'node:path';
-import { getButton } from '../locators';
+import { getButton, getText } from '../locators';
 import type { Phone } from '../phone';
 
 const SMALL = { width: 360, height: 640 };
@@ -41,7 +41,7 @@ export async function auditScreen(page: Page, screenName: string) {
 /** Presses `buttonNames` in order, waits for `expectedText` and audits the screen that shows it. */
 export async function auditStep(phone: Phone, buttonNames: (string | RegExp)[], expectedText: string) {
   for (const buttonName of buttonNames) await getButton(phone, buttonName).click();
-  await expect(phone.page.getByText(expectedText).filter({ visible: true }).first()).toBeVisible();
+  await expect(getText(phone, expectedText).filter({ visible: true }).first()).toBeVisible();
   await auditScreen(phone.page, `step-${expectedText}`);
 }
 
