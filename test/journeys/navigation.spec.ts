@@ -1,6 +1,6 @@
 import { listsSample } from '@twofold/dev/sample/lists';
 import { expect, test } from '../support';
-import { getButton, getHeading } from '../support/locators';
+import { getButton, getHeading, getText, getTextbox } from '../support/locators';
 
 const getTab = (phone, name) => phone.page.getByRole('tab', { name });
 
@@ -75,4 +75,17 @@ test('hiding a module takes it off both phones and deletes nothing', async ({ ne
   await owner.page.getByRole('switch', { name: 'Lists' }).click();
   await getButton(partner, 'Add to list').click();
   await expect(partner.page.getByRole('checkbox', { name: 'Mushrooms' })).toBeVisible();
+});
+
+test('a preloaded module shows what changed before it was opened', async ({ couple: { owner, partner } }) => {
+  await expect(owner.page.getByRole('heading', { name: 'Tasks', level: 1, includeHidden: true })).toBeAttached();
+
+  await getTab(partner, 'Tasks').click();
+  await getTextbox(partner, 'Add a task').fill('Hoover today');
+  await getButton(partner, 'Add').click();
+  await expect(getText(owner, 'Hoover')).toBeVisible();
+  await getTab(owner, 'Tasks').click();
+
+  await expect(getTextbox(owner, 'Add a task')).toBeVisible();
+  await expect(getText(owner, 'Hoover')).toBeInViewport();
 });

@@ -15,7 +15,7 @@ export function AreaTabs(): ReactElement {
   return (
     <Tabs.Navigator
       backBehavior="history"
-      screenOptions={{ headerShown: false }}
+      screenOptions={{ headerShown: false, lazy: false }}
       tabBar={(props) => <TabBar {...props} />}
     >
       {areas.map((area) => (

@@ -3,6 +3,7 @@ import { useMemo, useState, type ReactElement } from 'react';
 import { useTheme, type Theme } from '../theme';
 import { UnreadAreasProvider } from './alerts/UnreadAreasProvider';
 import { AppLinkHandler } from './AppLinkHandler';
+import { AreaPreloader } from './AreaPreloader';
 import { useAreas } from './AreasContext';
 import { RootFlow } from './flows/RootFlow';
 import { NotificationTapHandler } from './NotificationTapHandler';
@@ -18,7 +19,9 @@ export function Navigation({ pendingAppLink }: { pendingAppLink: PendingAppLink 
   return (
     <NavigationContainer theme={navigationTheme} documentTitle={{ enabled: false }} onReady={() => setIsReady(true)}>
       <UnreadAreasProvider>
-        <RootFlow />
+        <AreaPreloader>
+          <RootFlow />
+        </AreaPreloader>
       </UnreadAreasProvider>
       {areas.map(({ id, AppOverlay }) => AppOverlay && <AppOverlay key={id} />)}
       {isReady && <NotificationTapHandler />}

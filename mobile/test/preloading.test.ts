@@ -1,0 +1,68 @@
+import { act, screen } from '@testing-library/react-native';
+import { authenticateAsync } from 'expo-local-authentication';
+import { Keyboard, View } from 'react-native';
+import { areas } from '../src/areas';
+import { AreaPreloader } from '../src/navigation/AreaPreloader';
+import { DocumentsScreen } from '../src/screens/documents/DocumentsScreen';
+import { createHousehold, launchApp } from './launch';
+
+const STEP_MS = 100;
+const PRELOAD_DURATION_MS = 10_000;
+
+function listMountedAreaIds() {
+  return areas.filter(({ pages, home }) => screen.UNSAFE_queryByType(pages[home])).map(({ id }) => id);
+}
+
+/** In steps, because React commits only at the end of each `act`. */
+async function advanceTime(durationMs) {
+  for (let elapsedMs = 0; elapsedMs < durationMs; elapsedMs += STEP_MS)
+    await act(() => jest.advanceTimersByTimeAsync(STEP_MS));
+}
+
+beforeAll(async () => {
+  launchApp();
+  await createHousehold();
+  screen.unmount();
+});
+
+beforeEach(async () => {
+  jest.useFakeTimers();
+  launchApp();
+  await screen.findByText('Today at home');
+});
+
+afterEach(() => jest.useRealTimers());
+
+test('every area mounts while the user is idle', async () => {
+  await advanceTime(PRELOAD_DURATION_MS);
+
+  expect(listMountedAreaIds()).toEqual(areas.map(({ id }) => id));
+});
+
+test('preloading Documents neither prompts nor mounts its contents', async () => {
+  await advanceTime(PRELOAD_DURATION_MS);
+
+  expect(listMountedAreaIds()).toContain('documents');
+  expect(authenticateAsync).not.toHaveBeenCalled();
+  expect(screen.UNSAFE_queryByType(DocumentsScreen)).toBeNull();
+});
+
+test('no area mounts while the user keeps touching the screen', async () => {
+  const touchObserver = screen.UNSAFE_getByType(AreaPreloader).findByType(View);
+
+  for (let touchCount = 0; touchCount < 5; touchCount++) {
+    touchObserver.props.onStartShouldSetResponderCapture();
+    await advanceTime(1000);
+  }
+
+  expect(listMountedAreaIds()).toEqual(['today']);
+});
+
+test('no area mounts while the keyboard is open', async () => {
+  const isVisible = jest.spyOn(Keyboard, 'isVisible').mockReturnValue(true);
+
+  await advanceTime(PRELOAD_DURATION_MS);
+
+  expect(listMountedAreaIds()).toEqual(['today']);
+  isVisible.mockRestore();
+});
