@@ -1,10 +1,10 @@
-import { useDeferredValue, useEffect, useId, type ReactElement } from 'react';
+import { useCallback, useDeferredValue, useId, type ReactElement } from 'react';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useToasts } from '../context/ToastContext';
 import type { Toast } from '../context/toasts';
 import { useFadeIn } from '../hooks/useFadeIn';
-import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
+import { useScreenFocusEffect } from '../hooks/useIsScreenFocused';
 import { themedStyles } from '../theme';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -21,8 +21,7 @@ interface ToastOutletProps {
 export function ToastOutlet({ placement = 'floating' }: ToastOutletProps): ReactElement | null {
   const id = useId();
   const toasts = useToasts();
-  const isFocused = useIsScreenFocused();
-  useEffect(() => (isFocused ? toasts.addOutlet(id) : undefined), [id, isFocused, toasts]);
+  useScreenFocusEffect(useCallback(() => toasts.addOutlet(id), [id, toasts]));
   const toast = useDeferredValue(useStore(toasts.state, (state) => (state.outlets.at(-1) === id ? state.toast : null)));
 
   return (
