@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import type { Member } from '../services/household/kinds';
 import { themedStyles } from '../theme';
@@ -9,7 +9,7 @@ interface AvatarProps {
   size?: 'small' | 'large';
 }
 
-export function Avatar({ member, size = 'small' }: AvatarProps): ReactElement {
+export const Avatar = memo(function Avatar({ member, size = 'small' }: AvatarProps): ReactElement {
   const styles = useStyles();
   const [initial = ''] = member.displayName.trim().normalize();
   return (
@@ -24,7 +24,7 @@ export function Avatar({ member, size = 'small' }: AvatarProps): ReactElement {
       </Text>
     </View>
   );
-}
+});
 
 export function Avatars({ members }: { members: readonly Member[] }): ReactElement {
   const styles = useStyles();

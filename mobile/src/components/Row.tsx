@@ -1,10 +1,10 @@
 import { use, useState, type ReactElement, type ReactNode } from 'react';
-import { Pressable, View } from 'react-native';
+import { View } from 'react-native';
 import { themedStyles, type IconName, type Tone } from '../theme';
 import { RowSetting } from './Card';
 import { Icon } from './Icon';
-import { useSwipeGuardedPress } from './swipeGuard';
 import { Text } from './Text';
+import { Touchable } from './Touchable';
 
 interface RowProps {
   title: string;
@@ -39,11 +39,6 @@ export function Row({
   const styles = useStyles();
   const setting = use(RowSetting);
   const [isPressed, setIsPressed] = useState(false);
-  const press = {
-    onPress: useSwipeGuardedPress(onPress),
-    onPressIn: () => setIsPressed(true),
-    onPressOut: () => setIsPressed(false),
-  };
 
   const rowStyle = [styles.row, styles[setting]];
   const content = (
@@ -56,9 +51,9 @@ export function Row({
       )}
       {leading ? <View style={styles.side}>{leading}</View> : null}
       {onPress ? (
-        <Pressable role="button" aria-label={label} {...press} style={styles.main}>
+        <Touchable aria-label={label} onPress={onPress} onPressChange={setIsPressed} style={styles.main}>
           <RowWords {...words} />
-        </Pressable>
+        </Touchable>
       ) : (
         <View style={styles.main}>
           <RowWords {...words} />
@@ -71,9 +66,9 @@ export function Row({
   if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     // Takes the taps around the text. It is not an accessibility element, so no control is nested in a button.
-    <Pressable accessible={false} tabIndex={-1} {...press} style={rowStyle}>
+    <Touchable accessible={false} onPress={onPress} onPressChange={setIsPressed} style={rowStyle}>
       {content}
-    </Pressable>
+    </Touchable>
   );
 }
 

@@ -1,4 +1,4 @@
-import type { ReactElement, ReactNode } from 'react';
+import { memo, type ReactElement, type ReactNode } from 'react';
 import { useWindowDimensions, View } from 'react-native';
 import { HeaderButtons } from '../navigation/HeaderButtons';
 import { useNavigate } from '../navigation/useNavigate';
@@ -19,7 +19,7 @@ export interface ScreenHeaderProps {
   actions?: ReactNode;
 }
 
-export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElement {
+export const ScreenHeader = memo(function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElement {
   const styles = useStyles();
   const { back } = useNavigate();
   const { width, fontScale } = useWindowDimensions();
@@ -48,7 +48,7 @@ export function ScreenHeader({ title, actions }: ScreenHeaderProps): ReactElemen
       <HeaderButtons isCompact={isCompact} />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ spacing }) => ({
   header: { minHeight: sizes.control, flexDirection: 'row', alignItems: 'center', paddingHorizontal: spacing.xs },

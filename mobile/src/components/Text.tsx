@@ -38,6 +38,6 @@ export function Text({
 
 const useStyles = themedStyles(({ typography }) => ({ ...typography, centered: { textAlign: 'center' } }));
 
-const useToneStyles = themedStyles<Record<string, TextStyle>>(({ colors }) =>
+export const useToneStyles = themedStyles<Record<string, TextStyle>>(({ colors }) =>
   Object.fromEntries(Object.entries(colors).map(([tone, color]) => [tone, { color }])),
 );

@@ -1,9 +1,7 @@
 import { createContext, use, useLayoutEffect, type ReactElement, type ReactNode } from 'react';
-import { Pressable } from 'react-native';
 import type { Destination } from '../navigation/routes';
 import { useNavigate } from '../navigation/useNavigate';
 import { themedStyles, type IconName } from '../theme';
-import { opacities } from '../theme/measures';
 import { Card } from './Card';
 import { Icon } from './Icon';
 import { Text } from './Text';
@@ -57,16 +55,11 @@ export function TodayCard({
 
   return (
     // Not an accessibility element, so that screen readers reach the controls inside. They use the heading's link.
-    <Pressable
-      accessible={false}
-      tabIndex={-1}
-      onPress={handlePress}
-      style={({ pressed }) => pressed && { opacity: opacities.pressed }}
-    >
+    <Touchable accessible={false} onPress={handlePress}>
       <Card icon={icon} title={title} link={{ label: linkLabel, onPress: handlePress }} divided={divided}>
         {children}
       </Card>
-    </Pressable>
+    </Touchable>
   );
 }
 
