@@ -87,6 +87,38 @@ test('a weekly event repeats on its chosen days until its last day', async ({ ne
   ]);
 });
 
+test('three quick taps on Next month offer only the days of the third month', async ({ newCouple }) => {
+  const calendar = await CalendarPage.open((await newCouple(withClimbing)).owner);
+  await calendar.getButton('Next month').click({ clickCount: 3 });
+
+  await expect(calendar.getDay('1 June')).toBeChecked();
+  await expect(calendar.getDay('2 June')).toHaveAccessibleName(/1 entry/);
+  await expect(calendar.getGrid().getByRole('radio')).toHaveCount(35);
+});
+
+test('the keyboard reaches only the days of the visible month', async ({ newCouple }) => {
+  const calendar = await CalendarPage.open((await newCouple({ now })).owner);
+  await calendar.getButton('Previous month').click();
+
+  const focusableDays = calendar.getGrid().locator('[tabindex="0"]');
+  await expect(focusableDays).toHaveCount(28);
+  await expect(focusableDays.first()).toHaveAccessibleName(/ 1 February/);
+});
+
+test("the next month shows the partner's edit that arrived after it was preloaded", async ({ newCouple }) => {
+  const { owner, partner } = await newCouple(withClimbing);
+  const [calendar, partnerCalendar] = await Promise.all([CalendarPage.open(owner), CalendarPage.open(partner)]);
+  await expect(calendar.getGrid().getByLabel(/14 April, 1 entry/)).toBeAttached();
+  await partnerCalendar.openEvent('17 March', 'Climbing');
+  await partnerCalendar.getButton('Edit').click();
+  await partnerCalendar.pickValue('Start date', '2027-03-18');
+  await partnerCalendar.saveWithScope('This and following events');
+  await expect(calendar.getDay('18 March')).toHaveAccessibleName(/1 entry/);
+  await calendar.getButton('Next month').click();
+
+  await expect(calendar.getDay('15 April')).toHaveAccessibleName(/1 entry/);
+});
+
 test('moving this and following events leaves the earlier ones', async ({ newCouple }) => {
   const calendar = await CalendarPage.open((await newCouple(withClimbing)).owner);
   await calendar.openEvent('17 March', 'Climbing');

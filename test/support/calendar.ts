@@ -23,6 +23,10 @@ export class CalendarPage {
     return this.getButton(new RegExp(`^${title}`));
   }
 
+  getGrid() {
+    return this.page.getByRole('radiogroup', { name: 'Day' });
+  }
+
   /** `day` is a day and month, such as "10 March". */
   getDay(day: string) {
     return this.page.getByRole('radio', { name: new RegExp(` ${day}`) });

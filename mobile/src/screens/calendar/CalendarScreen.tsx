@@ -15,6 +15,7 @@ import { themedStyles } from '../../theme';
 import { addMonths, getMonth, type PlainDate } from '../../utils/dates';
 import { AgendaView } from './components/AgendaView';
 import { MonthView } from './components/MonthView';
+import { getDefaultDate } from './rules/monthPages';
 
 const VIEW_OPTIONS = [
   { value: 'month', label: 'Month' },
@@ -38,12 +39,10 @@ export function CalendarScreen({ route: { params } }: ScreenProps<'Calendar'>): 
     if (params) selectDate(params.date);
   }
 
+  // It does not depend on `month`, because a new function would rebuild the grid's gesture.
   const changeMonth = useCallback(
-    (offset: number) => {
-      const targetMonth = addMonths(month, offset);
-      selectDate(targetMonth === getMonth(today) ? today : `${targetMonth}-01`);
-    },
-    [month, today, selectDate],
+    (offset: number) => selectDate((date = today) => getDefaultDate(addMonths(getMonth(date), offset), today)),
+    [today, selectDate],
   );
 
   function handlePick(date: PlainDate): void {

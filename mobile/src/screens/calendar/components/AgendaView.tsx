@@ -7,7 +7,7 @@ import { addMonths, getMonth, type PlainDate } from '../../../utils/dates';
 import { useCalendarEntries } from '../hooks/useCalendarEntries';
 import { describeDayHeading } from '../rules/describeTime';
 import { getDayEntryKey, groupEntriesByDate } from '../rules/entries';
-import { EntryRow } from './EntryRow';
+import { renderEntryRow } from './EntryRow';
 
 const PAGE_MONTHS = 3;
 
@@ -32,7 +32,7 @@ export function AgendaView({ from, today }: { from: PlainDate; today: PlainDate 
       sections={sections}
       counted={false}
       keyOf={getDayEntryKey}
-      renderItem={(dayEntry) => <EntryRow {...dayEntry} />}
+      renderItem={renderEntryRow}
       empty={<EmptyState icon="calendar" message={`Nothing planned up to the end of ${formats.month(lastMonth)}.`} />}
       footer={
         <Button

@@ -4,11 +4,10 @@ import { Row } from '../../../components/Row';
 import { useFormats } from '../../../hooks/useFormats';
 import { usePeople } from '../../../hooks/usePeople';
 import { useNavigate } from '../../../navigation/useNavigate';
-import { membersFor } from '../../../services/household/people';
 import { themedStyles } from '../../../theme';
 import type { Formats } from '../../../utils/formats';
 import { describeSpanOnDate, describeTimeRange } from '../rules/describeTime';
-import type { DayEntry } from '../rules/entries';
+import { listParticipants, type DayEntry } from '../rules/entries';
 import { ParticipantFill } from './ParticipantFill';
 
 function getSubtitle({ date, entry: { type, span, detail } }: DayEntry, formats: Formats): string {
@@ -17,12 +16,12 @@ function getSubtitle({ date, entry: { type, span, detail } }: DayEntry, formats:
   return [describeSpanOnDate(span, date, formats), detail].filter(Boolean).join(' · ');
 }
 
-export const EntryRow = memo(function EntryRow({ date, entry }: DayEntry): ReactElement {
+const EntryRow = memo(function EntryRow({ date, entry }: DayEntry): ReactElement {
   const styles = useStyles();
   const formats = useFormats();
   const people = usePeople();
   const { open } = useNavigate();
-  const members = entry.participant ? membersFor(entry.participant, people) : [];
+  const members = listParticipants(entry, people);
 
   return (
     <Row
@@ -38,6 +37,10 @@ export const EntryRow = memo(function EntryRow({ date, entry }: DayEntry): React
     />
   );
 });
+
+export function renderEntryRow(dayEntry: DayEntry): ReactElement {
+  return <EntryRow {...dayEntry} />;
+}
 
 const useStyles = themedStyles(({ radii, spacing }) => ({
   stripe: {

@@ -1,4 +1,4 @@
-import { useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useCallback, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
@@ -7,24 +7,18 @@ import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { themedStyles } from '../../../theme';
-import { getMonth, getWeekStart, type PlainDate } from '../../../utils/dates';
-import type { WeekLayout } from '../rules/monthLayout';
-import { WeekRow } from './WeekRow';
+import { getWeekStart, listDates, type PlainDate } from '../../../utils/dates';
+import { MonthPager, type MonthPagerProps } from './MonthPager';
 
-export interface MonthGridProps {
-  weeks: readonly WeekLayout[];
-  today: PlainDate;
-  selectedDate: PlainDate;
-  onSelect: (date: PlainDate) => void;
+export interface MonthGridProps extends Omit<MonthPagerProps, 'onAdd'> {
   onMonthChange: (offset: number) => void;
 }
 
 const SWIPE_SLOP = 14;
 const SWIPE_DISTANCE = 56;
 
-export function MonthGrid({ weeks, today, selectedDate, onSelect, onMonthChange }: MonthGridProps): ReactElement {
+export function MonthGrid({ onMonthChange, ...pagerProps }: MonthGridProps): ReactElement {
   const styles = useStyles();
-  const formats = useFormats();
   const { open } = useNavigate();
   const handleAdd = useCallback((date: PlainDate) => open({ name: 'NewEventForm', params: { date } }), [open]);
   const dragOffset = useSharedValue(0);
@@ -49,40 +43,37 @@ export function MonthGrid({ weeks, today, selectedDate, onSelect, onMonthChange 
 
   return (
     <View style={styles.grid}>
-      <View aria-hidden style={styles.weekdays}>
-        {weeks[0]?.days.map(({ date }, column) => (
-          <Text
-            key={column}
-            variant="tab"
-            tone="muted"
-            centered
-            numberOfLines={1}
-            maxFontSizeMultiplier={1.3}
-            style={styles.weekday}
-          >
-            {formats.formatShortWeekday(date)}
-          </Text>
-        ))}
-      </View>
+      <WeekdayNames today={pagerProps.today} />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View role="radiogroup" aria-label="Day" style={dragStyle}>
-          {/* Keyed by position, so that another month updates the views instead of remounting them. */}
-          {weeks.map((week, index) => (
-            <WeekRow
-              key={index}
-              week={week}
-              month={getMonth(selectedDate)}
-              today={today}
-              selectedDate={getWeekStart(selectedDate) === week.startDate ? selectedDate : null}
-              onSelect={onSelect}
-              onAdd={handleAdd}
-            />
-          ))}
+          <MonthPager {...pagerProps} onAdd={handleAdd} />
         </Animated.View>
       </GestureDetector>
     </View>
   );
 }
+
+const WeekdayNames = memo(function WeekdayNames({ today }: { today: PlainDate }): ReactElement {
+  const styles = useStyles();
+  const formats = useFormats();
+  return (
+    <View aria-hidden style={styles.weekdays}>
+      {listDates(getWeekStart(today), 7).map((date, column) => (
+        <Text
+          key={column}
+          variant="tab"
+          tone="muted"
+          centered
+          numberOfLines={1}
+          maxFontSizeMultiplier={1.3}
+          style={styles.weekday}
+        >
+          {formats.formatShortWeekday(date)}
+        </Text>
+      ))}
+    </View>
+  );
+});
 
 const useStyles = themedStyles(({ colors, radii, spacing }) => ({
   grid: {

@@ -4,31 +4,30 @@ import { SectionHeading } from '../../../components/SectionHeading';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
 import { getMonth } from '../../../utils/dates';
-import { useCalendarEntries } from '../hooks/useCalendarEntries';
+import { useMonthEntries } from '../hooks/useCalendarEntries';
 import { describeDayHeading } from '../rules/describeTime';
-import { getDayEntryKey, groupEntriesByDate } from '../rules/entries';
-import { getGridRange, layOutWeeks } from '../rules/monthLayout';
-import { EntryRow } from './EntryRow';
+import { getDayEntryKey, listDayEntries } from '../rules/entries';
+import { renderEntryRow } from './EntryRow';
 import { MonthGrid, type MonthGridProps } from './MonthGrid';
 
 /** The grid of the month of `selectedDate`, above that day's entries. */
-export function MonthView(props: Omit<MonthGridProps, 'weeks'>): ReactElement {
+export function MonthView(props: Omit<MonthGridProps, 'getEntries'>): ReactElement {
   const { today, selectedDate } = props;
   const formats = useFormats();
-  const month = getMonth(selectedDate);
-  const range = useMemo(() => getGridRange(month), [month]);
-  const entries = useCalendarEntries(range);
-  const weeks = useMemo(() => layOutWeeks(entries, range), [entries, range]);
-  const entriesByDate = useMemo(() => groupEntriesByDate(entries, range), [entries, range]);
+  const getEntries = useMonthEntries();
+  const dayEntries = useMemo(
+    () => listDayEntries(getEntries(getMonth(selectedDate)), selectedDate),
+    [getEntries, selectedDate],
+  );
 
   return (
     <ItemList
-      items={entriesByDate.get(selectedDate) ?? []}
+      items={dayEntries}
       keyOf={getDayEntryKey}
-      renderItem={(dayEntry) => <EntryRow {...dayEntry} />}
+      renderItem={renderEntryRow}
       header={
         <>
-          <MonthGrid weeks={weeks} {...props} />
+          <MonthGrid getEntries={getEntries} {...props} />
           <SectionHeading title={describeDayHeading(selectedDate, today, formats)} />
         </>
       }

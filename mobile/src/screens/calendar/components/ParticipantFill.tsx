@@ -11,15 +11,15 @@ interface ParticipantFillProps {
   children?: ReactNode;
 }
 
+export function getSolidColor([member]: readonly Member[]): string {
+  return member?.color ?? memberColors[0].value;
+}
+
 /** A view in one participant's colour, or with a gradient between the colours of both. */
-export function ParticipantFill({
-  members: [first, second],
-  direction,
-  style,
-  children,
-}: ParticipantFillProps): ReactElement {
+export function ParticipantFill({ members, direction, style, children }: ParticipantFillProps): ReactElement {
+  const [first, second] = members;
   if (!first || !second) {
-    return <View style={[style, { backgroundColor: first?.color ?? memberColors[0].value }]}>{children}</View>;
+    return <View style={[style, { backgroundColor: getSolidColor(members) }]}>{children}</View>;
   }
   return (
     <LinearGradient

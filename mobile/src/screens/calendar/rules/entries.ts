@@ -1,5 +1,6 @@
 import type { Destination } from '../../../navigation/routes';
-import type { Who } from '../../../services/household/people';
+import type { Member } from '../../../services/household/kinds';
+import { membersFor, type People, type Who } from '../../../services/household/people';
 import type { Records } from '../../../services/store/records';
 import type { IconName } from '../../../theme/icons';
 import { addDays, daysBetween, listDates, type PlainDate } from '../../../utils/dates';
@@ -93,7 +94,8 @@ export function compareEntries(left: CalendarEntry, right: CalendarEntry): numbe
   return (
     compareStrings(left.span.start, right.span.start) ||
     compareStrings(right.span.end, left.span.end) ||
-    compareStrings(left.title + left.key, right.title + right.key)
+    compareStrings(left.title, right.title) ||
+    compareStrings(left.key, right.key)
   );
 }
 
@@ -110,6 +112,17 @@ export function groupEntriesByDate(
       groups.get(date)?.push({ date, entry });
   }
   return groups;
+}
+
+/** Keeps the order of `entries`. */
+export function listDayEntries(entries: readonly CalendarEntry[], date: PlainDate): DayEntry[] {
+  return entries
+    .filter(({ span }) => span.firstDate <= date && span.lastDate >= date)
+    .map((entry) => ({ date, entry }));
+}
+
+export function listParticipants({ participant }: CalendarEntry, people: People): readonly Member[] {
+  return participant ? membersFor(participant, people) : [];
 }
 
 export function getDayEntryKey({ date, entry }: DayEntry): string {
