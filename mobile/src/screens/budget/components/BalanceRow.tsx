@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { Avatar } from '../../../components/Avatar';
 import { Icon } from '../../../components/Icon';
 import { Row } from '../../../components/Row';
@@ -10,7 +10,7 @@ import { useBalance } from '../hooks/useBalance';
 import { describeDebt } from '../rules/labels';
 
 /** Who owes whom, between this phone's member and `member`. A former partner is shown only until settled. */
-export function BalanceRow({ member }: { member: Member }): ReactElement | null {
+export const BalanceRow = memo(function BalanceRow({ member }: { member: Member }): ReactElement | null {
   const { open } = useNavigate();
   const people = usePeople();
   const { formatAmount } = useMoneyFormat();
@@ -27,4 +27,4 @@ export function BalanceRow({ member }: { member: Member }): ReactElement | null 
       onPress={() => open({ name: 'Balance', params: { memberId: member.id } })}
     />
   );
-}
+});

@@ -1,4 +1,4 @@
-import { useMemo, useState, type ReactElement } from 'react';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -10,24 +10,32 @@ import { useNavigate } from '../../../navigation/useNavigate';
 import { themedStyles } from '../../../theme';
 import type { PlainMonth } from '../../../utils/dates';
 import { useCategories } from '../hooks/useCategories';
-import { spreadFixedCosts, sumByCategory, type BudgetData } from '../rules/cashFlow';
+import { spreadFixedCosts, sumByCategory, type BudgetData, type CategoryTotal } from '../rules/cashFlow';
 import { expensesByMonth } from '../rules/expenses';
 import { Amount } from './Amount';
 import { CategoryCostsSheet } from './CategoryCostsSheet';
 
+/** The bars that fit on a phone before scrolling. The others render after them. */
+const URGENT_BAR_COUNT = 6;
+
+interface Bar extends CategoryTotal {
+  /** `amountMinor` relative to that of the largest category. */
+  ratio: number;
+}
+
 export function CategoryBars({ data, month }: { data: BudgetData; month: PlainMonth }): ReactElement {
-  const styles = useStyles();
   const { open } = useNavigate();
-  const { formatAmount } = useMoneyFormat();
   const { getCategory } = useCategories();
   const expenses = useRecordsWhere(expensesByMonth, month);
   const fixedCosts = useMemo(() => spreadFixedCosts(data, month), [data, month]);
-  const totals = useMemo(
-    () => sumByCategory([...fixedCosts, ...expenses], getCategory),
-    [fixedCosts, expenses, getCategory],
-  );
+  const bars = useMemo(() => {
+    const totals = sumByCategory([...fixedCosts, ...expenses], getCategory);
+    const largestMinor = totals[0]?.amountMinor ?? 0;
+    return totals.map((total) => ({ ...total, ratio: total.amountMinor / largestMinor }));
+  }, [fixedCosts, expenses, getCategory]);
+  const deferredBars = useDeferredValue<readonly Bar[]>(bars, []);
+  const visibleBars = [...bars.slice(0, URGENT_BAR_COUNT), ...deferredBars.slice(URGENT_BAR_COUNT, bars.length)];
   const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
-  const largestMinor = totals[0]?.amountMinor ?? 0;
 
   return (
     <Card
@@ -35,24 +43,11 @@ export function CategoryBars({ data, month }: { data: BudgetData; month: PlainMo
       title="By category"
       link={{ label: 'Categories', onPress: () => open({ name: 'Categories' }) }}
     >
-      {totals.length === 0 && <Text tone="muted">Nothing has been spent in this month.</Text>}
+      {bars.length === 0 && <Text tone="muted">Nothing has been spent in this month.</Text>}
       <View>
         {/* Keyed by rank, so that another month updates the views instead of moving them. */}
-        {totals.map(({ category, amountMinor }, rank) => (
-          <Touchable
-            key={rank}
-            aria-label={`${category.name}, ${formatAmount(amountMinor)}`}
-            onPress={() => setSelectedCategoryId(category.id)}
-            style={styles.bar}
-          >
-            <View style={styles.labels}>
-              <Text numberOfLines={2} style={styles.name}>
-                {category.name}
-              </Text>
-              <Amount amountMinor={amountMinor} />
-            </View>
-            <ProgressBar label={category.name} value={amountMinor / largestMinor} />
-          </Touchable>
+        {visibleBars.map((bar, rank) => (
+          <CategoryBar key={rank} {...bar} onSelect={setSelectedCategoryId} />
         ))}
       </View>
       {selectedCategoryId !== null && (
@@ -67,6 +62,35 @@ export function CategoryBars({ data, month }: { data: BudgetData; month: PlainMo
     </Card>
   );
 }
+
+interface CategoryBarProps extends Bar {
+  onSelect: (categoryId: string) => void;
+}
+
+const CategoryBar = memo(function CategoryBar({
+  category,
+  amountMinor,
+  ratio,
+  onSelect,
+}: CategoryBarProps): ReactElement {
+  const styles = useStyles();
+  const { formatAmount } = useMoneyFormat();
+  return (
+    <Touchable
+      aria-label={`${category.name}, ${formatAmount(amountMinor)}`}
+      onPress={() => onSelect(category.id)}
+      style={styles.bar}
+    >
+      <View style={styles.labels}>
+        <Text numberOfLines={2} style={styles.name}>
+          {category.name}
+        </Text>
+        <Amount amountMinor={amountMinor} />
+      </View>
+      <ProgressBar label={category.name} value={ratio} />
+    </Touchable>
+  );
+});
 
 const useStyles = themedStyles(({ sizes, spacing }) => ({
   bar: { minHeight: sizes.target, gap: spacing.xs, paddingBottom: spacing.sm },

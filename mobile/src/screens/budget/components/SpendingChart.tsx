@@ -42,7 +42,7 @@ export const SpendingChart = memo(function SpendingChart({
       </Text>
       <View style={styles.row}>
         {history.map((cashFlow) => (
-          <MonthBar key={cashFlow.month} cashFlow={cashFlow} maxMinor={maxMinor} />
+          <MonthBar key={cashFlow.month} {...cashFlow} maxMinor={maxMinor} />
         ))}
       </View>
       <View aria-hidden style={[styles.row, styles.axis]}>
@@ -74,7 +74,7 @@ export const SpendingChart = memo(function SpendingChart({
   );
 });
 
-function MonthBar({ cashFlow, maxMinor }: { cashFlow: CashFlow; maxMinor: number }): ReactElement {
+const MonthBar = memo(function MonthBar({ maxMinor, ...cashFlow }: CashFlow & { maxMinor: number }): ReactElement {
   const styles = useStyles();
   const { colors } = useTheme();
   const formats = useFormats();
@@ -100,7 +100,7 @@ function MonthBar({ cashFlow, maxMinor }: { cashFlow: CashFlow; maxMinor: number
       </Svg>
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ radii, spacing }) => ({
   row: { flexDirection: 'row' },
