@@ -10,13 +10,13 @@ import { useIsAreaVisible } from '../../../navigation/AreasContext';
 import type { Destination } from '../../../navigation/routes';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { clearMeal } from '../edits/plan';
-import { useMeal } from '../hooks/useMeal';
-import { mealSlotKind, type MealSlot } from '../kinds';
+import type { ResolvedMeal } from '../hooks/useWeekMeals';
+import { mealSlotKind } from '../kinds';
 import { formatPosition } from '../rules/slots';
 import { ServingsStepper } from './ServingsStepper';
 
 interface MealSheetProps {
-  meal: MealSlot;
+  meal: ResolvedMeal;
   onMove: () => void;
   onReplace: () => void;
   onClose: () => void;
@@ -28,7 +28,7 @@ export function MealSheet({ meal, onMove, onReplace, onClose }: MealSheetProps):
   const formats = useFormats();
   const showToast = useToast();
   const { open } = useNavigate();
-  const { title, recipe } = useMeal(meal);
+  const { title, recipe } = meal;
   const hasLists = useIsAreaVisible('lists');
 
   function handleOpen(destination: Destination): void {

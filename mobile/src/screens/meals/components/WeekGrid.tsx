@@ -1,15 +1,14 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
-import { Columns } from '../../../components/Columns';
-import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
-import { useRecordsWhere } from '../../../hooks/useRecords';
+import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useToday } from '../../../hooks/useToday';
 import { themedStyles } from '../../../theme';
-import { getDayOfMonth, getWeekStart, listDates, type PlainDate } from '../../../utils/dates';
-import { mealsByWeek, SLOTS, type MealSlot, type SlotPosition } from '../kinds';
+import { getDayOfMonth, listDates, type PlainDate } from '../../../utils/dates';
+import { useWeekMeals, type ResolvedMeal } from '../hooks/useWeekMeals';
+import { SLOTS, type MealSlot, type SlotPosition } from '../kinds';
 import { isSamePosition } from '../rules/slots';
-import { EmptySlotCell, MealCell } from './SlotCells';
+import { GridText, SlotCell } from './SlotCell';
 
 interface WeekGridProps {
   weekStart: PlainDate;
@@ -19,10 +18,12 @@ interface WeekGridProps {
 /** Monday to Sunday, with a lunch and a dinner slot for each day. */
 export function WeekGrid({ weekStart, onSelect }: WeekGridProps): ReactElement {
   const styles = useStyles();
+  const today = useToday();
+  const meals = useWeekMeals(weekStart);
   return (
     <View style={styles.grid}>
       {listDates(weekStart, 7).map((date, weekdayIndex) => (
-        <DayRow key={weekdayIndex} date={date} onSelect={onSelect} />
+        <DayRow key={weekdayIndex} date={date} isToday={date === today} meals={meals} onSelect={onSelect} />
       ))}
     </View>
   );
@@ -30,29 +31,35 @@ export function WeekGrid({ weekStart, onSelect }: WeekGridProps): ReactElement {
 
 interface DayRowProps extends Pick<WeekGridProps, 'onSelect'> {
   date: PlainDate;
+  isToday: boolean;
+  /** The meals of the week of `date`. */
+  meals: readonly ResolvedMeal[];
   highlightId?: string;
 }
 
-export function DayRow({ date, highlightId, onSelect }: DayRowProps): ReactElement {
+export function DayRow({ date, isToday, meals, highlightId, onSelect }: DayRowProps): ReactElement {
   const styles = useStyles();
-  const today = useToday();
-  const meals = useRecordsWhere(mealsByWeek, getWeekStart(date));
+  const isStacked = useIsLargeText();
 
   function renderCell(position: SlotPosition): ReactElement {
     const meal = meals.find((candidate) => isSamePosition(candidate, position));
-    const handlePress = (): void => onSelect(position, meal);
-    return meal ? (
-      <MealCell key={position.slot} meal={meal} isHighlighted={meal.id === highlightId} onPress={handlePress} />
-    ) : (
-      <EmptySlotCell key={position.slot} position={position} onPress={handlePress} />
+    return (
+      <SlotCell
+        key={position.slot}
+        position={position}
+        meal={meal}
+        isHighlighted={meal !== undefined && meal.id === highlightId}
+        isStacked={isStacked}
+        onPress={() => onSelect(position, meal)}
+      />
     );
   }
 
   return (
     <View style={styles.row}>
-      <DayLabel date={date} isToday={date === today} />
-      <View style={styles.cells}>
-        <Columns>{SLOTS.map((slot) => renderCell({ date, slot }))}</Columns>
+      <DayLabel date={date} isToday={isToday} />
+      <View style={[styles.cells, !isStacked && styles.sideBySide]}>
+        {SLOTS.map((slot) => renderCell({ date, slot }))}
       </View>
     </View>
   );
@@ -64,12 +71,12 @@ function DayLabel({ date, isToday }: { date: PlainDate; isToday: boolean }): Rea
   const formats = useFormats();
   return (
     <View aria-hidden style={[styles.day, isToday && styles.today]}>
-      <Text variant="tab" tone={isToday ? 'onAccent' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <GridText variant="tab" tone={isToday ? 'onAccent' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {formats.formatShortWeekday(date)}
-      </Text>
-      <Text variant="heading" tone={isToday ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.3}>
+      </GridText>
+      <GridText variant="heading" tone={isToday ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.3}>
         {getDayOfMonth(date)}
-      </Text>
+      </GridText>
     </View>
   );
 }
@@ -79,5 +86,6 @@ const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
   row: { flexDirection: 'row', gap: spacing.sm },
   day: { width: sizes.target, alignItems: 'center', justifyContent: 'center', borderRadius: radii.card },
   today: { backgroundColor: colors.accent },
-  cells: { flex: 1 },
+  cells: { flex: 1, gap: spacing.md },
+  sideBySide: { flexDirection: 'row' },
 }));

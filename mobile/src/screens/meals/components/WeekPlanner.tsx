@@ -5,8 +5,9 @@ import { Notice } from '../../../components/Notice';
 import { useToast } from '../../../context/ToastContext';
 import { useRecords, useRecordsWhere } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
-import { addDays, getWeekStart, listDates } from '../../../utils/dates';
+import { addDays, getWeekdayIndex, getWeekStart, listDates, type PlainDate } from '../../../utils/dates';
 import { copyPreviousWeek, swapMeals } from '../edits/plan';
+import { useWeekMeals } from '../hooks/useWeekMeals';
 import { mealsByWeek, type MealSlot, type SlotPosition } from '../kinds';
 import { isSamePosition } from '../rules/slots';
 import { MealPickerSheet } from './MealPickerSheet';
@@ -24,14 +25,21 @@ interface WeekPlannerProps extends WeekSwitcherProps {
   highlightId?: string;
 }
 
+/** The same in every week, so that changing week updates the rows without moving them. */
+function getWeekdayKey(date: PlainDate): string {
+  return String(getWeekdayIndex(date));
+}
+
 export function WeekPlanner({ weekStart, highlightId, onWeekChange }: WeekPlannerProps): ReactElement {
   const records = useRecords();
   const showToast = useToast();
-  const currentWeekStart = getWeekStart(useToday());
-  const meals = useRecordsWhere(mealsByWeek, weekStart);
+  const today = useToday();
+  const currentWeekStart = getWeekStart(today);
+  const meals = useWeekMeals(weekStart);
   const hasPreviousMeals = useRecordsWhere(mealsByWeek, addDays(weekStart, -7)).length > 0;
   const [sheet, setSheet] = useState<OpenSheet | null>(null);
   const selectedMeal = sheet && meals.find((meal) => isSamePosition(meal, sheet.position));
+  const highlightedMeal = meals.find(({ id }) => id === highlightId);
   const closeSheet = (): void => setSheet(null);
 
   // The partner has cleared or moved the meal whose sheet is open.
@@ -50,8 +58,8 @@ export function WeekPlanner({ weekStart, highlightId, onWeekChange }: WeekPlanne
     <>
       <ItemList
         items={listDates(weekStart, 7)}
-        keyOf={(date) => date}
-        highlightKey={meals.find(({ id }) => id === highlightId)?.date}
+        keyOf={getWeekdayKey}
+        highlightKey={highlightedMeal && getWeekdayKey(highlightedMeal.date)}
         header={
           <>
             <WeekSwitcher weekStart={weekStart} onWeekChange={onWeekChange} />
@@ -67,6 +75,8 @@ export function WeekPlanner({ weekStart, highlightId, onWeekChange }: WeekPlanne
         renderItem={(date, isHighlighted) => (
           <DayRow
             date={date}
+            isToday={date === today}
+            meals={meals}
             highlightId={isHighlighted ? highlightId : undefined}
             onSelect={(position, meal) => setSheet({ type: meal ? 'details' : 'choose', position })}
           />
