@@ -25,7 +25,6 @@ const REMOTE_CALLS = { networkMode: 'always', retry: false } as const;
 
 export function App({ ports }: { ports: Ports }): ReactElement {
   const theme = useSystemTheme();
-  const [areFontsLoaded, fontError] = useFonts(fonts);
   const [queryClient] = useState(
     () => new QueryClient({ defaultOptions: { queries: REMOTE_CALLS, mutations: REMOTE_CALLS } }),
   );
@@ -38,7 +37,9 @@ export function App({ ports }: { ports: Ports }): ReactElement {
           <AreasProvider value={areas}>
             <SessionProvider value={sessionFor(ports, areas)}>
               <QueryClientProvider client={queryClient}>
-                <ThemeContext value={theme}>{(areFontsLoaded || fontError) && <Screens />}</ThemeContext>
+                <ThemeContext value={theme}>
+                  <Screens />
+                </ThemeContext>
               </QueryClientProvider>
             </SessionProvider>
           </AreasProvider>
@@ -50,11 +51,12 @@ export function App({ ports }: { ports: Ports }): ReactElement {
 
 function Screens(): ReactElement {
   const pendingAppLink = usePendingAppLink();
+  const [areFontsLoaded, fontError] = useFonts(fonts);
 
   return (
     <OverlayProvider>
       <ErrorBoundary>
-        <SessionGate>
+        <SessionGate areFontsLoading={!areFontsLoaded && !fontError}>
           <PeopleProvider>
             <CodeReviewGate>
               <Navigation pendingAppLink={pendingAppLink} />

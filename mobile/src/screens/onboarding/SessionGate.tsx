@@ -19,10 +19,17 @@ import { RestoringScreen } from './RestoringScreen';
 // At any other stage an opened link waits.
 const STAGES_THAT_TAKE_INVITES: readonly SessionState['stage'][] = ['onboarding', 'keysMissing', 'firstSync', 'open'];
 
+interface SessionGateProps {
+  /** Keeps the screen blank. The session opens the stored household meanwhile. */
+  areFontsLoading: boolean;
+  children: ReactNode;
+}
+
 /** Shows its children once a household is open, and until then whatever leads there. */
-export function SessionGate({ children }: { children: ReactNode }): ReactElement {
+export function SessionGate({ areFontsLoading, children }: SessionGateProps): ReactElement {
   useSessionUpkeep();
-  const state = useSessionState();
+  const sessionState = useSessionState();
+  const state: SessionState = areFontsLoading ? { stage: 'starting' } : sessionState;
   const [link, setLink] = useOpenedInvite();
   const recovery = useOpenedRecoveryLink();
   const isAccepting = link !== null && STAGES_THAT_TAKE_INVITES.includes(state.stage);
