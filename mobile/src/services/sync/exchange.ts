@@ -28,6 +28,11 @@ export interface ExchangeStatus {
   received: number;
 }
 
+interface PulledPage extends PullReply, OpenResult {
+  /** Null on the last page. */
+  nextReply: Promise<PullReply> | null;
+}
+
 /** The steps of the sync protocol. They must run one at a time, which `Syncer` sees to. */
 export class Exchange {
   readonly status = createStore<ExchangeStatus>(() => ({ isStorageFull: false, refused: new Map(), received: 0 }));
@@ -47,10 +52,10 @@ export class Exchange {
 
   async pull(): Promise<void> {
     const { bookmark, clock } = this.parts;
-    let page = await this.fetchPageAfter(bookmark.current);
-    while (page.more) {
-      // The next page is downloaded and opened while this one is stored. If `takePage` rejects, it is discarded.
-      const nextPage = this.fetchPageAfter(page);
+    let page = await this.openReply(this.downloadPageAfter(bookmark.current));
+    while (page.nextReply) {
+      // The next page is opened while this one is stored. If `takePage` rejects, it is discarded.
+      const nextPage = this.openReply(page.nextReply);
       nextPage.catch(() => undefined);
       await this.takePage(page);
       page = await nextPage;
@@ -74,8 +79,16 @@ export class Exchange {
     await this.parts.bookmark.move({ cursor: null, head: null, cursorCommit: null });
   }
 
-  private async fetchPageAfter({ cursor, head }: Pick<Position, 'cursor' | 'head'>): Promise<PullReply & OpenResult> {
-    return this.openPage(await this.parts.backend.pull({ since: cursor ?? undefined, head: head ?? undefined }));
+  private downloadPageAfter({ cursor, head }: Pick<Position, 'cursor' | 'head'>): Promise<PullReply> {
+    return this.parts.backend.pull({ since: cursor ?? undefined, head: head ?? undefined });
+  }
+
+  /** Requests the following page first, so that it is downloaded while this one is decrypted. */
+  private async openReply(pendingReply: Promise<PullReply>): Promise<PulledPage> {
+    const reply = await pendingReply;
+    const nextReply = reply.more ? this.downloadPageAfter(reply) : null;
+    nextReply?.catch(() => undefined);
+    return { ...(await this.openPage(reply)), nextReply };
   }
 
   private async openPage<Page extends SyncPage>(page: Page): Promise<Page & OpenResult> {

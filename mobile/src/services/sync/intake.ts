@@ -41,7 +41,7 @@ export class Intake {
 
   /** Changes nothing, so it may overlap any other call. */
   async openEnvelopes(envelopes: readonly Envelope[]): Promise<OpenResult> {
-    const opened = await Promise.all(envelopes.map((envelope) => openRecord(this.cipher, envelope).catch(() => null)));
+    const opened = await Promise.all(envelopes.map((envelope) => openRecord(this.cipher, envelope)));
     return { edits: opened.filter((edit) => edit !== null), unopened: envelopes.filter((_, index) => !opened[index]) };
   }
 

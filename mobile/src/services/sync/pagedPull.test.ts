@@ -1,6 +1,6 @@
 import { pairedPhones } from '@twofold/dev/testing/pairedPhones';
 import { LIMITS } from '@twofold/protocol';
-import { beforeEach, expect, it, vi } from 'vitest';
+import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { Unreachable } from '../ports/backend';
 import { defineKind } from '../store/kind';
@@ -41,6 +41,16 @@ it('requests the second page before the first is stored', async () => {
   await home.syncer.sync();
 
   expect(pullCountAtFirstWrite).toBe(2);
+});
+
+it('requests the second page before the first is decrypted', async () => {
+  const pull = vi.spyOn(phone.backend, 'pull');
+  const decrypt = vi.spyOn(crypto.subtle, 'decrypt');
+  onTestFinished(() => decrypt.mockRestore());
+
+  await home.syncer.sync();
+
+  expect(pull.mock.invocationCallOrder[1]).toBeLessThan(decrypt.mock.invocationCallOrder[0]);
 });
 
 it('downloads each record once', async () => {

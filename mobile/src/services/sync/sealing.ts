@@ -12,7 +12,11 @@ export async function sealJson(cipher: Cipher, value: unknown, label: string): P
 }
 
 export async function openJson(cipher: Cipher, sealed: string, label: string): Promise<unknown> {
-  return JSON.parse(decoder.decode(await cipher.open(fromBase64(sealed), label)));
+  return parseJson(await cipher.open(fromBase64(sealed), label));
+}
+
+function parseJson(bytes: Uint8Array): unknown {
+  return JSON.parse(decoder.decode(bytes));
 }
 
 const recordLabel = ({ id, updatedAt, rev, deleted, privateTo }: Stamp): string =>
@@ -22,11 +26,16 @@ export async function sealRecord(cipher: Cipher, { content, ...stamp }: Edit): P
   return { ...stamp, sealed: await sealJson(cipher, content, recordLabel(stamp)) };
 }
 
-/** Rejects if the envelope is damaged or any of its fields was changed. */
-export async function openRecord(cipher: Cipher, envelope: Envelope): Promise<Edit> {
+/** Null if the envelope is damaged or any of its fields was changed. */
+export async function openRecord(cipher: Cipher, envelope: Envelope): Promise<Edit | null> {
   const { id, updatedAt, rev, deleted, privateTo, sealed } = envelope;
-  const content = contentSchema.parse(await openJson(cipher, sealed, recordLabel(envelope)));
-  return { id, updatedAt, rev, deleted, privateTo, content };
+  try {
+    // Not `openJson`, whose additional promise a first sync would pay for on every record.
+    const plain = await cipher.open(fromBase64(sealed), recordLabel(envelope));
+    return { id, updatedAt, rev, deleted, privateTo, content: contentSchema.parse(parseJson(plain)) };
+  } catch {
+    return null;
+  }
 }
 
 const fileLabel = (fileId: string): string => `file|${fileId}`;
