@@ -1,17 +1,13 @@
 import type { KeyValueStorage } from '../ports/storage';
 import { isSeeded } from '../store/kind';
-import { readPages } from '../store/pageWriter';
+import { hasStoredPages } from '../store/pageWriter';
 import { SESSION_KINDS, type Home } from './home';
 import { readIdentity } from './identity';
 import type { Farewell } from './keyring';
 import type { SessionState } from './state';
 
-export async function holdsRecords(storage: KeyValueStorage): Promise<boolean> {
-  return (await readPages(storage)).size > 0;
-}
-
 export async function readStateWithoutKeys(storage: KeyValueStorage, farewell: Farewell | null): Promise<SessionState> {
-  if (!(await holdsRecords(storage))) return { stage: 'onboarding', farewell };
+  if (!(await hasStoredPages(storage))) return { stage: 'onboarding', farewell };
   return { stage: 'keysMissing', identity: await readIdentity(storage) };
 }
 

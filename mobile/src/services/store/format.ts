@@ -1,4 +1,5 @@
 import type { KeyValueStorage } from '../ports/storage';
+import { migrateToFormat2 } from './migrateToFormat2';
 
 const FORMAT_KEY = 'records.format';
 
@@ -12,7 +13,7 @@ export class SavedByNewerApp extends Error {
 export type Migration = (storage: KeyValueStorage) => Promise<void>;
 
 /** The first takes format 1 to 2. */
-const MIGRATIONS: readonly Migration[] = [];
+const MIGRATIONS: readonly Migration[] = [migrateToFormat2];
 
 export async function migrateStorage(storage: KeyValueStorage, migrations = MIGRATIONS): Promise<void> {
   const current = migrations.length + 1;

@@ -1,20 +1,26 @@
 import type { KeyValuePair, KeyValueStorage } from '../ports/storage';
 import type { PageText, Shelf } from './shelf';
 
-const PAGE_KEY = /^records\/(\w+)\/(\d+)$/;
+const PAGE_KEY = /^records\/v2\/(\w+)\/(\d+)$/;
 
-/** Every stored page, by kind and not yet parsed. */
-export async function readPages(storage: KeyValueStorage): Promise<Map<string, PageText[]>> {
-  const keys = (await storage.keys()).filter((key) => PAGE_KEY.test(key));
+/** Whether a page of any format is stored. */
+export async function hasStoredPages(storage: KeyValueStorage): Promise<boolean> {
+  return (await storage.keys()).some((key) => key.startsWith('records/'));
+}
+
+/** Each kind's unparsed pages, in ascending order. `keyPattern` captures the kind's name and the page's number. */
+export async function readPages(storage: KeyValueStorage, keyPattern = PAGE_KEY): Promise<Map<string, PageText[]>> {
+  const keys = (await storage.keys()).filter((key) => keyPattern.test(key));
   const texts = await storage.readMany(keys);
   const pages = new Map<string, PageText[]>();
   keys.forEach((key, position) => {
-    const [, kindName = '', number] = key.split('/');
+    const [, kindName = '', number] = keyPattern.exec(key) ?? [];
     const text = texts[position];
     if (!text) throw new Error('Part of the saved data could not be read.');
     if (!pages.has(kindName)) pages.set(kindName, []);
     pages.get(kindName)?.push({ number: Number(number), text });
   });
+  for (const kindPages of pages.values()) kindPages.sort((left, right) => left.number - right.number);
   return pages;
 }
 
@@ -25,7 +31,7 @@ function takeBatches(kindName: string, shelf: Shelf): KeyValuePair[][] {
   const batches = [pages.filter(({ isNew }) => isNew), ...pages.filter(({ isNew }) => !isNew).map((page) => [page])];
   return batches
     .filter((batch) => batch.length > 0)
-    .map((batch) => batch.map(({ number, text }) => [`records/${kindName}/${number}`, text]));
+    .map((batch) => batch.map(({ number, text }) => [`records/v2/${kindName}/${number}`, text]));
 }
 
 /** Writes changed pages, one batch at a time. What a failed write left over goes first the next time. */

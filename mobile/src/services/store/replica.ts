@@ -6,13 +6,15 @@ import type { Unsubscribe } from '../ports/subscription';
 import type { Edit, Entry } from './entry';
 import { migrateStorage } from './format';
 import type { Kind } from './kind';
+import { hasLiveEntry, isSettled } from './pageCodec';
 import { PageWriter, readPages } from './pageWriter';
-import { hasLiveEntry, isSettled, Shelf } from './shelf';
+import { decodeEntry } from './row';
+import { Shelf } from './shelf';
 import { ShelfLoader } from './shelfLoader';
 import { Table } from './table';
 
-/** About 200 kB of JSON, which parses within a frame. */
-const PAGES_PER_PRELOAD_STEP = 16;
+/** About 150 kB of JSON, which parses within a frame. */
+const PAGES_PER_PRELOAD_STEP = 12;
 
 export interface ReplicaStatus {
   /** Edits that the server has not acknowledged. */
@@ -44,7 +46,7 @@ export class Replica {
     private readonly writer: PageWriter,
     private readonly scheduler: Scheduler,
   ) {
-    for (const [kindName, { pages }] of unparsed) if (!pages.every(isSettled)) this.table(kindName);
+    for (const [kindName, { pages }] of unparsed) if (!pages.every(({ text }) => isSettled(text))) this.table(kindName);
     this.count();
   }
 
@@ -80,7 +82,7 @@ export class Replica {
   /** Does not parse a kind that has not been read yet. */
   hasLiveRecord(kindName: string): boolean {
     const pages = this.unparsed.get(kindName)?.pages;
-    return pages ? pages.findLast(hasLiveEntry) !== undefined : this.table(kindName).hasAny();
+    return pages ? pages.some(({ text }) => hasLiveEntry(text)) : this.table(kindName).hasAny();
   }
 
   onChange(listener: (change: Change) => void): Unsubscribe {
@@ -198,7 +200,7 @@ export class Replica {
   }
 
   private listEntries(): Entry[] {
-    return this.listTables().flatMap(({ shelf }) => shelf.listEntries());
+    return this.listTables().flatMap(({ shelf }) => shelf.listRows().map(decodeEntry));
   }
 
   private listTables(): Table[] {

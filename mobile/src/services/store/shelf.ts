@@ -1,17 +1,17 @@
 import { beats } from '@twofold/protocol';
 import type { Entry } from './entry';
+import { decodePage, encodePage } from './pageCodec';
+import { createRow, decodeEntry, getRowId, getTemplate, type Row, type Template } from './row';
 
 // In characters. The gap lets records grow in place; the cap bounds what one edit writes.
-const PAGE_FILL = 12_000;
+const PAGE_FILL = 13_000;
 const PAGE_CAP = 14_000;
-
-const SETTLED_PAGE = '{"settled":true';
 
 interface Page {
   number: number;
-  entries: Entry[];
-  size: number;
-  isNew: boolean;
+  rows: Row[];
+  /** Of its latest encoding. Zero for a page that has never been encoded. */
+  textLength: number;
 }
 
 export interface PageText {
@@ -24,93 +24,105 @@ export interface ChangedPage extends PageText {
   isNew: boolean;
 }
 
-interface StoredPage {
-  /** No entry is unsent or held. It comes first, so that launch can see it without parsing the page. */
-  settled: boolean;
-  entries: Entry[];
-}
-
-export function isSettled({ text }: PageText): boolean {
-  return text.startsWith(SETTLED_PAGE);
-}
-
-/** Whether a settled page holds a live record. Quotes in users' text are escaped, so that text cannot match. */
-export function hasLiveEntry({ text }: PageText): boolean {
-  return text.includes('"deleted":false');
-}
-
-const sizeOf = (entry: Entry | undefined): number => (entry ? JSON.stringify(entry).length : 0);
-
 /** One kind's entries, packed into small pages that are each one value in storage. */
 export class Shelf {
   private readonly pages: Page[] = [];
-  private readonly pageOf = new Map<string, Page>();
-  private readonly changed = new Set<Page>();
+  private readonly pagesById = new Map<string, Page>();
+  private readonly changedPages = new Set<Page>();
+  /** Rows that `takeChanges` has yet to assign to a page. */
+  private readonly unassignedRows = new Map<string, Row>();
+  private lastTemplate?: Template;
 
   /** Pages must be loaded in ascending order of `number`, and before any `put`. */
   loadPage({ number, text }: PageText): void {
-    const { entries } = JSON.parse(text) as StoredPage;
-    const page: Page = { number, entries: [], size: text.length, isNew: false };
+    const page: Page = { number, rows: decodePage(text), textLength: text.length };
     this.pages.push(page);
-    for (const entry of entries) {
-      // A kill in the middle of a move leaves an entry in two pages.
-      const duplicate = this.get(entry.id);
-      if (duplicate && beats(duplicate, entry)) continue;
-      if (duplicate) this.takeOut(entry.id);
-      page.entries.push(entry);
-      this.pageOf.set(entry.id, page);
+    for (const row of page.rows) {
+      const id = getRowId(row);
+      const earlierPage = this.pagesById.get(id);
+      this.pagesById.set(id, earlierPage ? this.removeDuplicate(row, page, earlierPage) : page);
     }
   }
 
+  /** A new object on each call. */
   get(id: string): Entry | undefined {
-    return this.pageOf.get(id)?.entries.find((entry) => entry.id === id);
+    const page = this.pagesById.get(id);
+    const row = page ? page.rows.findLast((candidate) => getRowId(candidate) === id) : this.unassignedRows.get(id);
+    return row && decodeEntry(row);
   }
 
-  listEntries(): Entry[] {
-    return this.pages.flatMap(({ entries }) => entries);
+  listRows(): Row[] {
+    return this.pages.flatMap(({ rows }) => rows).concat([...this.unassignedRows.values()]);
   }
 
-  put(entry: Entry): void {
-    const size = sizeOf(entry);
-    const former = this.takeOut(entry.id);
-    const page = former && fits(former, size, PAGE_CAP) ? former : this.pageWithRoom(size);
-    page.entries.push(entry);
-    page.size += size;
-    this.pageOf.set(entry.id, page);
-    this.changed.add(page);
+  put(entry: Entry): Row {
+    const row = createRow(entry, this.lastTemplate);
+    this.lastTemplate = getTemplate(row);
+    const page = this.pagesById.get(entry.id);
+    if (page) {
+      // The row becomes the last of its page, and so the first to move if the page overflows.
+      this.removeRow(page, entry.id);
+      page.rows.push(row);
+    } else {
+      this.unassignedRows.set(entry.id, row);
+    }
+    return row;
   }
 
   /** The pages to write, the last first: an entry that moved is in its new page before it leaves the old. */
   takeChanges(): ChangedPage[] {
-    const changes = [...this.changed]
-      .sort((one, other) => other.number - one.number)
-      .map(({ number, entries, isNew }) => {
-        const stored: StoredPage = { settled: !entries.some((entry) => entry.unsent ?? entry.held), entries };
-        return { number, text: JSON.stringify(stored), isNew };
-      });
-    for (const page of this.changed) page.isNew = false;
-    this.changed.clear();
-    return changes;
+    const changes = new Map<Page, ChangedPage>();
+    for (const page of this.changedPages) {
+      const { rows } = page;
+      const endIndex = this.fillPage(page, rows, 0, PAGE_CAP, changes);
+      for (const row of rows.slice(endIndex)) this.unassignedRows.set(getRowId(row), row);
+    }
+    this.changedPages.clear();
+    if (this.unassignedRows.size > 0) this.assignRows(changes);
+    return [...changes.values()].sort((left, right) => right.number - left.number);
   }
 
-  private takeOut(id: string): Page | undefined {
-    const page = this.pageOf.get(id);
-    if (!page) return undefined;
-    page.size -= sizeOf(this.get(id));
-    page.entries = page.entries.filter((entry) => entry.id !== id);
-    this.changed.add(page);
-    return page;
-  }
-
-  private pageWithRoom(size: number): Page {
+  private assignRows(changes: Map<Page, ChangedPage>): void {
     const lastPage = this.pages.at(-1);
-    if (lastPage && fits(lastPage, size, PAGE_FILL)) return lastPage;
-    const page: Page = { number: lastPage ? lastPage.number + 1 : 0, entries: [], size: 0, isNew: true };
+    const firstPage = lastPage && lastPage.textLength < PAGE_FILL ? lastPage : this.addPage();
+    const rows = [...firstPage.rows, ...this.unassignedRows.values()];
+    let endIndex = this.fillPage(firstPage, rows, 0, PAGE_FILL, changes);
+    while (endIndex < rows.length) endIndex = this.fillPage(this.addPage(), rows, endIndex, PAGE_FILL, changes);
+    this.unassignedRows.clear();
+  }
+
+  /** Replaces the content of `page` with the rows from `startIndex` on that fit. Returns the index after the last. */
+  private fillPage(
+    page: Page,
+    source: readonly Row[],
+    startIndex: number,
+    maxLength: number,
+    changes: Map<Page, ChangedPage>,
+  ): number {
+    const { text, rows } = encodePage(source, startIndex, maxLength);
+    changes.set(page, { number: page.number, text, isNew: page.textLength === 0 });
+    page.textLength = text.length;
+    page.rows = rows;
+    for (const row of rows) this.pagesById.set(getRowId(row), page);
+    return startIndex + rows.length;
+  }
+
+  private addPage(): Page {
+    const page: Page = { number: (this.pages.at(-1)?.number ?? -1) + 1, rows: [], textLength: 0 };
     this.pages.push(page);
     return page;
   }
-}
 
-function fits(page: Page, size: number, limit: number): boolean {
-  return page.entries.length === 0 || page.size + size <= limit;
+  /** A kill in the middle of a move leaves an entry in two pages. Returns the page that keeps it. */
+  private removeDuplicate(row: Row, page: Page, earlierPage: Page): Page {
+    const entry = decodeEntry(row);
+    const isEarlierKept = beats(this.get(entry.id) ?? entry, entry);
+    this.removeRow(isEarlierKept ? page : earlierPage, entry.id);
+    return isEarlierKept ? earlierPage : page;
+  }
+
+  private removeRow(page: Page, id: string): void {
+    page.rows = page.rows.filter((row) => getRowId(row) !== id);
+    this.changedPages.add(page);
+  }
 }

@@ -2,13 +2,11 @@ import { Shelf, type PageText } from './shelf';
 
 /** Parses one kind's stored pages into a `Shelf`, in one step or in several. */
 export class ShelfLoader {
-  readonly pages: readonly PageText[];
   private readonly shelf = new Shelf();
   private parsedCount = 0;
 
-  constructor(pages: readonly PageText[]) {
-    this.pages = [...pages].sort((left, right) => left.number - right.number);
-  }
+  /** `pages` must be in ascending order of `number`. */
+  constructor(readonly pages: readonly PageText[]) {}
 
   get isComplete(): boolean {
     return this.parsedCount === this.pages.length;

@@ -1,7 +1,9 @@
 import { z } from 'zod';
+import { memoizeByIdentity } from '../../utils/memoize';
 import type { Edit, Entry } from './entry';
 import { Grouping } from './grouping';
 import type { Kind, RecordIndex, Stored } from './kind';
+import { decodeEntry, decodeRecord, getRowId, getTemplate, type Row, type Template } from './row';
 import type { Shelf } from './shelf';
 import { RunningSums, type SumIndex } from './sums';
 
@@ -22,9 +24,12 @@ export class Table {
     readonly shelf: Shelf,
   ) {
     const fieldNames = kind?.schema instanceof z.ZodObject ? Object.keys(kind.schema.shape) : [];
-    for (const entry of shelf.listEntries()) {
-      if (entry.held || hasMissingField(entry, fieldNames)) this.revalidateEntry(entry);
-      else this.track(entry);
+    const needsValidation = memoizeByIdentity(
+      (template: Template) => template.held ?? hasMissingField(template, fieldNames),
+    );
+    for (const row of shelf.listRows()) {
+      if (needsValidation(getTemplate(row))) this.revalidateEntry(decodeEntry(row));
+      else this.loadRow(row);
     }
   }
 
@@ -55,8 +60,7 @@ export class Table {
   }
 
   put(entry: Entry): void {
-    this.shelf.put(entry);
-    this.track(entry);
+    this.track(entry, this.shelf.put(entry));
   }
 
   /** Leaves the live record the same object, so nothing renders for it. */
@@ -83,6 +87,13 @@ export class Table {
     return grouping;
   }
 
+  /** Like `track`, but decodes no `Entry` for a row that the server has acknowledged. */
+  private loadRow(row: Row): void {
+    const { unsent, deleted } = getTemplate(row);
+    if (unsent) this.trackQueue(decodeEntry(row));
+    if (!deleted) this.live.set(getRowId(row), decodeRecord(row));
+  }
+
   /** Applies the current schema to an entry that an earlier version of the app stored. */
   private revalidateEntry({ held, ...entry }: Entry): void {
     this.put(this.check(entry));
@@ -93,13 +104,13 @@ export class Table {
     else this.unsent.delete(entry.id);
   }
 
-  private track(entry: Entry): void {
+  private track(entry: Entry, row: Row): void {
     this.trackQueue(entry);
     if (entry.held) this.held.add(entry.id);
     else this.held.delete(entry.id);
 
     const before = this.live.get(entry.id);
-    const after = entry.deleted || entry.held ? undefined : toRecord(entry);
+    const after = entry.deleted || entry.held ? undefined : decodeRecord(row);
     if (!before && !after) return;
     if (after) this.live.set(entry.id, after);
     else this.live.delete(entry.id);
@@ -116,10 +127,6 @@ export class Table {
   }
 }
 
-function hasMissingField({ deleted, content }: Entry, fieldNames: readonly string[]): boolean {
+function hasMissingField({ deleted, content }: Template, fieldNames: readonly string[]): boolean {
   return !deleted && fieldNames.some((name) => !(name in content.fields));
-}
-
-function toRecord({ id, updatedAt, content: { fields, author, createdAt } }: Entry): Stored<object> {
-  return { ...fields, id, createdAt, updatedAt, author };
 }

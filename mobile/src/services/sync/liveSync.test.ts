@@ -52,7 +52,7 @@ it('saves an edit on entering the background, without waiting until the phone is
   ada.records.create(itemKind, { text: 'Milk' });
   ada.ports.lifecycle.set('background');
   await pass(0);
-  expect(await ada.ports.storage.read('records/item/0')).toContain('Milk');
+  expect(await ada.ports.storage.read('records/v2/item/0')).toContain('Milk');
 });
 
 it('polls every five seconds while open, not in the background, and at once on return', async () => {

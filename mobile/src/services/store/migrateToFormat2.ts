@@ -1,0 +1,38 @@
+import { beats } from '@twofold/protocol';
+import type { KeyValueStorage } from '../ports/storage';
+import type { Entry } from './entry';
+import { PageWriter, readPages } from './pageWriter';
+import type { PageText, Shelf } from './shelf';
+import { ShelfLoader } from './shelfLoader';
+
+const FORMAT_1_PAGE_KEY = /^records\/(\w+)\/(\d+)$/;
+
+/** Bounds the free space that the migration needs, because a batch is removed as soon as it has been copied. */
+const PAGES_PER_BATCH = 16;
+
+/** Repacks format 1's pages of whole entries. At every point, each entry is stored in at least one of the formats. */
+export async function migrateToFormat2(storage: KeyValueStorage): Promise<void> {
+  const writer = new PageWriter(storage);
+  // Not empty after an interrupted run.
+  const migratedPages = await readPages(storage);
+
+  for (const [kindName, pages] of await readPages(storage, FORMAT_1_PAGE_KEY)) {
+    const shelf = new ShelfLoader(migratedPages.get(kindName) ?? []).loadShelf();
+    for (let startIndex = 0; startIndex < pages.length; startIndex += PAGES_PER_BATCH) {
+      const batch = pages.slice(startIndex, startIndex + PAGES_PER_BATCH);
+      for (const page of batch) copyEntries(page, shelf);
+      writer.markChanged(kindName, shelf);
+      await writer.flush();
+      await storage.remove(batch.map(({ number }) => `records/${kindName}/${number}`));
+    }
+  }
+}
+
+function copyEntries({ text }: PageText, shelf: Shelf): void {
+  for (const entry of (JSON.parse(text) as { entries: Entry[] }).entries) {
+    const duplicate = shelf.get(entry.id);
+    // Of two copies of one version the unsent one is kept, because sending a version twice is harmless.
+    const isPreferred = !duplicate || beats(entry, duplicate) || (entry.rev === duplicate.rev && entry.unsent);
+    if (isPreferred) shelf.put(entry);
+  }
+}
