@@ -1,4 +1,4 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { themedStyles, type TextVariant, type Tone } from '../theme';
 
@@ -16,7 +16,7 @@ function scaleLineLimit(numberOfLines: number | undefined): number | undefined {
   return Math.ceil(numberOfLines * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE));
 }
 
-export function Text({
+export const Text = memo(function Text({
   variant = 'body',
   tone = 'text',
   centered,
@@ -34,7 +34,7 @@ export function Text({
       style={[styles[variant], toneStyles[tone], centered && styles.centered, style]}
     />
   );
-}
+});
 
 const useStyles = themedStyles(({ typography }) => ({ ...typography, centered: { textAlign: 'center' } }));
 

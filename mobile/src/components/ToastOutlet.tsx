@@ -1,4 +1,4 @@
-import { useCallback, useDeferredValue, useId, type ReactElement } from 'react';
+import { memo, useCallback, useDeferredValue, useId, type ReactElement } from 'react';
 import Animated from 'react-native-reanimated';
 import { useStore } from 'zustand';
 import { useToasts } from '../context/ToastContext';
@@ -24,12 +24,16 @@ export function ToastOutlet({ placement = 'floating' }: ToastOutletProps): React
   useScreenFocusEffect(useCallback(() => toasts.addOutlet(id), [id, toasts]));
   const toast = useDeferredValue(useStore(toasts.state, (state) => (state.outlets.at(-1) === id ? state.toast : null)));
 
-  return (
-    toast && <ToastBar placement={placement} message={toast.message} onUndo={toast.onUndo && (() => toasts.undo())} />
-  );
+  return toast && <ToastBar placement={placement} toast={toast} />;
 }
 
-function ToastBar({ message, onUndo, placement }: Toast & Required<ToastOutletProps>): ReactElement {
+interface ToastBarProps extends Required<ToastOutletProps> {
+  toast: Toast;
+}
+
+/** Memoised, so that the tap that replaces a toast does not render the previous one again. */
+const ToastBar = memo(function ToastBar({ toast: { message, onUndo }, placement }: ToastBarProps): ReactElement {
+  const toasts = useToasts();
   const styles = useStyles();
   const fadeIn = useFadeIn();
   return (
@@ -38,7 +42,7 @@ function ToastBar({ message, onUndo, placement }: Toast & Required<ToastOutletPr
         {message}
       </Text>
       {onUndo && (
-        <Touchable onPress={onUndo} style={styles.undo}>
+        <Touchable onPress={() => toasts.undo()} style={styles.undo}>
           <Text variant="strong" style={styles.inverse}>
             Undo
           </Text>
@@ -46,7 +50,7 @@ function ToastBar({ message, onUndo, placement }: Toast & Required<ToastOutletPr
       )}
     </Animated.View>
   );
-}
+});
 
 const useStyles = themedStyles(({ colors, radii, sizes, spacing }) => ({
   floating: { position: 'absolute', left: spacing.gutter, right: spacing.gutter, bottom: spacing.sm },
