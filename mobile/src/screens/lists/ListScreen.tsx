@@ -1,18 +1,18 @@
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement, type Ref } from 'react';
 import type { TextInput } from 'react-native';
 import { DeletedRecordScreen } from '../../components/DeletedRecordScreen';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
+import { useHighlightRequest, type HighlightRequest, type RowHighlighter } from '../../hooks/useHighlightRequest';
 import { useKeepAwake } from '../../hooks/useKeepAwake';
 import { useRecord } from '../../hooks/useRecords';
-import { useValueAfterFrame } from '../../hooks/useValueAfterFrame';
 import type { Routes, ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { ItemSections } from './components/ItemSections';
 import { ListMenu } from './components/ListMenu';
 import { ListProgress } from './components/ListProgress';
 import { QuickAdd } from './components/QuickAdd';
-import { useItemsOn } from './hooks/useItemsOn';
+import { useItemsAfterFrame } from './hooks/useItemsOn';
 import { useSettledItems } from './hooks/useSettledItems';
 import { listKind, type List } from './kinds';
 
@@ -24,55 +24,47 @@ export function ListScreen({ route: { params } }: ScreenProps<'List'>): ReactEle
   return <DeletedRecordScreen title="Lists" noun="list" action={{ label: 'See all lists', onPress: back }} />;
 }
 
-/** A new object for each request, also if `itemId` is the same. */
-interface Highlight {
-  itemId: string;
-}
-
 /** Does not subscribe to the items, so that an edit renders neither the header nor the field. */
 function OpenList({ list, params }: { list: List; params: Routes['List'] }): ReactElement {
-  const [highlight, setHighlight] = useState<Highlight | null>(null);
   const field = useRef<TextInput>(null);
+  const contents = useRef<RowHighlighter>(null);
   useKeepAwake();
 
   // Every visit brings new parameters, also one that returns to this screen.
   useEffect(() => {
     if (params.startTyping) field.current?.focus();
-    setHighlight(params.highlightId ? { itemId: params.highlightId } : null);
   }, [params]);
-
-  function handleAdded(itemId: string): void {
-    requestAnimationFrame(() => setHighlight({ itemId }));
-  }
 
   return (
     <Screen
       title={list.name}
       scroll={false}
       actions={<ListMenu list={list} />}
-      footer={<QuickAdd params={params} field={field} onAdded={handleAdded} />}
+      footer={<QuickAdd params={params} field={field} onAdded={(itemId) => contents.current?.highlightRow(itemId)} />}
     >
-      <ListContents list={list} highlight={highlight} onStartTyping={() => field.current?.focus()} />
+      <ListContents ref={contents} list={list} highlightRequest={params} onStartTyping={() => field.current?.focus()} />
     </Screen>
   );
 }
 
 interface ListContentsProps {
   list: List;
-  highlight: Highlight | null;
+  highlightRequest: HighlightRequest;
   onStartTyping: () => void;
+  ref: Ref<RowHighlighter>;
 }
 
-function ListContents({ list, highlight, onStartTyping }: ListContentsProps): ReactElement {
+function ListContents({ list, highlightRequest, onStartTyping, ref }: ListContentsProps): ReactElement {
   // A tap's own frame renders only the ticked row or the cleared field. The count and the layout follow.
-  const items = useValueAfterFrame(useItemsOn(list.id));
+  const items = useItemsAfterFrame(list.id);
+  const highlight = useHighlightRequest(highlightRequest, ref);
   const settledItems = useSettledItems(items, highlight);
 
   return (
     <>
       <ListProgress list={list} items={items} />
       {items.length > 0 ? (
-        <ItemSections list={list} items={settledItems} highlightId={highlight?.itemId ?? null} />
+        <ItemSections list={list} items={settledItems} highlightId={highlight.highlightId ?? null} />
       ) : (
         <EmptyState
           icon={list.isDefault ? 'shopping-cart' : 'list'}

@@ -21,7 +21,7 @@ export function addEntries(records: Records, listId: string, entries: readonly N
   const indexItem = (item: ListItem): unknown => byName.get(keyOf(item))?.set(item.id, item);
   // The partner's phone may be removing a covered item, and would remove a merged amount with it.
   const coveredItems = new Set(findCoveredItems(items));
-  items.filter((item) => !coveredItems.has(item)).forEach(indexItem);
+  items.filter((item) => byName.has(keyOf(item)) && !coveredItems.has(item)).forEach(indexItem);
 
   return records.batch(() =>
     entries.flatMap((entry, index): Addition[] => {

@@ -2,7 +2,6 @@ import { beforeEach, describe, expect, test } from 'vitest';
 import { openCouple } from '../../../../../dev/testing/couple';
 import { aisleChoiceKind, listItemKind, listKind, listsKinds, pastItemKind } from '../kinds';
 import { aisleFinder } from '../rules/aisles';
-import { inOrder } from '../rules/contents';
 import { readEntries } from '../rules/entry';
 import { describeAdditions } from '../rules/reuse';
 import { findBestMatches, pastItemsIndex, pastItemsKey, suggest } from '../rules/suggestions';
@@ -23,7 +22,7 @@ const createList = (records, name) => records.create(listKind, { name });
 const add = (records, input, listId = shopping) => addEntries(records, listId, readEntries(input).entries);
 const addOne = (...args) => add(...args)[0].after.id;
 const shown = (records, listId = shopping) =>
-  inOrder(readItems(records, listId)).map(({ text, quantity, checked }) =>
+  readItems(records, listId).map(({ text, quantity, checked }) =>
     [checked && '✓', quantity, text].filter(Boolean).join(' '),
   );
 
@@ -64,6 +63,20 @@ describe('lists', () => {
     add(partner, 'Glue', hardware);
     syncPhones();
     expect([shown(owner), shown(partner)]).toEqual([['Glue'], ['Glue']]);
+  });
+
+  test('an item of a deleted list is sorted among those of Shopping', () => {
+    owner.create(listItemKind, { listId: shopping, text: 'Jam', order: 3 });
+    owner.create(listItemKind, { listId: shopping, text: 'Tea', order: 1 });
+    owner.create(listItemKind, { listId: crypto.randomUUID(), text: 'Glue', order: 2 });
+    expect(shown(owner)).toEqual(['Tea', 'Glue', 'Jam']);
+  });
+
+  test('an edit on another list keeps the array of items identical', () => {
+    add(owner, 'Tea');
+    const items = readItems(owner, shopping);
+    add(owner, 'Nails', createList(owner, 'Hardware'));
+    expect(readItems(owner, shopping)).toBe(items);
   });
 });
 

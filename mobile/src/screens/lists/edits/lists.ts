@@ -2,7 +2,7 @@ import { derivedId } from '../../../services/household/household';
 import type { Records } from '../../../services/store/records';
 import { aisleChoiceKind, listItemKind, listKind, type ListItem } from '../kinds';
 import { aisleFinder } from '../rules/aisles';
-import { itemsOn } from '../rules/contents';
+import { inOrder, itemsByListIndex } from '../rules/contents';
 import { inShownOrder } from '../rules/sections';
 import { clearHistory } from './history';
 
@@ -14,8 +14,18 @@ export function seedShoppingList(records: Records): void {
   records.seed(listKind, shoppingListId(records), { name: 'Shopping', isDefault: true });
 }
 
-export function readItems(records: Records, listId: string): ListItem[] {
-  return itemsOn(listId, records.all(listKind), records.all(listItemKind));
+/** The items of a list, sorted by `order`. An item whose list is gone belongs to Shopping. */
+export function readItems(records: Records, listId: string): readonly ListItem[] {
+  const list = records.get(listKind, listId);
+  if (!list) return [];
+  const items = records.where(itemsByListIndex, listId);
+  if (!list.isDefault) return items;
+
+  const orphanedItems = records
+    .listKeys(itemsByListIndex)
+    .filter((key) => !records.get(listKind, key))
+    .flatMap((key) => records.where(itemsByListIndex, key));
+  return orphanedItems.length > 0 ? inOrder([...items, ...orphanedItems]) : items;
 }
 
 /** What is still to buy, aisle by aisle. */

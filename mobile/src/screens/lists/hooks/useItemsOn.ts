@@ -1,10 +1,19 @@
-import { useMemo } from 'react';
-import { useAllRecords } from '../../../hooks/useRecords';
+import { useCallback } from 'react';
+import { useRecordsQuery, useRecordsQueryAfterFrame } from '../../../hooks/useRecordsQuery';
+import type { Records } from '../../../services/store/records';
+import { readItems } from '../edits/lists';
 import { listItemKind, listKind, type ListItem } from '../kinds';
-import { itemsOn } from '../rules/contents';
+
+const KINDS = [listKind, listItemKind];
+
+function useItemsQuery(listId: string): (records: Records) => readonly ListItem[] {
+  return useCallback((records) => readItems(records, listId), [listId]);
+}
 
 export function useItemsOn(listId: string): readonly ListItem[] {
-  const lists = useAllRecords(listKind);
-  const items = useAllRecords(listItemKind);
-  return useMemo(() => itemsOn(listId, lists, items), [listId, lists, items]);
+  return useRecordsQuery(KINDS, useItemsQuery(listId));
+}
+
+export function useItemsAfterFrame(listId: string): readonly ListItem[] {
+  return useRecordsQueryAfterFrame(KINDS, useItemsQuery(listId));
 }

@@ -15,9 +15,10 @@ export function useSettledItems(items: readonly ListItem[], resetKey: unknown): 
   if (isReset || settled !== layout.items) setLayout({ items: settled, resetKey });
 
   useEffect(() => {
+    if (settled === items) return;
     const timer = setTimeout(() => setLayout({ items, resetKey }), PAUSE_MS);
     return () => clearTimeout(timer);
-  }, [items, resetKey]);
+  }, [items, settled, resetKey]);
 
   return settled;
 }

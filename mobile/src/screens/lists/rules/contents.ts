@@ -1,23 +1,22 @@
-import type { List, ListItem } from '../kinds';
+import { defineIndex } from '../../../services/store/kind';
+import { compareStrings } from '../../../utils/text';
+import { listItemKind, type ListItem } from '../kinds';
 
 type Ordered = Pick<ListItem, 'id' | 'order'>;
 
 const GLIMPSE_LENGTH = 32;
 
 /** The same on both phones, also where both added something at once. */
-export function inOrder<Entry extends Ordered>(entries: readonly Entry[]): Entry[] {
-  return [...entries].sort((a, b) => a.order - b.order || (a.id < b.id ? -1 : 1));
+function compareOrder(left: Ordered, right: Ordered): number {
+  return left.order - right.order || compareStrings(left.id, right.id);
 }
 
-/**
- * An item whose list is gone shows under Shopping, which is why no index serves here.
- * Cleared items are tombstones, so `items` does not grow with the years.
- */
-export function itemsOn(listId: string, lists: readonly List[], items: readonly ListItem[]): ListItem[] {
-  const listIds = new Set(lists.map(({ id }) => id));
-  const shoppingId = lists.find(({ isDefault }) => isDefault)?.id;
-  return items.filter((item) => (listIds.has(item.listId) ? item.listId : shoppingId) === listId);
+export function inOrder<Entry extends Ordered>(entries: readonly Entry[]): Entry[] {
+  return [...entries].sort(compareOrder);
 }
+
+/** Keyed by `listId`, which can be that of a deleted list. Read a list's items with `readItems`. */
+export const itemsByListIndex = defineIndex(listItemKind, ({ listId }) => [listId], compareOrder);
 
 export function orderAfter(entries: readonly Ordered[]): number {
   return entries.reduce((last, { order }) => Math.max(last, order), 0) + 1;
@@ -26,7 +25,7 @@ export function orderAfter(entries: readonly Ordered[]): number {
 /** A short line on what is still open. */
 export function glimpseOf(items: readonly ListItem[]): string {
   if (items.length === 0) return 'Nothing on it yet';
-  const names = inOrder(items.filter(({ checked }) => !checked)).map(({ text }) => text);
+  const names = items.filter(({ checked }) => !checked).map(({ text }) => text);
   if (names.length === 0) return 'All ticked';
   const characters = [...names.slice(0, GLIMPSE_LENGTH).join(', ')];
   const shown = characters.slice(0, GLIMPSE_LENGTH).join('');

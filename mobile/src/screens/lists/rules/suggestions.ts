@@ -38,9 +38,13 @@ export function findBestMatches(pastItems: readonly PastItem[], typed: string, l
   return [...matches.filter(isFromHere), ...matches.filter((past) => !isFromHere(past))];
 }
 
+const getOpenKeys = memoizeByIdentity(
+  (items: readonly ListItem[]) => new Set(items.filter(({ checked }) => !checked).map(keyOf)),
+);
+
 /** The first few matches that are not open among `items` already. */
 export function suggest(matches: readonly PastItem[], items: readonly ListItem[]): string[] {
-  const openKeys = new Set(items.filter(({ checked }) => !checked).map(keyOf));
+  const openKeys = getOpenKeys(items);
   const names: string[] = [];
   for (const past of matches) {
     if (!openKeys.has(keyOf(past))) names.push(past.text);
