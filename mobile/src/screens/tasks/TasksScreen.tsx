@@ -1,9 +1,10 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useToast } from '../../context/ToastContext';
+import type { RowHighlighter } from '../../hooks/useHighlightRequest';
 import { usePeople } from '../../hooks/usePeople';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
@@ -11,7 +12,6 @@ import { useNavigate } from '../../navigation/useNavigate';
 import { themedStyles } from '../../theme';
 import { QuickAddTask } from './components/QuickAddTask';
 import { TaskList } from './components/TaskList';
-import { useWallClock } from './hooks/useWallClock';
 import { taskKind } from './kinds';
 
 type Filter = 'mine' | 'partner' | 'all';
@@ -22,7 +22,7 @@ export function TasksScreen({ route: { params } }: ScreenProps<'Tasks'>): ReactE
   const showToast = useToast();
   const { me, partner } = usePeople();
   const { open } = useNavigate();
-  const now = useWallClock();
+  const list = useRef<RowHighlighter>(null);
   const [view, setView] = useState<{ filter: Filter; highlightId?: string }>({ filter: 'all', ...params });
 
   // Navigating to a task resets the filter, which might exclude it.
@@ -40,12 +40,12 @@ export function TasksScreen({ route: { params } }: ScreenProps<'Tasks'>): ReactE
   const member = { mine: me, partner, all: null }[view.filter];
   const assigneeId = (member ?? me).id;
 
-  function handleAdd(taskId: string): void {
-    requestAnimationFrame(() => setView({ ...view, highlightId: taskId }));
-  }
-
   return (
-    <Screen title="Tasks" scroll={false} footer={<QuickAddTask assigneeId={assigneeId} now={now} onAdd={handleAdd} />}>
+    <Screen
+      title="Tasks"
+      scroll={false}
+      footer={<QuickAddTask assigneeId={assigneeId} onAdd={(taskId) => list.current?.highlightRow(taskId)} />}
+    >
       {partner && (
         <View style={styles.filter}>
           <SegmentedControl<Filter>
@@ -62,9 +62,9 @@ export function TasksScreen({ route: { params } }: ScreenProps<'Tasks'>): ReactE
       )}
       <TaskList
         key={view.filter}
+        ref={list}
         memberId={member?.id ?? null}
-        now={now}
-        highlightId={view.highlightId}
+        highlightRequest={view}
         empty={
           <EmptyState
             icon="check-circle"

@@ -2,7 +2,7 @@ import type { Area } from '../../navigation/area';
 import { changeSources, listDueItems } from './alerts';
 import { DueTasksCard } from './components/DueTasksCard';
 import { guide } from './guide';
-import { taskKind } from './kinds';
+import { taskKind, tasksKinds } from './kinds';
 import { getTaskReminders } from './rules/reminders';
 import { listSearchEntries } from './search';
 import { TaskForm } from './TaskForm';
@@ -16,7 +16,7 @@ export const tasksArea: Area = {
   home: 'Tasks',
   pages: { Tasks: TasksScreen },
   modals: { TaskForm },
-  kinds: [taskKind],
+  kinds: tasksKinds,
   quickActions: [{ label: 'Add task', icon: 'check-circle', destination: () => ({ name: 'TaskForm' }) }],
   setupSteps: [
     {

@@ -35,5 +35,7 @@ export const taskSchema = z.object({
 /** One instance of a task. A repeating task is a series of these records. */
 export const taskKind = defineKind({ name: 'task', version: 1, schema: taskSchema });
 
+export const tasksKinds = [taskKind];
+
 export type Task = RecordOf<typeof taskKind>;
 export type TaskFields = z.output<typeof taskSchema>;

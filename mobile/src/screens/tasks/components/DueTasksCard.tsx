@@ -6,22 +6,22 @@ import { TodayCard } from '../../../components/TodayCard';
 import { useFormats } from '../../../hooks/useFormats';
 import { usePeople } from '../../../hooks/usePeople';
 import { useHasRecords, useRecord } from '../../../hooks/useRecords';
+import { useTimeZone } from '../../../hooks/useToday';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { membersFor } from '../../../services/household/people';
 import { useFrozenValue } from '../hooks/useFrozenValue';
 import { useTaskGroups } from '../hooks/useTaskGroups';
-import { useWallClock, type ZonedWallClock } from '../hooks/useWallClock';
 import { taskKind } from '../kinds';
 import { ALL_TASKS_DESTINATION, getTaskDestination } from '../routes';
-import { getLocalDue, isOverdue } from '../rules/due';
+import { getLocalDue } from '../rules/due';
 import { selectCardTasks } from '../rules/queries';
 import { TaskCheckbox } from './TaskCheckbox';
 
 export function DueTasksCard(): ReactElement | null {
-  const now = useWallClock();
+  const zone = useTimeZone();
   const { open } = useNavigate();
   const hasTasks = useHasRecords(taskKind);
-  const { value: groups, freezeValue } = useFrozenValue(useTaskGroups(null, now));
+  const { value: groups, freezeValue } = useFrozenValue(useTaskGroups(null));
   if (!hasTasks) return null;
 
   const tasks = selectCardTasks(groups);
@@ -37,8 +37,14 @@ export function DueTasksCard(): ReactElement | null {
       emptyMessage="Nothing due today"
       divided
     >
-      {tasks.map(({ id }) => (
-        <DueTaskRow key={id} taskId={id} now={now} onToggle={freezeValue} />
+      {tasks.map((task) => (
+        <DueTaskRow
+          key={task.id}
+          taskId={task.id}
+          zone={zone}
+          isOverdue={groups.overdue.includes(task)}
+          onToggle={freezeValue}
+        />
       ))}
       {omittedCount > 0 && (
         <Row title={`${omittedCount} more`} tone="muted" onPress={() => open(ALL_TASKS_DESTINATION)} />
@@ -49,29 +55,34 @@ export function DueTasksCard(): ReactElement | null {
 
 interface DueTaskRowProps {
   taskId: string;
-  now: ZonedWallClock;
+  zone: string;
+  isOverdue: boolean;
   onToggle: () => void;
 }
 
-const DueTaskRow = memo(function DueTaskRow({ taskId, now, onToggle }: DueTaskRowProps): ReactElement | null {
+const DueTaskRow = memo(function DueTaskRow({
+  taskId,
+  zone,
+  isOverdue,
+  onToggle,
+}: DueTaskRowProps): ReactElement | null {
   const task = useRecord(taskKind, taskId);
   const people = usePeople();
   const formats = useFormats();
   const { open } = useNavigate();
   if (!task) return null;
 
-  const due = getLocalDue(task, now.zone);
-  const isLate = isOverdue(due, now);
+  const due = getLocalDue(task, zone);
 
   return (
     <Row
       title={task.title}
-      value={!isLate && due?.time ? formats.time(due.time) : null}
+      value={!isOverdue && due?.time ? formats.time(due.time) : null}
       struck={task.doneAt !== null}
       leading={<TaskCheckbox task={task} onToggle={onToggle} />}
       trailing={
         <>
-          {isLate && (
+          {isOverdue && (
             <Text variant="caption" tone="danger">
               Overdue
             </Text>

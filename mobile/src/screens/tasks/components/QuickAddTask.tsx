@@ -10,21 +10,21 @@ import { useFormats } from '../../../hooks/useFormats';
 import { useRecords } from '../../../hooks/useRecords';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { themedStyles } from '../../../theme';
-import type { ZonedWallClock } from '../hooks/useWallClock';
+import { useWallClock } from '../hooks/useWallClock';
 import { taskKind, taskSchema } from '../kinds';
 import { formatDue, formatRepeat, joinLabels } from '../rules/labels';
 import { createUnscheduledEntry, parseQuickEntry } from '../rules/quickEntry';
 
 interface QuickAddTaskProps {
   assigneeId: string;
-  now: ZonedWallClock;
   onAdd: (taskId: string) => void;
 }
 
-export function QuickAddTask({ assigneeId, now, onAdd }: QuickAddTaskProps): ReactElement {
+export function QuickAddTask({ assigneeId, onAdd }: QuickAddTaskProps): ReactElement {
   const styles = useStyles();
   const records = useRecords();
   const formats = useFormats();
+  const now = useWallClock();
   const { open } = useNavigate();
   const [text, setText] = useState('');
   const [error, setError] = useState<string>();

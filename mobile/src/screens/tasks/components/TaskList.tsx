@@ -1,38 +1,35 @@
-import { memo, type ReactElement } from 'react';
+import { memo, type ReactElement, type Ref } from 'react';
 import { Button } from '../../../components/Button';
 import { ItemList, type Section } from '../../../components/ItemList';
+import { useHighlightRequest, type HighlightRequest, type RowHighlighter } from '../../../hooks/useHighlightRequest';
+import { useTimeZone, useToday } from '../../../hooks/useToday';
 import { useFrozenValue } from '../hooks/useFrozenValue';
-import { useTaskSections } from '../hooks/useTaskSections';
-import type { ZonedWallClock } from '../hooks/useWallClock';
+import { OVERDUE_SECTION_KEY, useTaskSections } from '../hooks/useTaskSections';
 import type { Task } from '../kinds';
 import { TaskRow } from './TaskRow';
 
 interface TaskListProps {
   /** Null lists every member's tasks. */
   memberId: string | null;
-  now: ZonedWallClock;
-  highlightId: string | undefined;
+  highlightRequest: HighlightRequest;
   empty: ReactElement;
+  ref: Ref<RowHighlighter>;
 }
 
-export function TaskList({ memberId, now, highlightId, empty }: TaskListProps): ReactElement {
-  const { sections: latestSections, showMoreDone } = useTaskSections(memberId, now, highlightId);
+export function TaskList({ memberId, highlightRequest, empty, ref }: TaskListProps): ReactElement {
+  const { highlightId } = useHighlightRequest(highlightRequest, ref);
+  const { sections: latestSections, showMoreDone } = useTaskSections(memberId, highlightId);
   const { value: sections, freezeValue } = useFrozenValue(latestSections);
   if (sections.every(({ items }) => items.length === 0)) return empty;
 
   return (
-    <TaskSections
-      sections={sections}
-      now={now}
-      highlightId={highlightId}
-      onToggle={freezeValue}
-      onShowMore={showMoreDone}
-    />
+    <TaskSections sections={sections} highlightId={highlightId} onToggle={freezeValue} onShowMore={showMoreDone} />
   );
 }
 
-interface TaskSectionsProps extends Pick<TaskListProps, 'now' | 'highlightId'> {
+interface TaskSectionsProps {
   sections: readonly Section<Task>[];
+  highlightId: string | undefined;
   onToggle: () => void;
   onShowMore: (() => void) | undefined;
 }
@@ -42,11 +39,14 @@ const getTaskId = (task: Task): string => task.id;
 /** Memoised: `sections` is frozen during a tick, so only the ticked row renders. */
 const TaskSections = memo(function TaskSections({
   sections,
-  now,
   highlightId,
   onToggle,
   onShowMore,
 }: TaskSectionsProps): ReactElement {
+  const today = useToday();
+  const zone = useTimeZone();
+  const overdueTasks = new Set(sections.find(({ key }) => key === OVERDUE_SECTION_KEY)?.items);
+
   return (
     <ItemList
       sections={sections}
@@ -54,7 +54,14 @@ const TaskSections = memo(function TaskSections({
       keyOf={getTaskId}
       highlightKey={highlightId}
       renderItem={(task, highlighted) => (
-        <TaskRow listedTask={task} now={now} highlighted={highlighted} onToggle={onToggle} />
+        <TaskRow
+          listedTask={task}
+          today={today}
+          zone={zone}
+          isOverdue={overdueTasks.has(task)}
+          highlighted={highlighted}
+          onToggle={onToggle}
+        />
       )}
       footer={onShowMore && <Button variant="plain" label="Show earlier" onPress={onShowMore} />}
     />

@@ -8,17 +8,18 @@ import { usePeople } from '../../../hooks/usePeople';
 import { useRecord, useRecords } from '../../../hooks/useRecords';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { membersFor } from '../../../services/household/people';
+import type { PlainDate } from '../../../utils/dates';
 import { useTaskActions } from '../hooks/useTaskActions';
-import type { ZonedWallClock } from '../hooks/useWallClock';
 import { taskKind, type Task } from '../kinds';
-import { getLocalDue, isOverdue } from '../rules/due';
 import { describeTask, joinLabels } from '../rules/labels';
 import { TaskCheckbox } from './TaskCheckbox';
 
 interface TaskRowProps {
   /** Stays visible after a deletion, until the list removes the row. */
   listedTask: Task;
-  now: ZonedWallClock;
+  today: PlainDate;
+  zone: string;
+  isOverdue: boolean;
   highlighted: boolean;
   onToggle: () => void;
 }
@@ -40,7 +41,7 @@ export const TaskRow = memo(function TaskRow(props: TaskRowProps): ReactElement 
 });
 
 /** Subscribes to its own record, so that it shows a tick while the list's order is frozen. */
-function TaskRowContent({ listedTask, now, highlighted, onToggle }: TaskRowProps): ReactElement {
+function TaskRowContent({ listedTask, today, zone, isOverdue, highlighted, onToggle }: TaskRowProps): ReactElement {
   const taskId = listedTask.id;
   const task = useRecord(taskKind, taskId) ?? listedTask;
   const people = usePeople();
@@ -49,13 +50,13 @@ function TaskRowContent({ listedTask, now, highlighted, onToggle }: TaskRowProps
 
   const isDone = task.doneAt !== null;
   const hasReminder = task.hasReminder && !isDone;
-  const description = describeTask(task, { people, formats, today: now.date, zone: now.zone });
+  const description = describeTask(task, { people, formats, today, zone });
 
   return (
     <Row
       title={task.title}
       subtitle={description}
-      subtitleTone={!isDone && isOverdue(getLocalDue(task, now.zone), now) ? 'danger' : 'muted'}
+      subtitleTone={!isDone && isOverdue ? 'danger' : 'muted'}
       struck={isDone}
       highlighted={highlighted}
       aria-label={joinLabels([

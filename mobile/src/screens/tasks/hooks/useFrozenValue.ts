@@ -1,4 +1,5 @@
-import { useCallback, useEffect, useLayoutEffect, useRef, useState } from 'react';
+import { useCallback, useEffect, useLayoutEffect, useRef } from 'react';
+import { useStateAfterFrame } from '../../../hooks/useStateAfterFrame';
 
 const FREEZE_MS = 1200;
 
@@ -10,7 +11,7 @@ interface FrozenValue<Value> {
 
 /** Keeps rows in position after a tick, so that the next tap does not land on a row that has just moved there. */
 export function useFrozenValue<Value>(latest: Value): FrozenValue<Value> {
-  const [snapshot, setSnapshot] = useState<{ value: Value } | null>(null);
+  const [snapshot, setSnapshot] = useStateAfterFrame<{ value: Value } | null>(null);
   const value = snapshot ? snapshot.value : latest;
   const rendered = useRef(value);
 
@@ -18,13 +19,13 @@ export function useFrozenValue<Value>(latest: Value): FrozenValue<Value> {
     rendered.current = value;
   });
 
-  const freezeValue = useCallback(() => setSnapshot({ value: rendered.current }), []);
+  const freezeValue = useCallback(() => setSnapshot({ value: rendered.current }), [setSnapshot]);
 
   useEffect(() => {
     if (!snapshot) return;
     const timeout = setTimeout(() => setSnapshot(null), FREEZE_MS);
     return () => clearTimeout(timeout);
-  }, [snapshot]);
+  }, [snapshot, setSnapshot]);
 
   return { value, freezeValue };
 }

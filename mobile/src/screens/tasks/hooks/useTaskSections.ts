@@ -1,13 +1,12 @@
 import { useCallback, useMemo, useState } from 'react';
-import { useShallow } from 'zustand/react/shallow';
 import type { Section } from '../../../components/ItemList';
-import { useRecord, useRecordValue } from '../../../hooks/useRecords';
-import { useValueAfterFrame } from '../../../hooks/useValueAfterFrame';
+import { useRecordsQueryAfterFrame } from '../../../hooks/useRecordsQuery';
 import type { Records } from '../../../services/store/records';
-import { taskKind, type Task } from '../kinds';
+import { taskKind, tasksKinds, type Task } from '../kinds';
 import { listDoneTasks } from '../rules/queries';
 import { useTaskGroups } from './useTaskGroups';
-import type { ZonedWallClock } from './useWallClock';
+
+export const OVERDUE_SECTION_KEY = 'overdue';
 
 const INITIAL_DONE_LIMIT = 10;
 const DONE_PAGE_SIZE = 50;
@@ -19,23 +18,24 @@ interface TaskSections {
 }
 
 /** The task `requiredId` is listed even if it was completed before the listed history. */
-export function useTaskSections(memberId: string | null, now: ZonedWallClock, requiredId?: string): TaskSections {
-  const groups = useTaskGroups(memberId, now);
-  const requiredTask = useValueAfterFrame(useRecord(taskKind, requiredId));
+export function useTaskSections(memberId: string | null, requiredId?: string): TaskSections {
+  const groups = useTaskGroups(memberId);
   const [doneLimit, setDoneLimit] = useState(INITIAL_DONE_LIMIT);
-  // One task beyond the limit shows whether there are more.
-  const latestDoneTasks = useRecordValue(
-    taskKind,
-    useShallow((records: Records) => listDoneTasks(records, memberId, doneLimit + 1)),
+  const query = useCallback(
+    (records: Records) => ({
+      // One task beyond the limit shows whether there are more.
+      doneTasks: listDoneTasks(records, memberId, doneLimit + 1),
+      requiredTask: requiredId ? records.get(taskKind, requiredId) : undefined,
+    }),
+    [memberId, doneLimit, requiredId],
   );
-  // Delayed like `groups`, so that no render has a task in both.
-  const doneTasks = useValueAfterFrame(latestDoneTasks);
+  const { doneTasks, requiredTask } = useRecordsQueryAfterFrame(tasksKinds, query);
 
   const sections = useMemo(() => {
     const done = doneTasks.slice(0, doneLimit);
     if (requiredTask?.doneAt && !done.includes(requiredTask)) done.push(requiredTask);
     return [
-      { key: 'overdue', title: `Overdue · ${groups.overdue.length}`, items: groups.overdue },
+      { key: OVERDUE_SECTION_KEY, title: `Overdue · ${groups.overdue.length}`, items: groups.overdue },
       { key: 'today', title: `Today · ${groups.today.length}`, items: groups.today },
       { key: 'later', title: `Later · ${groups.later.length}`, items: groups.later },
       { key: 'done', title: 'Done', items: done },

@@ -1,7 +1,14 @@
 import { openCouple } from '@twofold/dev/testing/couple';
 import { beforeEach, describe, expect, it } from 'vitest';
 import { taskKind } from '../kinds';
-import { groupTasksByDueDate, listDoneTasks, listOpenTasks, listTasksDueInRange, selectCardTasks } from './queries';
+import {
+  findNextDueTime,
+  groupTasksByDueDate,
+  listDoneTasks,
+  listOpenTasks,
+  listTasksDueInRange,
+  selectCardTasks,
+} from './queries';
 
 const BERLIN = 'Europe/Berlin';
 const NOW = { date: '2027-07-10', time: '12:00' };
@@ -34,6 +41,17 @@ describe('open tasks', () => {
     createTask('Untimed', { dueDate: '2027-07-11' });
     createTask('Timed', { dueDate: '2027-07-11', dueTime: '23:00', zone: BERLIN });
     expect(getTitles(getGroups().later)).toEqual(['Timed', 'Untimed', 'Undated']);
+  });
+
+  it.each([
+    ['08:00', '09:00'],
+    ['09:00', '09:00'],
+    ['09:01', '18:00'],
+    ['18:01', '23:59'],
+  ])('finds at %s that the groups last until %s', (time, expected) => {
+    for (const dueTime of ['18:00', null, '09:00']) createTask('Today', { dueDate: NOW.date, dueTime, zone: BERLIN });
+    createTask('Tomorrow', { dueDate: '2027-07-11', dueTime: '20:00', zone: BERLIN });
+    expect(findNextDueTime(listOpenTasks(owner, BERLIN), { ...NOW, time })).toBe(expected);
   });
 
   it('lists a task for both under each member, and a former partner’s under neither', () => {

@@ -1,6 +1,8 @@
 import { BOTH, involves } from '../../../services/household/people';
 import { defineIndex } from '../../../services/store/kind';
 import type { Records } from '../../../services/store/records';
+import type { PlainTime } from '../../../utils/dates';
+import { memoizeByIdentity, memoizeByValue } from '../../../utils/memoize';
 import type { DateRange } from '../../../utils/recurrence';
 import { compareStrings } from '../../../utils/text';
 import type { WallClock } from '../../../utils/zones';
@@ -32,23 +34,36 @@ export interface TaskGroups {
   later: Task[];
 }
 
+const UNDATED_SORT_KEY = '9999-99-99';
+const UNTIMED_SORT_KEY = '99:99';
+
 /** Orders by date with undated tasks last, then by time with untimed tasks last, then by age. */
-function getSortKey({ task, due }: OpenTask): string {
-  return `${due?.date ?? '9999-99-99'} ${due?.time ?? '99:99'} ${task.createdAt} ${task.id}`;
+function compareOpenTasks(left: OpenTask, right: OpenTask): number {
+  return (
+    compareStrings(left.due?.date ?? UNDATED_SORT_KEY, right.due?.date ?? UNDATED_SORT_KEY) ||
+    compareStrings(left.due?.time ?? UNTIMED_SORT_KEY, right.due?.time ?? UNTIMED_SORT_KEY) ||
+    compareStrings(left.task.createdAt, right.task.createdAt) ||
+    compareStrings(left.task.id, right.task.id)
+  );
 }
 
 /** Sorts the group `OPEN_KEY` by due date in `zone`, omitting each instance whose predecessor has been reopened. */
-export function selectVisibleTasks(openTasks: readonly Task[], zone: string): OpenTask[] {
+function selectVisibleTasks(openTasks: readonly Task[], zone: string): OpenTask[] {
   const openInstances = new Set(openTasks.map((task) => `${getSeriesId(task)}/${task.seriesIndex}`));
   return openTasks
     .filter((task) => !openInstances.has(`${getSeriesId(task)}/${task.seriesIndex - 1}`))
     .map((task) => ({ task, due: getLocalDue(task, zone) }))
-    .sort((left, right) => compareStrings(getSortKey(left), getSortKey(right)));
+    .sort(compareOpenTasks);
 }
 
-/** The open tasks, soonest first, with their due dates in `zone`. */
-export function listOpenTasks(records: Records, zone: string): OpenTask[] {
-  return selectVisibleTasks(records.where(openTasksIndex, OPEN_KEY), zone);
+const getVisibleTasksSelector = memoizeByIdentity((openTasks: readonly Task[]) =>
+  memoizeByValue((zone: string) => selectVisibleTasks(openTasks, zone)),
+);
+
+/** The open tasks, soonest first, with their due dates in `zone`. The same array until one of them changes. */
+export function listOpenTasks(records: Records, zone: string): readonly OpenTask[] {
+  const selectForZone = getVisibleTasksSelector(records.where(openTasksIndex, OPEN_KEY));
+  return selectForZone(zone);
 }
 
 /** Whether `task` is a reopened past instance: `visibleTasks` holds a later one, which continues the series. */
@@ -62,6 +77,11 @@ export function listTasksDueInRange(records: Records, range: DateRange, zone: st
   return listOpenTasks(records, zone).flatMap(({ task, due }) =>
     due && due.date >= range.from && due.date < range.toExclusive ? { task, due } : [],
   );
+}
+
+/** The last minute of `now.date` in which the sorted `tasks` are in the same groups as at `now`. */
+export function findNextDueTime(tasks: readonly OpenTask[], now: WallClock): PlainTime {
+  return tasks.find(({ due }) => due?.date === now.date && !isOverdue(due, now))?.due?.time ?? '23:59';
 }
 
 /** `memberId` selects that member's tasks and those of both. Null selects all. */
