@@ -47,7 +47,7 @@ export function PlantScreen({ route: { params } }: ScreenProps<'Plant'>): ReactE
           {plant.name}
         </Text>
         <Text tone="muted">{formatPlantDetails(plant)}</Text>
-        <WaterLevel status={status} />
+        <WaterLevel plant={plant} />
       </Card>
       <NotificationPermissionHint />
       {plant.note !== null && (

@@ -1,12 +1,9 @@
 import { memo, type ReactElement } from 'react';
 import { Card } from '../../../components/Card';
 import { ItemList } from '../../../components/ItemList';
-import { useRecordsWhere } from '../../../hooks/useRecords';
-import { useToday } from '../../../hooks/useToday';
 import type { WaterPlants } from '../hooks/useWaterPlants';
-import { wateringLogsByPlant, type Plant } from '../kinds';
-import { getPlantStatus } from '../rules/status';
-import { PlantSummary } from './PlantSummary';
+import type { Plant } from '../kinds';
+import { PlantSummary, type PlantSummaryProps } from './PlantSummary';
 
 interface PlantCardsProps {
   plants: readonly Plant[];
@@ -27,18 +24,10 @@ export const PlantCards = memo(function PlantCards({ plants, highlightId, onWate
   );
 });
 
-interface PlantCardProps {
-  plant: Plant;
-  highlighted: boolean;
-  onWater: WaterPlants;
-}
-
-/** Subscribes to its own logs, so that a watering renders no other card. */
-const PlantCard = memo(function PlantCard({ plant, highlighted, onWater }: PlantCardProps): ReactElement {
-  const status = getPlantStatus(plant, useRecordsWhere(wateringLogsByPlant, plant.id), useToday());
+const PlantCard = memo(function PlantCard(props: PlantSummaryProps): ReactElement {
   return (
     <Card>
-      <PlantSummary status={status} highlighted={highlighted} onWater={() => onWater([status])} />
+      <PlantSummary {...props} />
     </Card>
   );
 });

@@ -3,32 +3,25 @@ import { Button } from '../../../components/Button';
 import { Row } from '../../../components/Row';
 import { StoredImage } from '../../../components/StoredImage';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
+import { useToday } from '../../../hooks/useToday';
 import { useNavigate } from '../../../navigation/useNavigate';
+import { usePlantStatus } from '../hooks/usePlantStatus';
+import type { WaterPlants } from '../hooks/useWaterPlants';
+import type { Plant } from '../kinds';
 import { formatPlantDetails } from '../rules/labels';
-import type { PlantStatus } from '../rules/status';
 import { WaterLevel } from './WaterLevel';
 
-interface PlantSummaryProps {
-  status: PlantStatus;
+export interface PlantSummaryProps {
+  plant: Plant;
   highlighted?: boolean;
-  onWater: () => void;
+  onWater: WaterPlants;
 }
 
-/** The content of a plant's `Card`. */
-export function PlantSummary({ status, highlighted, onWater }: PlantSummaryProps): ReactElement {
+/** The content of a plant's `Card`. Only the button and the level subscribe to its waterings. */
+export function PlantSummary({ plant, highlighted, onWater }: PlantSummaryProps): ReactElement {
   const { open } = useNavigate();
   const isLargeText = useIsLargeText();
-  const { plant, isDue } = status;
-  const waterButton = (
-    <Button
-      compact
-      variant={isDue ? 'primary' : 'tinted'}
-      icon="droplet"
-      label="Watered"
-      aria-label={`Watered ${plant.name}`}
-      onPress={onWater}
-    />
-  );
+  const waterButton = <WaterButton plant={plant} onWater={onWater} />;
 
   return (
     <>
@@ -41,8 +34,22 @@ export function PlantSummary({ status, highlighted, onWater }: PlantSummaryProps
         trailing={!isLargeText && waterButton}
         onPress={() => open({ name: 'Plant', params: { plantId: plant.id } })}
       />
-      <WaterLevel status={status} />
+      <WaterLevel plant={plant} />
       {isLargeText && waterButton}
     </>
+  );
+}
+
+function WaterButton({ plant, onWater }: Omit<PlantSummaryProps, 'highlighted'>): ReactElement {
+  const status = usePlantStatus(plant, useToday());
+  return (
+    <Button
+      compact
+      variant={status.isDue ? 'primary' : 'tinted'}
+      icon="droplet"
+      label="Watered"
+      aria-label={`Watered ${plant.name}`}
+      onPress={() => onWater([status])}
+    />
   );
 }

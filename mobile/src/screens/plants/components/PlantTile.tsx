@@ -1,22 +1,26 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../../components/Button';
 import { StoredImage } from '../../../components/StoredImage';
 import { Text } from '../../../components/Text';
 import { useToday } from '../../../hooks/useToday';
 import { themedStyles } from '../../../theme';
+import { usePlantStatus } from '../hooks/usePlantStatus';
+import type { WaterPlants } from '../hooks/useWaterPlants';
+import type { Plant } from '../kinds';
 import { formatDueDate } from '../rules/labels';
-import type { PlantStatus } from '../rules/status';
 
 interface PlantTileProps {
-  status: PlantStatus;
-  onWater: () => void;
+  plant: Plant;
+  onWater: WaterPlants;
 }
 
 /** A half-width item of the carousel on Today. */
-export function PlantTile({ status: { plant, dueDate, isDue }, onWater }: PlantTileProps): ReactElement {
+export const PlantTile = memo(function PlantTile({ plant, onWater }: PlantTileProps): ReactElement {
   const styles = useStyles();
   const today = useToday();
+  const status = usePlantStatus(plant, today);
+  const { dueDate, isDue } = status;
 
   return (
     <View style={styles.tile}>
@@ -37,11 +41,11 @@ export function PlantTile({ status: { plant, dueDate, isDue }, onWater }: PlantT
         icon={isDue ? 'droplet' : 'check'}
         label="Watered"
         aria-label={`Watered ${plant.name}`}
-        onPress={onWater}
+        onPress={() => onWater([status])}
       />
     </View>
   );
-}
+});
 
 const useStyles = themedStyles(({ spacing }) => ({
   tile: { flexGrow: 1, justifyContent: 'space-between', gap: spacing.sm },

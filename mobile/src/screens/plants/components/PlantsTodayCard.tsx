@@ -4,23 +4,23 @@ import { TodayCard } from '../../../components/TodayCard';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { usePlantList } from '../hooks/usePlantList';
 import type { WaterPlants } from '../hooks/useWaterPlants';
-import type { PlantStatus } from '../rules/status';
+import type { Plant } from '../kinds';
 import { PlantSummary } from './PlantSummary';
 import { PlantTile } from './PlantTile';
 
 export function PlantsTodayCard(): ReactElement | null {
-  const { statuses, todayStatuses, waterPlants } = usePlantList();
-  return statuses.length > 0 ? <DuePlantsCard statuses={todayStatuses} onWater={waterPlants} /> : null;
+  const { plants, todayPlants, waterPlants } = usePlantList();
+  return plants.length > 0 ? <DuePlantsCard plants={todayPlants} onWater={waterPlants} /> : null;
 }
 
 interface DuePlantsCardProps {
-  statuses: readonly PlantStatus[];
+  plants: readonly Plant[];
   onWater: WaterPlants;
 }
 
-const DuePlantsCard = memo(function DuePlantsCard({ statuses, onWater }: DuePlantsCardProps): ReactElement {
+const DuePlantsCard = memo(function DuePlantsCard({ plants, onWater }: DuePlantsCardProps): ReactElement {
   const isLargeText = useIsLargeText();
-  const [first] = statuses;
+  const [first] = plants;
 
   return (
     <TodayCard
@@ -28,18 +28,18 @@ const DuePlantsCard = memo(function DuePlantsCard({ statuses, onWater }: DuePlan
       title="Plants"
       linkLabel="All plants"
       destination={{ name: 'Plants' }}
-      isEmpty={statuses.length === 0}
+      isEmpty={plants.length === 0}
       emptyMessage="None to water today"
     >
-      {first && statuses.length === 1 ? (
-        <PlantSummary status={first} onWater={() => onWater([first])} />
+      {first && plants.length === 1 ? (
+        <PlantSummary plant={first} onWater={onWater} />
       ) : (
         <CardCarousel
           label="plants"
-          items={statuses}
+          items={plants}
           columnCount={isLargeText ? 1 : 2}
-          getKey={({ plant }) => plant.id}
-          renderItem={(status) => <PlantTile status={status} onWater={() => onWater([status])} />}
+          getKey={({ id }) => id}
+          renderItem={(plant) => <PlantTile plant={plant} onWater={onWater} />}
         />
       )}
     </TodayCard>

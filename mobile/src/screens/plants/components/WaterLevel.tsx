@@ -5,14 +5,17 @@ import { Text } from '../../../components/Text';
 import { usePeople } from '../../../hooks/usePeople';
 import { useToday } from '../../../hooks/useToday';
 import { themedStyles } from '../../../theme';
+import { usePlantStatus } from '../hooks/usePlantStatus';
+import type { Plant } from '../kinds';
 import { formatPlantStatus } from '../rules/labels';
-import { isWaterLow, type PlantStatus } from '../rules/status';
+import { isWaterLow } from '../rules/status';
 
-export function WaterLevel({ status }: { status: PlantStatus }): ReactElement {
+export function WaterLevel({ plant }: { plant: Plant }): ReactElement {
   const styles = useStyles();
   const people = usePeople();
   const today = useToday();
-  const { plant, level, dueDate } = status;
+  const status = usePlantStatus(plant, today);
+  const { level, dueDate } = status;
 
   return (
     <View style={styles.container}>

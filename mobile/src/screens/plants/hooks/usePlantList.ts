@@ -1,19 +1,35 @@
-import { useCallback, useMemo, useState } from 'react';
-import { useIsScreenFocused } from '../../../hooks/useIsScreenFocused';
-import { useAllRecords } from '../../../hooks/useRecords';
+import { useCallback } from 'react';
+import { useShallow } from 'zustand/react/shallow';
+import { useScreenFocusEffect } from '../../../hooks/useIsScreenFocused';
+import { useRecordsQueryAfterFrame } from '../../../hooks/useRecordsQuery';
+import { useStateAfterFrame } from '../../../hooks/useStateAfterFrame';
 import { useToday } from '../../../hooks/useToday';
-import { useValueAfterFrame } from '../../../hooks/useValueAfterFrame';
-import { daysBetween, type PlainDate } from '../../../utils/dates';
-import { plantKind, wateringLogKind } from '../kinds';
+import type { Records } from '../../../services/store/records';
+import type { PlainDate } from '../../../utils/dates';
+import { compareStrings } from '../../../utils/text';
+import { plantKind, plantsKinds, wateringLogKind, type Plant } from '../kinds';
 import { listPlantStatuses, type PlantStatus } from '../rules/status';
 import { useWaterPlants, type WaterPlants } from './useWaterPlants';
 
 interface PlantList {
   /** Sorted by due date, then by name. */
-  statuses: readonly PlantStatus[];
+  plants: readonly Plant[];
   /** The plants that are due, or were due when `waterPlants` watered them. */
-  todayStatuses: readonly PlantStatus[];
+  todayPlants: readonly Plant[];
+  dueStatuses: readonly PlantStatus[];
   waterPlants: WaterPlants;
+}
+
+interface FrozenOrder {
+  today: PlainDate;
+  /** By plant id. */
+  dueDates: Record<string, PlainDate>;
+}
+
+/** The same array while the same plants are in the same order. */
+function usePlants(statuses: readonly PlantStatus[]): readonly Plant[] {
+  const selectPlants = useShallow((all: readonly PlantStatus[]) => all.map(({ plant }) => plant));
+  return selectPlants(statuses);
 }
 
 /**
@@ -21,31 +37,37 @@ interface PlantList {
  * Otherwise the next plant would move under the finger, and a double tap would water it too.
  */
 export function usePlantList(): PlantList {
-  const plants = useAllRecords(plantKind);
-  const logs = useValueAfterFrame(useAllRecords(wateringLogKind));
   const today = useToday();
-  const isFocused = useIsScreenFocused();
   const saveWaterings = useWaterPlants();
+  const query = useCallback(
+    (records: Records) => listPlantStatuses(records.all(plantKind), records.all(wateringLogKind), today),
+    [today],
+  );
+  const statusesByName = useRecordsQueryAfterFrame(plantsKinds, query);
 
-  const [frozen, setFrozen] = useState<{ today: PlainDate; dueDates: Record<string, PlainDate> } | null>(null);
-  if (frozen && (!isFocused || frozen.today !== today)) setFrozen(null);
+  const [frozen, setFrozen] = useStateAfterFrame<FrozenOrder | null>(null);
+  useScreenFocusEffect(useCallback(() => () => setFrozen(null), [setFrozen]));
 
-  // Delayed like `logs`, so that the frame of a tap does not sort the plants.
-  const frozenDueDates = useValueAfterFrame(frozen?.dueDates);
-  const lists = useMemo(() => {
-    const getSortDate = ({ plant, dueDate }: PlantStatus): PlainDate => frozenDueDates?.[plant.id] ?? dueDate;
-    const statuses = listPlantStatuses(plants, logs, today).sort((a, b) => daysBetween(getSortDate(b), getSortDate(a)));
-    return { statuses, todayStatuses: statuses.filter((status) => getSortDate(status) <= today) };
-  }, [plants, logs, today, frozenDueDates]);
+  const frozenDueDates = frozen?.today === today ? frozen.dueDates : undefined;
+  const getSortDate = ({ plant, dueDate }: PlantStatus): PlainDate => frozenDueDates?.[plant.id] ?? dueDate;
+  const statuses = [...statusesByName].sort((a, b) => compareStrings(getSortDate(a), getSortDate(b)));
 
   const waterPlants = useCallback<WaterPlants>(
-    (statuses) => {
-      const dueDates = Object.fromEntries(statuses.map(({ plant, dueDate }) => [plant.id, dueDate]));
-      setFrozen((previous) => ({ today, dueDates: { ...dueDates, ...previous?.dueDates } }));
-      saveWaterings(statuses);
+    (wateredStatuses) => {
+      const dueDates = Object.fromEntries(wateredStatuses.map(({ plant, dueDate }) => [plant.id, dueDate]));
+      setFrozen((previous) => ({
+        today,
+        dueDates: { ...dueDates, ...(previous?.today === today && previous.dueDates) },
+      }));
+      saveWaterings(wateredStatuses);
     },
-    [today, saveWaterings],
+    [today, saveWaterings, setFrozen],
   );
 
-  return { ...lists, waterPlants };
+  return {
+    plants: usePlants(statuses),
+    todayPlants: usePlants(statuses.filter((status) => getSortDate(status) <= today)),
+    dueStatuses: statuses.filter(({ isDue }) => isDue),
+    waterPlants,
+  };
 }
