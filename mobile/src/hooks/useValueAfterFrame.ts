@@ -1,22 +1,13 @@
 import { useEffect, useState } from 'react';
-import { useIsScreenFocused } from './useIsScreenFocused';
 
 /**
- * Follows `value` one frame later, which keeps the work that depends on it out of a tap's own frame.
+ * Follows `value` one frame later, which keeps the work that depends on it out of a keystroke's own frame.
  *
  * Use it instead of `useDeferredValue` for the data of an `ItemList`. FlashList mutates its layouts while it renders,
  * so a render with new data must not be interruptible.
  */
 export function useValueAfterFrame<Value>(value: Value): Value {
   const [delayedValue, setDelayedValue] = useState(() => value);
-
-  // A screen that returns to the front must not show stale rows for a frame.
-  const isFocused = useIsScreenFocused();
-  const [wasFocused, setWasFocused] = useState(isFocused);
-  if (isFocused !== wasFocused) {
-    setWasFocused(isFocused);
-    setDelayedValue(() => value);
-  }
 
   useEffect(() => {
     if (Object.is(value, delayedValue)) return;
