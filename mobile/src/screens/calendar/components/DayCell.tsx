@@ -18,9 +18,6 @@ export interface DayCellProps extends DayLayout {
   onAdd: (date: PlainDate) => void;
 }
 
-/** A change of `isFocusable` renders every cell of a month, with the same texts. */
-const CellText = memo(Text);
-
 export const DayCell = memo(function DayCell({
   date,
   entryCount,
@@ -38,14 +35,14 @@ export const DayCell = memo(function DayCell({
   const label = [formats.longDay(date), isToday && 'today', entryCount > 0 && counted(entryCount, 'entry', 'entries')];
   const hasMarker = isSelected || isToday;
   const dayNumber = (
-    <CellText
+    <Text
       variant={isInMonth ? 'label' : 'caption'}
       tone={isToday ? 'onAccent' : tone}
       maxFontSizeMultiplier={1.2}
       style={!hasMarker && styles.plainNumber}
     >
       {getDayOfMonth(date)}
-    </CellText>
+    </Text>
   );
 
   return (
@@ -66,9 +63,9 @@ export const DayCell = memo(function DayCell({
         dayNumber
       )}
       {overflowCount > 0 && (
-        <CellText variant="micro" tone="muted" allowFontScaling={false}>
+        <Text variant="micro" tone="muted" allowFontScaling={false}>
           {`+${overflowCount}`}
-        </CellText>
+        </Text>
       )}
     </Touchable>
   );

@@ -1,4 +1,4 @@
-import { memo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { Text } from '../../../components/Text';
@@ -19,9 +19,6 @@ interface SlotCellProps {
   onPress: () => void;
 }
 
-/** Most texts of the grid are the same in every week. */
-export const GridText = memo(Text);
-
 export function SlotCell({ position, meal, isHighlighted, isStacked, onPress }: SlotCellProps): ReactElement {
   const styles = useStyles();
   const formats = useFormats();
@@ -36,19 +33,19 @@ export function SlotCell({ position, meal, isHighlighted, isStacked, onPress }: 
       {isHighlighted && <View testID="highlight" style={[StyleSheet.absoluteFill, styles.highlight]} />}
       {meal ? (
         <>
-          <GridText variant="label" numberOfLines={2}>
+          <Text variant="label" numberOfLines={2}>
             {meal.title}
-          </GridText>
-          <GridText variant="tab" tone="muted" numberOfLines={1}>
+          </Text>
+          <Text variant="tab" tone="muted" numberOfLines={1}>
             {meal.recipe ? `${slotLabel} · ${formatServings(meal.recipe, meal.servings)}` : slotLabel}
-          </GridText>
+          </Text>
         </>
       ) : (
         <>
           <Icon name="plus" size={15} tone="muted" />
-          <GridText variant="caption" tone="muted">
+          <Text variant="caption" tone="muted">
             {slotLabel}
-          </GridText>
+          </Text>
         </>
       )}
     </Touchable>

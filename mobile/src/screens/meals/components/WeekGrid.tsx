@@ -1,5 +1,6 @@
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
+import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
 import { useIsLargeText } from '../../../hooks/useIsLargeText';
 import { useToday } from '../../../hooks/useToday';
@@ -8,7 +9,7 @@ import { getDayOfMonth, listDates, type PlainDate } from '../../../utils/dates';
 import { useWeekMeals, type ResolvedMeal } from '../hooks/useWeekMeals';
 import { SLOTS, type MealSlot, type SlotPosition } from '../kinds';
 import { isSamePosition } from '../rules/slots';
-import { GridText, SlotCell } from './SlotCell';
+import { SlotCell } from './SlotCell';
 
 interface WeekGridProps {
   weekStart: PlainDate;
@@ -71,12 +72,12 @@ function DayLabel({ date, isToday }: { date: PlainDate; isToday: boolean }): Rea
   const formats = useFormats();
   return (
     <View aria-hidden style={[styles.day, isToday && styles.today]}>
-      <GridText variant="tab" tone={isToday ? 'onAccent' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
+      <Text variant="tab" tone={isToday ? 'onAccent' : 'muted'} numberOfLines={1} maxFontSizeMultiplier={1.3}>
         {formats.formatShortWeekday(date)}
-      </GridText>
-      <GridText variant="heading" tone={isToday ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.3}>
+      </Text>
+      <Text variant="heading" tone={isToday ? 'onAccent' : 'text'} maxFontSizeMultiplier={1.3}>
         {getDayOfMonth(date)}
-      </GridText>
+      </Text>
     </View>
   );
 }
