@@ -1,5 +1,6 @@
 import { z } from 'zod';
 import { memoizeByIdentity } from '../../utils/memoize';
+import { compileSchema } from './compileSchema';
 import type { Edit, Entry } from './entry';
 import { Grouping } from './grouping';
 import type { Kind, RecordIndex, Stored } from './kind';
@@ -75,7 +76,9 @@ export class Table {
     if (edit.deleted) return edit;
     const { content } = edit;
     const parsed =
-      this.kind && content.version <= this.kind.version ? this.kind.schema.safeParse(content.fields) : null;
+      this.kind && content.version <= this.kind.version
+        ? compileSchema(this.kind.schema).safeParse(content.fields)
+        : null;
     if (!parsed?.success) return { ...edit, held: true };
     if (!hasMissingField(edit, Object.keys(parsed.data))) return edit;
     return { ...edit, content: { ...content, fields: { ...parsed.data, ...content.fields } } };

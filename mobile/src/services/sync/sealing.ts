@@ -1,6 +1,7 @@
 import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
 import type { Envelope, Stamp } from '@twofold/protocol';
 import type { Cipher } from '../ports/cryptography';
+import { compileSchema } from '../store/compileSchema';
 import { contentSchema, type Edit } from '../store/entry';
 
 const encoder = new TextEncoder();
@@ -32,7 +33,8 @@ export async function openRecord(cipher: Cipher, envelope: Envelope): Promise<Ed
   try {
     // Not `openJson`, whose additional promise a first sync would pay for on every record.
     const plain = await cipher.open(fromBase64(sealed), recordLabel(envelope));
-    return { id, updatedAt, rev, deleted, privateTo, content: contentSchema.parse(parseJson(plain)) };
+    const content = compileSchema(contentSchema).parse(parseJson(plain));
+    return { id, updatedAt, rev, deleted, privateTo, content };
   } catch {
     return null;
   }
