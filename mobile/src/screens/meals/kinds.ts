@@ -1,5 +1,5 @@
 import { z } from 'zod';
-import { defineIndex, defineKind, type RecordOf } from '../../services/store/kind';
+import { defineCachedIndex, defineIndex, defineKind, type RecordOf } from '../../services/store/kind';
 import { getWeekStart, plainDateSchema } from '../../utils/dates';
 import { optionalText, requiredText } from '../../utils/validation';
 
@@ -69,7 +69,9 @@ export const mealsKinds = [recipeKind, deletedRecipeKind, mealSlotKind, addedIng
 
 export const recipesBySourceUrl = defineIndex(recipeKind, ({ sourceUrl }) => (sourceUrl ? [sourceUrl] : []));
 /** Filled slots, keyed by the Monday of their week. */
-export const mealsByWeek = defineIndex(mealSlotKind, ({ date, text }) => (text ? [getWeekStart(date)] : []));
+export const mealsByWeek = defineCachedIndex('mealsByWeek.1', mealSlotKind, ({ date, text }) =>
+  text ? [getWeekStart(date)] : [],
+);
 export const mealsByRecipe = defineIndex(mealSlotKind, ({ recipeId }) => (recipeId ? [recipeId] : []));
 
 export type RecipeFields = z.output<typeof recipeSchema>;

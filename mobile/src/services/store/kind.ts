@@ -36,6 +36,8 @@ export interface RecordIndex<Fields extends object = object> {
   keysOf(record: Stored<Fields>): readonly string[];
   /** Keeps each group sorted. An edit moves one record instead of sorting its group again. */
   compare?(this: void, left: Stored<Fields>, right: Stored<Fields>): number;
+  /** Set by `defineCachedIndex`. */
+  cacheName?: string;
 }
 
 export function defineIndex<Fields extends object>(
@@ -44,6 +46,18 @@ export function defineIndex<Fields extends object>(
   compare?: (left: Stored<Fields>, right: Stored<Fields>) => number,
 ): RecordIndex<Fields> {
   return { kind, keysOf, compare };
+}
+
+/**
+ * An index whose keys are cached for each stored page, so that reading a group at launch parses only its pages.
+ * `keysOf` must depend on the record alone. When its results change, `cacheName` must change too.
+ */
+export function defineCachedIndex<Fields extends object>(
+  cacheName: string,
+  kind: Kind<Fields>,
+  keysOf: (record: Stored<Fields>) => readonly string[],
+): RecordIndex<Fields> {
+  return { kind, keysOf, cacheName };
 }
 
 /** What the app creates by itself carries this date, so that any real edit wins over it. */

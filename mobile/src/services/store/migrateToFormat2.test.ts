@@ -7,7 +7,7 @@ import { defineKind } from './kind';
 import { hasStoredPages, readPages } from './pageWriter';
 import { Replica } from './replica';
 import { decodeEntry } from './row';
-import { ShelfLoader } from './shelfLoader';
+import { Shelf } from './shelf';
 
 const noteKind = defineKind({ name: 'note', version: 1, schema: z.object({ text: z.string() }) });
 const [EARLIER, LATER] = ['2026-01-01T00:00:00.000Z', '2026-02-01T00:00:00.000Z'];
@@ -57,7 +57,7 @@ const expectedEntries = Object.values(pagesByKind)
 const sortById = (entries) => entries.toSorted((left, right) => (left.id < right.id ? -1 : 1));
 
 async function expectAllEntries(storage) {
-  const shelves = [...(await readPages(storage)).values()].map((pages) => new ShelfLoader(pages).loadShelf());
+  const shelves = [...(await readPages(storage)).values()].map((pages) => new Shelf(pages));
   expect(sortById(shelves.flatMap((shelf) => shelf.listRows().map(decodeEntry)))).toEqual(sortById(expectedEntries));
 }
 

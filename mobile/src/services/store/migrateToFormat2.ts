@@ -2,8 +2,7 @@ import { beats } from '@twofold/protocol';
 import type { KeyValueStorage } from '../ports/storage';
 import type { Entry } from './entry';
 import { PageWriter, readPages } from './pageWriter';
-import type { PageText, Shelf } from './shelf';
-import { ShelfLoader } from './shelfLoader';
+import { Shelf, type PageText } from './shelf';
 
 const FORMAT_1_PAGE_KEY = /^records\/(\w+)\/(\d+)$/;
 
@@ -17,7 +16,7 @@ export async function migrateToFormat2(storage: KeyValueStorage): Promise<void> 
   const migratedPages = await readPages(storage);
 
   for (const [kindName, pages] of await readPages(storage, FORMAT_1_PAGE_KEY)) {
-    const shelf = new ShelfLoader(migratedPages.get(kindName) ?? []).loadShelf();
+    const shelf = new Shelf(migratedPages.get(kindName));
     for (let startIndex = 0; startIndex < pages.length; startIndex += PAGES_PER_BATCH) {
       const batch = pages.slice(startIndex, startIndex + PAGES_PER_BATCH);
       for (const page of batch) copyEntries(page, shelf);

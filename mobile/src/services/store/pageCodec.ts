@@ -1,11 +1,16 @@
 import { getTemplate, type Cells, type Row } from './row';
 
-/** The two flags come first and in this order, so that launch can read them without parsing the page. */
+const WRITE_ID_PATTERN = /^\{"settled":\w+,"live":\w+,"writeId":"(\w+)"/;
+const WRITE_ID_LENGTH = 10;
+
+/** The first three keys keep this order, so that launch can read them without parsing the page. */
 interface StoredPage {
   /** No entry is unsent or held. */
   settled: boolean;
   /** Some entry is not a tombstone. */
   live: boolean;
+  /** Random for each encoding of the page. A page without it is never listed in `PageKeyCache`. */
+  writeId?: string;
   /** Each distinct value of the rows, once. */
   values: unknown[];
   rows: Cells[];
@@ -24,6 +29,10 @@ export function isSettled(text: string): boolean {
 /** `text` must be a settled page. */
 export function hasLiveEntry(text: string): boolean {
   return text.startsWith('{"settled":true,"live":true');
+}
+
+export function getWriteId(text: string): string | undefined {
+  return WRITE_ID_PATTERN.exec(text)?.[1];
 }
 
 export function decodePage(text: string): Row[] {
@@ -60,7 +69,13 @@ function formatPage(rows: readonly Row[], valueTexts: readonly string[], rowText
   const templates = rows.map(getTemplate);
   const settled = !templates.some(({ unsent, held }) => unsent ?? held);
   const live = templates.some(({ deleted }) => !deleted);
-  return `{"settled":${settled},"live":${live},"values":[${valueTexts.join()}],"rows":[${rowTexts.join()}]}`;
+  const header = `"settled":${settled},"live":${live},"writeId":"${createWriteId()}"`;
+  return `{${header},"values":[${valueTexts.join()}],"rows":[${rowTexts.join()}]}`;
+}
+
+function createWriteId(): string {
+  const randomInteger = Math.floor(Math.random() * 36 ** WRITE_ID_LENGTH);
+  return randomInteger.toString(36).padStart(WRITE_ID_LENGTH, '0');
 }
 
 class ValueDictionary {

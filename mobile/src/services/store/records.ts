@@ -49,7 +49,7 @@ export class Records {
 
   /** Whether any live record of `kind` exists. Unlike `all`, it neither parses nor copies the records. */
   hasAny(kind: Kind): boolean {
-    return this.replica.hasLiveRecord(kind.name);
+    return this.replica.table(kind.name).hasAny();
   }
 
   /** The sums of `index` by key. A key to which no record has contributed is absent. */

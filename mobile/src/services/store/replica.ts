@@ -6,15 +6,11 @@ import type { Unsubscribe } from '../ports/subscription';
 import type { Edit, Entry } from './entry';
 import { migrateStorage } from './format';
 import type { Kind } from './kind';
-import { hasLiveEntry, isSettled } from './pageCodec';
+import { PageKeyCache, PAGES_PER_IDLE_STEP } from './pageKeyCache';
 import { PageWriter, readPages } from './pageWriter';
 import { decodeEntry } from './row';
-import { Shelf } from './shelf';
-import { ShelfLoader } from './shelfLoader';
+import type { PageText } from './shelf';
 import { Table } from './table';
-
-/** About 150 kB of JSON, which parses within a frame. */
-const PAGES_PER_PRELOAD_STEP = 12;
 
 export interface ReplicaStatus {
   /** Edits that the server has not acknowledged. */
@@ -42,33 +38,24 @@ export class Replica {
 
   private constructor(
     readonly kinds: readonly Kind[],
-    private readonly unparsed: Map<string, ShelfLoader>,
+    pagesByKind: ReadonlyMap<string, readonly PageText[]>,
+    private readonly keyCache: PageKeyCache,
     private readonly writer: PageWriter,
     private readonly scheduler: Scheduler,
   ) {
-    for (const [kindName, { pages }] of unparsed) if (!pages.every(({ text }) => isSettled(text))) this.table(kindName);
+    for (const [kindName, pages] of pagesByKind) this.addTable(kindName, pages);
     this.count();
   }
 
-  static async open(
-    { scheduler, storage }: Pick<Ports, 'scheduler' | 'storage'>,
-    kinds: readonly Kind[],
-  ): Promise<Replica> {
+  static async open(ports: Pick<Ports, 'scheduler' | 'storage'>, kinds: readonly Kind[]): Promise<Replica> {
+    const { scheduler, storage } = ports;
     await migrateStorage(storage);
-    const loaders = new Map<string, ShelfLoader>();
-    for (const [kindName, pages] of await readPages(storage)) loaders.set(kindName, new ShelfLoader(pages));
-    return new Replica(kinds, loaders, new PageWriter(storage), scheduler);
+    const [pagesByKind, keyCache] = await Promise.all([readPages(storage), PageKeyCache.open(ports)]);
+    return new Replica(kinds, pagesByKind, keyCache, new PageWriter(storage), scheduler);
   }
 
-  /** A kind is parsed when first read, so launch pays only for what the first screen shows. */
   table(kindName: string): Table {
-    const known = this.tables.get(kindName);
-    if (known) return known;
-    const kind = this.kinds.find(({ name }) => name === kindName);
-    const table = new Table(kind, this.unparsed.get(kindName)?.loadShelf() ?? new Shelf());
-    this.tables.set(kindName, table);
-    this.unparsed.delete(kindName);
-    return table;
+    return this.tables.get(kindName) ?? this.addTable(kindName, []);
   }
 
   /**
@@ -77,12 +64,6 @@ export class Replica {
    */
   async preloadKinds(kinds: readonly Kind[]): Promise<void> {
     for (const { name } of kinds) await this.preloadTable(name).catch(() => undefined);
-  }
-
-  /** Does not parse a kind that has not been read yet. */
-  hasLiveRecord(kindName: string): boolean {
-    const pages = this.unparsed.get(kindName)?.pages;
-    return pages ? pages.some(({ text }) => hasLiveEntry(text)) : this.table(kindName).hasAny();
   }
 
   onChange(listener: (change: Change) => void): Unsubscribe {
@@ -184,17 +165,22 @@ export class Replica {
   async close(): Promise<void> {
     const lastSave = this.save();
     this.isClosed = true;
-    await Promise.allSettled([lastSave]);
+    await Promise.allSettled([lastSave, this.keyCache.close()]);
+  }
+
+  private addTable(kindName: string, pages: readonly PageText[]): Table {
+    const kind = this.kinds.find(({ name }) => name === kindName);
+    const table = new Table(kind, pages, this.keyCache);
+    this.tables.set(kindName, table);
+    return table;
   }
 
   private async preloadTable(kindName: string): Promise<void> {
-    const loader = this.unparsed.get(kindName);
-    if (!loader) return;
-    while (!loader.isComplete) {
+    const table = this.table(kindName);
+    if (table.isParsed) return;
+    do {
       await this.scheduler.waitUntilIdle();
-      loader.parsePages(PAGES_PER_PRELOAD_STEP);
-    }
-    this.table(kindName);
+    } while (table.parseNextPages(PAGES_PER_IDLE_STEP) > 0);
     // The caller's own work gets a separate task.
     await this.scheduler.waitUntilIdle();
   }
@@ -204,7 +190,7 @@ export class Replica {
   }
 
   private listTables(): Table[] {
-    return [...this.tables.keys(), ...this.unparsed.keys()].map((kindName) => this.table(kindName));
+    return [...this.tables.values()];
   }
 
   private changeTable({ content }: Edit): Table {
@@ -224,7 +210,7 @@ export class Replica {
   }
 
   private count(): void {
-    const tables = [...this.tables.values()];
+    const tables = this.listTables();
     this.status.setState({
       unsent: tables.reduce((sum, table) => sum + table.unsent.size, 0),
       held: tables.reduce((sum, table) => sum + table.held.size, 0),

@@ -26,6 +26,9 @@ export interface ChangedPage extends PageText {
 
 /** One kind's entries, packed into small pages that are each one value in storage. */
 export class Shelf {
+  /** Whether two of the loaded pages held the same entry. */
+  hasLoadedDuplicate = false;
+  /** In ascending order of `number`. */
   private readonly pages: Page[] = [];
   private readonly pagesById = new Map<string, Page>();
   private readonly changedPages = new Set<Page>();
@@ -33,15 +36,20 @@ export class Shelf {
   private readonly unassignedRows = new Map<string, Row>();
   private lastTemplate?: Template;
 
-  /** Pages must be loaded in ascending order of `number`, and before any `put`. */
-  loadPage({ number, text }: PageText): void {
+  constructor(pages: readonly PageText[] = []) {
+    for (const page of pages) this.loadPage(page);
+  }
+
+  /** Returns the page's rows that no loaded page supersedes. All pages must be loaded before `takeChanges`. */
+  loadPage({ number, text }: PageText): readonly Row[] {
     const page: Page = { number, rows: decodePage(text), textLength: text.length };
-    this.pages.push(page);
+    this.pages.splice(this.pages.findLastIndex((other) => other.number < number) + 1, 0, page);
     for (const row of page.rows) {
       const id = getRowId(row);
-      const earlierPage = this.pagesById.get(id);
-      this.pagesById.set(id, earlierPage ? this.removeDuplicate(row, page, earlierPage) : page);
+      const otherPage = this.pagesById.get(id);
+      this.pagesById.set(id, otherPage ? this.removeDuplicate(row, page, otherPage) : page);
     }
+    return page.rows;
   }
 
   /** A new object on each call. */
@@ -114,11 +122,14 @@ export class Shelf {
   }
 
   /** A kill in the middle of a move leaves an entry in two pages. Returns the page that keeps it. */
-  private removeDuplicate(row: Row, page: Page, earlierPage: Page): Page {
+  private removeDuplicate(row: Row, page: Page, otherPage: Page): Page {
     const entry = decodeEntry(row);
-    const isEarlierKept = beats(this.get(entry.id) ?? entry, entry);
-    this.removeRow(isEarlierKept ? page : earlierPage, entry.id);
-    return isEarlierKept ? earlierPage : page;
+    const otherEntry = this.get(entry.id) ?? entry;
+    // Of two copies of one version, that in the later page has the later flags.
+    const isKept = entry.rev === otherEntry.rev ? page.number > otherPage.number : beats(entry, otherEntry);
+    this.hasLoadedDuplicate = true;
+    this.removeRow(isKept ? otherPage : page, entry.id);
+    return isKept ? page : otherPage;
   }
 
   private removeRow(page: Page, id: string): void {

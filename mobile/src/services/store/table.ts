@@ -4,84 +4,136 @@ import { compileSchema } from './compileSchema';
 import type { Edit, Entry } from './entry';
 import { Grouping } from './grouping';
 import type { Kind, RecordIndex, Stored } from './kind';
+import { hasLiveEntry, isSettled } from './pageCodec';
+import type { PageKeyCache } from './pageKeyCache';
 import { decodeEntry, decodeRecord, getRowId, getTemplate, type Row, type Template } from './row';
-import type { Shelf } from './shelf';
+import { Shelf, type PageText } from './shelf';
 import { RunningSums, type SumIndex } from './sums';
 
-/** Everything of one kind: the stored entries, and the live records that screens read. */
+/**
+ * Everything of one kind: the stored entries, and the live records that screens read. Each read first parses every
+ * page that can affect its result, and each write all pages.
+ */
 export class Table {
   readonly unsent = new Map<string, Entry>();
   readonly held = new Set<string>();
   /** Increases with every change to a live record. */
   revision = 0;
+  private readonly partialShelf = new Shelf();
+  private readonly unparsedPages: Set<PageText>;
   private readonly live = new Map<string, Stored<object>>();
   private readonly groupings = new Map<RecordIndex, Grouping>();
   private readonly runningSums = new Map<SumIndex, RunningSums>();
+  private readonly needsValidation: (template: Template) => boolean;
   private everyRecord: readonly Stored<object>[] | null = null;
+  /** The pages that `keyCache` does not list are parsed. Only they can hold a later copy of another page's entry. */
+  private areChangedPagesParsed = false;
+  private hasRevalidatedEntry = false;
 
   /** `kind` is undefined for a kind that only a newer app knows. */
   constructor(
     private readonly kind: Kind | undefined,
-    readonly shelf: Shelf,
+    private storedPages: readonly PageText[],
+    private readonly keyCache: PageKeyCache,
   ) {
     const fieldNames = kind?.schema instanceof z.ZodObject ? Object.keys(kind.schema.shape) : [];
-    const needsValidation = memoizeByIdentity(
-      (template: Template) => template.held ?? hasMissingField(template, fieldNames),
-    );
-    for (const row of shelf.listRows()) {
-      if (needsValidation(getTemplate(row))) this.revalidateEntry(decodeEntry(row));
-      else this.loadRow(row);
-    }
+    this.needsValidation = memoizeByIdentity((template) => template.held ?? hasMissingField(template, fieldNames));
+    this.unparsedPages = new Set(storedPages);
+    // `unsent` and `held` must be complete from the start.
+    if (!storedPages.every(({ text }) => isSettled(text))) this.parseAllPages();
+  }
+
+  get shelf(): Shelf {
+    this.parseAllPages();
+    return this.partialShelf;
+  }
+
+  get isParsed(): boolean {
+    return this.unparsedPages.size === 0;
   }
 
   get(id: string): Stored<object> | undefined {
+    if (!this.areChangedPagesParsed) this.parseAllPages();
+    else if (!this.live.has(id)) this.parseMatchingPages(({ text }) => text.includes(id));
     return this.live.get(id);
   }
 
   all(): readonly Stored<object>[] {
+    this.parseAllPages();
     return (this.everyRecord ??= [...this.live.values()]);
   }
 
+  /** Parses nothing. */
   hasAny(): boolean {
-    return this.live.size > 0;
+    return this.live.size > 0 || [...this.unparsedPages].some(({ text }) => hasLiveEntry(text));
   }
 
   where(index: RecordIndex, key: string): readonly Stored<object>[] {
+    const { cacheName } = index;
+    if (cacheName) this.parseMatchingPages((page) => this.keyCache.getKeys(cacheName, page)?.includes(key) ?? true);
+    else this.parseAllPages();
+    this.areChangedPagesParsed = true;
     return this.getGrouping(index).get(key);
   }
 
   listKeys(index: RecordIndex): readonly string[] {
+    this.parseAllPages();
     return this.getGrouping(index).listKeys();
   }
 
   getSums(index: SumIndex): ReadonlyMap<string, number> {
+    this.parseAllPages();
     const sums = this.runningSums.get(index) ?? new RunningSums(index, this.live.values());
     this.runningSums.set(index, sums);
     return sums.getSnapshot();
   }
 
   put(entry: Entry): void {
-    this.track(entry, this.shelf.put(entry));
+    const isRecordChanged = this.trackRow(this.shelf.put(entry));
+    if (isRecordChanged) this.revision++;
   }
 
   /** Leaves the live record the same object, so nothing renders for it. */
   setUnsent(entry: Entry, isUnsent: boolean): void {
-    const marked: Entry = { ...entry, unsent: isUnsent || undefined };
-    this.shelf.put(marked);
-    this.trackQueue(marked);
+    this.trackFlags(this.shelf.put({ ...entry, unsent: isUnsent || undefined }));
   }
 
   /** Passes an edit from outside through the kind's schema, keeping the fields that the schema does not know. */
   check(edit: Edit): Entry {
     if (edit.deleted) return edit;
     const { content } = edit;
-    const parsed =
-      this.kind && content.version <= this.kind.version
-        ? compileSchema(this.kind.schema).safeParse(content.fields)
-        : null;
-    if (!parsed?.success) return { ...edit, held: true };
+    if (!this.kind || content.version > this.kind.version) return { ...edit, held: true };
+    const parsed = compileSchema(this.kind.schema).safeParse(content.fields);
+    if (!parsed.success) return { ...edit, held: true };
     if (!hasMissingField(edit, Object.keys(parsed.data))) return edit;
     return { ...edit, content: { ...content, fields: { ...parsed.data, ...content.fields } } };
+  }
+
+  /** Returns the number of pages that remain unparsed. */
+  parseNextPages(maxCount: number): number {
+    for (const page of [...this.unparsedPages].slice(0, maxCount)) this.parsePage(page);
+    return this.unparsedPages.size;
+  }
+
+  private parseAllPages(): void {
+    if (!this.isParsed) this.parseNextPages(Infinity);
+  }
+
+  private parseMatchingPages(isMatch: (page: PageText) => boolean): void {
+    for (const page of this.unparsedPages) if (isMatch(page)) this.parsePage(page);
+  }
+
+  private parsePage(page: PageText): void {
+    const rows = this.partialShelf.loadPage(page);
+    this.unparsedPages.delete(page);
+    for (const row of rows) this.trackRow(this.needsValidation(getTemplate(row)) ? this.revalidateRow(row) : row);
+    if (this.isParsed) this.releaseStoredPages();
+  }
+
+  private releaseStoredPages(): void {
+    const areRecordsAsStored = !this.hasRevalidatedEntry && !this.partialShelf.hasLoadedDuplicate;
+    if (areRecordsAsStored) void this.keyCache.update(this.storedPages, () => [...this.groupings.keys()]);
+    this.storedPages = [];
   }
 
   private getGrouping(index: RecordIndex): Grouping {
@@ -90,34 +142,32 @@ export class Table {
     return grouping;
   }
 
-  /** Like `track`, but decodes no `Entry` for a row that the server has acknowledged. */
-  private loadRow(row: Row): void {
-    const { unsent, deleted } = getTemplate(row);
-    if (unsent) this.trackQueue(decodeEntry(row));
-    if (!deleted) this.live.set(getRowId(row), decodeRecord(row));
+  /** Applies the current schema to a row that an earlier version of the app stored. */
+  private revalidateRow(row: Row): Row {
+    const { held, ...entry } = decodeEntry(row);
+    this.hasRevalidatedEntry = true;
+    return this.partialShelf.put(this.check(entry));
   }
 
-  /** Applies the current schema to an entry that an earlier version of the app stored. */
-  private revalidateEntry({ held, ...entry }: Entry): void {
-    this.put(this.check(entry));
+  private trackFlags(row: Row): void {
+    const id = getRowId(row);
+    const { unsent, held } = getTemplate(row);
+    if (unsent) this.unsent.set(id, decodeEntry(row));
+    else this.unsent.delete(id);
+    if (held) this.held.add(id);
+    else this.held.delete(id);
   }
 
-  private trackQueue(entry: Entry): void {
-    if (entry.unsent) this.unsent.set(entry.id, entry);
-    else this.unsent.delete(entry.id);
-  }
-
-  private track(entry: Entry, row: Row): void {
-    this.trackQueue(entry);
-    if (entry.held) this.held.add(entry.id);
-    else this.held.delete(entry.id);
-
-    const before = this.live.get(entry.id);
-    const after = entry.deleted || entry.held ? undefined : decodeRecord(row);
-    if (!before && !after) return;
-    if (after) this.live.set(entry.id, after);
-    else this.live.delete(entry.id);
-    this.revision++;
+  /** Returns whether a live record was added, replaced or removed. */
+  private trackRow(row: Row): boolean {
+    this.trackFlags(row);
+    const id = getRowId(row);
+    const { deleted, held } = getTemplate(row);
+    const before = this.live.get(id);
+    const after = deleted || held ? undefined : decodeRecord(row);
+    if (!before && !after) return false;
+    if (after) this.live.set(id, after);
+    else this.live.delete(id);
     this.everyRecord = null;
     for (const grouping of this.groupings.values()) {
       if (before) grouping.remove(before);
@@ -127,6 +177,7 @@ export class Table {
       if (before) sums.removeRecord(before);
       if (after) sums.addRecord(after);
     }
+    return true;
   }
 }
 

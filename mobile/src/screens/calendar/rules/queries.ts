@@ -1,4 +1,4 @@
-import { defineIndex, type RecordIndex } from '../../../services/store/kind';
+import { defineCachedIndex, defineIndex, type RecordIndex } from '../../../services/store/kind';
 import type { Records } from '../../../services/store/records';
 import {
   addDays,
@@ -65,11 +65,13 @@ export function getSeriesId(event: CalendarEvent): string {
   return event.seriesId ?? event.id;
 }
 
-const eventsByMonth = defineIndex(eventKind, getEventMonthKeys);
+const eventsByMonth = defineCachedIndex('eventsByMonth.1', eventKind, getEventMonthKeys);
 export const eventsWithReminderByMonth = defineIndex(eventKind, (event) =>
   event.reminderMinutes === null ? [] : getEventMonthKeys(event),
 );
-const laterSegmentsBySeries = defineIndex(eventKind, ({ seriesId }) => (seriesId ? [seriesId] : []));
+const laterSegmentsBySeries = defineCachedIndex('laterSegmentsBySeries.1', eventKind, ({ seriesId }) =>
+  seriesId ? [seriesId] : [],
+);
 export const exceptionsBySeries = defineIndex(eventExceptionKind, ({ seriesId }) => [seriesId]);
 // An edited occurrence can lie outside the months of its series.
 const editedExceptionsByMonth = defineIndex(eventExceptionKind, (exception) => {

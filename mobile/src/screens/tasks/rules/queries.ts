@@ -1,5 +1,5 @@
 import { BOTH, involves } from '../../../services/household/people';
-import { defineIndex } from '../../../services/store/kind';
+import { defineCachedIndex, defineIndex } from '../../../services/store/kind';
 import type { Records } from '../../../services/store/records';
 import type { PlainTime } from '../../../utils/dates';
 import { memoizeByIdentity, memoizeByValue } from '../../../utils/memoize';
@@ -12,7 +12,7 @@ import { getSeriesId } from './series';
 
 export const OPEN_KEY = 'open';
 
-export const openTasksIndex = defineIndex(taskKind, ({ doneAt }) => (doneAt ? [] : [OPEN_KEY]));
+export const openTasksIndex = defineCachedIndex('openTasks.1', taskKind, ({ doneAt }) => (doneAt ? [] : [OPEN_KEY]));
 
 /** Keyed by `<UTC date of completion>/<assignee>`, so that a page of history reads only its own days. */
 const doneTasksIndex = defineIndex(taskKind, ({ doneAt, assignee }) =>
