@@ -1,4 +1,4 @@
-import { useCallback, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
@@ -7,15 +7,13 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { usePorts } from '../../context/PortsContext';
 import { useFormats } from '../../hooks/useFormats';
-import { useSelectedPeriod } from '../../hooks/useSelectedPeriod';
-import { useToday } from '../../hooks/useToday';
 import type { ScreenProps } from '../../navigation/routes';
 import { useNavigate } from '../../navigation/useNavigate';
 import { themedStyles } from '../../theme';
-import { addMonths, getMonth, type PlainDate } from '../../utils/dates';
+import { getMonth, type PlainDate } from '../../utils/dates';
 import { AgendaView } from './components/AgendaView';
+import { DateSelectionProvider, useDateSelection } from './components/DateSelectionProvider';
 import { MonthView } from './components/MonthView';
-import { getDefaultDate } from './rules/monthPages';
 
 const VIEW_OPTIONS = [
   { value: 'month', label: 'Month' },
@@ -24,74 +22,68 @@ const VIEW_OPTIONS = [
 
 export function CalendarScreen({ route: { params } }: ScreenProps<'Calendar'>): ReactElement {
   const styles = useStyles();
-  const formats = useFormats();
-  const today = useToday();
-  const { open } = useNavigate();
-  const { DatePicker } = usePorts();
   const [view, setView] = useState<'month' | 'agenda'>('month');
   const [isPickerOpen, setIsPickerOpen] = useState(false);
-  const [selectedDate, selectDate] = useSelectedPeriod(today);
-  const month = getMonth(selectedDate);
 
-  const [appliedParams, setAppliedParams] = useState<typeof params>();
-  if (params !== appliedParams) {
-    setAppliedParams(params);
-    if (params) selectDate(params.date);
-  }
-
-  // It does not depend on `month`, because a new function would rebuild the grid's gesture.
-  const changeMonth = useCallback(
-    (offset: number) => selectDate((date = today) => getDefaultDate(addMonths(getMonth(date), offset), today)),
-    [today, selectDate],
+  return (
+    <DateSelectionProvider params={params}>
+      <Screen title="Calendar" scroll={false} footer={<FooterButtons />}>
+        <View style={styles.toolbar}>
+          <MonthSwitcher onTitlePress={() => setIsPickerOpen(true)} />
+          <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
+        </View>
+        {view === 'month' ? <MonthView /> : <AgendaFromSelectedDate />}
+        {isPickerOpen && <SelectedDatePicker onClose={() => setIsPickerOpen(false)} />}
+      </Screen>
+    </DateSelectionProvider>
   );
+}
+
+function MonthSwitcher({ onTitlePress }: { onTitlePress: () => void }): ReactElement {
+  const formats = useFormats();
+  const { selectedDate, changeMonth } = useDateSelection();
+  return (
+    <PeriodSwitcher
+      title={formats.month(getMonth(selectedDate))}
+      unit="month"
+      onPrevious={() => changeMonth(-1)}
+      onNext={() => changeMonth(1)}
+      onTitlePress={onTitlePress}
+    />
+  );
+}
+
+function AgendaFromSelectedDate(): ReactElement {
+  const { today, selectedDate } = useDateSelection();
+  return <AgendaView key={selectedDate} from={selectedDate} today={today} />;
+}
+
+function SelectedDatePicker({ onClose }: { onClose: () => void }): ReactElement {
+  const { DatePicker } = usePorts();
+  const { selectedDate, selectDate } = useDateSelection();
 
   function handlePick(date: PlainDate): void {
-    setIsPickerOpen(false);
+    onClose();
     selectDate(date);
   }
 
+  return <DatePicker mode="date" label="Go to date" value={selectedDate} onPick={handlePick} onCancel={onClose} />;
+}
+
+function FooterButtons(): ReactElement {
+  const { open } = useNavigate();
+  const { today, selectedDate, selectDate } = useDateSelection();
   return (
-    <Screen
-      title="Calendar"
-      scroll={false}
-      footer={
-        <Columns>
-          {selectedDate !== today && (
-            <Button variant="tinted" icon="corner-up-left" label="Go to today" onPress={() => selectDate(today)} />
-          )}
-          <Button
-            icon="plus"
-            label="Add event"
-            onPress={() => open({ name: 'NewEventForm', params: { date: selectedDate } })}
-          />
-        </Columns>
-      }
-    >
-      <View style={styles.toolbar}>
-        <PeriodSwitcher
-          title={formats.month(month)}
-          unit="month"
-          onPrevious={() => changeMonth(-1)}
-          onNext={() => changeMonth(1)}
-          onTitlePress={() => setIsPickerOpen(true)}
-        />
-        <SegmentedControl label="View" options={VIEW_OPTIONS} value={view} onChange={setView} />
-      </View>
-      {view === 'month' ? (
-        <MonthView today={today} selectedDate={selectedDate} onSelect={selectDate} onMonthChange={changeMonth} />
-      ) : (
-        <AgendaView key={selectedDate} from={selectedDate} today={today} />
+    <Columns>
+      {selectedDate !== today && (
+        <Button variant="tinted" icon="corner-up-left" label="Go to today" onPress={() => selectDate(today)} />
       )}
-      {isPickerOpen && (
-        <DatePicker
-          mode="date"
-          label="Go to date"
-          value={selectedDate}
-          onPick={handlePick}
-          onCancel={() => setIsPickerOpen(false)}
-        />
-      )}
-    </Screen>
+      <Button
+        icon="plus"
+        label="Add event"
+        onPress={() => open({ name: 'NewEventForm', params: { date: selectedDate } })}
+      />
+    </Columns>
   );
 }
 

@@ -16,7 +16,7 @@ function getSubtitle({ date, entry: { type, span, detail } }: DayEntry, formats:
   return [describeSpanOnDate(span, date, formats), detail].filter(Boolean).join(' · ');
 }
 
-const EntryRow = memo(function EntryRow({ date, entry }: DayEntry): ReactElement {
+export const EntryRow = memo(function EntryRow({ date, entry }: DayEntry): ReactElement {
   const styles = useStyles();
   const formats = useFormats();
   const people = usePeople();

@@ -1,26 +1,27 @@
-import { memo, useCallback, useMemo, type ReactElement } from 'react';
+import { memo, useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Gesture, GestureDetector } from 'react-native-gesture-handler';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { scheduleOnRN } from 'react-native-worklets';
 import { Text } from '../../../components/Text';
 import { useFormats } from '../../../hooks/useFormats';
-import { useNavigate } from '../../../navigation/useNavigate';
 import { themedStyles } from '../../../theme';
 import { getWeekStart, listDates, type PlainDate } from '../../../utils/dates';
-import { MonthPager, type MonthPagerProps } from './MonthPager';
+import type { MonthEntriesGetter } from '../hooks/useCalendarEntries';
+import { MonthPager } from './MonthPager';
+import { WeeksPage } from './WeeksPage';
 
-export interface MonthGridProps extends Omit<MonthPagerProps, 'onAdd'> {
+interface MonthGridProps {
+  today: PlainDate;
+  getEntries: MonthEntriesGetter;
   onMonthChange: (offset: number) => void;
 }
 
 const SWIPE_SLOP = 14;
 const SWIPE_DISTANCE = 56;
 
-export function MonthGrid({ onMonthChange, ...pagerProps }: MonthGridProps): ReactElement {
+export const MonthGrid = memo(function MonthGrid({ today, getEntries, onMonthChange }: MonthGridProps): ReactElement {
   const styles = useStyles();
-  const { open } = useNavigate();
-  const handleAdd = useCallback((date: PlainDate) => open({ name: 'NewEventForm', params: { date } }), [open]);
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dragOffset.get() }] }));
 
@@ -43,15 +44,15 @@ export function MonthGrid({ onMonthChange, ...pagerProps }: MonthGridProps): Rea
 
   return (
     <View style={styles.grid}>
-      <WeekdayNames today={pagerProps.today} />
+      <WeekdayNames today={today} />
       <GestureDetector gesture={swipe} touchAction="pan-y">
         <Animated.View role="radiogroup" aria-label="Day" style={dragStyle}>
-          <MonthPager {...pagerProps} onAdd={handleAdd} />
+          <MonthPager Page={WeeksPage} getEntries={getEntries} hiddenAs="offscreen" />
         </Animated.View>
       </GestureDetector>
     </View>
   );
-}
+});
 
 const WeekdayNames = memo(function WeekdayNames({ today }: { today: PlainDate }): ReactElement {
   const styles = useStyles();

@@ -1,25 +1,36 @@
-import { memo, useDeferredValue, useMemo, type ReactElement } from 'react';
+import { useDeferredValue, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
-import { getMonth, getWeekStart, type PlainDate } from '../../../utils/dates';
+import { getMonth, type PlainDate } from '../../../utils/dates';
 import type { MonthEntriesGetter } from '../hooks/useCalendarEntries';
-import { getGridRange, layOutWeeks } from '../rules/monthLayout';
 import { getDefaultDate, listPageMonths } from '../rules/monthPages';
-import { WeekRow, type WeekRowProps } from './WeekRow';
+import { useDateSelection } from './DateSelectionProvider';
 
-export interface MonthPagerProps extends Pick<WeekRowProps, 'today' | 'onSelect' | 'onAdd'> {
+export interface MonthPageProps {
   getEntries: MonthEntriesGetter;
+  today: PlainDate;
+  /** It also determines the month. */
   selectedDate: PlainDate;
+  /** An offscreen page must keep a hardware keyboard from reaching its controls while this is false. */
+  isFocusable: boolean;
+  onSelect: (date: PlainDate) => void;
 }
 
-type MonthPageProps = MonthPagerProps & Pick<WeekRowProps, 'month' | 'isFocusable'>;
+interface MonthPagerProps {
+  /** Must be memoised. */
+  Page: ComponentType<MonthPageProps>;
+  getEntries: MonthEntriesGetter;
+  /** An offscreen page also has its text measured and its native views created in advance. */
+  hiddenAs: 'collapsed' | 'offscreen';
+}
 
 const OFFSCREEN_X = -10_000;
 
 /**
- * Shows the month of `selectedDate`, and keeps the adjacent months laid out off the screen, so that changing month only
- * swaps two pages. The offscreen pages follow deferred values: their renders wait for, and yield to, every tap.
+ * Shows the page of the selected month, and keeps those of the adjacent months rendered, so that changing month only
+ * swaps two pages. The hidden pages follow deferred values: their renders wait for, and yield to, every tap.
  */
-export function MonthPager({ getEntries, selectedDate, ...pageProps }: MonthPagerProps): ReactElement {
+export function MonthPager({ Page, getEntries, hiddenAs }: MonthPagerProps): ReactElement {
+  const { today, selectedDate, selectDate } = useDateSelection();
   const month = getMonth(selectedDate);
   const deferredMonth = useDeferredValue(month, null);
   const getDeferredEntries = useDeferredValue(getEntries);
@@ -30,13 +41,13 @@ export function MonthPager({ getEntries, selectedDate, ...pageProps }: MonthPage
         if (!pageMonth) return null;
         const isVisible = pageMonth === month;
         return (
-          <View key={pageIndex} aria-hidden={!isVisible} style={isVisible ? styles.visible : styles.offscreen}>
-            <MonthPage
-              {...pageProps}
-              month={pageMonth}
+          <View key={pageIndex} aria-hidden={!isVisible} style={isVisible ? styles.visible : styles[hiddenAs]}>
+            <Page
               getEntries={isVisible ? getEntries : getDeferredEntries}
-              selectedDate={isVisible ? selectedDate : getDefaultDate(pageMonth, pageProps.today)}
+              today={today}
+              selectedDate={isVisible ? selectedDate : getDefaultDate(pageMonth, today)}
               isFocusable={pageMonth === (deferredMonth ?? month)}
+              onSelect={selectDate}
             />
           </View>
         );
@@ -45,24 +56,9 @@ export function MonthPager({ getEntries, selectedDate, ...pageProps }: MonthPage
   );
 }
 
-const MonthPage = memo(function MonthPage({ getEntries, selectedDate, ...rowProps }: MonthPageProps): ReactElement[] {
-  const { month } = rowProps;
-  const weeks = useMemo(() => layOutWeeks(getEntries(month), getGridRange(month)), [getEntries, month]);
-
-  // Keyed by index, so that another month updates the views instead of remounting them.
-  return weeks.map((week, index) => (
-    <WeekRow
-      key={index}
-      {...rowProps}
-      week={week}
-      selectedDate={getWeekStart(selectedDate) === week.startDate ? selectedDate : null}
-    />
-  ));
-});
-
 const styles = StyleSheet.create({
   // Without a transform, Fabric would flatten this view and move its children to another parent at each swap.
   visible: { transform: [{ translateX: 0 }] },
-  // Clipped by the grid. `display: 'none'` would postpone measuring the text and creating native views until the swap.
+  collapsed: { display: 'none' },
   offscreen: { height: 0, transform: [{ translateX: OFFSCREEN_X }] },
 });

@@ -1,37 +1,30 @@
-import { useMemo, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { ItemList } from '../../../components/ItemList';
-import { SectionHeading } from '../../../components/SectionHeading';
-import { Text } from '../../../components/Text';
-import { useFormats } from '../../../hooks/useFormats';
 import { getMonth } from '../../../utils/dates';
 import { useMonthEntries } from '../hooks/useCalendarEntries';
-import { describeDayHeading } from '../rules/describeTime';
 import { getDayEntryKey, listDayEntries } from '../rules/entries';
+import { useDateSelection } from './DateSelectionProvider';
+import { DayPage, PAGED_ROW_COUNT } from './DayPage';
 import { renderEntryRow } from './EntryRow';
-import { MonthGrid, type MonthGridProps } from './MonthGrid';
+import { MonthGrid } from './MonthGrid';
+import { MonthPager } from './MonthPager';
 
-/** The grid of the month of `selectedDate`, above that day's entries. */
-export function MonthView(props: Omit<MonthGridProps, 'getEntries'>): ReactElement {
-  const { today, selectedDate } = props;
-  const formats = useFormats();
+/** The grid of the selected month, above the selected day's entries. */
+export function MonthView(): ReactElement {
+  const { today, selectedDate, changeMonth } = useDateSelection();
   const getEntries = useMonthEntries();
-  const dayEntries = useMemo(
-    () => listDayEntries(getEntries(getMonth(selectedDate)), selectedDate),
-    [getEntries, selectedDate],
-  );
 
   return (
     <ItemList
-      items={dayEntries}
+      items={listDayEntries(getEntries(getMonth(selectedDate)), selectedDate).slice(PAGED_ROW_COUNT)}
       keyOf={getDayEntryKey}
       renderItem={renderEntryRow}
       header={
         <>
-          <MonthGrid getEntries={getEntries} {...props} />
-          <SectionHeading title={describeDayHeading(selectedDate, today, formats)} />
+          <MonthGrid today={today} getEntries={getEntries} onMonthChange={changeMonth} />
+          <MonthPager Page={DayPage} getEntries={getEntries} hiddenAs="collapsed" />
         </>
       }
-      empty={<Text tone="muted">Nothing planned for this day.</Text>}
     />
   );
 }
