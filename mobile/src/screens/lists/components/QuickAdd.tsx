@@ -25,6 +25,8 @@ export function QuickAdd({ params, field, onAdded }: QuickAddProps): ReactElemen
     field.current?.focus();
     onAdded(itemId);
   });
+  // Deferred, because a change of the guard updates a context of every navigator.
+  useDiscardGuard(useDeferredValue(text.trim() !== ''));
 
   // Depends on `params`, which is a new object on each visit, so that the same link also works a second time.
   useEffect(() => {
@@ -37,10 +39,6 @@ export function QuickAdd({ params, field, onAdded }: QuickAddProps): ReactElemen
     const subscription = Keyboard.addListener('keyboardDidHide', () => setIsTyping(false));
     return () => subscription.remove();
   }, []);
-
-  // A change of the guard renders every navigator, so it is deferred, and stays enabled between two entries.
-  const isEmpty = text.trim() === '';
-  useDiscardGuard(useDeferredValue(isTyping || !isEmpty), () => isEmpty);
 
   return (
     <View style={styles.quickAdd}>
