@@ -1,55 +1,34 @@
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, TouchableWithoutFeedback, View, type GestureResponderEvent, type ViewProps } from 'react-native';
+import { Pressable, StyleSheet, type PressableProps, type StyleProp, type ViewStyle } from 'react-native';
 import { opacities } from '../theme/measures';
 import { useSwipeGuardedPress } from './swipeGuard';
 
-interface TouchableProps extends Omit<ViewProps, 'focusable' | 'hitSlop' | 'importantForAccessibility'> {
-  onPress?: (event: GestureResponderEvent) => void;
-  onLongPress?: (event: GestureResponderEvent) => void;
+interface TouchableProps extends Omit<PressableProps, 'style' | 'onPressIn' | 'onPressOut'> {
+  style?: StyleProp<ViewStyle>;
   /** Replaces the dimming, for a control that draws its own pressed state. */
   onPressChange?: (isPressed: boolean) => void;
-  disabled?: boolean;
 }
 
 /**
  * The base of whatever can be tapped: a button by default, dimmed while pressed or disabled. With `accessible={false}`
  * it has no role and takes no focus, so it can contain other controls.
- *
- * `Pressable` would commit the end of a short press separately from its result, and `TouchableOpacity` would add an
- * animated node to every control.
  */
-export function Touchable({
-  onPress,
-  onLongPress,
-  onPressChange,
-  disabled,
-  accessible = true,
-  accessibilityState,
-  style,
-  ...viewProps
-}: TouchableProps): ReactElement {
+export function Touchable({ style, onPress, onPressChange, accessible = true, ...rest }: TouchableProps): ReactElement {
   const [isDimmed, setIsDimmed] = useState(false);
   const handlePress = useSwipeGuardedPress(onPress);
   const handlePressChange = onPressChange ?? setIsDimmed;
 
   return (
-    <TouchableWithoutFeedback
+    <Pressable
+      role={accessible ? 'button' : undefined}
       accessible={accessible}
-      accessibilityState={accessibilityState}
-      focusable={accessible}
-      disabled={disabled}
+      tabIndex={accessible ? undefined : -1}
+      {...rest}
       onPress={handlePress}
-      onLongPress={onLongPress}
       onPressIn={() => handlePressChange(true)}
       onPressOut={() => handlePressChange(false)}
-    >
-      <View
-        role={accessible ? 'button' : undefined}
-        collapsable={false}
-        {...viewProps}
-        style={[style, isDimmed && styles.pressed, disabled && styles.disabled]}
-      />
-    </TouchableWithoutFeedback>
+      style={[style, isDimmed && styles.pressed, rest.disabled && styles.disabled]}
+    />
   );
 }
 
