@@ -71,12 +71,11 @@ test('the cards roll over at midnight', async ({ newCouple }) => {
 });
 
 test('Today renders an edit only once it is in front again', async ({ couple: { owner } }) => {
-  // Unlike role locators, text locators also match inside inactive tabs.
-  const titles = owner.page.getByText('Hoover', { exact: true });
+  const checkboxes = owner.page.getByRole('checkbox', { name: 'Hoover', includeHidden: true });
   await addTask(owner, 'Hoover today');
-  await expect(titles).toHaveCount(1);
+  await expect(checkboxes).toHaveCount(1);
   await owner.openModule('Today');
-  await expect(titles).toHaveCount(2);
+  await expect(checkboxes).toHaveCount(2);
 });
 
 test('the carousel pages by swipe and by button', async ({ newCouple }) => {
