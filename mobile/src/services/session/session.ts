@@ -1,4 +1,5 @@
 import type { StoreApi } from 'zustand/vanilla';
+import { Replica } from '../store/replica';
 import type { Outcome } from '../sync/syncer';
 import {
   assertCanJoin,
@@ -10,6 +11,7 @@ import {
   type NewHousehold,
 } from './entering';
 import type { Profile } from './firstRecords';
+import { SESSION_KINDS } from './home';
 import type { Invitation, InviteProblem } from './invitation';
 import type { InviteLink } from './inviteLink';
 import { Keyring, type Farewell, type SentInvite } from './keyring';
@@ -179,6 +181,18 @@ export class Session {
     return this.machine.enqueue(async () => {
       await registerStoredHousehold(this.ports, this.keyring, this.state.getState(), serverUrl);
       await this.machine.resume();
+    });
+  }
+
+  /**
+   * The stored household of a phone without keys. Queued, because opening can migrate the storage, which must not
+   * overlap a wipe or another migration. The replica is closed, so it can be read but writes nothing.
+   */
+  openReadOnlyReplica(): Promise<Replica> {
+    return this.machine.enqueue(async () => {
+      const replica = await Replica.open(this.ports, [...SESSION_KINDS, ...this.modules.flatMap(({ kinds }) => kinds)]);
+      await replica.close();
+      return replica;
     });
   }
 

@@ -1,9 +1,7 @@
 import type { Ports } from '../../../services/ports';
-import { SESSION_KINDS, type Home } from '../../../services/session/home';
-import type { SessionState } from '../../../services/session/state';
-import type { Kind } from '../../../services/store/kind';
+import type { Home } from '../../../services/session/home';
+import type { Session } from '../../../services/session/session';
 import { Records } from '../../../services/store/records';
-import { Replica } from '../../../services/store/replica';
 
 export interface ExportSource extends Pick<Home, 'records' | 'replica'> {
   /** Absent on a phone without keys, which cannot download files. */
@@ -12,12 +10,12 @@ export interface ExportSource extends Pick<Home, 'records' | 'replica'> {
 
 /** The open household, or else the stored one: records and files are not sealed on the phone, so they need no keys. */
 export async function openExportSource(
-  state: SessionState,
-  ports: Pick<Ports, 'clock' | 'cryptography' | 'scheduler' | 'storage'>,
-  kinds: readonly Kind[],
+  session: Session,
+  ports: Pick<Ports, 'clock' | 'cryptography'>,
 ): Promise<ExportSource> {
+  const state = session.state.getState();
   if (state.stage === 'open') return state.home;
   if (state.stage !== 'keysMissing' || !state.identity) throw new Error('This phone has no household to export.');
-  const replica = await Replica.open(ports, [...SESSION_KINDS, ...kinds]);
+  const replica = await session.openReadOnlyReplica();
   return { replica, records: new Records(replica, state.identity.memberId, ports) };
 }

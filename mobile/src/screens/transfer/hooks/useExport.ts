@@ -1,8 +1,7 @@
 import { useEffect, useRef, useState } from 'react';
 import { failureMessage } from '../../../components/form/failureMessage';
 import { usePorts } from '../../../context/PortsContext';
-import { useSessionState } from '../../../context/SessionContext';
-import { useAreas } from '../../../navigation/AreasContext';
+import { useSession } from '../../../context/SessionContext';
 import { exportHousehold, type HouseholdExport } from '../exporting/exportHousehold';
 import { openExportSource } from '../exporting/exportSource';
 import { useDocumentAccess } from './useDocumentAccess';
@@ -24,8 +23,7 @@ export interface ExportTask {
 /** Unmounting aborts the export and deletes the zip, which is not encrypted. */
 export function useExport(): ExportTask {
   const ports = usePorts();
-  const sessionState = useSessionState();
-  const kinds = useAreas().flatMap((area) => area.kinds);
+  const session = useSession();
   const [progress, setProgress] = useState<number | null>(null);
   const [result, setResult] = useState<HouseholdExport | null>(null);
   const [error, setError] = useState<string | null>(null);
@@ -46,7 +44,7 @@ export function useExport(): ExportTask {
     try {
       if (!(await requestAccess())) return;
       onProgress(0);
-      const source = await openExportSource(sessionState, ports, kinds);
+      const source = await openExportSource(session, ports);
       const exported = await exportHousehold(source, ports, { onProgress, signal });
       if (signal.aborted) exported.dispose();
       else setResult(exported);
