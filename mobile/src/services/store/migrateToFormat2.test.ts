@@ -126,6 +126,20 @@ it.each([
   }
 });
 
+it('resumes if a kill left the key of a removed page without its value', async () => {
+  const storage = createFormat1Storage(pagesByKind);
+  storage.remove = async ([firstKey]) => {
+    storage.values.set(firstKey, null);
+    throw new Error('Killed');
+  };
+  await expect(migrateStorage(storage)).rejects.toThrow('Killed');
+
+  const relaunchedStorage = new MemoryStorage(storage.values);
+  await migrateStorage(relaunchedStorage);
+
+  await expectAllEntries(relaunchedStorage);
+});
+
 it('counts pages that have not been migrated as stored', async () => {
   expect(await hasStoredPages(createFormat1Storage(pagesByKind))).toBe(true);
 });

@@ -5,6 +5,7 @@ import { PageWriter, readPages } from './pageWriter';
 import { Shelf, type PageText } from './shelf';
 
 const FORMAT_1_PAGE_KEY = /^records\/(\w+)\/(\d+)$/;
+const EMPTY_FORMAT_1_PAGE = '{"settled":true,"entries":[]}';
 
 /** Bounds the free space that the migration needs, because a batch is removed as soon as it has been copied. */
 const PAGES_PER_BATCH = 16;
@@ -14,8 +15,10 @@ export async function migrateToFormat2(storage: KeyValueStorage): Promise<void> 
   const writer = new PageWriter(storage);
   // Not empty after an interrupted run.
   const migratedPages = await readPages(storage);
+  // iOS removes a value before its key, so a kill can leave only the key of a page that has been copied.
+  const format1Pages = await readPages(storage, { keyPattern: FORMAT_1_PAGE_KEY, fallbackText: EMPTY_FORMAT_1_PAGE });
 
-  for (const [kindName, pages] of await readPages(storage, FORMAT_1_PAGE_KEY)) {
+  for (const [kindName, pages] of format1Pages) {
     const shelf = new Shelf(migratedPages.get(kindName));
     for (let startIndex = 0; startIndex < pages.length; startIndex += PAGES_PER_BATCH) {
       const batch = pages.slice(startIndex, startIndex + PAGES_PER_BATCH);

@@ -8,14 +8,24 @@ export async function hasStoredPages(storage: KeyValueStorage): Promise<boolean>
   return (await storage.keys()).some((key) => key.startsWith('records/'));
 }
 
-/** Each kind's unparsed pages, in ascending order. `keyPattern` captures the kind's name and the page's number. */
-export async function readPages(storage: KeyValueStorage, keyPattern = PAGE_KEY): Promise<Map<string, PageText[]>> {
+interface ReadPagesOptions {
+  /** Captures the kind's name and the page's number. */
+  keyPattern?: RegExp;
+  /** The text of a key that is listed but has no value. Without it, such a key is an error. */
+  fallbackText?: string;
+}
+
+/** Each kind's unparsed pages, in ascending order. */
+export async function readPages(
+  storage: KeyValueStorage,
+  { keyPattern = PAGE_KEY, fallbackText }: ReadPagesOptions = {},
+): Promise<Map<string, PageText[]>> {
   const keys = (await storage.keys()).filter((key) => keyPattern.test(key));
   const texts = await storage.readMany(keys);
   const pages = new Map<string, PageText[]>();
   keys.forEach((key, position) => {
     const [, kindName = '', number] = keyPattern.exec(key) ?? [];
-    const text = texts[position];
+    const text = texts[position] ?? fallbackText;
     if (!text) throw new Error('Part of the saved data could not be read.');
     if (!pages.has(kindName)) pages.set(kindName, []);
     pages.get(kindName)?.push({ number: Number(number), text });
