@@ -109,6 +109,15 @@ it('does not report a failure to write the cache', async () => {
   expect(phone.replica.status.getState().isSaveFailing).toBe(false);
 });
 
+it('opens without a cache that is damaged', async () => {
+  const values = await createCachedValues();
+  values.set(CACHE_KEY, values.get(CACHE_KEY).slice(0, -1));
+
+  const { records } = await launch(values);
+
+  expect(records.where(notesByTopic, 'c')).toHaveLength(NOTES_PER_TOPIC);
+});
+
 const topicArbitrary = fc.constantFrom(...TOPICS);
 const editArbitrary = fc.record({
   index: fc.nat(NOTE_COUNT + 2),

@@ -25,8 +25,13 @@ export class PageKeyCache {
     private readonly content: CacheContent,
   ) {}
 
+  /** Never rejects: a cache that cannot be read or parsed counts as empty, and `update` replaces it. */
   static async open(ports: Pick<Ports, 'scheduler' | 'storage'>): Promise<PageKeyCache> {
-    return new PageKeyCache(ports, JSON.parse((await ports.storage.read(STORAGE_KEY)) ?? '{}') as CacheContent);
+    try {
+      return new PageKeyCache(ports, JSON.parse((await ports.storage.read(STORAGE_KEY)) ?? '{}') as CacheContent);
+    } catch {
+      return new PageKeyCache(ports, {});
+    }
   }
 
   /** Undefined if `page` has been written since the last `update`. */
