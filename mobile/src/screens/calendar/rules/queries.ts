@@ -65,7 +65,7 @@ export function getSeriesId(event: CalendarEvent): string {
   return event.seriesId ?? event.id;
 }
 
-const eventsByMonth = defineCachedIndex('eventsByMonth.1', eventKind, getEventMonthKeys);
+export const eventsByMonth = defineCachedIndex('eventsByMonth.1', eventKind, getEventMonthKeys);
 export const eventsWithReminderByMonth = defineIndex(eventKind, (event) =>
   event.reminderMinutes === null ? [] : getEventMonthKeys(event),
 );
