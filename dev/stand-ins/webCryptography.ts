@@ -3,14 +3,6 @@ import type { Cryptography } from '@twofold/mobile/src/services/ports/cryptograp
 const NONCE_BYTES = 12;
 
 const encoder = new TextEncoder();
-let labelBuffer = new Uint8Array();
-
-/** Overwrites its previous result, which Web Crypto has copied. The phone's adapter allocates no buffer either. */
-function encodeLabel(asciiLabel: string): Uint8Array<ArrayBuffer> {
-  if (labelBuffer.length !== asciiLabel.length) labelBuffer = new Uint8Array(asciiLabel.length);
-  encoder.encodeInto(asciiLabel, labelBuffer);
-  return labelBuffer;
-}
 
 const randomBytes = (count: number): Uint8Array<ArrayBuffer> => crypto.getRandomValues(new Uint8Array(count));
 
@@ -37,7 +29,7 @@ export const webCryptography: Cryptography = {
         const algorithm = {
           name: 'AES-GCM',
           iv: bytes.subarray(0, NONCE_BYTES),
-          additionalData: encodeLabel(label),
+          additionalData: encoder.encode(label),
         };
         return new Uint8Array(await crypto.subtle.decrypt(algorithm, key, bytes.subarray(NONCE_BYTES)));
       },
