@@ -48,7 +48,7 @@ export class SimulatedPhone {
     const existing = action === 'create' ? undefined : notes[target % notes.length];
     const { randomId } = this.device.ports.cryptography;
     const id = action === 'changeShared' ? createSeededId(`shared${target % 2}`) : (existing?.id ?? randomId());
-    const stored = () => replica.table(noteKind.name).shelf.get(id);
+    const stored = () => replica.table(noteKind.name).loadShelf().get(id);
 
     const before = stored();
     if (before?.deleted) return;

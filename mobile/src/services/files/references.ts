@@ -49,13 +49,13 @@ export class References {
   }
 
   isDeleted(recordId: string): boolean {
-    return this.kinds.some(({ name }) => this.replica.table(name).shelf.get(recordId)?.deleted);
+    return this.kinds.some(({ name }) => this.replica.table(name).loadShelf().get(recordId)?.deleted);
   }
 
   /** Whether `recordId` is a tombstone of a kind that has `isDeletionFinal`. */
   isPermanentlyDeleted(recordId: string): boolean {
     return this.kinds.some(
-      ({ name, isDeletionFinal }) => isDeletionFinal && this.replica.table(name).shelf.get(recordId)?.deleted,
+      ({ name, isDeletionFinal }) => isDeletionFinal && this.replica.table(name).loadShelf().get(recordId)?.deleted,
     );
   }
 

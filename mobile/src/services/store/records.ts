@@ -135,7 +135,7 @@ export class Records {
   }
 
   private entry(kind: Kind, id: string): Entry | undefined {
-    return this.replica.table(kind.name).shelf.get(id);
+    return this.replica.table(kind.name).loadShelf().get(id);
   }
 
   private revise(kind: Kind, id: string, revision: Revision): void {

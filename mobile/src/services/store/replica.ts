@@ -99,7 +99,7 @@ export class Replica {
 
   /** This phone's version of `id`, whatever its kind. Parses every kind. */
   findEdit(id: string): Edit | undefined {
-    const entries = this.listTables().flatMap(({ shelf }) => shelf.get(id) ?? []);
+    const entries = this.listTables().flatMap((table) => table.loadShelf().get(id) ?? []);
     return entries.map(({ unsent, held, ...edit }) => edit)[0];
   }
 
@@ -122,7 +122,7 @@ export class Replica {
     const appliedEdits: Edit[] = [];
     for (const edit of edits) {
       const table = this.table(edit.content.kind);
-      const mine = table.shelf.get(edit.id);
+      const mine = table.loadShelf().get(edit.id);
       if (!mine || beats(edit, mine)) {
         this.changeTable(edit).put(table.check(edit));
         appliedEdits.push(edit);
@@ -186,7 +186,7 @@ export class Replica {
   }
 
   private listEntries(): Entry[] {
-    return this.listTables().flatMap(({ shelf }) => shelf.listRows().map(decodeEntry));
+    return this.listTables().flatMap((table) => table.loadShelf().listRows().map(decodeEntry));
   }
 
   private listTables(): Table[] {
@@ -195,7 +195,7 @@ export class Replica {
 
   private changeTable({ content }: Edit): Table {
     const table = this.table(content.kind);
-    this.writer.markChanged(content.kind, table.shelf);
+    this.writer.markChanged(content.kind, table.loadShelf());
     return table;
   }
 

@@ -43,7 +43,7 @@ export class Table {
     if (!storedPages.every(({ text }) => isSettled(text))) this.parseAllPages();
   }
 
-  get shelf(): Shelf {
+  loadShelf(): Shelf {
     this.parseAllPages();
     return this.partialShelf;
   }
@@ -89,13 +89,13 @@ export class Table {
   }
 
   put(entry: Entry): void {
-    const isRecordChanged = this.trackRow(this.shelf.put(entry));
+    const isRecordChanged = this.trackRow(this.loadShelf().put(entry));
     if (isRecordChanged) this.revision++;
   }
 
   /** Leaves the live record the same object, so nothing renders for it. */
   setUnsent(entry: Entry, isUnsent: boolean): void {
-    this.trackFlags(this.shelf.put({ ...entry, unsent: isUnsent || undefined }));
+    this.trackFlags(this.loadShelf().put({ ...entry, unsent: isUnsent || undefined }));
   }
 
   /** Passes an edit from outside through the kind's schema, keeping the fields that the schema does not know. */
