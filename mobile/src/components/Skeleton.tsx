@@ -1,6 +1,13 @@
-import { useEffect, type ReactElement } from 'react';
+import { useCallback, type ReactElement } from 'react';
 import { View } from 'react-native';
-import Animated, { useAnimatedStyle, useSharedValue, withRepeat, withTiming } from 'react-native-reanimated';
+import Animated, {
+  cancelAnimation,
+  useAnimatedStyle,
+  useSharedValue,
+  withRepeat,
+  withTiming,
+} from 'react-native-reanimated';
+import { useScreenFocusEffect } from '../hooks/useIsScreenFocused';
 import { themedStyles } from '../theme';
 import { sizes } from '../theme/measures';
 
@@ -9,7 +16,15 @@ export function Skeleton({ rows = 3, height = sizes.row }: { rows?: number; heig
   const styles = useStyles();
   const opacity = useSharedValue(1);
   const pulse = useAnimatedStyle(() => ({ opacity: opacity.get() }));
-  useEffect(() => opacity.set(withRepeat(withTiming(0.4, { duration: 800 }), -1, true)), [opacity]);
+
+  // A preloaded screen stays in its loading state until it is opened, and must not animate meanwhile.
+  useScreenFocusEffect(
+    useCallback(() => {
+      opacity.set(1);
+      opacity.set(withRepeat(withTiming(0.4, { duration: 800 }), -1, true));
+      return () => cancelAnimation(opacity);
+    }, [opacity]),
+  );
 
   return (
     <Animated.View accessible role="progressbar" aria-label="Loading" style={[styles.rows, pulse]}>
