@@ -6,6 +6,7 @@ import { GestureHandlerRootView } from 'react-native-gesture-handler';
 import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { areas } from './areas';
 import { ErrorBoundary } from './components/ErrorBoundary';
+import { FontScaleProvider } from './components/FontScaleProvider';
 import { OverlayProvider } from './components/OverlayProvider';
 import { PeopleProvider } from './components/PeopleProvider';
 import { PortsProvider } from './context/PortsContext';
@@ -38,7 +39,9 @@ export function App({ ports }: { ports: Ports }): ReactElement {
             <SessionProvider value={sessionFor(ports, areas)}>
               <QueryClientProvider client={queryClient}>
                 <ThemeContext value={theme}>
-                  <Screens />
+                  <FontScaleProvider>
+                    <Screens />
+                  </FontScaleProvider>
                 </ThemeContext>
               </QueryClientProvider>
             </SessionProvider>

@@ -1,6 +1,7 @@
-import { memo, type ReactElement } from 'react';
-import { PixelRatio, Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
+import { memo, use, type ReactElement } from 'react';
+import { Text as NativeText, type TextProps as NativeTextProps, type TextStyle } from 'react-native';
 import { themedStyles, type TextVariant, type Tone } from '../theme';
+import { FontScaleContext } from './FontScaleProvider';
 
 interface TextProps extends NativeTextProps {
   variant?: TextVariant;
@@ -11,9 +12,9 @@ interface TextProps extends NativeTextProps {
 const MAX_FONT_SCALE = 2;
 
 /** Text that may wrap gets more lines as the font grows, so that the same words fit. */
-function scaleLineLimit(numberOfLines: number | undefined): number | undefined {
+function scaleLineLimit(numberOfLines: number | undefined, fontScale: number): number | undefined {
   if (!numberOfLines || numberOfLines === 1) return numberOfLines;
-  return Math.ceil(numberOfLines * Math.min(PixelRatio.getFontScale(), MAX_FONT_SCALE));
+  return Math.ceil(numberOfLines * Math.min(fontScale, MAX_FONT_SCALE));
 }
 
 export const Text = memo(function Text({
@@ -26,10 +27,11 @@ export const Text = memo(function Text({
 }: TextProps): ReactElement {
   const styles = useStyles();
   const toneStyles = useToneStyles();
+  const fontScale = use(FontScaleContext);
   return (
     <NativeText
       maxFontSizeMultiplier={MAX_FONT_SCALE}
-      numberOfLines={scaleLineLimit(numberOfLines)}
+      numberOfLines={scaleLineLimit(numberOfLines, fontScale)}
       {...rest}
       style={[styles[variant], toneStyles[tone], centered && styles.centered, style]}
     />

@@ -1,6 +1,11 @@
-import { render, screen } from '@testing-library/react-native';
-import { PixelRatio } from 'react-native';
+import { act, render, screen } from '@testing-library/react-native';
+import { Dimensions } from 'react-native';
+import { FontScaleProvider } from '../../src/components/FontScaleProvider';
 import { Text } from '../../src/components/Text';
+
+function setFontScale(fontScale) {
+  act(() => Dimensions.set({ window: { ...Dimensions.get('window'), fontScale } }));
+}
 
 it.each([
   { fontScale: 1, numberOfLines: 3, expected: 3 },
@@ -11,10 +16,19 @@ it.each([
 ])(
   'turns a limit of $numberOfLines lines into $expected at font scale $fontScale',
   ({ fontScale, numberOfLines, expected }) => {
-    jest.spyOn(PixelRatio, 'getFontScale').mockReturnValue(fontScale);
+    setFontScale(fontScale);
 
-    render(<Text numberOfLines={numberOfLines}>Milk</Text>);
+    render(<Text numberOfLines={numberOfLines}>Milk</Text>, { wrapper: FontScaleProvider });
 
     expect(screen.getByText('Milk').props.numberOfLines).toBe(expected);
   },
 );
+
+it('updates the line limit when the font scale changes', () => {
+  setFontScale(1);
+  render(<Text numberOfLines={2}>Milk</Text>, { wrapper: FontScaleProvider });
+
+  setFontScale(2);
+
+  expect(screen.getByText('Milk').props.numberOfLines).toBe(4);
+});
