@@ -2,8 +2,11 @@ import { act, screen } from '@testing-library/react-native';
 import { authenticateAsync } from 'expo-local-authentication';
 import { Keyboard, View } from 'react-native';
 import { areas } from '../src/areas';
+import { openAction } from '../src/navigation/actions';
 import { AreaPreloader } from '../src/navigation/AreaPreloader';
+import { AreaTabs } from '../src/navigation/AreaTabs';
 import { DocumentsScreen } from '../src/screens/documents/DocumentsScreen';
+import * as weekMeals from '../src/screens/meals/hooks/useWeekMeals';
 import { createHousehold, launchApp } from './launch';
 
 const STEP_MS = 100;
@@ -45,6 +48,17 @@ test('preloading Documents neither prompts nor mounts its contents', async () =>
   expect(listMountedAreaIds()).toContain('documents');
   expect(authenticateAsync).not.toHaveBeenCalled();
   expect(screen.UNSAFE_queryByType(DocumentsScreen)).toBeNull();
+});
+
+test('opening preloaded Meals with a date renders no other week first', async () => {
+  await advanceTime(PRELOAD_DURATION_MS);
+  const { navigation } = screen.UNSAFE_getByType(AreaTabs).props;
+  const useWeekMeals = jest.spyOn(weekMeals, 'useWeekMeals');
+
+  await act(async () => navigation.dispatch(openAction(areas, { name: 'Meals', params: { date: '2020-01-08' } })));
+
+  expect(useWeekMeals).toHaveBeenNthCalledWith(1, '2020-01-06');
+  useWeekMeals.mockRestore();
 });
 
 test('no area mounts while the user keeps touching the screen', async () => {

@@ -1,4 +1,4 @@
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
@@ -26,18 +26,19 @@ export function MealsScreen({ route: { params } }: ScreenProps<'Meals'>): ReactE
   const { open } = useNavigate();
   const today = useToday();
   const [view, setView] = useState<'week' | 'recipes'>('week');
-  const [weekStart, selectWeek] = useSelectedPeriod(getWeekStart(today), params?.date && getWeekStart(params.date));
-  const [highlightId, setHighlightId] = useState(params?.highlightId);
+  const [weekStart, selectWeek] = useSelectedPeriod(getWeekStart(today));
+  const [highlightId, setHighlightId] = useState<string>();
   const hasLists = useIsAreaVisible('lists');
   const hasPlannedRecipe = useRecordsWhere(mealsByWeek, weekStart).some(({ recipeId }) => recipeId !== null);
 
   // Navigating to this screen while it is mounted passes a new `params` object.
-  useEffect(() => {
-    if (!params) return;
+  const [appliedParams, setAppliedParams] = useState<typeof params>();
+  if (params && params !== appliedParams) {
+    setAppliedParams(params);
     setView('week');
     selectWeek(params.date && getWeekStart(params.date));
     setHighlightId(params.highlightId);
-  }, [params, selectWeek]);
+  }
 
   function handleViewChange(nextView: typeof view): void {
     setView(nextView);
