@@ -33,16 +33,16 @@ export function inShownOrder(items: readonly ListItem[], aisleOf: AisleFinder | 
   return sectionsOf(items, aisleOf).flatMap((section) => section.items);
 }
 
-/** The `latest` items, ticked or not as they were when `placed`. Gives `placed` itself if no row has to move. */
-export function holdTicks(placed: readonly ListItem[], latest: readonly ListItem[]): readonly ListItem[] {
-  if (placed === latest) return placed;
+/** The `latest` items, each with its `checked` value in `previous`. Returns `previous` if no row has to move. */
+export function holdTicks(previous: readonly ListItem[], latest: readonly ListItem[]): readonly ListItem[] {
+  if (previous === latest) return previous;
   const isUnmoved = ({ id, text }: ListItem, index: number): boolean =>
-    placed[index]?.id === id && placed[index].text === text;
-  if (placed.length === latest.length && latest.every(isUnmoved)) return placed;
+    previous[index]?.id === id && previous[index].text === text;
+  if (previous.length === latest.length && latest.every(isUnmoved)) return previous;
 
-  const placedById = new Map(placed.map((item) => [item.id, item]));
+  const previousById = new Map(previous.map((item) => [item.id, item]));
   return latest.map((item) => {
-    const { checked } = placedById.get(item.id) ?? item;
+    const { checked } = previousById.get(item.id) ?? item;
     return checked === item.checked ? item : { ...item, checked };
   });
 }
