@@ -1,4 +1,4 @@
-import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { memo, useMemo, useState, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { Card } from '../../../components/Card';
 import { ProgressBar } from '../../../components/ProgressBar';
@@ -15,9 +15,6 @@ import { expensesByMonth } from '../rules/expenses';
 import { Amount } from './Amount';
 import { CategoryCostsSheet } from './CategoryCostsSheet';
 
-/** The bars that fit on a phone before scrolling. The others render after them. */
-const URGENT_BAR_COUNT = 6;
-
 interface Bar extends CategoryTotal {
   /** `amountMinor` relative to that of the largest category. */
   ratio: number;
@@ -33,8 +30,6 @@ export function CategoryBars({ data, month }: { data: BudgetData; month: PlainMo
     const largestMinor = totals[0]?.amountMinor ?? 0;
     return totals.map((total) => ({ ...total, ratio: total.amountMinor / largestMinor }));
   }, [fixedCosts, expenses, getCategory]);
-  const deferredBars = useDeferredValue<readonly Bar[]>(bars, []);
-  const visibleBars = [...bars.slice(0, URGENT_BAR_COUNT), ...deferredBars.slice(URGENT_BAR_COUNT, bars.length)];
   const [selectedCategoryId, setSelectedCategoryId] = useState<string | null>(null);
 
   return (
@@ -46,7 +41,7 @@ export function CategoryBars({ data, month }: { data: BudgetData; month: PlainMo
       {bars.length === 0 && <Text tone="muted">Nothing has been spent in this month.</Text>}
       <View>
         {/* Keyed by rank, so that another month updates the views instead of moving them. */}
-        {visibleBars.map((bar, rank) => (
+        {bars.map((bar, rank) => (
           <CategoryBar key={rank} {...bar} onSelect={setSelectedCategoryId} />
         ))}
       </View>
