@@ -2,6 +2,7 @@ import { BottomTabBarHeightContext } from '@react-navigation/bottom-tabs';
 import { use, useState, type ReactElement, type ReactNode } from 'react';
 import { KeyboardAvoidingView, View } from 'react-native';
 import { useSafeAreaFrame, useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsScreenFocused } from '../hooks/useIsScreenFocused';
 import { themedStyles } from '../theme';
 import { ToastOutlet } from './ToastOutlet';
 
@@ -29,8 +30,7 @@ export function Frame({ footer, children }: FrameProps): ReactElement {
       onLayout={isAboveTabs ? undefined : ({ nativeEvent }) => setHeight(nativeEvent.layout.height)}
       style={styles.page}
     >
-      {/* Edge to edge, Android no longer resizes the window for the keyboard, so it needs the padding too. */}
-      <KeyboardAvoidingView behavior="padding" keyboardVerticalOffset={gapAbove - paddingBottom} style={styles.fill}>
+      <KeyboardPadding offset={gapAbove - paddingBottom}>
         <View
           style={[styles.fill, { paddingTop, paddingBottom, paddingLeft: insets.left, paddingRight: insets.right }]}
         >
@@ -40,8 +40,22 @@ export function Frame({ footer, children }: FrameProps): ReactElement {
           </View>
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </View>
-      </KeyboardAvoidingView>
+      </KeyboardPadding>
     </View>
+  );
+}
+
+/**
+ * Edge to edge, Android no longer resizes the window for the keyboard, so it needs the padding too. A covered screen
+ * gets none, or the keyboard would lay out every mounted screen again.
+ */
+function KeyboardPadding({ offset, children }: { offset: number; children: ReactNode }): ReactElement {
+  const styles = useStyles();
+  const isFocused = useIsScreenFocused();
+  return (
+    <KeyboardAvoidingView enabled={isFocused} behavior="padding" keyboardVerticalOffset={offset} style={styles.fill}>
+      {children}
+    </KeyboardAvoidingView>
   );
 }
 

@@ -5,6 +5,7 @@ import { SafeAreaProvider } from 'react-native-safe-area-context';
 import { Frame } from '../../src/components/Frame';
 import { OverlayProvider } from '../../src/components/OverlayProvider';
 import { Sheet } from '../../src/components/Sheet';
+import { ScreenCoveredContext } from '../../src/hooks/useIsScreenFocused';
 import { spacing } from '../../src/theme/measures';
 
 const WINDOW = { x: 0, y: 0, width: 390, height: 844 };
@@ -91,6 +92,12 @@ describe('keyboard avoidance', () => {
     await renderWithHeight(element, height);
     await emitKeyboardEvent('Show');
     expect(sumPadding('Footer', 'Bottom')).toBe(expected);
+  });
+
+  test('a covered screen ignores the keyboard', async () => {
+    await renderWithHeight(<ScreenCoveredContext value>{frame}</ScreenCoveredContext>, WINDOW.height);
+    await emitKeyboardEvent('Show');
+    expect(sumPadding('Footer', 'Bottom')).toBe(INSETS.bottom + spacing.md);
   });
 
   test('the footer returns to the home bar when the keyboard closes', async () => {
