@@ -37,7 +37,11 @@ export function AreaPreloader({ children }: { children: ReactNode }): ReactEleme
   }
 
   return (
-    <View style={styles.fill} onStartShouldSetResponderCapture={handleTouchCapture}>
+    <View
+      style={styles.fill}
+      onStartShouldSetResponderCapture={handleTouchCapture}
+      onMoveShouldSetResponderCapture={handleTouchCapture}
+    >
       <PreloadedAreasContext value={areaIds}>{children}</PreloadedAreasContext>
     </View>
   );
