@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { Button } from '../../components/Button';
 import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
+import { useParamsChange } from '../../hooks/useParamsChange';
 import { useRecordsWhere } from '../../hooks/useRecords';
 import { useSelectedPeriod } from '../../hooks/useSelectedPeriod';
 import { useToday } from '../../hooks/useToday';
@@ -31,14 +32,12 @@ export function MealsScreen({ route: { params } }: ScreenProps<'Meals'>): ReactE
   const hasLists = useIsAreaVisible('lists');
   const hasPlannedRecipe = useRecordsWhere(mealsByWeek, weekStart).some(({ recipeId }) => recipeId !== null);
 
-  // Navigating to this screen while it is mounted passes a new `params` object.
-  const [appliedParams, setAppliedParams] = useState<typeof params>();
-  if (params && params !== appliedParams) {
-    setAppliedParams(params);
+  useParamsChange(params, () => {
+    if (!params) return;
     setView('week');
     selectWeek(params.date && getWeekStart(params.date));
     setHighlightId(params.highlightId);
-  }
+  });
 
   function handleViewChange(nextView: typeof view): void {
     setView(nextView);

@@ -5,6 +5,7 @@ import { Screen } from '../../components/Screen';
 import { SegmentedControl } from '../../components/SegmentedControl';
 import { useToast } from '../../context/ToastContext';
 import type { RowHighlighter } from '../../hooks/useHighlightRequest';
+import { useParamsChange } from '../../hooks/useParamsChange';
 import { usePeople } from '../../hooks/usePeople';
 import { useRecords } from '../../hooks/useRecords';
 import type { ScreenProps } from '../../navigation/routes';
@@ -26,11 +27,9 @@ export function TasksScreen({ route: { params } }: ScreenProps<'Tasks'>): ReactE
   const [view, setView] = useState<{ filter: Filter; highlightId?: string }>({ filter: 'all', ...params });
 
   // Navigating to a task resets the filter, which might exclude it.
-  const [appliedParams, setAppliedParams] = useState(params);
-  if (params !== appliedParams) {
-    setAppliedParams(params);
+  useParamsChange(params, () => {
     if (params) setView({ filter: 'all', ...params });
-  }
+  });
 
   // A notification can be tapped after its task was deleted.
   useEffect(() => {

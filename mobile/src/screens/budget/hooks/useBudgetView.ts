@@ -1,4 +1,5 @@
 import { useState } from 'react';
+import { useParamsChange } from '../../../hooks/useParamsChange';
 import { useRecords } from '../../../hooks/useRecords';
 import { useSelectedPeriod } from '../../../hooks/useSelectedPeriod';
 import { useToday } from '../../../hooks/useToday';
@@ -29,12 +30,10 @@ export function useBudgetView(params: Routes['Budget']): BudgetViewState {
   const { month: initialMonth, ...initialView } = getInitialView(records, params);
   const [view, setView] = useState(initialView);
   const [month, setMonth] = useSelectedPeriod(currentMonth, initialMonth);
-  const [appliedParams, setAppliedParams] = useState(params);
-  if (params !== appliedParams) {
-    setAppliedParams(params);
+  useParamsChange(params, () => {
     setView(initialView);
     setMonth(initialMonth);
-  }
+  });
 
   function selectMonth(nextMonth: PlainMonth): void {
     setView({ tab: view.tab });

@@ -1,12 +1,13 @@
-import { useCallback, useMemo, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useMemo, type ReactElement, type ReactNode } from 'react';
 import { requiredContext } from '../../../context/requiredContext';
+import { useParamsChange } from '../../../hooks/useParamsChange';
 import { useSelectedPeriod } from '../../../hooks/useSelectedPeriod';
 import { useToday } from '../../../hooks/useToday';
 import type { Routes } from '../../../navigation/routes';
 import { addMonths, getMonth, type PlainDate } from '../../../utils/dates';
 import { getDefaultDate } from '../rules/monthPages';
 
-export interface DateSelection {
+interface DateSelection {
   today: PlainDate;
   /** It also determines the month. */
   selectedDate: PlainDate;
@@ -29,11 +30,9 @@ export function DateSelectionProvider({ params, children }: DateSelectionProvide
   const today = useToday();
   const [selectedDate, selectDate] = useSelectedPeriod(today);
 
-  const [appliedParams, setAppliedParams] = useState<typeof params>();
-  if (params !== appliedParams) {
-    setAppliedParams(params);
+  useParamsChange(params, () => {
     if (params) selectDate(params.date);
-  }
+  });
 
   // It does not depend on `selectedDate`, because a new function would rebuild the grid's gesture.
   const changeMonth = useCallback(

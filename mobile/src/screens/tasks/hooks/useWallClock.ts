@@ -3,7 +3,7 @@ import { useClockValue, useTimeZone } from '../../../hooks/useToday';
 import { MINUTE_MS } from '../../../utils/dates';
 import { wallClockAt, type WallClock } from '../../../utils/zones';
 
-export interface ZonedWallClock extends WallClock {
+interface ZonedWallClock extends WallClock {
   zone: string;
 }
 
