@@ -13,8 +13,8 @@ import type { IndexedEntry, SearchableArea } from './searchIndex';
 const PREVIEW_ROW_COUNT = 4;
 /** The rows of a single group, and the increment of "Show more". */
 const PAGE_SIZE = 25;
-/** About as many as fit above the keyboard. The rest render afterwards, at a priority that typing interrupts. */
-const URGENT_ENTRY_COUNT = 4;
+/** About as many as fit in the sheet. The rest render afterwards, at a priority that typing interrupts. */
+const URGENT_ENTRY_COUNT = 8;
 
 interface SearchResultListProps {
   groups: readonly MatchGroup[];
