@@ -15,6 +15,17 @@ async function dragBy({ page }, { x, y }, offsetX, offsetY) {
   await page.mouse.up();
 }
 
+/** Sets each event's timestamp, because the gesture's velocity is zero if its moves are over 40 ms apart. */
+async function swipeLeft({ page }, { x, y }) {
+  const session = await page.context().newCDPSession(page);
+  const startSeconds = Date.now() / 1000;
+  const eventTypes = ['mousePressed', ...Array(10).fill('mouseMoved'), 'mouseReleased'];
+  for (const [index, type] of eventTypes.entries()) {
+    const event = { type, button: 'left', x: x - index * 24, y, timestamp: startSeconds + index * 0.016 };
+    await session.send('Input.dispatchMouseEvent', event);
+  }
+}
+
 async function addTask(phone, text) {
   await phone.openModule('Tasks');
   await getTextbox(phone, 'Add a task').fill(text);
@@ -85,7 +96,7 @@ test('the carousel pages by swipe and by button', async ({ newCouple }) => {
   // Hovering waits until the carousel has measured itself and stopped moving.
   await getButton(owner, 'Watered Basil').hover();
   const { x, y } = await getButton(owner, 'Watered Basil').boundingBox();
-  await dragBy(owner, { x: x + 110, y: y + 20 }, -260, 0);
+  await swipeLeft(owner, { x: x + 110, y: y + 20 });
   await expect(getText(owner, '2 of 2')).toBeVisible();
   await getButton(owner, 'Previous plants').click();
   await expect(getText(owner, '1 of 2')).toBeVisible();
