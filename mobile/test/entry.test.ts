@@ -1,10 +1,12 @@
-import AsyncStorage from '@react-native-async-storage/async-storage';
 import { screen, userEvent, waitFor } from '@testing-library/react-native';
 import { BackgroundTaskResult } from 'expo-background-task';
 import { defineTask } from 'expo-task-manager';
+import { openStorage } from '../adapters/storage';
+import { decodePage } from '../src/services/store/pageCodec';
+import { decodeRecord } from '../src/services/store/row';
 import { createHousehold, launchApp, pressControl } from './launch';
 
-const dumpStorage = async () => (await AsyncStorage.multiGet(await AsyncStorage.getAllKeys())).join();
+const readStoredItems = async () => decodePage(await openStorage().read('records/v2/listItem/0')).map(decodeRecord);
 
 test('offline, the production entry point completes onboarding, saves a list and retries the sync', async () => {
   launchApp();
@@ -17,7 +19,7 @@ test('offline, the production entry point completes onboarding, saves a list and
   await pressControl('Milk', 'checkbox');
 
   expect(await screen.findByRole('checkbox', { name: 'Milk', checked: true })).toBeOnTheScreen();
-  await waitFor(async () => expect(await dumpStorage()).toContain('"2 l"'));
+  await waitFor(async () => expect(await readStoredItems()).toMatchObject([{ text: 'Milk', quantity: '2 l' }]));
 
   screen.unmount();
   const open = jest.spyOn(XMLHttpRequest.prototype, 'open');
