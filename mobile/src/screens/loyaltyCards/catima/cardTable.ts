@@ -18,8 +18,9 @@ const LATEST_VERSION = 2;
  * groups, cards and card-to-group links. Throws an error with a user-facing message.
  */
 export function parseCardTable(text: string): CatimaRow[] {
+  const csv = normalizeLineEndings(text);
   for (const delimiter of DELIMITERS) {
-    const { data: rows, errors } = Papa.parse<string[]>(text, { delimiter, skipEmptyLines: 'greedy' });
+    const { data: rows, errors } = Papa.parse<string[]>(csv, { delimiter, newline: '\n', skipEmptyLines: 'greedy' });
     const headerIndex = rows.findIndex((row) => hasColumns(row, 'store', 'cardid'));
     const header = rows[headerIndex];
     if (!header) continue;
@@ -29,6 +30,11 @@ export function parseCardTable(text: string): CatimaRow[] {
     return mapRowsToColumns(header.map(normalizeColumnName), rows.slice(headerIndex + 1));
   }
   throw new Error(text.trim() === '' ? CATIMA_ERRORS.empty : CATIMA_ERRORS.notCatima);
+}
+
+/** Papa Parse accepts one line ending per file. Quoted cells are kept, because a barcode value may contain CRLF. */
+function normalizeLineEndings(text: string): string {
+  return text.replace(/"[^"]*"|\r\n?/g, (match) => (match.startsWith('"') ? match : '\n'));
 }
 
 function mapRowsToColumns(columns: string[], rows: string[][]): CatimaRow[] {

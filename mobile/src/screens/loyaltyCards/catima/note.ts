@@ -1,11 +1,13 @@
 import type { AreaContext } from '../../../services/household/areaContext';
 import { wallClockAt } from '../../../utils/zones';
 import type { CatimaRow } from './cardTable';
+import { parseInteger } from './integers';
 
 export type DateContext = Pick<AreaContext, 'zone' | 'formats'>;
 
 /** As milliseconds this is in 1973, so a smaller timestamp is in seconds. */
 const MIN_TIMESTAMP_MS = 1e11;
+const MAX_TIMESTAMP_MS = 1e13;
 
 /** Returns the row's note, followed by the values that a card has no field for. */
 export function createNote({ cells }: CatimaRow, context: DateContext): string {
@@ -22,8 +24,8 @@ export function createNote({ cells }: CatimaRow, context: DateContext): string {
 
 /** Returns `text` unchanged if it is not a Unix timestamp. */
 function formatTimestamp(text: string, { zone, formats }: DateContext): string {
-  if (!/^\d{1,13}$/.test(text)) return text;
-  const timestamp = Number(text);
+  const timestamp = parseInteger(text);
+  if (timestamp === null || timestamp < 0 || timestamp >= MAX_TIMESTAMP_MS) return text;
   const timestampMs = timestamp < MIN_TIMESTAMP_MS ? timestamp * 1000 : timestamp;
   return formats.date(wallClockAt(timestampMs, zone).date);
 }

@@ -115,8 +115,47 @@ it('a number that a spreadsheet gave decimals is skipped', () => {
   ]);
 });
 
-it('an unreadable colour yields a warning', () => {
-  expect(parseText('store,cardid,headercolor\nPool,42,teal').cards[0].warnings).toEqual([
+describe.each([
+  ['zero decimals', '-16750900.0', '1806530400000.0', '5432.0'],
+  ['thousands commas', '-16,750,900', '1,806,530,400,000', '5,432'],
+  ['thousands points', '-16.750.900,00', '1.806.530.400.000,00', '5.432,00'],
+  ['thousands spaces', '-16\u00A0750\u00A0900', '1 806 530 400 000', '5 432'],
+  ['a minus sign', '\u221216750900', '1806530400000', '\u22125432'],
+  ['a trailing minus', '16750900-', '1806530400000', '5432-'],
+  ['negatives in brackets', '(16750900)', '1806530400000', '(5432)'],
+  ['an exponent', '-1.6750900E+07', '1.806530400000E+12', '5.432E+03'],
+])('a file that a spreadsheet saved with %s', (_format, color, expiry, barcode) => {
+  const text = `store;cardid;barcodeid;headercolor;expiry\nPool;42;;${color};${expiry}\nGym;7;${barcode};;`;
+
+  it('keeps the colour', () => {
+    expect(parseText(text).cards[0]).toMatchObject({ draft: { color: '#0066CC' }, warnings: [] });
+  });
+
+  it('keeps the expiry date', () => {
+    expect(parseText(text).cards[0].draft.note).toBe('Expires 1 Apr 2027');
+  });
+
+  it('skips a card whose barcode was reformatted', () => {
+    expect(parseText(text).skipped).toEqual([{ title: 'Gym', reason: expect.stringContaining('spreadsheet') }]);
+  });
+});
+
+it('a card number with digit groups is kept in a file that no spreadsheet changed', () => {
+  expect(parseText('store,cardid,headercolor\nPool,123.456,-16750900').cards[0].draft.number).toBe('123.456');
+});
+
+it.each(['teal', '-1.68E+07', '12.5', '(5', '99999999999'])('the colour %j yields a warning', (color) => {
+  expect(parseText(`store,cardid,headercolor\nPool,42,${color}`).cards[0].warnings).toEqual([
     expect.stringContaining('colour'),
   ]);
+});
+
+it('a file with mixed line endings yields every card', () => {
+  const { cards } = parseText('store,cardid\r\nPool,1\r\nGym,2\nCafe,3\rShop,4\r\n');
+
+  expect(cards.map(({ draft }) => draft.number)).toEqual(['1', '2', '3', '4']);
+});
+
+it('a line ending inside a barcode value is kept', () => {
+  expect(parseRows('Shop,"a\r\nb",QR_CODE').cards[0].draft.barcodeValue).toBe('a\r\nb');
 });

@@ -8,6 +8,7 @@ import { findProgramme } from '../rules/programmes';
 import { convertToSingleLine } from '../rules/scannedCode';
 import { parseBarcode } from './barcode';
 import { parseCardTable, type CatimaRow } from './cardTable';
+import { hasNumberFormat, hasReformattedNumber, parseInteger } from './integers';
 import { CATIMA_ERRORS, CATIMA_LIMITS } from './limits';
 import { createNote, type DateContext } from './note';
 
@@ -34,12 +35,13 @@ export interface CardImport {
 /** Parses the CSV of a Catima export. If the whole file is unusable, throws an error with a user-facing message. */
 export function parseCatimaExport(csv: Uint8Array, context: DateContext): CardImport {
   const rows = parseCardTable(decodeCsv(csv));
+  const isFileFormatted = hasNumberFormat(rows);
   const cardsByIdentity = new Map<string, ImportedCard>();
   const skipped: SkippedCard[] = [];
 
   rows.forEach((row, index) => {
     const title = convertToSingleLine(row.cells.store ?? '') || `Card ${index + 1}`;
-    const result = parseCard(row, context);
+    const result = parseCard(row, isFileFormatted, context);
     if ('reason' in result) skipped.push({ title, reason: result.reason });
     else if (cardsByIdentity.has(result.identity)) skipped.push({ title, reason: 'It is in the file twice.' });
     else cardsByIdentity.set(result.identity, result);
@@ -56,7 +58,7 @@ function decodeCsv(bytes: Uint8Array): string {
   }
 }
 
-function parseCard(row: CatimaRow, context: DateContext): ImportedCard | { reason: string } {
+function parseCard(row: CatimaRow, isFileFormatted: boolean, context: DateContext): ImportedCard | { reason: string } {
   const { store = '', cardid = '', headercolor = '', starstatus = '' } = row.cells;
   const programme = convertToSingleLine(store);
   const number = convertToSingleLine(cardid);
@@ -64,7 +66,7 @@ function parseCard(row: CatimaRow, context: DateContext): ImportedCard | { reaso
   if (!row.isAligned) return { reason: 'Its row has missing or extra columns.' };
   if (programme === '') return { reason: 'It has no name.' };
   if (number === '') return { reason: 'It has no card number.' };
-  if (hasReformattedNumber(row)) {
+  if (hasReformattedNumber(row, isFileFormatted)) {
     return { reason: 'A spreadsheet has changed its number. Use the file as Catima exported it.' };
   }
 
@@ -87,18 +89,12 @@ function parseCard(row: CatimaRow, context: DateContext): ImportedCard | { reaso
   if (store.trim().length > MAX_TEXT_LENGTH) warnings.push('Its name is shortened.');
   if (cardid.trim().length > MAX_TEXT_LENGTH) warnings.push('Its printed number is shortened.');
   if (note.length > MAX_NOTE_LENGTH) warnings.push('Its note is shortened.');
-  return { identity: getCardIdentity(draft), draft, isFavourite: Number(starstatus) === 1, warnings };
-}
-
-/** Detects `4.00638E+12`, and `42.0` where `_id` has gained decimals too. Either may have lost digits. */
-function hasReformattedNumber({ cells: { id = '', cardid = '', barcodeid = '' } }: CatimaRow): boolean {
-  const hasExponent = (text: string): boolean => /^\d([.,]\d+)?E\+\d+$/i.test(text.trim());
-  const hasZeroDecimals = (text: string): boolean => /^\d+[.,]0+$/.test(text.trim());
-  return [cardid, barcodeid].some((text) => hasExponent(text) || (hasZeroDecimals(id) && hasZeroDecimals(text)));
+  return { identity: getCardIdentity(draft), draft, isFavourite: parseInteger(starstatus) === 1, warnings };
 }
 
 /** Converts an Android colour, a signed ARGB integer, to `#RRGGBB`. */
 function parseColor(text: string): string | null {
-  if (!/^-?\d{1,10}$/.test(text.trim())) return null;
-  return `#${(Number(text) & 0xffffff).toString(16).padStart(6, '0').toUpperCase()}`;
+  const argb = parseInteger(text);
+  if (argb === null || Math.abs(argb) >= 2 ** 32) return null;
+  return `#${(argb & 0xffffff).toString(16).padStart(6, '0').toUpperCase()}`;
 }
