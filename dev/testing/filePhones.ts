@@ -1,7 +1,7 @@
 import type { Cipher } from '@twofold/mobile/src/services/ports/cryptography';
 import type { Home } from '@twofold/mobile/src/services/session/home';
 import { defineKind } from '@twofold/mobile/src/services/store/kind';
-import { createCipheriv, createDecipheriv, randomBytes } from 'node:crypto';
+import { createCipheriv, createDecipheriv, hash, randomBytes } from 'node:crypto';
 import { onTestFinished } from 'vitest';
 import { z } from 'zod';
 import type { MemoryServer } from '../stand-ins/memoryBackend';
@@ -38,7 +38,11 @@ function cipherOnThisThread(key: Uint8Array): Cipher {
 
 export async function launchFilePhone(phone: PairedPhone): Promise<FilePhone> {
   const { ports } = phone;
-  ports.cryptography = { ...ports.cryptography, cipherFor: (key) => Promise.resolve(cipherOnThisThread(key)) };
+  ports.cryptography = {
+    ...ports.cryptography,
+    cipherFor: (key) => Promise.resolve(cipherOnThisThread(key)),
+    computeSha256: (bytes) => Promise.resolve(hash('sha256', bytes, 'buffer')),
+  };
   const home = await phone.launch();
   onTestFinished(() => {
     ports.faults.clear();

@@ -37,7 +37,8 @@ export async function deleteUnusedFiles(
   }
 }
 
-export async function deleteLocalFile({ ledger, local }: Inventory, fileId: string): Promise<void> {
+export async function deleteLocalFile({ checksums, ledger, local }: Inventory, fileId: string): Promise<void> {
   await local.remove(fileId);
   await ledger.set(fileId, undefined);
+  await checksums.remove(fileId);
 }

@@ -7,6 +7,7 @@ import type { PickedFile } from '../ports/fileStorage';
 import type { Unsubscribe } from '../ports/subscription';
 import type { Replica } from '../store/replica';
 import type { Syncer } from '../sync/syncer';
+import { Checksums, readVerified } from './checksums';
 import { deleteLocalFile, deleteUnusedFiles } from './cleanUp';
 import { FileQueue, type Choose } from './fileQueue';
 import { firstUpload, type Inventory } from './jobs';
@@ -36,13 +37,15 @@ export class Files {
   private readonly watchers: Watchers;
   private readonly addedSinceLaunch = new Set<string>();
   private readonly awaited = new Set<string>();
+  private readonly verifiedSinceLaunch = new Set<string>();
   private live: LiveTransfers | undefined;
   private isClosed = false;
 
   constructor(private readonly parts: FilesParts) {
-    const { backend, cipher, fileStorage, replica, storage, syncer } = parts;
+    const { backend, cipher, cryptography, fileStorage, replica, storage, syncer } = parts;
     this.inventory = {
-      ledger: new Ledger(storage),
+      checksums: new Checksums(storage, cryptography),
+      ledger: new Ledger(storage, 'files.ledger'),
       local: new LocalFiles(fileStorage),
       references: new References(replica),
     };
@@ -68,8 +71,11 @@ export class Files {
     return this.parts.fileStorage.uriOf(fileId);
   }
 
-  /** Like `fetchNow`, but gives the bytes. */
+  /** Like `fetchNow`, but gives the bytes. A corrupt file is downloaded again. */
   async read(fileId: string): Promise<Uint8Array> {
+    await this.bringHere(fileId);
+    const bytes = await readVerified(this.inventory, fileId);
+    if (bytes) return bytes;
     await this.bringHere(fileId);
     return this.inventory.local.read(fileId);
   }
@@ -88,9 +94,9 @@ export class Files {
     return this.watchers.stateOf(fileId);
   }
 
-  /** A watched file moves before the others. */
+  /** A watched file moves before the others, and is verified once per launch. */
   watch(fileId: string, listener: () => void): Unsubscribe {
-    if (this.stateOf(fileId).problem) this.live?.hurry(fileId);
+    if (this.stateOf(fileId).problem || !this.verifiedSinceLaunch.has(fileId)) this.live?.hurry(fileId);
     return this.watchers.add(fileId, listener);
   }
 
@@ -111,10 +117,12 @@ export class Files {
       queue,
       references: inventory.references,
       isOnScreen: (fileId) => this.watchers.has(fileId),
-      onIdle: () =>
-        queue.turns.take(() =>
+      onIdle: async () => {
+        await queue.turns.take(() =>
           deleteUnusedFiles(inventory, parts.syncer.status.getState(), this.addedSinceLaunch, parts.clock.now()),
-        ),
+        );
+        await this.verifyWatchedFiles();
+      },
     });
   }
 
@@ -130,7 +138,7 @@ export class Files {
   async close(): Promise<void> {
     this.isClosed = true;
     this.live?.stop();
-    await Promise.all([this.queue.close(), this.inventory.local.close()]);
+    await Promise.all([this.queue.close(), this.inventory.local.close(), this.inventory.checksums.close()]);
   }
 
   private async takeIn(name: string, size: number, source: Uint8Array | string): Promise<string> {
@@ -160,6 +168,18 @@ export class Files {
         ? `This file is not on this phone yet. ${FILE_PROBLEMS[attempt.problem]}.`
         : 'This file has been deleted.',
     );
+  }
+
+  private async verifyWatchedFiles(): Promise<void> {
+    const { inventory, queue, verifiedSinceLaunch } = this;
+    for (const fileId of this.watchers.listFileIds()) {
+      if (this.isClosed || verifiedSinceLaunch.has(fileId)) continue;
+      verifiedSinceLaunch.add(fileId);
+      // A file that is not here yet is verified by its download.
+      if (!inventory.local.ids.has(fileId)) continue;
+      const bytes = await queue.turns.take(() => readVerified(inventory, fileId));
+      if (!bytes) this.live?.hurry(fileId);
+    }
   }
 
   private async tryEach(choose: Choose): Promise<FilesStatus> {

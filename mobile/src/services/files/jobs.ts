@@ -1,8 +1,10 @@
+import type { Checksums } from './checksums';
 import type { Ledger } from './ledger';
 import type { LocalFiles } from './localFiles';
 import type { RecordIds, References } from './references';
 
 export interface Inventory {
+  checksums: Checksums;
   ledger: Ledger;
   local: LocalFiles;
   references: References;

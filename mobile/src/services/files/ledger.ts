@@ -1,9 +1,6 @@
 import type { KeyValueStorage } from '../ports/storage';
 import { Turns } from './turns';
 
-const keyOf = (fileId: string): string => `files.ledger/${fileId.charAt(0)}`;
-const KEYS = [...'0123456789abcdef'].map(keyOf);
-
 export interface Note {
   /** The server had the file while these records held it. A tombstone of any of them may have erased it. */
   backedUpFor?: readonly string[];
@@ -11,43 +8,62 @@ export interface Note {
   unusedSince?: number;
 }
 
-type Notes = Readonly<Record<string, Note | undefined>>;
+type Entries<Entry> = Readonly<Record<string, Entry | undefined>>;
 
 /** What the phone remembers about its files. Losing a note costs a question to the server, never a file. */
-export class Ledger {
+export class Ledger<Entry extends object = Note> {
   private readonly turns = new Turns();
-  private parts: Map<string, Notes> | null = null;
+  private parts: Map<string, Entries<Entry>> | null = null;
+  private isClosed = false;
 
-  constructor(private readonly storage: KeyValueStorage) {}
+  constructor(
+    private readonly storage: KeyValueStorage,
+    private readonly keyPrefix: string,
+  ) {}
 
   async load(): Promise<void> {
     if (!this.parts) await this.turns.take(() => this.loadedParts());
   }
 
-  get(fileId: string): Note {
-    return this.parts?.get(keyOf(fileId))?.[fileId] ?? {};
+  get(fileId: string): Partial<Entry> {
+    return this.parts?.get(this.getKey(fileId))?.[fileId] ?? {};
   }
 
-  /** Takes effect only once it is stored. */
-  set(fileId: string, note: Note | undefined): Promise<void> {
+  /** Takes effect only once it is stored. A no-op after `close`, so that nothing outlives a wipe. */
+  set(fileId: string, entry: Entry | undefined): Promise<void> {
+    if (this.isClosed) return Promise.resolve();
     return this.turns.take(async () => {
-      const [parts, key] = [await this.loadedParts(), keyOf(fileId)];
-      const notes = { ...parts.get(key), [fileId]: note };
-      await this.storage.write(key, JSON.stringify(notes));
-      parts.set(key, notes);
+      const [parts, key] = [await this.loadedParts(), this.getKey(fileId)];
+      const entries = { ...parts.get(key), [fileId]: entry };
+      await this.storage.write(key, JSON.stringify(entries));
+      parts.set(key, entries);
     });
   }
 
   clear(): Promise<void> {
     return this.turns.take(async () => {
-      await this.storage.remove(KEYS);
+      await this.storage.remove(this.listKeys());
       this.parts = new Map();
     });
   }
 
-  private async loadedParts(): Promise<Map<string, Notes>> {
+  close(): Promise<void> {
+    this.isClosed = true;
+    return this.turns.finished();
+  }
+
+  private async loadedParts(): Promise<Map<string, Entries<Entry>>> {
     if (this.parts) return this.parts;
-    const texts = await this.storage.readMany(KEYS);
-    return (this.parts = new Map(KEYS.map((key, position) => [key, JSON.parse(texts[position] ?? '{}') as Notes])));
+    const keys = this.listKeys();
+    const texts = await this.storage.readMany(keys);
+    return (this.parts = new Map(keys.map((key, index) => [key, JSON.parse(texts[index] ?? '{}') as Entries<Entry>])));
+  }
+
+  private getKey(fileId: string): string {
+    return `${this.keyPrefix}/${fileId.charAt(0)}`;
+  }
+
+  private listKeys(): string[] {
+    return [...'0123456789abcdef'].map((digit) => this.getKey(digit));
   }
 }

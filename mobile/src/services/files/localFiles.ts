@@ -40,6 +40,11 @@ export class LocalFiles {
 
   async remove(fileId: string): Promise<void> {
     await this.storage.remove(fileId);
+    this.markMissing(fileId);
+  }
+
+  /** Leaves the stored bytes, which a download overwrites. */
+  markMissing(fileId: string): void {
     this.ids.delete(fileId);
     this.uris.delete(fileId);
   }

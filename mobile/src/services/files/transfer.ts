@@ -3,6 +3,7 @@ import { isRejected, Rejected, Unreachable, type Backend, type Transfer } from '
 import type { Cipher } from '../ports/cryptography';
 import { openFile, sealFile } from '../sync/sealing';
 import type { Syncer } from '../sync/syncer';
+import { readVerified } from './checksums';
 import type { Inventory, Job } from './jobs';
 import type { FileProblem } from './problems';
 
@@ -23,6 +24,8 @@ export async function runJob(parts: TransferParts, job: Job, transfer: Transfer)
   try {
     const problem = await (job.direction === 'up' ? upload : download)(parts, job, transfer);
     if (!problem && isProof && !transfer.signal.aborted) await ledger.set(job.fileId, { backedUpFor });
+    // Saves the checksum, now that the server has a copy.
+    if (!problem && job.direction === 'up') await readVerified(parts, job.fileId);
     return problem;
   } catch (error) {
     return problemOf(error);
@@ -33,7 +36,7 @@ async function upload(parts: TransferParts, { fileId, holders }: Job, transfer: 
   const { backend, syncer } = parts;
   if (!(await backend.hasFile(fileId))) {
     const sealed = await readSealed(parts, fileId);
-    if (!sealed) return 'tooLarge';
+    if (typeof sealed === 'string') return sealed;
     await backend.uploadFile(fileId, holders[0], sealed, transfer);
   }
   // Storing a file is a commit. Until the phone has heard of it, a restore could lose the file unnoticed.
@@ -41,15 +44,17 @@ async function upload(parts: TransferParts, { fileId, holders }: Job, transfer: 
 }
 
 // A function of its own, so that the plain bytes are let go before the upload. A picker may have misstated the size.
-async function readSealed({ cipher, local }: TransferParts, fileId: string): Promise<Uint8Array | null> {
-  const bytes = await local.read(fileId);
-  return bytes.length > LIMITS.fileBytes ? null : sealFile(cipher, fileId, bytes);
+async function readSealed(parts: TransferParts, fileId: string): Promise<Uint8Array | FileProblem> {
+  const bytes = await readVerified(parts, fileId);
+  if (!bytes) return 'notUploadedYet';
+  return bytes.length > LIMITS.fileBytes ? 'tooLarge' : sealFile(parts.cipher, fileId, bytes);
 }
 
 async function download(parts: TransferParts, { fileId }: Job, transfer: Transfer): Promise<FileProblem | null> {
-  const { backend, cipher, local } = parts;
+  const { backend, checksums, cipher, local } = parts;
   const bytes = await openFile(cipher, fileId, await backend.downloadFile(fileId, transfer)).catch(() => null);
   if (!bytes) return 'damaged';
+  await checksums.save(fileId, bytes);
   await local.put(fileId, bytes);
   return null;
 }

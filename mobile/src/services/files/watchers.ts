@@ -22,6 +22,10 @@ export class Watchers {
     return this.listeners.has(fileId);
   }
 
+  listFileIds(): string[] {
+    return [...this.listeners.keys()];
+  }
+
   stateOf(fileId: string): FileState {
     const [known, latest] = [
       this.states.get(fileId),
