@@ -1,6 +1,7 @@
 import { addSampleEvent } from '@twofold/dev/sample/calendar';
+import { ManualScheduler } from '@twofold/dev/stand-ins/manualScheduler';
 import { openCouple } from '@twofold/dev/testing/couple';
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, vi } from 'vitest';
 import { calendarKinds, createAllDayTiming } from '../../screens/calendar/exports';
 import * as calendar from '../../screens/calendar/search';
 import { completeTask, reopenTask } from '../../screens/tasks/edits/completion';
@@ -10,7 +11,8 @@ import { createRule } from '../../utils/recurrence';
 import { findMatches, parseQuery, summarizeMatch } from './matching';
 import { buildSearchIndex } from './searchIndex';
 
-const context = { today: '2027-03-10' };
+const scheduler = new ManualScheduler();
+const context = { today: '2027-03-10', ports: { scheduler } };
 
 async function findEntries(entries, query) {
   const index = await buildSearchIndex([{ listSearchEntries: () => entries }], context, new AbortController().signal);
@@ -51,6 +53,18 @@ describe('findMatches', () => {
     const expected = [undefined, '2027-03-09', '2027-03-20', '2025-01-01'].map((date) => ({ title: 'Dentist', date }));
     expect(await findEntries([...expected].reverse(), 'dentist')).toEqual(expected);
   });
+});
+
+it('reads no entries until the app is idle', async () => {
+  const listSearchEntries = vi.fn(() => []);
+  const endBusyPeriod = scheduler.startBusyPeriod();
+
+  const index = buildSearchIndex([{ listSearchEntries }], context, new AbortController().signal);
+  expect(listSearchEntries).not.toHaveBeenCalled();
+
+  endBusyPeriod();
+  await index;
+  expect(listSearchEntries).toHaveBeenCalledOnce();
 });
 
 it('stops building the index when the signal aborts', async () => {

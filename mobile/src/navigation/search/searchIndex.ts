@@ -58,7 +58,7 @@ function memoizeByText<Value>(compute: (text: string) => Value): (text: string) 
   };
 }
 
-/** Yields to the event loop every `SLICE_DURATION_MS`, so that typing is not blocked. Null if `signal` aborts. */
+/** Works in idle slices of `SLICE_DURATION_MS`, so that neither opening nor typing waits. Null if `signal` aborts. */
 export async function buildSearchIndex(
   areas: readonly SearchableArea[],
   context: SearchContext,
@@ -68,6 +68,8 @@ export async function buildSearchIndex(
   const normalize = memoizeByText(normalizeText);
   const getDistanceDays = memoizeByText((date) => Math.abs(daysBetween(context.today, date)));
   const index = new Map<SearchableArea, IndexedEntry[]>();
+  const { scheduler } = context.ports;
+  await scheduler.waitUntilIdle();
   let deadline = performance.now() + SLICE_DURATION_MS;
 
   for (const area of areas) {
@@ -83,7 +85,7 @@ export async function buildSearchIndex(
         distanceDays: entry.date ? getDistanceDays(entry.date) : -1,
       });
       if (performance.now() < deadline) continue;
-      await new Promise<void>((resolve) => setTimeout(resolve, 0));
+      await scheduler.waitUntilIdle();
       if (signal.aborted) return null;
       deadline = performance.now() + SLICE_DURATION_MS;
     }
