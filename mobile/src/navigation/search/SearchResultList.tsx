@@ -44,6 +44,7 @@ export function SearchResultList({ groups, terms, onSelect, onSelectArea }: Sear
     }));
     return listEntries(sections, ({ entry }) => entry.id);
   }, [groups, isSingleGroup, rowLimit, onSelectArea]);
+  const urgentEntries = useMemo(() => entries.slice(0, URGENT_ENTRY_COUNT), [entries]);
   const remainder = useMemo(() => ({ entries: entries.slice(URGENT_ENTRY_COUNT), terms }), [entries, terms]);
   const deferredRemainder = useDeferredValue(remainder, { entries: [], terms });
 
@@ -53,7 +54,7 @@ export function SearchResultList({ groups, terms, onSelect, onSelectArea }: Sear
 
   return (
     <ScrollView ref={scrollView} keyboardShouldPersistTaps="handled" contentContainerStyle={styles.content}>
-      <ResultRows entries={entries.slice(0, URGENT_ENTRY_COUNT)} terms={terms} onSelect={onSelect} />
+      <ResultRows entries={urgentEntries} terms={terms} onSelect={onSelect} />
       <ResultRows {...deferredRemainder} onSelect={onSelect} />
       {isSingleGroup && groups.some(({ matches }) => matches.length > rowLimit) && (
         <Button

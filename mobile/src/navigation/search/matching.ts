@@ -23,9 +23,10 @@ export function parseQuery(query: string): string[] {
   return terms.join('').length < MIN_QUERY_LENGTH ? [] : terms;
 }
 
-function hasAllTerms({ normalizedText }: IndexedEntry, terms: readonly string[]): boolean {
-  for (const term of terms) if (!normalizedText.includes(term)) return false;
-  return true;
+function filterByTerms(entries: readonly IndexedEntry[], terms: readonly string[]): readonly IndexedEntry[] {
+  let matches = entries;
+  for (const term of terms) matches = matches.filter(({ normalizedText }) => normalizedText.includes(term));
+  return matches;
 }
 
 /** Orders by how `terms` match, and keeps the order of `entries` within each rank. Linear, because it does not sort. */
@@ -36,7 +37,7 @@ function rankMatches(entries: readonly IndexedEntry[], terms: readonly string[])
   const keywords: IndexedEntry[] = [];
   const others: IndexedEntry[] = [];
 
-  for (const match of entries.filter((entry) => hasAllTerms(entry, terms))) {
+  for (const match of filterByTerms(entries, terms)) {
     const phraseIndex = match.normalizedText.indexOf(phrase);
     if (phraseIndex === -1) others.push(match);
     else if (phraseIndex >= match.titleEndIndex) keywords.push(match);
