@@ -12,16 +12,30 @@ type OverlayName = 'alerts' | 'search' | 'help' | 'menu';
 
 /** The buttons that every page has. With `isCompact`, Help is a row of the menu instead. */
 export const HeaderButtons = memo(function HeaderButtons({ isCompact }: { isCompact: boolean }): ReactElement {
-  const currentArea = useCurrentArea();
   const [overlay, setOverlay] = useState<OverlayName | null>(null);
 
   return (
     <>
-      <BellButton currentArea={currentArea} onPress={() => setOverlay('alerts')} />
-      <IconButton icon="search" label="Search" onPress={() => setOverlay('search')} />
-      {!isCompact && <IconButton icon="help-circle" label="Help" onPress={() => setOverlay('help')} />}
-      <IconButton icon="menu" label="Menu" onPress={() => setOverlay('menu')} />
+      <OverlayButtons isCompact={isCompact} onOpen={setOverlay} />
       {overlay && <HeaderOverlay name={overlay} isCompact={isCompact} onChange={setOverlay} />}
+    </>
+  );
+});
+
+interface OverlayButtonsProps {
+  isCompact: boolean;
+  onOpen: (name: OverlayName) => void;
+}
+
+/** Memoised, so that opening or closing an overlay does not render them again. */
+const OverlayButtons = memo(function OverlayButtons({ isCompact, onOpen }: OverlayButtonsProps): ReactElement {
+  const currentArea = useCurrentArea();
+  return (
+    <>
+      <BellButton currentArea={currentArea} onPress={() => onOpen('alerts')} />
+      <IconButton icon="search" label="Search" onPress={() => onOpen('search')} />
+      {!isCompact && <IconButton icon="help-circle" label="Help" onPress={() => onOpen('help')} />}
+      <IconButton icon="menu" label="Menu" onPress={() => onOpen('menu')} />
     </>
   );
 });
