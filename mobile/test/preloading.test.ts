@@ -7,6 +7,7 @@ import { AreaPreloader } from '../src/navigation/AreaPreloader';
 import { AreaTabs } from '../src/navigation/AreaTabs';
 import { DocumentsScreen } from '../src/screens/documents/DocumentsScreen';
 import * as weekMeals from '../src/screens/meals/hooks/useWeekMeals';
+import { Records } from '../src/services/store/records';
 import { createHousehold, launchApp } from './launch';
 
 const STEP_MS = 100;
@@ -40,6 +41,16 @@ test('every area mounts while the user is idle', async () => {
   await advanceTime(PRELOAD_DURATION_MS);
 
   expect(listMountedAreaIds()).toEqual(areas.map(({ id }) => id));
+});
+
+test('the indexes that Alerts reads are built while the user is idle', async () => {
+  const listKeys = jest.spyOn(Records.prototype, 'listKeys');
+
+  await advanceTime(PRELOAD_DURATION_MS);
+
+  const indexes = areas.flatMap(({ changeSources = [] }) => changeSources.map(({ index }) => index));
+  expect(listKeys.mock.calls.flat()).toEqual(expect.arrayContaining(indexes));
+  listKeys.mockRestore();
 });
 
 test('preloading Documents neither prompts nor mounts its contents', async () => {

@@ -5,12 +5,14 @@ import { themedStyles } from '../../theme';
 import type { Area } from '../area';
 import { UnreadAreasContext } from './UnreadAreasProvider';
 import { UnreadDot } from './UnreadDot';
+import { usePreloadChangeIndexes } from './usePreloadChangeIndexes';
 
 /** The dot has the same scope as the `BellSheet` that opens from `currentArea`. */
 export function BellButton({ currentArea, onPress }: { currentArea: Area; onPress: () => void }): ReactElement {
   const styles = useStyles();
   const unreadAreaIds = use(UnreadAreasContext);
   const hasUnread = currentArea.changeSources ? unreadAreaIds.includes(currentArea.id) : unreadAreaIds.length > 0;
+  usePreloadChangeIndexes(currentArea);
 
   return (
     <View>

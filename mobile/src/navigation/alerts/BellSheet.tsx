@@ -1,23 +1,19 @@
 import { useMemo, useState, type ReactElement } from 'react';
 import { useStore } from 'zustand';
 import { Button } from '../../components/Button';
-import { EmptyState } from '../../components/EmptyState';
-import { ItemList, type Section } from '../../components/ItemList';
+import type { Section } from '../../components/listEntries';
 import { Sheet } from '../../components/Sheet';
 import { useHome } from '../../context/HomeContext';
 import type { Area } from '../area';
 import { useVisibleAreas } from '../AreasContext';
 import type { Destination } from '../routes';
-import { SummaryRow } from '../SummaryRow';
 import { useNavigate } from '../useNavigate';
 import { useSummaryContext } from '../useSummaryContext';
+import { AlertList } from './AlertList';
 import { createChangeSections, listDueRows, type AlertRow } from './alertSections';
-import { UnreadDot } from './UnreadDot';
 
 /** Keeps a backlog from pushing the partner's changes out of view. */
 const COLLAPSED_DUE_ROW_COUNT = 3;
-
-const getKey = ({ key }: AlertRow): string => key;
 
 /** The alerts of `currentArea`, or of every visible area if it reports no changes of its own. */
 export function BellSheet({ currentArea, onClose }: { currentArea: Area; onClose: () => void }): ReactElement {
@@ -63,20 +59,11 @@ export function BellSheet({ currentArea, onClose }: { currentArea: Area; onClose
       footer={isScoped && <Button variant="tinted" label="Show all alerts" onPress={() => setIsScoped(false)} />}
       onClose={handleClose}
     >
-      <ItemList
+      <AlertList
         key={String(isScoped)}
         sections={[dueSection, ...changeSections]}
-        counted={false}
-        keyOf={getKey}
-        empty={<EmptyState icon="bell" message={emptyMessage} />}
-        renderItem={({ summary, defaultIcon, isUnseen }) => (
-          <SummaryRow
-            summary={summary}
-            defaultIcon={defaultIcon}
-            trailing={isUnseen && <UnreadDot />}
-            onSelect={handleSelect}
-          />
-        )}
+        emptyMessage={emptyMessage}
+        onSelect={handleSelect}
       />
     </Sheet>
   );
