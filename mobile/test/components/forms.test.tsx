@@ -6,6 +6,7 @@ import { FullWindowOverlay } from 'react-native-screens';
 import { z } from 'zod';
 import { FormScreen } from '../../src/components/form/FormScreen';
 import { TextField } from '../../src/components/form/TextField';
+import * as fieldHook from '../../src/components/form/useField';
 import { useSchemaForm } from '../../src/components/form/useSchemaForm';
 import { Frame } from '../../src/components/Frame';
 import { OverlayProvider } from '../../src/components/OverlayProvider';
@@ -44,6 +45,19 @@ async function openForm({ onSubmit = jest.fn(), onDelete = jest.fn() } = {}) {
 const getNameField = () => screen.getByLabelText('Name');
 const typeName = (text) => act(async () => fireEvent.changeText(getNameField(), text));
 const pressButton = (name) => act(async () => fireEvent.press(screen.getByRole('button', { name })));
+
+test('a field renders once when its form opens', () => {
+  const useField = jest.spyOn(fieldHook, 'useField');
+  function NameForm() {
+    const { control } = useSchemaForm({ schema, defaults: { name: '' }, onSubmit: jest.fn() });
+    return <TextField control={control} name="name" label="Name" />;
+  }
+
+  render(<NameForm />);
+
+  expect(useField).toHaveBeenCalledTimes(1);
+  useField.mockRestore();
+});
 
 test('a double tap and Return together save once, and the form closes without asking', async () => {
   const { onSubmit, isOpen } = await openForm();

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { useMoneyFormat } from '../../hooks/useMoneyFormat';
 import { themedStyles } from '../../theme';
 import { Text } from '../Text';
+import { memoizeField } from './memoizeField';
 import { TextField } from './TextField';
 import type { FieldProps } from './useField';
 
@@ -11,7 +12,9 @@ interface AmountFieldProps<Values extends FieldValues> extends FieldProps<Values
 }
 
 /** Holds the typed text. The form's schema converts it to minor units with `createAmountInputSchema`. */
-export function AmountField<Values extends FieldValues>(props: AmountFieldProps<Values>): ReactElement {
+export const AmountField = memoizeField(function AmountField<Values extends FieldValues>(
+  props: AmountFieldProps<Values>,
+): ReactElement {
   const styles = useStyles();
   const { currency, decimalSeparator } = useMoneyFormat();
   return (
@@ -27,6 +30,6 @@ export function AmountField<Values extends FieldValues>(props: AmountFieldProps<
       }
     />
   );
-}
+});
 
 const useStyles = themedStyles(({ spacing }) => ({ currency: { paddingRight: spacing.md } }));

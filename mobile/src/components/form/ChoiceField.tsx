@@ -5,6 +5,7 @@ import { ChoiceGroup } from '../ChoiceGroup';
 import type { Option, OptionValue } from '../option';
 import { SegmentedControl } from '../SegmentedControl';
 import { Field } from './Field';
+import { memoizeField } from './memoizeField';
 import { useField, type FieldProps } from './useField';
 
 interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values, OptionValue> {
@@ -13,7 +14,7 @@ interface ChoiceFieldProps<Values extends FieldValues> extends FieldProps<Values
   variant?: 'chips' | 'segments';
 }
 
-export function ChoiceField<Values extends FieldValues>({
+export const ChoiceField = memoizeField(function ChoiceField<Values extends FieldValues>({
   options,
   variant = 'chips',
   ...field
@@ -38,4 +39,4 @@ export function ChoiceField<Values extends FieldValues>({
       )}
     </Field>
   );
-}
+});

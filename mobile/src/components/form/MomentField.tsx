@@ -4,6 +4,7 @@ import { usePorts } from '../../context/PortsContext';
 import { useFormats } from '../../hooks/useFormats';
 import { wallClockAt } from '../../utils/zones';
 import { Field } from './Field';
+import { memoizeField } from './memoizeField';
 import { PickerBox } from './PickerBox';
 import { useField, type FieldProps } from './useField';
 
@@ -15,7 +16,7 @@ export interface MomentFieldProps<Values extends FieldValues> extends FieldProps
 const ICONS = { date: 'calendar', time: 'clock' } as const;
 
 /** What `DateField` and `TimeField` share. */
-export function MomentField<Values extends FieldValues>({
+export const MomentField = memoizeField(function MomentField<Values extends FieldValues>({
   mode,
   optional,
   ...field
@@ -50,4 +51,4 @@ export function MomentField<Values extends FieldValues>({
       )}
     </Field>
   );
-}
+});

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import { usePeople } from '../../hooks/usePeople';
 import { BOTH, type Who } from '../../services/household/people';
 import { MemberChoice } from '../MemberChoice';
+import { memoizeField } from './memoizeField';
 import { useField, type FieldProps } from './useField';
 
 interface PersonFieldProps<Values extends FieldValues> extends FieldProps<Values, Who> {
@@ -11,7 +12,7 @@ interface PersonFieldProps<Values extends FieldValues> extends FieldProps<Values
 }
 
 /** Holds a member's id, or `BOTH`. */
-export function PersonField<Values extends FieldValues>({
+export const PersonField = memoizeField(function PersonField<Values extends FieldValues>({
   allowBoth,
   bothLabel = 'Both',
   ...field
@@ -31,4 +32,4 @@ export function PersonField<Values extends FieldValues>({
       onChange={onChange}
     />
   );
-}
+});

@@ -3,6 +3,7 @@ import type { FieldValues } from 'react-hook-form';
 import type { Option, OptionValue } from '../option';
 import { OptionSheet } from '../OptionSheet';
 import { Field } from './Field';
+import { memoizeField } from './memoizeField';
 import { PickerBox } from './PickerBox';
 import { useField, type FieldProps } from './useField';
 
@@ -10,7 +11,10 @@ interface SelectFieldProps<Values extends FieldValues> extends FieldProps<Values
   options: readonly Option[];
 }
 
-export function SelectField<Values extends FieldValues>({ options, ...field }: SelectFieldProps<Values>): ReactElement {
+export const SelectField = memoizeField(function SelectField<Values extends FieldValues>({
+  options,
+  ...field
+}: SelectFieldProps<Values>): ReactElement {
   const { value = null, onChange, caption } = useField<Values, OptionValue>(field);
   const [isOpen, setIsOpen] = useState(false);
   return (
@@ -34,4 +38,4 @@ export function SelectField<Values extends FieldValues>({ options, ...field }: S
       )}
     </Field>
   );
-}
+});

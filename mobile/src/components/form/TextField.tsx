@@ -2,12 +2,13 @@ import type { ReactElement } from 'react';
 import type { FieldValues } from 'react-hook-form';
 import { Input, type InputProps } from '../Input';
 import { Field } from './Field';
+import { memoizeField } from './memoizeField';
 import { useField, type FieldProps } from './useField';
 
 type TextFieldProps<Values extends FieldValues> = FieldProps<Values, string | null> &
   Omit<InputProps, 'value' | 'onChangeText' | 'onBlur' | 'invalid' | 'ref'>;
 
-export function TextField<Values extends FieldValues>({
+export const TextField = memoizeField(function TextField<Values extends FieldValues>({
   control,
   name,
   label,
@@ -28,4 +29,4 @@ export function TextField<Values extends FieldValues>({
       />
     </Field>
   );
-}
+});

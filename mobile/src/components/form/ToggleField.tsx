@@ -3,9 +3,12 @@ import type { FieldValues } from 'react-hook-form';
 import { Row } from '../Row';
 import { Toggle } from '../Toggle';
 import { Field } from './Field';
+import { memoizeField } from './memoizeField';
 import { useField, type FieldProps } from './useField';
 
-export function ToggleField<Values extends FieldValues>(field: FieldProps<Values, boolean>): ReactElement {
+export const ToggleField = memoizeField(function ToggleField<Values extends FieldValues>(
+  field: FieldProps<Values, boolean>,
+): ReactElement {
   const { value = false, onChange, caption } = useField<Values, boolean>(field);
   return (
     <Field error={caption.error}>
@@ -16,4 +19,4 @@ export function ToggleField<Values extends FieldValues>(field: FieldProps<Values
       />
     </Field>
   );
-}
+});
