@@ -3,14 +3,12 @@ import { View } from 'react-native';
 import { Icon } from '../../../components/Icon';
 import { ProgressBar } from '../../../components/ProgressBar';
 import { Text } from '../../../components/Text';
-import { useFile } from '../../../hooks/useFile';
 import { themedStyles } from '../../../theme';
-import { getBackupStatus } from '../rules/backupStatus';
+import { useBackupStatus } from '../hooks/useBackupStatus';
 
 export function BackupStatusLine({ fileId }: { fileId: string }): ReactElement {
   const styles = useStyles();
-  const file = useFile(fileId);
-  const { label, icon, tone } = getBackupStatus(file);
+  const { label, icon, tone, progress, isHere } = useBackupStatus(fileId);
 
   return (
     <View style={styles.status}>
@@ -20,9 +18,7 @@ export function BackupStatusLine({ fileId }: { fileId: string }): ReactElement {
           {label}
         </Text>
       </View>
-      {file.progress !== null && (
-        <ProgressBar label={file.isHere ? 'Backing up' : 'Downloading'} value={file.progress} />
-      )}
+      {progress !== null && <ProgressBar label={isHere ? 'Backing up' : 'Downloading'} value={progress} />}
     </View>
   );
 }

@@ -21,9 +21,8 @@ export function withLock<Props extends object>(Screen: ComponentType<Props>): Co
 function LockGate({ children }: { children: ReactNode }): ReactElement {
   const lock = useDocumentLock();
   const isUnlocked = useStore(lock.state, (state) => state.status === 'authenticated');
-  const isAppActive = useStore(lock.state, (state) => state.isAppActive);
+  const isCovered = useStore(lock.state, (state) => state.status !== 'authenticated' || !state.isAppActive);
   const isFocused = useIsScreenFocused();
-  const isCovered = !isUnlocked || !isAppActive;
   const [hasBeenUnlocked, setHasBeenUnlocked] = useState(isUnlocked);
   if (isUnlocked && !hasBeenUnlocked) setHasBeenUnlocked(true);
 
