@@ -1,5 +1,6 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { ItemList } from '../../../components/ItemList';
+import { SwipeArea } from '../../../components/SwipeArea';
 import { useAisleFinder } from '../hooks/useAisleFinder';
 import { useItemRemoval } from '../hooks/useItemRemoval';
 import type { List, ListItem } from '../kinds';
@@ -27,5 +28,9 @@ export const ItemSections = memo(function ItemSections({ list, items, highlightI
     return sectionsOf(items, aisleOf).map((each) => (each.key === TICKED_SECTION ? { ...each, action } : each));
   }, [items, aisleOf, clearTickedOn, list.id]);
 
-  return <ItemList sections={sections} keyOf={getItemId} renderItem={renderItem} highlightKey={highlightId} />;
+  return (
+    <SwipeArea>
+      <ItemList sections={sections} keyOf={getItemId} renderItem={renderItem} highlightKey={highlightId} />
+    </SwipeArea>
+  );
 });

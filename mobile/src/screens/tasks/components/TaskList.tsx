@@ -1,6 +1,8 @@
-import { memo, type ReactElement, type Ref } from 'react';
+import { memo, useCallback, useMemo, type ReactElement, type Ref } from 'react';
+import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/Button';
 import { ItemList, type Section } from '../../../components/ItemList';
+import { SwipeArea } from '../../../components/SwipeArea';
 import { useHighlightRequest, type HighlightRequest, type RowHighlighter } from '../../../hooks/useHighlightRequest';
 import { useTimeZone, useToday } from '../../../hooks/useToday';
 import { useFrozenValue } from '../hooks/useFrozenValue';
@@ -36,6 +38,10 @@ interface TaskSectionsProps {
 
 const getTaskId = (task: Task): string => task.id;
 
+function selectOverdueTasks(sections: readonly Section<Task>[]): ReadonlySet<Task> {
+  return new Set(sections.find(({ key }) => key === OVERDUE_SECTION_KEY)?.items);
+}
+
 /** Memoised: `sections` is frozen during a tick, so only the ticked row renders. */
 const TaskSections = memo(function TaskSections({
   sections,
@@ -45,25 +51,36 @@ const TaskSections = memo(function TaskSections({
 }: TaskSectionsProps): ReactElement {
   const today = useToday();
   const zone = useTimeZone();
-  const overdueTasks = new Set(sections.find(({ key }) => key === OVERDUE_SECTION_KEY)?.items);
+  const overdueTasks = useShallow(selectOverdueTasks)(sections);
+
+  const renderTask = useCallback(
+    (task: Task, highlighted: boolean) => (
+      <TaskRow
+        listedTask={task}
+        today={today}
+        zone={zone}
+        isOverdue={overdueTasks.has(task)}
+        highlighted={highlighted}
+        onToggle={onToggle}
+      />
+    ),
+    [today, zone, overdueTasks, onToggle],
+  );
+  const footer = useMemo(
+    () => onShowMore && <Button variant="plain" label="Show earlier" onPress={onShowMore} />,
+    [onShowMore],
+  );
 
   return (
-    <ItemList
-      sections={sections}
-      counted={false}
-      keyOf={getTaskId}
-      highlightKey={highlightId}
-      renderItem={(task, highlighted) => (
-        <TaskRow
-          listedTask={task}
-          today={today}
-          zone={zone}
-          isOverdue={overdueTasks.has(task)}
-          highlighted={highlighted}
-          onToggle={onToggle}
-        />
-      )}
-      footer={onShowMore && <Button variant="plain" label="Show earlier" onPress={onShowMore} />}
-    />
+    <SwipeArea>
+      <ItemList
+        sections={sections}
+        counted={false}
+        keyOf={getTaskId}
+        highlightKey={highlightId}
+        renderItem={renderTask}
+        footer={footer}
+      />
+    </SwipeArea>
   );
 });
