@@ -47,26 +47,32 @@ export function ItemList<Item>({
   const list = useRef<FlashListRef<ListEntry<Item>>>(null);
   const entries = useMemo(() => listEntries(sections ?? [{ items }], keyOf), [items, sections, keyOf]);
   const [isLaidOut, setIsLaidOut] = useState(false);
-  const tintedKey = useListHighlight(list, entries, isLaidOut ? highlightKey : null);
+  const { highlightedKey, correctScroll } = useListHighlight(list, entries, isLaidOut ? highlightKey : null);
+  const data = useMemo(
+    () =>
+      highlightedKey
+        ? entries.map((entry) => (entry.key === highlightedKey ? { ...entry, isHighlighted: true } : entry))
+        : entries,
+    [entries, highlightedKey],
+  );
 
   // FlashList renders every row again when this function changes.
   const renderEntry = useCallback(
     ({ item: entry }: { item: ListEntry<Item> }): ReactElement => {
-      if (entry.type === 'item')
-        return <View style={styles.item}>{renderItem(entry.item, entry.key === tintedKey)}</View>;
+      if (entry.type === 'item') return renderItem(entry.item, entry.isHighlighted ?? false);
       return (
-        <View style={!entry.action && styles.heading}>
+        <View style={entry.action ? styles.headingWithAction : styles.heading}>
           <SectionHeading title={entry.title} count={counted ? entry.count : undefined} action={entry.action} />
         </View>
       );
     },
-    [renderItem, tintedKey, counted, styles],
+    [renderItem, counted, styles],
   );
 
   return (
     <FlashList
       ref={list}
-      data={entries}
+      data={data}
       drawDistance={DRAW_DISTANCE}
       overrideProps={INITIAL_BATCH}
       renderItem={renderEntry}
@@ -77,6 +83,7 @@ export function ItemList<Item>({
       ListHeaderComponentStyle={styles.header}
       ListFooterComponent={footer}
       ListEmptyComponent={empty}
+      onCommitLayoutEffect={correctScroll}
       onLoad={() => setIsLaidOut(true)}
       maintainVisibleContentPosition={STAY_PUT}
       keyboardShouldPersistTaps="handled"
@@ -88,6 +95,7 @@ export function ItemList<Item>({
 const useStyles = themedStyles(({ spacing }) => ({
   content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
   header: { gap: spacing.md, paddingBottom: spacing.sm },
-  heading: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  item: { paddingBottom: spacing.sm },
+  heading: { paddingTop: spacing.xs },
+  // The action's touch target is tall enough without the padding of `ListCell`.
+  headingWithAction: { marginBottom: -spacing.sm },
 }));

@@ -1,5 +1,6 @@
 import { useCallback, useLayoutEffect, useRef, type ReactElement, type Ref } from 'react';
 import { View, type LayoutChangeEvent, type ViewProps } from 'react-native';
+import { themedStyles } from '../theme';
 
 interface ListCellProps extends ViewProps {
   index: number;
@@ -10,7 +11,8 @@ interface ListCellProps extends ViewProps {
  * FlashList's cell container. A layout event can arrive after the cell has moved, so it goes to the current `onLayout`:
  * an earlier one is bound to the earlier index, and throws if the list has become shorter than that.
  */
-export function ListCell({ index, onLayout, ...viewProps }: ListCellProps): ReactElement {
+export function ListCell({ index, onLayout, style, ...viewProps }: ListCellProps): ReactElement {
+  const styles = useStyles();
   const onLayoutRef = useRef(onLayout);
   useLayoutEffect(() => {
     onLayoutRef.current = onLayout;
@@ -18,5 +20,7 @@ export function ListCell({ index, onLayout, ...viewProps }: ListCellProps): Reac
   }, [onLayout]);
   const handleLayout = useCallback((event: LayoutChangeEvent) => onLayoutRef.current?.(event), []);
 
-  return <View {...viewProps} onLayout={handleLayout} />;
+  return <View {...viewProps} style={[style, styles.cell]} onLayout={handleLayout} />;
 }
+
+const useStyles = themedStyles(({ spacing }) => ({ cell: { paddingBottom: spacing.sm } }));

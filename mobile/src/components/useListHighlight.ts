@@ -1,17 +1,24 @@
 import type { FlashListRef } from '@shopify/flash-list';
-import { useEffect, useEffectEvent, useMemo, useState, type RefObject } from 'react';
+import { useEffect, useEffectEvent, useMemo, useRef, useState, type RefObject } from 'react';
 import { useRouteParams } from '../hooks/useRouteParams';
 
 const HIGHLIGHT_MS = 2000;
 const SCROLL_MS = 400;
 const VIEW_POSITION = 0.4;
 
-/** Scrolls to the entry with `requestedKey`, and returns that key for `HIGHLIGHT_MS`. */
+interface ListHighlight {
+  /** `requestedKey` for `HIGHLIGHT_MS`, then null. */
+  highlightedKey: string | null;
+  /** Call it after each layout of the list. Measuring rows can move the entry far from its estimated position. */
+  correctScroll: () => void;
+}
+
+/** Scrolls to the entry with `requestedKey`, and highlights it. */
 export function useListHighlight<Entry extends { key: string }>(
   listRef: RefObject<FlashListRef<Entry> | null>,
   entries: readonly Entry[],
   requestedKey: string | null | undefined,
-): string | null {
+): ListHighlight {
   const index = requestedKey ? entries.findIndex(({ key }) => key === requestedKey) : -1;
   const key = entries[index]?.key;
 
@@ -21,7 +28,10 @@ export function useListHighlight<Entry extends { key: string }>(
   const highlight = useMemo(() => (key ? { key, highlightParams } : null), [key, highlightParams]);
   const [expiredHighlight, setExpiredHighlight] = useState<typeof highlight>(null);
 
-  const scrollIntoView = useEffectEvent((precision: 'estimated' | 'measured') => {
+  /** The `y` of the entry that the current scroll was computed from. Null while there is no such scroll. */
+  const estimatedY = useRef<number | null>(null);
+
+  function scrollIntoView(precision: 'estimated' | 'measured'): void {
     const list = listRef.current;
     const layout = list?.getLayout(index);
     if (!list || !layout) return;
@@ -31,23 +41,38 @@ export function useListHighlight<Entry extends { key: string }>(
     if (distance >= 0 && distance + layout.height <= height) return;
 
     // `scrollToIndex` first renders three viewports of rows, so it only corrects an estimate that missed.
-    if (precision === 'measured') void list.scrollToIndex({ index, viewPosition: VIEW_POSITION, animated: true });
-    else
-      list.scrollToOffset({
-        offset: Math.max(top - VIEW_POSITION * height, 0),
-        animated: Math.abs(distance) < 1.5 * height,
-      });
+    if (precision === 'measured')
+      return void list.scrollToIndex({ index, viewPosition: VIEW_POSITION, animated: true });
+    estimatedY.current = layout.y;
+    list.scrollToOffset({
+      offset: Math.max(top - VIEW_POSITION * height, 0),
+      animated: Math.abs(distance) < 1.5 * height,
+    });
+  }
+
+  function correctScroll(): void {
+    if (estimatedY.current === null || estimatedY.current === listRef.current?.getLayout(index)?.y) return;
+    scrollIntoView('estimated');
+  }
+
+  const startScroll = useEffectEvent(() => scrollIntoView('estimated'));
+  const finishScroll = useEffectEvent(() => {
+    estimatedY.current = null;
+    scrollIntoView('measured');
   });
 
   useEffect(() => {
     if (!highlight) return;
-    scrollIntoView('estimated');
+    startScroll();
     const timers = [
-      setTimeout(() => scrollIntoView('measured'), SCROLL_MS),
+      setTimeout(() => finishScroll(), SCROLL_MS),
       setTimeout(() => setExpiredHighlight(highlight), HIGHLIGHT_MS),
     ];
-    return () => timers.forEach(clearTimeout);
+    return () => {
+      timers.forEach(clearTimeout);
+      estimatedY.current = null;
+    };
   }, [highlight]);
 
-  return highlight && highlight !== expiredHighlight ? highlight.key : null;
+  return { highlightedKey: highlight && highlight !== expiredHighlight ? highlight.key : null, correctScroll };
 }

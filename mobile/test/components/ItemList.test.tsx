@@ -33,3 +33,36 @@ it('calls renderItem once for each row while the list loads', () => {
 
   expect(renderItem.mock.calls.map(([item]) => item)).toEqual(items);
 });
+
+describe('a list of objects', () => {
+  const [milk, bread, tea] = ['Milk', 'Bread', 'Tea'].map((name) => ({ name }));
+  const renderItem = jest.fn(({ name }) => <Text>{name}</Text>);
+  const createObjectList = (props) => <ItemList keyOf={({ name }) => name} renderItem={renderItem} {...props} />;
+
+  function loadList(items) {
+    render(createObjectList({ items }));
+    act(() => jest.runAllTimers());
+    renderItem.mockClear();
+  }
+
+  it('calls renderItem only for an added item', () => {
+    loadList([milk, bread]);
+
+    screen.rerender(createObjectList({ items: [milk, bread, tea] }));
+
+    expect(renderItem.mock.calls).toEqual([[tea, false]]);
+  });
+
+  it('calls renderItem only for the highlighted item when its highlight starts and ends', () => {
+    const items = [milk, bread, tea];
+    loadList(items);
+
+    screen.rerender(createObjectList({ items, highlightKey: 'Bread' }));
+    act(() => jest.runAllTimers());
+
+    expect(renderItem.mock.calls).toEqual([
+      [bread, true],
+      [bread, false],
+    ]);
+  });
+});
