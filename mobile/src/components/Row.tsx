@@ -14,6 +14,7 @@ interface RowProps {
   /** Short, quiet text at the end, such as a quantity. */
   value?: string | null;
   icon?: IconName;
+  /** One element. */
   leading?: ReactNode;
   trailing?: ReactNode;
   onPress?: () => void;
@@ -49,7 +50,7 @@ export function Row({
           style={[styles.tint, setting === 'alone' ? styles.rounded : styles.bled]}
         />
       )}
-      {leading ? <View style={styles.side}>{leading}</View> : null}
+      {leading}
       {onPress ? (
         <Touchable aria-label={label} onPress={onPress} onPressChange={setIsPressed} style={styles.main}>
           <RowWords {...words} />
@@ -59,7 +60,7 @@ export function Row({
           <RowWords {...words} />
         </View>
       )}
-      {trailing ? <View style={styles.side}>{trailing}</View> : null}
+      {trailing ? <View style={styles.trailing}>{trailing}</View> : null}
     </>
   );
 
@@ -84,25 +85,34 @@ function RowWords({
   struck,
 }: RowProps): ReactElement {
   const styles = useStyles();
+  const isTitleOnly = !subtitle && !detail;
+  const titleText = (
+    <Text
+      variant={strong ? 'strong' : 'body'}
+      tone={struck ? 'muted' : tone}
+      numberOfLines={3}
+      style={[isTitleOnly && styles.titles, struck && styles.struck]}
+    >
+      {title}
+    </Text>
+  );
+
   return (
     <>
       {icon && <Icon name={icon} tone={tone ?? 'accent'} />}
-      <View style={styles.titles}>
-        <Text
-          variant={strong ? 'strong' : 'body'}
-          tone={struck ? 'muted' : tone}
-          numberOfLines={3}
-          style={struck && styles.struck}
-        >
-          {title}
-        </Text>
-        {subtitle ? (
-          <Text variant="caption" tone={subtitleTone} numberOfLines={3}>
-            {subtitle}
-          </Text>
-        ) : null}
-        {detail}
-      </View>
+      {isTitleOnly ? (
+        titleText
+      ) : (
+        <View style={styles.titles}>
+          {titleText}
+          {subtitle ? (
+            <Text variant="caption" tone={subtitleTone} numberOfLines={3}>
+              {subtitle}
+            </Text>
+          ) : null}
+          {detail}
+        </View>
+      )}
       {value ? (
         <Text variant="caption" tone="muted" numberOfLines={2} style={styles.value}>
           {value}
@@ -113,7 +123,7 @@ function RowWords({
 }
 
 const useStyles = themedStyles(({ colors, spacing, radii, sizes }) => ({
-  row: { flexDirection: 'row', gap: spacing.md, borderColor: colors.line },
+  row: { flexDirection: 'row', alignItems: 'center', gap: spacing.md, borderColor: colors.line },
   alone: {
     minHeight: sizes.row,
     paddingHorizontal: spacing.lg,
@@ -127,8 +137,15 @@ const useStyles = themedStyles(({ colors, spacing, radii, sizes }) => ({
   tint: { position: 'absolute', top: 0, bottom: 0, backgroundColor: colors.tint },
   rounded: { left: 0, right: 0, borderRadius: radii.card - 1 },
   bled: { left: -spacing.lg, right: -spacing.lg },
-  side: { flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
-  main: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md, paddingVertical: spacing.sm },
+  trailing: { alignSelf: 'stretch', flexDirection: 'row', alignItems: 'center', gap: spacing.sm },
+  main: {
+    flex: 1,
+    alignSelf: 'stretch',
+    flexDirection: 'row',
+    alignItems: 'center',
+    gap: spacing.md,
+    paddingVertical: spacing.sm,
+  },
   titles: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
   value: { maxWidth: '45%', textAlign: 'right' },
