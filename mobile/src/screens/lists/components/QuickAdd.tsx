@@ -1,12 +1,12 @@
-import { useDeferredValue, useEffect, useState, type ReactElement, type RefObject } from 'react';
+import { useEffect, useState, type ReactElement, type RefObject } from 'react';
 import { Keyboard, View, type TextInput } from 'react-native';
 import { Field } from '../../../components/form/Field';
-import { useDiscardGuard } from '../../../components/form/useDiscardGuard';
 import { IconButton } from '../../../components/IconButton';
 import { Input } from '../../../components/Input';
 import type { Routes } from '../../../navigation/routes';
 import { themedStyles } from '../../../theme';
 import { useQuickAdd } from '../hooks/useQuickAdd';
+import { DraftGuard } from './DraftGuard';
 import { Suggestions } from './Suggestions';
 
 interface QuickAddProps {
@@ -25,8 +25,6 @@ export function QuickAdd({ params, field, onAdded }: QuickAddProps): ReactElemen
     field.current?.focus();
     onAdded(itemId);
   });
-  // Deferred, because a change of the guard updates a context of every navigator.
-  useDiscardGuard(useDeferredValue(text.trim() !== ''));
 
   // Depends on `params`, which is a new object on each visit, so that the same link also works a second time.
   useEffect(() => {
@@ -42,6 +40,7 @@ export function QuickAdd({ params, field, onAdded }: QuickAddProps): ReactElemen
 
   return (
     <View style={styles.quickAdd}>
+      <DraftGuard hasDraft={text.trim() !== ''} />
       {(isTyping || text !== '') && <Suggestions listId={listId} text={text} onChoose={(entry) => add([entry])} />}
       <Field error={problem}>
         <View style={styles.line}>
