@@ -3,6 +3,7 @@ import type { Records } from '../../../services/store/records';
 import { listItemKind, type ListItem } from '../kinds';
 import type { AisleId } from '../rules/aisles';
 import { orderAfter } from '../rules/contents';
+import { findCoveredItems } from '../rules/sources';
 import { chooseAisle, forgetUse, rememberUse } from './history';
 import { readItems } from './lists';
 
@@ -20,8 +21,11 @@ export function saveItem(records: Records, opened: ListItem, { aisle, ...fields 
   const { text, quantity, listId } = fields;
   const isMoved = listId !== opened.listId;
   const order = isMoved ? orderAfter(readItems(records, listId)) : opened.order;
-  const sourceIds = isMoved || text !== opened.text || quantity !== opened.quantity ? [] : opened.sourceIds;
+  const isChanged = isMoved || text !== opened.text || quantity !== opened.quantity;
+  const sourceIds = isChanged ? [] : opened.sourceIds;
   records.batch(() => {
+    // The partner's phone may be removing a covered item. Once it is removed here too, `saveDraft` saves a copy.
+    if (isChanged && isCovered(records, opened)) records.remove(listItemKind, opened.id);
     saveDraft(records, listItemKind, opened, { ...fields, order, sourceIds });
     if (aisle) chooseAisle(records, text, aisle);
     if (isMoved || text !== opened.text) {
@@ -29,6 +33,10 @@ export function saveItem(records: Records, opened: ListItem, { aisle, ...fields 
       rememberUse(records, text, listId);
     }
   });
+}
+
+function isCovered(records: Records, item: ListItem): boolean {
+  return item.sourceIds.length > 0 && findCoveredItems(records.all(listItemKind)).some(({ id }) => id === item.id);
 }
 
 /** Unlike clearing a ticked item, this also removes its use from the history. */

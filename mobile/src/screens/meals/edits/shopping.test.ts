@@ -226,6 +226,22 @@ describe('additions on two offline phones', () => {
     expect(readOnionRows()).toEqual(['14 onions']);
   });
 
+  it.each([
+    ['quantity', { quantity: '9' }, '9 onions'],
+    ['name', { text: 'red onions' }, '2 red onions'],
+  ])('keep a duplicate whose %s is edited while the other phone removes it', (_field, changes, expectedRow) => {
+    addTuesday(owner);
+    const { id } = findOnions(owner);
+    addPendingLines(partner);
+    syncPhones();
+    const duplicate = partner.get(listItemKind, id);
+    saveItem(partner, duplicate, { ...duplicate, ...changes, aisle: null });
+    removeCoveredItems(owner);
+    syncAndRemoveCoveredItems();
+
+    expect(readOnionRows()).toEqual(['4 onions', expectedRow].sort());
+  });
+
   it('are not removed by the phone that did not write them', () => {
     addTuesday(owner);
     addPendingLines(partner);
