@@ -13,6 +13,7 @@ import {
 } from '@twofold/protocol';
 import { z } from 'zod';
 import { Rejected, Unreachable } from '../../src/services/ports/backend';
+import { compileSchema } from '../../src/services/store/compileSchema';
 import type { RawReply } from './fileMover';
 
 const envelope = z.object({
@@ -68,7 +69,7 @@ const PASSING_TROUBLES: readonly ErrorCode[] = ['rate_limited', 'internal', 'una
 /** Undefined for anything but JSON of that shape. */
 export function parseAs<Shape>(shape: z.ZodType<Shape>, text: string): Shape | undefined {
   try {
-    return shape.safeParse(JSON.parse(text)).data;
+    return compileSchema(shape).safeParse(JSON.parse(text)).data;
   } catch {
     return undefined;
   }

@@ -1,12 +1,14 @@
+import { memoizeByIdentity } from '../../utils/memoize';
 import type { Entry } from './entry';
 import type { Stored } from './kind';
 
-const FLAG_NAMES = ['deleted', 'privateTo', 'unsent', 'held'] as const;
 /** A template has only placeholders for these. */
-const ROW_CONTENT_KEYS = ['author', 'createdAt', 'fields'];
+const ROW_CONTENT_KEYS = new Set(['author', 'createdAt', 'fields']);
+
+const listTemplateKeys = memoizeByIdentity((object: object) => Object.keys(object));
 
 /** What many entries have in common: flags, kind, version, content keys of a newer app, and field names. */
-export type Template = Pick<Entry, (typeof FLAG_NAMES)[number] | 'content'>;
+export type Template = Pick<Entry, 'deleted' | 'privateTo' | 'unsent' | 'held' | 'content'>;
 
 /** Each number is an index into `Row.values`. The fields are in the order of the template's. */
 export type Cells = [
@@ -43,23 +45,23 @@ function createTemplate({ deleted, privateTo, unsent, held, content }: Entry): T
   return { deleted, privateTo, unsent, held, content: { ...content, author: '', createdAt: '', fields } };
 }
 
-function fitsTemplate(entry: Entry, template: Template): boolean {
-  const { content } = entry;
-  return (
-    FLAG_NAMES.every((name) => entry[name] === template[name]) &&
-    hasSameKeys(content.fields, template.content.fields) &&
-    hasSameKeys(content, template.content) &&
-    Object.keys(content).every((key) => ROW_CONTENT_KEYS.includes(key) || content[key] === template.content[key])
-  );
+function fitsTemplate({ deleted, privateTo, unsent, held, content }: Entry, template: Template): boolean {
+  const hasSameFlags =
+    deleted === template.deleted &&
+    privateTo === template.privateTo &&
+    unsent === template.unsent &&
+    held === template.held;
+  if (!hasSameFlags || !hasSameKeys(content.fields, template.content.fields)) return false;
+  for (const key in content) if (content[key] !== template.content[key] && !ROW_CONTENT_KEYS.has(key)) return false;
+  return hasSameKeys(content, template.content);
 }
 
 /** A key of `object` whose value is undefined makes it false, because JSON omits such a key. */
-function hasSameKeys(object: Record<string, unknown>, other: object): boolean {
-  const [keys, otherKeys] = [Object.keys(object), Object.keys(other)];
-  return (
-    keys.length === otherKeys.length &&
-    keys.every((key, index) => key === otherKeys[index] && object[key] !== undefined)
-  );
+function hasSameKeys(object: Record<string, unknown>, templateObject: object): boolean {
+  const expectedKeys = listTemplateKeys(templateObject);
+  let keyCount = 0;
+  for (const key in object) if (key !== expectedKeys[keyCount++] || object[key] === undefined) return false;
+  return keyCount === expectedKeys.length;
 }
 
 export function getRowId({ cells }: Row): string {
