@@ -1,8 +1,25 @@
 import type { Cryptography } from '@twofold/mobile/src/services/ports/cryptography';
+import { LIMITS } from '@twofold/protocol';
 
 const NONCE_BYTES = 12;
 
 const encoder = new TextEncoder();
+
+// Web Crypto copies its arguments before it returns, so these are reused. The phone allocates neither in JavaScript.
+const inputBuffer = new Uint8Array(LIMITS.sealedRecordBytes);
+const labelBuffer = new Uint8Array(1024);
+
+function decodeToInputBuffer(base64: string): Uint8Array<ArrayBuffer> {
+  const binary = atob(base64);
+  for (let index = 0; index < binary.length; index++) inputBuffer[index] = binary.charCodeAt(index);
+  return inputBuffer.subarray(0, binary.length);
+}
+
+function decrypt(key: CryptoKey, sealed: Uint8Array<ArrayBuffer>, label: string): Promise<ArrayBuffer> {
+  const additionalData = labelBuffer.subarray(0, encoder.encodeInto(label, labelBuffer).written);
+  const algorithm = { name: 'AES-GCM', iv: sealed.subarray(0, NONCE_BYTES), additionalData };
+  return crypto.subtle.decrypt(algorithm, key, sealed.subarray(NONCE_BYTES));
+}
 
 const randomBytes = (count: number): Uint8Array<ArrayBuffer> => crypto.getRandomValues(new Uint8Array(count));
 
@@ -23,16 +40,8 @@ export const webCryptography: Cryptography = {
         sealed.set(new Uint8Array(ciphertext), NONCE_BYTES);
         return sealed;
       },
-      async open(sealed, label) {
-        // Views instead of copies, which a first sync would pay for on every record. No buffer here is shared.
-        const bytes = sealed as Uint8Array<ArrayBuffer>;
-        const algorithm = {
-          name: 'AES-GCM',
-          iv: bytes.subarray(0, NONCE_BYTES),
-          additionalData: encoder.encode(label),
-        };
-        return new Uint8Array(await crypto.subtle.decrypt(algorithm, key, bytes.subarray(NONCE_BYTES)));
-      },
+      open: async (sealed, label) => new Uint8Array(await decrypt(key, sealed.slice(), label)),
+      openBase64: (sealed, label) => decrypt(key, decodeToInputBuffer(sealed), label),
     };
   },
 };

@@ -21,18 +21,20 @@ export interface FilePhone extends PairedPhone, Home {
 
 // Web Crypto ends on another thread, which fake timers cannot wait for.
 function cipherOnThisThread(key: Uint8Array): Cipher {
+  const open: Cipher['open'] = (sealed, label) =>
+    new Promise((resolve) => {
+      const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12));
+      decipher.setAAD(Buffer.from(label)).setAuthTag(sealed.subarray(-16));
+      resolve(new Uint8Array(Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()])));
+    });
   return {
     seal(plain, label) {
       const nonce = randomBytes(12);
       const cipher = createCipheriv('aes-256-gcm', key, nonce).setAAD(Buffer.from(label));
       return Promise.resolve(Buffer.concat([nonce, cipher.update(plain), cipher.final(), cipher.getAuthTag()]));
     },
-    open: (sealed, label) =>
-      new Promise((resolve) => {
-        const decipher = createDecipheriv('aes-256-gcm', key, sealed.subarray(0, 12));
-        decipher.setAAD(Buffer.from(label)).setAuthTag(sealed.subarray(-16));
-        resolve(new Uint8Array(Buffer.concat([decipher.update(sealed.subarray(12, -16)), decipher.final()])));
-      }),
+    open,
+    openBase64: (sealed, label) => open(Buffer.from(sealed, 'base64'), label),
   };
 }
 

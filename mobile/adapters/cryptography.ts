@@ -10,6 +10,9 @@ import {
 } from 'expo-crypto';
 import type { Cryptography } from '../src/services/ports/cryptography';
 
+/** The 12-byte nonce ends on a character boundary, so the rest is valid base64 too. */
+const NONCE_BASE64_LENGTH = 16;
+
 export const cryptography: Cryptography = {
   // Not getRandomBytes, which can fall back to Math.random in a development build.
   randomBytes: (count) => getRandomValues(new Uint8Array(count)),
@@ -25,6 +28,14 @@ export const cryptography: Cryptography = {
       },
       async open(sealed, label) {
         return aesDecryptAsync(AESSealedData.fromCombined(sealed), key, { additionalData: btoa(label) });
+      },
+      // Not `async`, which would add a promise for each record. On Android, `fromCombined` does not accept base64.
+      openBase64(sealed, label) {
+        const sealedData = AESSealedData.fromParts(
+          sealed.slice(0, NONCE_BASE64_LENGTH),
+          sealed.slice(NONCE_BASE64_LENGTH),
+        );
+        return aesDecryptAsync(sealedData, key, { additionalData: btoa(label) });
       },
     };
   },

@@ -14,7 +14,11 @@ export const digest = async (algorithm, bytes) => new Uint8Array(createHash(algo
 
 export const AESEncryptionKey = { import: async (bytes) => ({ bytes }) };
 
-export const AESSealedData = { fromCombined: (bytes) => ({ combined: async () => bytes }) };
+export const AESSealedData = {
+  fromCombined: (bytes) => ({ combined: async () => bytes }),
+  fromParts: (...base64Parts) =>
+    AESSealedData.fromCombined(Buffer.concat(base64Parts.map((part) => Buffer.from(part, 'base64')))),
+};
 
 export async function aesEncryptAsync(plain, key, { additionalData }) {
   const nonce = randomBytes(NONCE_BYTES);

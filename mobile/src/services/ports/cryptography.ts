@@ -4,6 +4,8 @@ export interface Cipher {
   seal(plain: Uint8Array, label: string): Promise<Uint8Array>;
   /** Rejects if `sealed` or `label` was changed. */
   open(sealed: Uint8Array, label: string): Promise<Uint8Array>;
+  /** Like `open`, without decoding `sealed` in JavaScript. Malformed input may throw instead of rejecting. */
+  openBase64(sealed: string, label: string): Promise<Uint8Array | ArrayBuffer>;
 }
 
 export interface Cryptography {

@@ -7,7 +7,7 @@ import { backoffDelay } from './backoff';
 const itemKind = defineKind({ name: 'item', version: 1, schema: z.object({ text: z.string() }) });
 
 // Real sealing ends on another thread, which fake timers cannot wait for.
-const unsealed = { seal: async (bytes) => bytes, open: async (bytes) => bytes };
+const unsealed = { seal: async (bytes) => bytes, openBase64: async (text) => Buffer.from(text, 'base64') };
 const pass = (milliseconds) => vi.advanceTimersByTimeAsync(milliseconds);
 
 async function livePhones() {

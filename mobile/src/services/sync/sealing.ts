@@ -1,4 +1,4 @@
-import { fromBase64, toBase64 } from '@exodus/bytes/base64.js';
+import { toBase64 } from '@exodus/bytes/base64.js';
 import type { Envelope, Stamp } from '@twofold/protocol';
 import type { Cipher } from '../ports/cryptography';
 import { compileSchema } from '../store/compileSchema';
@@ -13,15 +13,15 @@ export async function sealJson(cipher: Cipher, value: unknown, label: string): P
 }
 
 export async function openJson(cipher: Cipher, sealed: string, label: string): Promise<unknown> {
-  return parseJson(await cipher.open(fromBase64(sealed), label));
+  return parseJson(await cipher.openBase64(sealed, label));
 }
 
-function parseJson(bytes: Uint8Array): unknown {
+function parseJson(bytes: Uint8Array | ArrayBuffer): unknown {
   return JSON.parse(decoder.decode(bytes));
 }
 
 const recordLabel = ({ id, updatedAt, rev, deleted, privateTo }: Stamp): string =>
-  ['record', id, updatedAt, rev, deleted, privateTo ?? ''].join('|');
+  `record|${id}|${updatedAt}|${rev}|${deleted}|${privateTo ?? ''}`;
 
 export async function sealRecord(cipher: Cipher, { content, ...stamp }: Edit): Promise<Envelope> {
   return { ...stamp, sealed: await sealJson(cipher, content, recordLabel(stamp)) };
@@ -32,7 +32,7 @@ export async function openRecord(cipher: Cipher, envelope: Envelope): Promise<Ed
   const { id, updatedAt, rev, deleted, privateTo, sealed } = envelope;
   try {
     // Not `openJson`, whose additional promise a first sync would pay for on every record.
-    const plain = await cipher.open(fromBase64(sealed), recordLabel(envelope));
+    const plain = await cipher.openBase64(sealed, recordLabel(envelope));
     const content = compileSchema(contentSchema).parse(parseJson(plain));
     return { id, updatedAt, rev, deleted, privateTo, content };
   } catch {
