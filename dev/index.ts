@@ -46,6 +46,7 @@ const { phone, server = String(process.env.EXPO_PUBLIC_SERVER_URL ?? '') } = rea
 
 function standInsFor(device: Device): Ports {
   return {
+    buildId: document.lastModified,
     defaultServerUrl: server,
     brightness: createBrowserBrightness(device),
     clipboard,

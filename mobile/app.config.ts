@@ -1,14 +1,15 @@
 // Lets Expo load the TypeScript files that this one and app.json name.
 import 'tsx/cjs';
 import type { ConfigContext, ExpoConfig } from 'expo/config';
+import { randomUUID } from 'node:crypto';
 import { parseServerAddress } from './src/services/session/serverAddress';
 
 type Config = Partial<ExpoConfig>;
 
-/** Adds what depends on this build's server to app.json. */
+/** Adds this build's id, and what depends on its server, to app.json. */
 export default function configure({ config }: ConfigContext): Config {
   const serverUrl = readServerUrl();
-  const named = { ...config, extra: { ...config.extra, serverUrl } };
+  const named = { ...config, extra: { ...config.extra, buildId: randomUUID(), serverUrl } };
   // Phones verify a link's domain only over https. Other links reach the app through the server's join page.
   return serverUrl.startsWith('https:') ? withInviteLinks(named, new URL(`${serverUrl}/join/`)) : named;
 }

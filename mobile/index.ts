@@ -44,6 +44,7 @@ import type { Ports } from './src/services/ports';
 import { sessionFor } from './src/services/session/sessionFor';
 
 const ports: Ports = {
+  buildId: buildSettings.buildId,
   defaultServerUrl: buildSettings.serverUrl,
   brightness: createBrightness(),
   clipboard,

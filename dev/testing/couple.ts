@@ -22,7 +22,7 @@ export interface Couple {
 export async function openCouple(kinds: readonly Kind[]): Promise<Couple> {
   const clock = new ManualClock();
   const openReplica = (): Promise<Replica> =>
-    Replica.open({ scheduler: new ManualScheduler(), storage: new MemoryStorage() }, [
+    Replica.open({ buildId: 'test', scheduler: new ManualScheduler(), storage: new MemoryStorage() }, [
       householdKind,
       memberKind,
       ...kinds,

@@ -12,7 +12,10 @@ import { MemoryVoice } from '../stand-ins/memoryVoice';
 import { MemoryWidgets } from '../stand-ins/memoryWidgets';
 import { webCryptography } from '../stand-ins/webCryptography';
 
-export interface MemoryPorts extends Pick<Ports, 'connectBackend' | 'cryptography' | 'defaultServerUrl' | 'region'> {
+export interface MemoryPorts extends Pick<
+  Ports,
+  'buildId' | 'connectBackend' | 'cryptography' | 'defaultServerUrl' | 'region'
+> {
   clock: ManualClock;
   /** These hit only this phone. */
   faults: Faults;
@@ -36,6 +39,7 @@ export function memoryPorts(server: Pick<MemoryServer, 'connect'>): MemoryPorts 
   network.onChange((isConnected) => faults.set(isConnected ? {} : { error: 'unreachable' }));
 
   return {
+    buildId: 'test',
     clock: new ManualClock(),
     connectBackend: (_serverUrl, deviceKey) => server.connect(deviceKey, faults),
     cryptography: webCryptography,

@@ -193,10 +193,16 @@ test.each([
   expect([...iosPrompts, ...androidPermissions].includes(permission)).toBe(isUsed);
 });
 
-describe("the server's address", () => {
-  const configFor = async (serverUrl) =>
-    JSON.parse(await run('expo', ['config', '--type', 'public', '--json'], { serverUrl }));
+const configFor = async (serverUrl) =>
+  JSON.parse(await run('expo', ['config', '--type', 'public', '--json'], { serverUrl }));
 
+test('each build gets its own id', async () => {
+  const [first, second] = await Promise.all([configFor(''), configFor('')]);
+
+  expect(first.extra.buildId).not.toBe(second.extra.buildId);
+});
+
+describe("the server's address", () => {
   test.each([
     ['', '', undefined],
     ['http://192.168.1.20:3000/', 'http://192.168.1.20:3000', undefined],

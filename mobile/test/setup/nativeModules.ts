@@ -83,7 +83,7 @@ jest.mock('expo-background-task', () => ({
 jest.mock('expo-constants', () => ({
   ...jest.requireActual('expo-constants'),
   __esModule: true,
-  default: { expoConfig: { extra: { serverUrl: 'https://twofold.example' } } },
+  default: { expoConfig: { extra: { buildId: 'test', serverUrl: 'https://twofold.example' } } },
 }));
 
 AppState.currentState = 'active';

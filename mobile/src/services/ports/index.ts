@@ -35,6 +35,8 @@ import type { Widgets } from './widgets';
 
 /** Everything the app needs from outside itself. An entry point hands it in. */
 export interface Ports {
+  /** Differs for each build of the app. It invalidates what an earlier build's code cached. */
+  buildId: string;
   /** The server that onboarding offers first; empty if the build names none. */
   defaultServerUrl: string;
   brightness: Brightness;

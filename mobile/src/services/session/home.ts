@@ -23,7 +23,7 @@ export const SESSION_KINDS: readonly Kind[] = [
 
 export type HomePorts = Pick<
   Ports,
-  'clock' | 'cryptography' | 'fileStorage' | 'lifecycle' | 'network' | 'scheduler' | 'storage'
+  'buildId' | 'clock' | 'cryptography' | 'fileStorage' | 'lifecycle' | 'network' | 'scheduler' | 'storage'
 >;
 
 export interface HomeAccess {

@@ -50,7 +50,7 @@ export function defineIndex<Fields extends object>(
 
 /**
  * An index whose keys are cached for each stored page, so that reading a group at launch parses only its pages.
- * `keysOf` must depend on the record alone. When its results change, `cacheName` must change too.
+ * `keysOf` must depend on the record alone, and `cacheName` must be unique.
  */
 export function defineCachedIndex<Fields extends object>(
   cacheName: string,

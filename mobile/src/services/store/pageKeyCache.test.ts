@@ -18,13 +18,13 @@ const NOTE_LENGTH = 4000;
 const NOTE_COUNT = TOPICS.length * NOTES_PER_TOPIC;
 
 const noteKind = defineKind({ name: 'note', version: 1, schema: z.object({ topic: z.string(), text: z.string() }) });
-const notesByTopic = defineCachedIndex('notesByTopic.1', noteKind, ({ topic }) => [topic]);
+const notesByTopic = defineCachedIndex('notesByTopic', noteKind, ({ topic }) => [topic]);
 
 const getNoteId = (index) => `00000000-0000-4000-8000-${String(index).padStart(12, '0')}`;
 const createText = (index, length) => String(index).padEnd(length, '.');
 
-async function launch(values) {
-  const ports = { scheduler: new ManualScheduler(), storage: new MemoryStorage(values) };
+async function launch(values, buildId = 'first') {
+  const ports = { buildId, scheduler: new ManualScheduler(), storage: new MemoryStorage(values) };
   const replica = await Replica.open(ports, [noteKind]);
   return { ...ports, replica, records: new Records(replica, 'ada', { clock: new ManualClock(), cryptography }) };
 }
@@ -59,6 +59,28 @@ it('parses only the pages of the requested group', async () => {
 
   expect(records.where(notesByTopic, 'c')).toHaveLength(NOTES_PER_TOPIC);
   expect(parse).toHaveBeenCalledOnce();
+});
+
+it('lists pages that were written in the same launch', async () => {
+  const edits = (await launch(await createUncachedValues())).replica.listEdits();
+  const joiner = await launch(new Map());
+  joiner.replica.merge(edits);
+  await joiner.replica.save();
+  await updateCache(joiner);
+  const { records } = await launch(joiner.storage.values);
+  const parse = vi.spyOn(JSON, 'parse');
+  onTestFinished(() => parse.mockRestore());
+
+  expect(records.where(notesByTopic, 'c')).toHaveLength(NOTES_PER_TOPIC);
+  expect(parse).toHaveBeenCalledOnce();
+});
+
+it('ignores the keys that another build cached under the same name', async () => {
+  const changedIndex = defineCachedIndex(notesByTopic.cacheName, noteKind, ({ topic }) => [topic.toUpperCase()]);
+
+  const { records } = await launch(await createCachedValues(), 'second');
+
+  expect(records.where(changedIndex, 'C')).toHaveLength(NOTES_PER_TOPIC);
 });
 
 it('keeps a group the same array when the other pages are parsed', async () => {
@@ -145,6 +167,22 @@ it('does not return the old copy that a kill left of a moved record', async () =
   const values = await createCachedValues();
   await runUntilKill(values, { edits: [{ index: 3, topic: 'd', length: 13_500 }], writesUntilKill: 1 });
   await updateCache(await launch(values));
+
+  const { records } = await launch(values);
+
+  expect(records.where(notesByTopic, 'b').map(({ id }) => id)).toEqual([getNoteId(4), getNoteId(5)]);
+});
+
+it('does not list the new page of a moved record while its old page is unwritten', async () => {
+  const values = await createUncachedValues();
+  const phone = await launch(values);
+  phone.storage.beforeWrite = (key) => {
+    if (key === 'records/v2/note/1') throw new Error('Write failed');
+  };
+  phone.records.put(noteKind, getNoteId(3), { topic: 'd', text: createText(3, 13_500) });
+  phone.replica.merge([...phone.replica.unsent()]);
+  await expect(phone.replica.save()).rejects.toThrow('Write failed');
+  await updateCache(phone);
 
   const { records } = await launch(values);
 

@@ -1,16 +1,18 @@
 import { beats } from '@twofold/protocol';
 import { createStore } from 'zustand/vanilla';
-import type { Ports } from '../ports';
 import type { Scheduler } from '../ports/scheduler';
 import type { Unsubscribe } from '../ports/subscription';
 import type { Edit, Entry } from './entry';
 import { migrateStorage } from './format';
 import type { Kind } from './kind';
-import { PageKeyCache, PAGES_PER_IDLE_STEP } from './pageKeyCache';
+import { PageKeyCache, type StorePorts } from './pageKeyCache';
 import { PageWriter, readPages } from './pageWriter';
 import { decodeEntry } from './row';
 import type { PageText } from './shelf';
 import { Table } from './table';
+
+/** About 150 kB of JSON, which parses within a frame. */
+const PAGES_PER_IDLE_STEP = 12;
 
 export interface ReplicaStatus {
   /** Edits that the server has not acknowledged. */
@@ -47,11 +49,12 @@ export class Replica {
     this.count();
   }
 
-  static async open(ports: Pick<Ports, 'scheduler' | 'storage'>, kinds: readonly Kind[]): Promise<Replica> {
+  static async open(ports: StorePorts, kinds: readonly Kind[]): Promise<Replica> {
     const { scheduler, storage } = ports;
     await migrateStorage(storage);
-    const [pagesByKind, keyCache] = await Promise.all([readPages(storage), PageKeyCache.open(ports)]);
-    return new Replica(kinds, pagesByKind, keyCache, new PageWriter(storage), scheduler);
+    const writer = new PageWriter(storage);
+    const [pagesByKind, keyCache] = await Promise.all([readPages(storage), PageKeyCache.open(ports, writer)]);
+    return new Replica(kinds, pagesByKind, keyCache, writer, scheduler);
   }
 
   table(kindName: string): Table {

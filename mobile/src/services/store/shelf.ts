@@ -1,6 +1,6 @@
 import { beats } from '@twofold/protocol';
 import type { Entry } from './entry';
-import { decodePage, encodePage } from './pageCodec';
+import { decodePage, encodePage, getWriteId } from './pageCodec';
 import { createRow, decodeEntry, getRowId, getTemplate, type Row, type Template } from './row';
 
 // In characters. The gap lets records grow in place; the cap bounds what one edit writes.
@@ -12,6 +12,13 @@ interface Page {
   rows: Row[];
   /** Of its latest encoding. Zero for a page that has never been encoded. */
   textLength: number;
+  /** As it was last loaded or encoded. */
+  version?: PageVersion;
+}
+
+export interface PageVersion {
+  writeId: string;
+  rows: readonly Row[];
 }
 
 export interface PageText {
@@ -42,7 +49,8 @@ export class Shelf {
 
   /** Returns the page's rows that no loaded page supersedes. All pages must be loaded before `takeChanges`. */
   loadPage({ number, text }: PageText): readonly Row[] {
-    const page: Page = { number, rows: decodePage(text), textLength: text.length };
+    const rows = decodePage(text);
+    const page: Page = { number, rows, textLength: text.length, version: createVersion(text, rows) };
     this.pages.splice(this.pages.findLastIndex((other) => other.number < number) + 1, 0, page);
     for (const row of page.rows) {
       const id = getRowId(row);
@@ -61,6 +69,11 @@ export class Shelf {
 
   listRows(): Row[] {
     return this.pages.flatMap(({ rows }) => rows).concat([...this.unassignedRows.values()]);
+  }
+
+  /** Excludes the changes since the last `takeChanges`. */
+  listVersions(): PageVersion[] {
+    return this.pages.flatMap(({ version }) => version ?? []);
   }
 
   put(entry: Entry): Row {
@@ -111,6 +124,7 @@ export class Shelf {
     changes.set(page, { number: page.number, text, isNew: page.textLength === 0 });
     page.textLength = text.length;
     page.rows = rows;
+    page.version = createVersion(text, rows);
     for (const row of rows) this.pagesById.set(getRowId(row), page);
     return startIndex + rows.length;
   }
@@ -136,4 +150,9 @@ export class Shelf {
     page.rows = page.rows.filter((row) => getRowId(row) !== id);
     this.changedPages.add(page);
   }
+}
+
+function createVersion(text: string, rows: readonly Row[]): PageVersion | undefined {
+  const writeId = getWriteId(text);
+  return writeId ? { writeId, rows } : undefined;
 }

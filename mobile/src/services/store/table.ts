@@ -33,7 +33,7 @@ export class Table {
   /** `kind` is undefined for a kind that only a newer app knows. */
   constructor(
     private readonly kind: Kind | undefined,
-    private storedPages: readonly PageText[],
+    storedPages: readonly PageText[],
     private readonly keyCache: PageKeyCache,
   ) {
     const fieldNames = kind?.schema instanceof z.ZodObject ? Object.keys(kind.schema.shape) : [];
@@ -127,18 +127,25 @@ export class Table {
     const rows = this.partialShelf.loadPage(page);
     this.unparsedPages.delete(page);
     for (const row of rows) this.trackRow(this.needsValidation(getTemplate(row)) ? this.revalidateRow(row) : row);
-    if (this.isParsed) this.releaseStoredPages();
+    if (this.isParsed) for (const index of this.groupings.keys()) this.updateKeyCache(index);
   }
 
-  private releaseStoredPages(): void {
+  /** All pages must be parsed. */
+  private updateKeyCache(index: RecordIndex): void {
     const areRecordsAsStored = !this.hasRevalidatedEntry && !this.partialShelf.hasLoadedDuplicate;
-    if (areRecordsAsStored) void this.keyCache.update(this.storedPages, () => [...this.groupings.keys()]);
-    this.storedPages = [];
+    if (!index.cacheName || !areRecordsAsStored) return;
+    // An outdated cache only costs time.
+    this.keyCache.update(index.cacheName, index, this.partialShelf.listVersions()).catch(() => undefined);
   }
 
   private getGrouping(index: RecordIndex): Grouping {
-    const grouping = this.groupings.get(index) ?? new Grouping(index, this.live.values());
+    return this.groupings.get(index) ?? this.addGrouping(index);
+  }
+
+  private addGrouping(index: RecordIndex): Grouping {
+    const grouping = new Grouping(index, this.live.values());
     this.groupings.set(index, grouping);
+    if (this.isParsed) this.updateKeyCache(index);
     return grouping;
   }
 
