@@ -140,6 +140,29 @@ it('resumes if a kill left the key of a removed page without its value', async (
   await expectAllEntries(relaunchedStorage);
 });
 
+describe('with a corrupt page', () => {
+  const CORRUPT_TEXT = '{"settled":true,"entries":[{"id":"lo';
+
+  async function openWithCorruptPage() {
+    const storage = createFormat1Storage({ note: [[createEntry('first')], [], [createEntry('last')]] });
+    storage.values.set('records/note/1', CORRUPT_TEXT);
+    return { storage, replica: await Replica.open({ storage, scheduler: new ManualScheduler() }, [noteKind]) };
+  }
+
+  it('migrates the other pages', async () => {
+    const { replica } = await openWithCorruptPage();
+
+    expect(replica.listEdits().map(({ id }) => id)).toEqual(['first', 'last']);
+  });
+
+  it('keeps its text as a corrupt page of format 2', async () => {
+    const { replica, storage } = await openWithCorruptPage();
+    await replica.preloadKinds([noteKind]);
+
+    expect(await storage.readMany(replica.listCorruptPageKeys())).toEqual([CORRUPT_TEXT]);
+  });
+});
+
 it('counts pages that have not been migrated as stored', async () => {
   expect(await hasStoredPages(createFormat1Storage(pagesByKind))).toBe(true);
 });

@@ -1,7 +1,7 @@
 import { beats } from '@twofold/protocol';
 import type { KeyValueStorage } from '../ports/storage';
 import type { Entry } from './entry';
-import { PageWriter, readPages } from './pageWriter';
+import { getPageKey, PageWriter, readPages } from './pageWriter';
 import { Shelf, type PageText } from './shelf';
 
 const FORMAT_1_PAGE_KEY = /^records\/(\w+)\/(\d+)$/;
@@ -22,7 +22,14 @@ export async function migrateToFormat2(storage: KeyValueStorage): Promise<void> 
     const shelf = new Shelf(migratedPages.get(kindName));
     for (let startIndex = 0; startIndex < pages.length; startIndex += PAGES_PER_BATCH) {
       const batch = pages.slice(startIndex, startIndex + PAGES_PER_BATCH);
-      for (const page of batch) copyEntries(page, shelf);
+      for (const page of batch) {
+        try {
+          copyEntries(page, shelf);
+        } catch {
+          // Copied verbatim, it is handled like any corrupt page of format 2.
+          await storage.write(getPageKey(kindName, shelf.reservePage()), page.text);
+        }
+      }
       writer.markChanged(kindName, shelf);
       await writer.flush();
       await storage.remove(batch.map(({ number }) => `records/${kindName}/${number}`));

@@ -35,9 +35,14 @@ export function getWriteId(text: string): string | undefined {
   return WRITE_ID_PATTERN.exec(text)?.[1];
 }
 
+/** Throws if `text` is not a page. */
 export function decodePage(text: string): Row[] {
-  const { values, rows } = JSON.parse(text) as StoredPage;
-  return rows.map((cells) => ({ cells, values }));
+  const page = JSON.parse(text) as StoredPage;
+  return page.rows.map((cells) => {
+    const row = { cells, values: page.values };
+    if (typeof getTemplate(row).content.fields !== 'object') throw new TypeError('A row has no template');
+    return row;
+  });
 }
 
 /** Encodes as many rows from `startIndex` on as fit in `maxLength` characters. A larger row gets the page to itself. */

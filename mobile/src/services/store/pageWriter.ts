@@ -3,6 +3,10 @@ import type { PageText, Shelf } from './shelf';
 
 const PAGE_KEY = /^records\/v2\/(\w+)\/(\d+)$/;
 
+export function getPageKey(kindName: string, pageNumber: number): string {
+  return `records/v2/${kindName}/${pageNumber}`;
+}
+
 /** Whether a page of any format is stored. */
 export async function hasStoredPages(storage: KeyValueStorage): Promise<boolean> {
   return (await storage.keys()).some((key) => key.startsWith('records/'));
@@ -26,7 +30,7 @@ export async function readPages(
   keys.forEach((key, position) => {
     const [, kindName = '', number] = keyPattern.exec(key) ?? [];
     const text = texts[position] ?? fallbackText;
-    if (!text) throw new Error('Part of the saved data could not be read.');
+    if (text === undefined) throw new Error('Part of the saved data could not be read.');
     if (!pages.has(kindName)) pages.set(kindName, []);
     pages.get(kindName)?.push({ number: Number(number), text });
   });
@@ -41,7 +45,7 @@ function takeBatches(kindName: string, shelf: Shelf): KeyValuePair[][] {
   const batches = [pages.filter(({ isNew }) => isNew), ...pages.filter(({ isNew }) => !isNew).map((page) => [page])];
   return batches
     .filter((batch) => batch.length > 0)
-    .map((batch) => batch.map(({ number, text }) => [`records/v2/${kindName}/${number}`, text]));
+    .map((batch) => batch.map(({ number, text }) => [getPageKey(kindName, number), text]));
 }
 
 /** Writes changed pages, one batch at a time. What a failed write left over goes first the next time. */

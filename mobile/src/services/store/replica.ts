@@ -6,7 +6,7 @@ import type { Edit, Entry } from './entry';
 import { migrateStorage } from './format';
 import type { Kind } from './kind';
 import { PageKeyCache, type StorePorts } from './pageKeyCache';
-import { PageWriter, readPages } from './pageWriter';
+import { getPageKey, PageWriter, readPages } from './pageWriter';
 import { decodeEntry } from './row';
 import type { PageText } from './shelf';
 import { Table } from './table';
@@ -61,12 +61,16 @@ export class Replica {
     return this.tables.get(kindName) ?? this.addTable(kindName, []);
   }
 
-  /**
-   * Parses `kinds` in short steps between input and rendering, so that their first read is not one long task.
-   * Never rejects: if a page is damaged, that read throws.
-   */
+  /** Parses `kinds` in short steps between input and rendering, so that their first read is not one long task. */
   async preloadKinds(kinds: readonly Kind[]): Promise<void> {
-    for (const { name } of kinds) await this.preloadTable(name).catch(() => undefined);
+    for (const { name } of kinds) await this.preloadTable(name);
+  }
+
+  /** The storage keys of the pages that have failed to parse in this launch. Their entries are missing. */
+  listCorruptPageKeys(): string[] {
+    return [...this.tables].flatMap(([name, table]) =>
+      table.corruptPageNumbers.map((number) => getPageKey(name, number)),
+    );
   }
 
   onChange(listener: (change: Change) => void): Unsubscribe {

@@ -10,7 +10,7 @@ const PAGE_CAP = 14_000;
 interface Page {
   number: number;
   rows: Row[];
-  /** Of its latest encoding. Zero for a page that has never been encoded. */
+  /** Of its latest encoding. Zero for a page that has never been encoded, and infinite for one that takes no rows. */
   textLength: number;
   /** As it was last loaded or encoded. */
   version?: PageVersion;
@@ -35,6 +35,8 @@ export interface ChangedPage extends PageText {
 export class Shelf {
   /** Whether two of the loaded pages held the same entry. */
   hasLoadedDuplicate = false;
+  /** The loaded pages that did not parse. They count as empty and are never overwritten. */
+  readonly corruptPageNumbers: number[] = [];
   /** In ascending order of `number`. */
   private readonly pages: Page[] = [];
   private readonly pagesById = new Map<string, Page>();
@@ -48,16 +50,22 @@ export class Shelf {
   }
 
   /** Returns the page's rows that no loaded page supersedes. All pages must be loaded before `takeChanges`. */
-  loadPage({ number, text }: PageText): readonly Row[] {
-    const rows = decodePage(text);
-    const page: Page = { number, rows, textLength: text.length, version: createVersion(text, rows) };
-    this.pages.splice(this.pages.findLastIndex((other) => other.number < number) + 1, 0, page);
+  loadPage(pageText: PageText): readonly Row[] {
+    const page = this.parsePage(pageText);
+    this.pages.splice(this.pages.findLastIndex((other) => other.number < page.number) + 1, 0, page);
     for (const row of page.rows) {
       const id = getRowId(row);
       const otherPage = this.pagesById.get(id);
       this.pagesById.set(id, otherPage ? this.removeDuplicate(row, page, otherPage) : page);
     }
     return page.rows;
+  }
+
+  /** Returns the number of a new page that this shelf never writes. */
+  reservePage(): number {
+    const page = this.addPage();
+    page.textLength = Infinity;
+    return page.number;
   }
 
   /** A new object on each call. */
@@ -101,6 +109,16 @@ export class Shelf {
     this.changedPages.clear();
     if (this.unassignedRows.size > 0) this.assignRows(changes);
     return [...changes.values()].sort((left, right) => right.number - left.number);
+  }
+
+  private parsePage({ number, text }: PageText): Page {
+    try {
+      const rows = decodePage(text);
+      return { number, rows, textLength: text.length, version: createVersion(text, rows) };
+    } catch {
+      this.corruptPageNumbers.push(number);
+      return { number, rows: [], textLength: Infinity };
+    }
   }
 
   private assignRows(changes: Map<Page, ChangedPage>): void {

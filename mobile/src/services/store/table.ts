@@ -52,6 +52,11 @@ export class Table {
     return this.unparsedPages.size === 0;
   }
 
+  /** Among the pages parsed so far. */
+  get corruptPageNumbers(): readonly number[] {
+    return this.partialShelf.corruptPageNumbers;
+  }
+
   get(id: string): Stored<object> | undefined {
     if (!this.areChangedPagesParsed) this.parseAllPages();
     else if (!this.live.has(id)) this.parseMatchingPages(({ text }) => text.includes(id));

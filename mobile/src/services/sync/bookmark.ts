@@ -16,6 +16,8 @@ export interface Position {
   syncedAt: number | null;
   /** The server's clock at `syncedAt`. */
   serverTime: number | null;
+  /** The corrupt pages for which `cursor` has been reset, so that each causes only one full pull. */
+  corruptPageKeys: readonly string[];
 }
 
 const START: Position = {
@@ -25,6 +27,7 @@ const START: Position = {
   roster: null,
   syncedAt: null,
   serverTime: null,
+  corruptPageKeys: [],
 };
 
 /** How far this phone has synced. */

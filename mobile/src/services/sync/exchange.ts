@@ -61,6 +61,7 @@ export class Exchange {
       page = await nextPage;
     }
     await this.takePage(page);
+    if (await this.resetCursorForCorruptPages()) return this.pull();
     await bookmark.markSynced(clock.now(), Date.parse(page.serverTime));
   }
 
@@ -77,6 +78,16 @@ export class Exchange {
   async startOver(): Promise<void> {
     await this.parts.replica.markAllUnsent();
     await this.parts.bookmark.move({ cursor: null, head: null, cursorCommit: null });
+  }
+
+  /** Returns whether there was a new corrupt page, whose entries only a pull from the start restores. */
+  private async resetCursorForCorruptPages(): Promise<boolean> {
+    const { bookmark, replica } = this.parts;
+    const knownKeys = bookmark.current.corruptPageKeys;
+    const newKeys = replica.listCorruptPageKeys().filter((key) => !knownKeys.includes(key));
+    if (newKeys.length === 0) return false;
+    await bookmark.move({ cursor: null, cursorCommit: null, corruptPageKeys: [...knownKeys, ...newKeys] });
+    return true;
   }
 
   private downloadPageAfter({ cursor, head }: Pick<Position, 'cursor' | 'head'>): Promise<PullReply> {
