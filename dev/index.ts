@@ -16,6 +16,7 @@ import { BrowserDatePicker } from './stand-ins/browser/BrowserDatePicker';
 import { BrowserPdfView } from './stand-ins/browser/BrowserPdfView';
 import { browserClock } from './stand-ins/browser/clock';
 import { browserCodeScanner } from './stand-ins/browser/codeScanner';
+import { browserCryptography } from './stand-ins/browser/cryptography';
 import { createBrowserAuthentication } from './stand-ins/browser/deviceAuthentication';
 import { browserFilePicker } from './stand-ins/browser/filePicker';
 import { browserFileSharing } from './stand-ins/browser/fileSharing';
@@ -40,7 +41,6 @@ import { createBrowserVoice } from './stand-ins/browser/voice';
 import { browserWakeLock } from './stand-ins/browser/wakeLock';
 import { createBrowserWebClient } from './stand-ins/browser/webClient';
 import { createBrowserWidgets, registerBrowserWidgetTasks } from './stand-ins/browser/widgets';
-import { webCryptography } from './stand-ins/webCryptography';
 
 const { phone, server = String(process.env.EXPO_PUBLIC_SERVER_URL ?? '') } = readAddress(location.search);
 
@@ -53,7 +53,7 @@ function standInsFor(device: Device): Ports {
     clock: browserClock(device),
     codeScanner: browserCodeScanner(device),
     connectBackend: browserBackend(device),
-    cryptography: webCryptography,
+    cryptography: browserCryptography,
     DatePicker: BrowserDatePicker,
     deviceAuthentication: createBrowserAuthentication(device),
     filePicker: browserFilePicker,
