@@ -38,14 +38,19 @@ export async function readPages(
   return pages;
 }
 
-/** Groups the changed pages of `shelf` into batches that must be written in order. */
-function takeBatches(kindName: string, shelf: Shelf): KeyValuePair[][] {
-  const pages = shelf.takeChanges();
+/** Groups the changed pages into batches that must be written in order. */
+function takeBatches(shelvesByKind: ReadonlyMap<string, Shelf>): KeyValuePair[][] {
+  const appendBatch: KeyValuePair[] = [];
   // `writeMany` keeps no order, so a page that an entry may have left is a batch of its own.
-  const batches = [pages.filter(({ isNew }) => isNew), ...pages.filter(({ isNew }) => !isNew).map((page) => [page])];
-  return batches
-    .filter((batch) => batch.length > 0)
-    .map((batch) => batch.map(({ number, text }) => [getPageKey(kindName, number), text]));
+  const rewriteBatches: KeyValuePair[][] = [];
+  for (const [kindName, shelf] of shelvesByKind) {
+    for (const { number, text, isAppendOnly } of shelf.takeChanges()) {
+      const pair: KeyValuePair = [getPageKey(kindName, number), text];
+      if (isAppendOnly) appendBatch.push(pair);
+      else rewriteBatches.push([pair]);
+    }
+  }
+  return appendBatch.length > 0 ? [appendBatch, ...rewriteBatches] : rewriteBatches;
 }
 
 /** Writes changed pages, one batch at a time. What a failed write left over goes first the next time. */
@@ -68,7 +73,7 @@ export class PageWriter {
 
   private async writeAll(): Promise<void> {
     await this.writeBacklog();
-    for (const [kindName, shelf] of this.changed) this.backlog.push(...takeBatches(kindName, shelf));
+    this.backlog.push(...takeBatches(this.changed));
     this.changed.clear();
     await this.writeBacklog();
   }

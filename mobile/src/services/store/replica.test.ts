@@ -91,6 +91,18 @@ describe('saving', () => {
     expect(writeMany).toHaveBeenCalledOnce();
   });
 
+  it('appends to the last pages of several kinds in one call', async () => {
+    const kinds = [noteKind, { ...noteKind, name: 'memo' }];
+    const { storage, replica, records } = await launch(undefined, kinds);
+    const createRecords = () => records.batch(() => kinds.map((kind) => records.create(kind, { text: 'New' })));
+    createRecords();
+    await replica.save();
+    const writeMany = vi.spyOn(storage, 'writeMany');
+    createRecords();
+    await replica.save();
+    expect(writeMany).toHaveBeenCalledOnce();
+  });
+
   it.each([1, 2, 3, 4])('loses no moved record if writeMany reorders and is killed after %i writes', async (writes) => {
     const { storage, replica, records, ids } = await withNotes(200);
     const writeMany = storage.writeMany.bind(storage);

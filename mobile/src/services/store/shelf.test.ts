@@ -108,5 +108,5 @@ it('does not rewrite an oversized last page to add an entry', () => {
 
   shelf.put(createNote('b', { text: 'Short' }));
 
-  expect(shelf.takeChanges()).toMatchObject([{ number: 1, isNew: true }]);
+  expect(shelf.takeChanges()).toMatchObject([{ number: 1, isAppendOnly: true }]);
 });

@@ -27,8 +27,8 @@ export interface PageText {
 }
 
 export interface ChangedPage extends PageText {
-  /** This is the page's first version, so writing it removes no entry from storage. */
-  isNew: boolean;
+  /** Writing it removes no entry from storage. */
+  isAppendOnly: boolean;
 }
 
 /** One kind's entries, packed into small pages that are each one value in storage. */
@@ -106,8 +106,8 @@ export class Shelf {
       const endIndex = this.fillPage(page, rows, 0, PAGE_CAP, changes);
       for (const row of rows.slice(endIndex)) this.unassignedRows.set(getRowId(row), row);
     }
-    this.changedPages.clear();
     if (this.unassignedRows.size > 0) this.assignRows(changes);
+    this.changedPages.clear();
     return [...changes.values()].sort((left, right) => right.number - left.number);
   }
 
@@ -139,7 +139,8 @@ export class Shelf {
     changes: Map<Page, ChangedPage>,
   ): number {
     const { text, rows } = encodePage(source, startIndex, maxLength);
-    changes.set(page, { number: page.number, text, isNew: page.textLength === 0 });
+    const isAppendOnly = !this.changedPages.has(page) && rows.length >= page.rows.length;
+    changes.set(page, { number: page.number, text, isAppendOnly });
     page.textLength = text.length;
     page.rows = rows;
     page.version = createVersion(text, rows);
