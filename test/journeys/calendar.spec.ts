@@ -87,19 +87,26 @@ test('a weekly event repeats on its chosen days until its last day', async ({ ne
   ]);
 });
 
-test('a day with more rows than its page holds lists each once, in order', async ({ newCouple }) => {
-  const titles = ['Visit 1', 'Visit 2', 'Visit 3', 'Visit 4', 'Visit 5'];
-  const visitsSample: Sample = {
-    kinds: calendarKinds,
-    fill({ owner }) {
-      for (const title of titles) addSampleEvent(owner.records, title, createAllDayTiming('2027-04-01'));
-    },
-  };
-  const calendar = await CalendarPage.open((await newCouple({ now, samples: [visitsSample] })).owner);
-  await calendar.getButton('Next month').click();
-  await calendar.getRows('Visit 4').scrollIntoViewIfNeeded();
+const VISIT_TITLES = Array.from({ length: 23 }, (_, index) => `Visit ${index + 10}`);
+const visitsSample: Sample = {
+  kinds: calendarKinds,
+  fill({ owner }) {
+    for (const title of VISIT_TITLES) addSampleEvent(owner.records, title, createAllDayTiming('2027-03-10'));
+  },
+};
 
-  await expect(calendar.getRows('Visit')).toHaveText(titles.map((title) => `${title}All day`));
+test('a day lists its first 20 entries', async ({ newCouple }) => {
+  const calendar = await CalendarPage.open((await newCouple({ now, samples: [visitsSample] })).owner);
+
+  await expect(calendar.getRows('Visit')).toHaveCount(20);
+});
+
+test('Show more lists the remaining entries of a day, in order', async ({ newCouple }) => {
+  const calendar = await CalendarPage.open((await newCouple({ now, samples: [visitsSample] })).owner);
+  await calendar.getButton('Show 3 more').click();
+
+  await expect(calendar.getRows('Visit')).toHaveText(VISIT_TITLES.map((title) => `${title}All day`));
+  await expect(calendar.getButton(/^Show \d+ more/)).toBeHidden();
 });
 
 test('three quick taps on Next month offer only the days of the third month', async ({ newCouple }) => {

@@ -20,7 +20,7 @@ interface MonthGridProps {
 const SWIPE_SLOP = 14;
 const SWIPE_DISTANCE = 56;
 
-export const MonthGrid = memo(function MonthGrid({ today, getEntries, onMonthChange }: MonthGridProps): ReactElement {
+export function MonthGrid({ today, getEntries, onMonthChange }: MonthGridProps): ReactElement {
   const styles = useStyles();
   const dragOffset = useSharedValue(0);
   const dragStyle = useAnimatedStyle(() => ({ transform: [{ translateX: dragOffset.get() }] }));
@@ -52,7 +52,7 @@ export const MonthGrid = memo(function MonthGrid({ today, getEntries, onMonthCha
       </GestureDetector>
     </View>
   );
-});
+}
 
 const WeekdayNames = memo(function WeekdayNames({ today }: { today: PlainDate }): ReactElement {
   const styles = useStyles();

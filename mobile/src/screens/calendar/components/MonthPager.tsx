@@ -2,7 +2,8 @@ import { useDeferredValue, type ComponentType, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 import { getMonth, type PlainDate } from '../../../utils/dates';
 import type { MonthEntriesGetter } from '../hooks/useCalendarEntries';
-import { getDefaultDate, listPageMonths } from '../rules/monthPages';
+import { usePageMonths } from '../hooks/usePageMonths';
+import { getDefaultDate } from '../rules/monthPages';
 import { useDateSelection } from './DateSelectionProvider';
 
 export interface MonthPageProps {
@@ -32,12 +33,13 @@ const OFFSCREEN_X = -10_000;
 export function MonthPager({ Page, getEntries, hiddenAs }: MonthPagerProps): ReactElement {
   const { today, selectedDate, selectDate } = useDateSelection();
   const month = getMonth(selectedDate);
-  const deferredMonth = useDeferredValue(month, null);
+  const pageMonths = usePageMonths(month);
+  const deferredMonth = useDeferredValue(month);
   const getDeferredEntries = useDeferredValue(getEntries);
 
   return (
     <>
-      {listPageMonths(month, deferredMonth).map((pageMonth, pageIndex) => {
+      {pageMonths.map((pageMonth, pageIndex) => {
         if (!pageMonth) return null;
         const isVisible = pageMonth === month;
         return (
@@ -46,7 +48,7 @@ export function MonthPager({ Page, getEntries, hiddenAs }: MonthPagerProps): Rea
               getEntries={isVisible ? getEntries : getDeferredEntries}
               today={today}
               selectedDate={isVisible ? selectedDate : getDefaultDate(pageMonth, today)}
-              isFocusable={pageMonth === (deferredMonth ?? month)}
+              isFocusable={pageMonth === deferredMonth}
               onSelect={selectDate}
             />
           </View>

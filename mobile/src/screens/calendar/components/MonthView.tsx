@@ -1,30 +1,37 @@
-import type { ReactElement } from 'react';
-import { ItemList } from '../../../components/ItemList';
-import { getMonth } from '../../../utils/dates';
+import { memo, type ReactElement } from 'react';
+import { Scroller } from '../../../components/Scroller';
+import { themedStyles } from '../../../theme';
+import type { PlainDate } from '../../../utils/dates';
 import { useMonthEntries } from '../hooks/useCalendarEntries';
-import { getDayEntryKey, listDayEntries } from '../rules/entries';
 import { useDateSelection } from './DateSelectionProvider';
-import { DayPage, PAGED_ROW_COUNT } from './DayPage';
-import { renderEntryRow } from './EntryRow';
+import { DayPage } from './DayPage';
 import { MonthGrid } from './MonthGrid';
 import { MonthPager } from './MonthPager';
 
 /** The grid of the selected month, above the selected day's entries. */
 export function MonthView(): ReactElement {
-  const { today, selectedDate, changeMonth } = useDateSelection();
+  const { today, changeMonth } = useDateSelection();
+  return <MonthContent today={today} onMonthChange={changeMonth} />;
+}
+
+interface MonthContentProps {
+  today: PlainDate;
+  onMonthChange: (offset: number) => void;
+}
+
+/** Memoised, so that a new selection renders only the two pagers. */
+const MonthContent = memo(function MonthContent({ today, onMonthChange }: MonthContentProps): ReactElement {
+  const styles = useStyles();
   const getEntries = useMonthEntries();
 
   return (
-    <ItemList
-      items={listDayEntries(getEntries(getMonth(selectedDate)), selectedDate).slice(PAGED_ROW_COUNT)}
-      keyOf={getDayEntryKey}
-      renderItem={renderEntryRow}
-      header={
-        <>
-          <MonthGrid today={today} getEntries={getEntries} onMonthChange={changeMonth} />
-          <MonthPager Page={DayPage} getEntries={getEntries} hiddenAs="collapsed" />
-        </>
-      }
-    />
+    <Scroller contentContainerStyle={styles.content}>
+      <MonthGrid today={today} getEntries={getEntries} onMonthChange={onMonthChange} />
+      <MonthPager Page={DayPage} getEntries={getEntries} hiddenAs="collapsed" />
+    </Scroller>
   );
-}
+});
+
+const useStyles = themedStyles(({ spacing }) => ({
+  content: { gap: spacing.md, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+}));

@@ -1,21 +1,33 @@
 import { describe, expect, it } from 'vitest';
-import { getDefaultDate, listPageMonths } from './monthPages';
+import { assignPage, EMPTY_PAGES, findMonthToPreload, getDefaultDate } from './monthPages';
 
-describe('listPageMonths', () => {
-  it('lists only the visible month before any is preloaded', () => {
-    expect(listPageMonths('2027-01', null)).toEqual([null, '2027-01', null]);
+const JANUARY_PAGES = ['2026-12', '2027-01', '2027-02'];
+
+describe('assignPage', () => {
+  it('gives three consecutive months three pages across a new year', () => {
+    expect(JANUARY_PAGES.reduce(assignPage, EMPTY_PAGES)).toEqual(JANUARY_PAGES);
   });
 
-  it('lists both neighbours across a new year', () => {
-    expect(listPageMonths('2027-01', '2027-01')).toEqual(['2026-12', '2027-01', '2027-02']);
+  it('changes no page for a month that has one', () => {
+    expect(assignPage(JANUARY_PAGES, '2026-12')).toEqual(JANUARY_PAGES);
   });
 
-  it('changes no page when a neighbour becomes visible', () => {
-    expect(listPageMonths('2026-12', '2027-01')).toEqual(listPageMonths('2027-01', '2027-01'));
+  it('changes one page for a distant month', () => {
+    expect(assignPage(JANUARY_PAGES, '2027-08')).toEqual(['2026-12', '2027-01', '2027-08']);
+  });
+});
+
+describe('findMonthToPreload', () => {
+  it('returns the following month first', () => {
+    expect(findMonthToPreload([null, '2027-01', null], '2027-01')).toBe('2027-02');
   });
 
-  it('changes one page when a distant month becomes visible', () => {
-    expect(listPageMonths('2027-08', '2027-01')).toEqual(['2026-12', '2027-01', '2027-08']);
+  it('returns the new neighbour after a month change', () => {
+    expect(findMonthToPreload(JANUARY_PAGES, '2026-12')).toBe('2026-11');
+  });
+
+  it('returns undefined when both neighbours have a page', () => {
+    expect(findMonthToPreload(JANUARY_PAGES, '2027-01')).toBeUndefined();
   });
 });
 

@@ -1,6 +1,9 @@
 import { addMonths, getMonth, type PlainDate, type PlainMonth } from '../../../utils/dates';
 
-const PAGE_OFFSETS = [-1, 0, 1];
+/** The month of each of the pager's pages, or null for a page that is not mounted. */
+export type PageMonths = readonly (PlainMonth | null)[];
+
+export const EMPTY_PAGES: PageMonths = [null, null, null];
 
 /** The date that changing to `month` selects. */
 export function getDefaultDate(month: PlainMonth, today: PlainDate): PlainDate {
@@ -9,15 +12,16 @@ export function getDefaultDate(month: PlainMonth, today: PlainDate): PlainDate {
 
 /** Three consecutive months get three different indexes, also across a new year. */
 function getPageIndex(month: PlainMonth): number {
-  return Number(month.slice(5)) % PAGE_OFFSETS.length;
+  return Number(month.slice(5)) % EMPTY_PAGES.length;
 }
 
-/**
- * The month of each of the pager's three pages: `preloadedMonth` and its neighbours, with `visibleMonth` replacing the
- * one that has its index. A month always has the same index, so its page stays mounted while it is listed.
- */
-export function listPageMonths(visibleMonth: PlainMonth, preloadedMonth: PlainMonth | null): (PlainMonth | null)[] {
-  const preloadedMonths = preloadedMonth ? PAGE_OFFSETS.map((offset) => addMonths(preloadedMonth, offset)) : [];
-  const months = [visibleMonth, ...preloadedMonths];
-  return PAGE_OFFSETS.map((_, pageIndex) => months.find((month) => getPageIndex(month) === pageIndex) ?? null);
+/** A month always has the same page, so that it stays mounted until a month that is not adjacent to it replaces it. */
+export function assignPage(pageMonths: PageMonths, month: PlainMonth): PageMonths {
+  const pageIndex = getPageIndex(month);
+  return pageMonths.map((pageMonth, index) => (index === pageIndex ? month : pageMonth));
+}
+
+/** A month adjacent to `visibleMonth` that has no page yet, the following one first. */
+export function findMonthToPreload(pageMonths: PageMonths, visibleMonth: PlainMonth): PlainMonth | undefined {
+  return [addMonths(visibleMonth, 1), addMonths(visibleMonth, -1)].find((month) => !pageMonths.includes(month));
 }
