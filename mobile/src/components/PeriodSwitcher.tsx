@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { spacing } from '../theme/measures';
 import { Icon } from './Icon';
 import { IconButton } from './IconButton';
@@ -16,7 +17,11 @@ interface PeriodSwitcherProps {
   onTitlePress?: () => void;
 }
 
+const ArrowButton = memo(IconButton);
+
 export function PeriodSwitcher({ title, unit, onPrevious, onNext, onTitlePress }: PeriodSwitcherProps): ReactElement {
+  const handlePrevious = useLatestCallback(onPrevious);
+  const handleNext = useLatestCallback(onNext);
   const heading = (
     <Text role="heading" aria-level={2} aria-live="polite" variant="strong" centered style={styles.heading}>
       {title}
@@ -25,7 +30,7 @@ export function PeriodSwitcher({ title, unit, onPrevious, onNext, onTitlePress }
 
   return (
     <View style={styles.switcher}>
-      <IconButton icon="chevron-left" label={`Previous ${unit}`} onPress={onPrevious} />
+      <ArrowButton icon="chevron-left" label={`Previous ${unit}`} onPress={handlePrevious} />
       {onTitlePress ? (
         <Touchable aria-label={`Choose ${unit}, ${title}`} onPress={onTitlePress} style={styles.title}>
           {heading}
@@ -34,7 +39,7 @@ export function PeriodSwitcher({ title, unit, onPrevious, onNext, onTitlePress }
       ) : (
         <View style={styles.title}>{heading}</View>
       )}
-      <IconButton icon="chevron-right" label={`Next ${unit}`} onPress={onNext} />
+      <ArrowButton icon="chevron-right" label={`Next ${unit}`} onPress={handleNext} />
     </View>
   );
 }

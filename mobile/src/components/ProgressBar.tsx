@@ -1,7 +1,7 @@
 import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
 import Svg, { Rect } from 'react-native-svg';
-import { useTheme } from '../theme';
+import { themedStyles, useTheme } from '../theme';
 
 interface ProgressBarProps {
   /** What a screen reader says. */
@@ -19,6 +19,7 @@ export const ProgressBar = memo(function ProgressBar({
   value,
   tone = 'accent',
 }: ProgressBarProps): ReactElement {
+  const styles = useStyles();
   const { colors } = useTheme();
   const percent = Math.round(Math.min(Math.max(value || 0, 0), 1) * 100);
   // A warning must show even when nothing is left.
@@ -32,11 +33,13 @@ export const ProgressBar = memo(function ProgressBar({
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={percent}
+      style={styles.track}
     >
       <Svg width="100%" height={HEIGHT}>
-        <Rect width="100%" height={HEIGHT} rx={HEIGHT / 2} fill={colors.line} />
         <Rect width={`${drawn}%`} height={HEIGHT} rx={HEIGHT / 2} fill={colors[tone]} />
       </Svg>
     </View>
   );
 });
+
+const useStyles = themedStyles(({ colors }) => ({ track: { borderRadius: HEIGHT / 2, backgroundColor: colors.line } }));

@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { useMemo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { useIsLargeText } from '../hooks/useIsLargeText';
 import { themedStyles } from '../theme';
 import type { Option, OptionValue } from './option';
@@ -22,24 +23,30 @@ export function SegmentedControl<Value extends OptionValue>({
 }: SegmentedControlProps<Value>): ReactElement {
   const styles = useStyles();
   const isLargeText = useIsLargeText();
-  return (
-    <View role="radiogroup" aria-label={label} style={styles.track}>
-      {options.map((option) => (
-        <Touchable
-          key={String(option.value)}
-          role="radio"
-          aria-checked={option.value === value}
-          onPress={() => onChange(option.value)}
-          style={[styles.target, isLargeText ? styles.contentWidth : styles.equalWidth]}
-        >
-          <View style={[styles.segment, option.value === value && styles.selected]}>
-            <Text variant="label" centered numberOfLines={2}>
-              {option.label}
-            </Text>
-          </View>
-        </Touchable>
-      ))}
-    </View>
+  const handleChange = useLatestCallback(onChange);
+
+  // A screen that holds this control renders for much else, such as another month.
+  return useMemo(
+    () => (
+      <View role="radiogroup" aria-label={label} style={styles.track}>
+        {options.map((option) => (
+          <Touchable
+            key={String(option.value)}
+            role="radio"
+            aria-checked={option.value === value}
+            onPress={() => handleChange(option.value)}
+            style={[styles.target, isLargeText ? styles.contentWidth : styles.equalWidth]}
+          >
+            <View style={[styles.segment, option.value === value && styles.selected]}>
+              <Text variant="label" centered numberOfLines={2}>
+                {option.label}
+              </Text>
+            </View>
+          </Touchable>
+        ))}
+      </View>
+    ),
+    [label, options, value, handleChange, isLargeText, styles],
   );
 }
 
