@@ -1,5 +1,6 @@
-import type { ReactElement } from 'react';
+import { memo, type ReactElement } from 'react';
 import { View } from 'react-native';
+import useLatestCallback from 'use-latest-callback';
 import { Button } from '../../components/Button';
 import { Columns } from '../../components/Columns';
 import type { Option } from '../../components/option';
@@ -24,19 +25,13 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>): ReactElement {
   const styles = useStyles();
   const { open } = useNavigate();
   const { tab, month, highlightId, selectTab, selectMonth } = useBudgetView(route.params);
-
-  const footer =
-    tab === 'fixedCosts' ? (
-      <Button icon="plus" label="Add fixed cost" onPress={() => open({ name: 'FixedCostForm', params: { month } })} />
-    ) : (
-      <Columns>
-        <Button variant="tinted" icon="camera" label="Scan receipt" onPress={() => open({ name: 'ReceiptScan' })} />
-        <Button icon="plus" label="Add expense" onPress={() => open({ name: 'ExpenseForm', params: { month } })} />
-      </Columns>
-    );
+  const isFixedCostsTab = tab === 'fixedCosts';
+  const handleAdd = useLatestCallback(() =>
+    open({ name: isFixedCostsTab ? 'FixedCostForm' : 'ExpenseForm', params: { month } }),
+  );
 
   return (
-    <Screen title="Budget" scroll={false} footer={footer}>
+    <Screen title="Budget" scroll={false} footer={<AddButtons isFixedCostsTab={isFixedCostsTab} onAdd={handleAdd} />}>
       <MonthSwitcher month={month} onChange={selectMonth} />
       <View style={styles.tabs}>
         <SegmentedControl label="View" options={TAB_OPTIONS} value={tab} onChange={selectTab} />
@@ -47,6 +42,22 @@ export function BudgetScreen({ route }: ScreenProps<'Budget'>): ReactElement {
     </Screen>
   );
 }
+
+interface AddButtonsProps {
+  isFixedCostsTab: boolean;
+  onAdd: () => void;
+}
+
+const AddButtons = memo(function AddButtons({ isFixedCostsTab, onAdd }: AddButtonsProps): ReactElement {
+  const { open } = useNavigate();
+  if (isFixedCostsTab) return <Button icon="plus" label="Add fixed cost" onPress={onAdd} />;
+  return (
+    <Columns>
+      <Button variant="tinted" icon="camera" label="Scan receipt" onPress={() => open({ name: 'ReceiptScan' })} />
+      <Button icon="plus" label="Add expense" onPress={onAdd} />
+    </Columns>
+  );
+});
 
 const useStyles = themedStyles(({ spacing }) => ({
   tabs: { paddingHorizontal: spacing.gutter, paddingBottom: spacing.md },
