@@ -5,6 +5,8 @@ import { useNavigate } from '../../../navigation/useNavigate';
 import { recipeKind } from '../kinds';
 import { RecipeList } from './RecipeList';
 
+const NO_MATCH_STATE = <EmptyState icon="search" message="No recipe matches. Try another word." />;
+
 export function RecipeLibrary(): ReactElement {
   const { open } = useNavigate();
   const hasRecipes = useHasRecords(recipeKind);
@@ -19,7 +21,7 @@ export function RecipeLibrary(): ReactElement {
       query={query}
       onQueryChange={setQuery}
       onSelect={({ id }) => open({ name: 'Recipe', params: { recipeId: id } })}
-      empty={<EmptyState icon="search" message="No recipe matches. Try another word." />}
+      empty={NO_MATCH_STATE}
     />
   );
 }

@@ -42,13 +42,18 @@ export function RecipeList({
     (match: RecipeMatch) => <RecipeRow {...match} onSelect={handleSelect} />,
     [handleSelect],
   );
+  // The same element keeps the list out of the keystroke's own frame.
+  const list = useMemo(
+    () => <ItemList items={matches} keyOf={getMatchKey} header={header} empty={empty} renderItem={renderMatch} />,
+    [matches, header, empty, renderMatch],
+  );
 
   return (
     <>
       <View style={styles.search}>
         <SearchField label={searchLabel} value={query} onChange={onQueryChange} />
       </View>
-      <ItemList items={matches} keyOf={getMatchKey} header={header} empty={empty} renderItem={renderMatch} />
+      {list}
     </>
   );
 }
