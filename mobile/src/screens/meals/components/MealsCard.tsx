@@ -2,20 +2,20 @@ import type { ReactElement } from 'react';
 import { Row } from '../../../components/Row';
 import { Text } from '../../../components/Text';
 import { TodayCard } from '../../../components/TodayCard';
-import { useHasRecords, useRecordsWhere } from '../../../hooks/useRecords';
+import { useHasRecords } from '../../../hooks/useRecords';
 import { useToday } from '../../../hooks/useToday';
 import type { Destination } from '../../../navigation/routes';
 import { useNavigate } from '../../../navigation/useNavigate';
 import { themedStyles } from '../../../theme';
 import { getWeekStart } from '../../../utils/dates';
-import { useMeal } from '../hooks/useMeal';
-import { mealsByWeek, mealSlotKind, type MealSlot } from '../kinds';
+import { useWeekMeals, type ResolvedMeal } from '../hooks/useWeekMeals';
+import { mealSlotKind } from '../kinds';
 import { comparePositions, SLOT_LABELS } from '../rules/slots';
 
 export function MealsCard(): ReactElement | null {
   const today = useToday();
   const isInUse = useHasRecords(mealSlotKind);
-  const meals = useRecordsWhere(mealsByWeek, getWeekStart(today))
+  const meals = useWeekMeals(getWeekStart(today))
     .filter(({ date }) => date === today)
     .sort(comparePositions);
   if (!isInUse) return null;
@@ -37,10 +37,10 @@ export function MealsCard(): ReactElement | null {
   );
 }
 
-function MealRow({ meal }: { meal: MealSlot }): ReactElement {
+function MealRow({ meal }: { meal: ResolvedMeal }): ReactElement {
   const styles = useStyles();
   const { open } = useNavigate();
-  const { title, recipe } = useMeal(meal);
+  const { title, recipe } = meal;
   const destination: Destination = recipe
     ? { name: 'Recipe', params: { recipeId: recipe.id, mealSlotId: meal.id } }
     : { name: 'Meals', params: { date: meal.date } };
