@@ -1,6 +1,7 @@
 import type { QueryClient } from '@tanstack/react-query';
 import type { Ports } from '../../services/ports';
 import { daysBetween, type PlainDate } from '../../utils/dates';
+import { memoizeByValue } from '../../utils/memoize';
 import { fold } from '../../utils/text';
 import type { Area } from '../area';
 import type { Summary, SummaryContext } from '../summary';
@@ -46,18 +47,6 @@ export function normalizeText(text: string): string {
     .replace(/(\d),(?=\d)/g, '$1.');
 }
 
-function memoizeByText<Value>(compute: (text: string) => Value): (text: string) => Value {
-  const cache = new Map<string, Value>();
-  return (text) => {
-    let value = cache.get(text);
-    if (value === undefined) {
-      value = compute(text);
-      cache.set(text, value);
-    }
-    return value;
-  };
-}
-
 /** Works in idle slices of `SLICE_DURATION_MS`, so that neither opening nor typing waits. Null if `signal` aborts. */
 export async function buildSearchIndex(
   areas: readonly SearchableArea[],
@@ -65,8 +54,8 @@ export async function buildSearchIndex(
   signal: AbortSignal,
 ): Promise<SearchIndex | null> {
   // Shop names, titles and dates repeat many times over the years.
-  const normalize = memoizeByText(normalizeText);
-  const getDistanceDays = memoizeByText((date) => Math.abs(daysBetween(context.today, date)));
+  const normalize = memoizeByValue(normalizeText);
+  const getDistanceDays = memoizeByValue((date: PlainDate) => Math.abs(daysBetween(context.today, date)));
   const index = new Map<SearchableArea, IndexedEntry[]>();
   const { scheduler } = context.ports;
   await scheduler.waitUntilIdle();
