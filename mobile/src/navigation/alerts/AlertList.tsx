@@ -1,5 +1,5 @@
-import { memo, type ReactElement } from 'react';
-import { FlatList, View } from 'react-native';
+import { memo, useDeferredValue, useMemo, useState, type ReactElement } from 'react';
+import { ScrollView, View, type NativeScrollEvent } from 'react-native';
 import { EmptyState } from '../../components/EmptyState';
 import { listEntries, type ListEntry, type Section } from '../../components/listEntries';
 import { SectionHeading } from '../../components/SectionHeading';
@@ -11,8 +11,8 @@ import { UnreadDot } from './UnreadDot';
 
 /** About as many as fit in the sheet. */
 const INITIAL_ENTRY_COUNT = 9;
-/** The rendered range, in heights of the list. */
-const WINDOW_SIZE = 3;
+/** More than fit in the tallest sheet, so that there is something to scroll. */
+const PAGE_SIZE = 30;
 
 interface AlertListProps {
   sections: readonly Section<AlertRow>[];
@@ -20,18 +20,31 @@ interface AlertListProps {
   onSelect: (destination: Destination) => void;
 }
 
-/** A `FlatList` mounts its first rows in one commit. `ItemList` needs three, with a layout pass after each. */
+/** Grows as it is scrolled. `ItemList` would need three commits and layout passes for the first rows. */
 export function AlertList({ sections, emptyMessage, onSelect }: AlertListProps): ReactElement {
   const styles = useStyles();
+  const entries = useMemo(() => listEntries(sections, ({ key }) => key), [sections]);
+  const [entryLimit, setEntryLimit] = useState(PAGE_SIZE);
+  const renderedCount = useDeferredValue(entryLimit, INITIAL_ENTRY_COUNT);
+
+  function handleScroll({ contentOffset, contentSize, layoutMeasurement }: NativeScrollEvent): void {
+    const remainingHeight = contentSize.height - contentOffset.y - layoutMeasurement.height;
+    if (remainingHeight < layoutMeasurement.height && renderedCount < entries.length) {
+      setEntryLimit(renderedCount + PAGE_SIZE);
+    }
+  }
+
   return (
-    <FlatList
-      data={listEntries(sections, ({ key }) => key)}
-      renderItem={({ item }) => <AlertEntry entry={item} onSelect={onSelect} />}
-      initialNumToRender={INITIAL_ENTRY_COUNT}
-      windowSize={WINDOW_SIZE}
-      ListEmptyComponent={<EmptyState icon="bell" message={emptyMessage} />}
+    <ScrollView
+      onScroll={({ nativeEvent }) => handleScroll(nativeEvent)}
+      scrollEventThrottle={16}
       contentContainerStyle={styles.content}
-    />
+    >
+      {entries.length === 0 && <EmptyState icon="bell" message={emptyMessage} />}
+      {entries.slice(0, renderedCount).map((entry) => (
+        <AlertEntry key={entry.key} entry={entry} onSelect={onSelect} />
+      ))}
+    </ScrollView>
   );
 }
 
@@ -43,26 +56,20 @@ const AlertEntry = memo(function AlertEntry({ entry, onSelect }: AlertEntryProps
   const styles = useStyles();
   if (entry.type === 'heading') {
     return (
-      <View style={!entry.action && styles.heading}>
+      <View style={entry.action ? styles.headingWithAction : styles.heading}>
         <SectionHeading title={entry.title} action={entry.action} />
       </View>
     );
   }
   const { summary, defaultIcon, isUnseen } = entry.item;
   return (
-    <View style={styles.row}>
-      <SummaryRow
-        summary={summary}
-        defaultIcon={defaultIcon}
-        trailing={isUnseen && <UnreadDot />}
-        onSelect={onSelect}
-      />
-    </View>
+    <SummaryRow summary={summary} defaultIcon={defaultIcon} trailing={isUnseen && <UnreadDot />} onSelect={onSelect} />
   );
 });
 
 const useStyles = themedStyles(({ spacing }) => ({
-  content: { flexGrow: 1, paddingHorizontal: spacing.gutter, paddingBottom: spacing.sm },
-  heading: { paddingTop: spacing.xs, paddingBottom: spacing.sm },
-  row: { paddingBottom: spacing.sm },
+  content: { flexGrow: 1, gap: spacing.sm, paddingHorizontal: spacing.gutter, paddingBottom: spacing.lg },
+  heading: { paddingTop: spacing.xs },
+  // The action's touch target is tall enough without the gap.
+  headingWithAction: { marginBottom: -spacing.sm },
 }));
