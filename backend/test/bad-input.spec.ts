@@ -77,6 +77,7 @@ it.each(JSON_ROUTES)('refuses an oversized body for %s, declared or not', async 
 
 it.each([
   ['get', '/sync?since=soon', 'malformed'],
+  ['get', '/sync?since=0:0:0:0', 'malformed'],
   ['get', '/sync?since=-1', 'malformed'],
   ['get', '/sync?since=99999999999999999999', 'malformed'],
   ['get', '/sync?since=0&since=0', 'malformed'],

@@ -5,10 +5,14 @@ import { useServer } from './support/server';
 
 const server = useServer();
 
-async function allPages(phone: Phone) {
-  const pages = [await phone.page()];
+async function pullRemainingPages(phone: Phone, since?: string) {
+  const pages = [await phone.page({ since })];
   while (pages.at(-1).more) pages.push(await phone.page({ since: pages.at(-1).cursor }));
-  return pages.map(({ records }) => records);
+  return pages;
+}
+
+async function allPages(phone: Phone) {
+  return (await pullRemainingPages(phone)).map(({ records }) => records);
 }
 
 it("follows commit order, so last week's offline edit still arrives", async () => {
@@ -54,6 +58,58 @@ it('bounds a page in bytes', async () => {
   const pages = await allPages(owner);
   expect(pages.map(({ length }) => length)).toEqual([8, 8, 1]);
   expect(pages.flat()).toEqual(records);
+});
+
+describe('a first pull with more than a page of tombstones', () => {
+  const DERIVED_ID = '00000000-0000-5000-8000-000000000000';
+
+  async function createHousehold() {
+    const owner = await ownerOn(server);
+    const tombstones = several(LIMITS.recordsPerPage + 1, () => envelope({ deleted: true }));
+    const liveRecords = several(LIMITS.recordsPerPage + 1, () => envelope());
+    const derivedTombstone = envelope({ id: DERIVED_ID, deleted: true });
+    const interleaved = [...tombstones.flatMap((record, index) => [record, liveRecords[index]]), derivedTombstone];
+    while (interleaved.length > 0) await owner.push(interleaved.splice(0, LIMITS.recordsPerPush)).expect(200);
+    return { owner, tombstones, liveRecords, derivedTombstone };
+  }
+
+  it('gives every record once, and the tombstones of random ids last', async () => {
+    const { owner, tombstones, liveRecords, derivedTombstone } = await createHousehold();
+
+    expect((await allPages(owner)).flat()).toEqual([...liveRecords, derivedTombstone, ...tombstones]);
+  });
+
+  it('marks only the last page before those tombstones', async () => {
+    const { owner } = await createHousehold();
+
+    const replies = await pullRemainingPages(owner);
+
+    expect(replies.map((reply) => reply.onlyTombstonesRemain)).toEqual([undefined, true, undefined, undefined]);
+  });
+
+  it('does not defer the tombstone of a record that it has already given', async () => {
+    const { owner, liveRecords } = await createHousehold();
+    const { cursor } = await owner.page();
+    const tombstone = envelope({ id: liveRecords[0].id, deleted: true });
+    await owner.push([tombstone]).expect(200);
+
+    expect((await owner.page({ since: cursor })).records).toContainEqual(tombstone);
+  });
+
+  it('ends with what was pushed after the marked page', async () => {
+    const { owner, tombstones } = await createHousehold();
+    const { cursor } = await owner.page({ since: (await owner.page()).cursor });
+    const record = envelope();
+    await owner.push([record]).expect(200);
+
+    const replies = await pullRemainingPages(owner, cursor);
+
+    expect(replies.flatMap(({ records }) => records)).toEqual([...tombstones, record]);
+  });
+
+  it.each(['0:5', '0:0:5'])('gets "restored" for the cursor %s from the future', async (since) => {
+    await (await ownerOn(server)).pull({ since }).expect(error('restored'));
+  });
 });
 
 describe('head', () => {

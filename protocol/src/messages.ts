@@ -64,6 +64,8 @@ export interface SyncPage {
 export interface PullReply extends SyncPage {
   /** ISO 8601. Phones check their own clock against it before they erase anything by age. */
   serverTime: string;
+  /** The pages so far are the household as of `head`, except for tombstones of records that they did not hold. */
+  onlyTombstonesRemain?: boolean;
 }
 
 export interface PushRequest {

@@ -2,9 +2,10 @@ import { expenseKind } from '@twofold/mobile/src/screens/budget/kinds';
 import { listItemKind } from '@twofold/mobile/src/screens/lists/kinds';
 import { recipeKind } from '@twofold/mobile/src/screens/meals/kinds';
 import type { Records } from '@twofold/mobile/src/services/store/records';
+import { LIMITS } from '@twofold/protocol';
 import { randomUUID } from 'node:crypto';
-import { expect, it } from 'vitest';
-import { createCouple, createOwner, expectConvergence, type TestPhone, useServer } from './support';
+import { describe, expect, it } from 'vitest';
+import { createCouple, createOwner, createPhone, expectConvergence, type TestPhone, useServer } from './support';
 import { enforceAndroidLimits } from './support/androidLimits';
 
 const KINDS = [listItemKind, expenseKind, recipeKind];
@@ -62,4 +63,41 @@ it('writes a bounded amount for one edit among 20,500 records', async () => {
 
   expect(usage.writtenBytes).toBeGreaterThan(0);
   expect(usage.writtenBytes).toBeLessThan(MAX_BYTES_PER_EDIT);
+});
+
+describe('joining a household with many tombstones', () => {
+  const TOMBSTONE_COUNT = LIMITS.recordsPerPage + 1;
+
+  const countTombstones = ({ home }: TestPhone) => home.replica.listEdits().filter(({ deleted }) => deleted).length;
+
+  async function joinHousehold() {
+    const owner = await createOwner(server, [{ kinds: KINDS }]);
+    const { records } = owner.home;
+    records.batch(() => {
+      for (let index = 0; index < TOMBSTONE_COUNT; index++) records.remove(listItemKind, randomUUID());
+      records.create(listItemKind, { listId: randomUUID(), text: 'Milk', order: 0 });
+    });
+    const partner = await createPhone(server, owner.modules);
+    const opening = new Promise((resolve) => {
+      partner.session.state.subscribe(({ stage }) => {
+        if (stage === 'open') resolve({ ...countRecords(partner), tombstones: countTombstones(partner) });
+      });
+    });
+    await partner.join(await owner.invite());
+    return { partner, countsAtOpening: await opening };
+  }
+
+  it('opens with the live records, before the tombstones', async () => {
+    const { countsAtOpening } = await joinHousehold();
+
+    expect(countsAtOpening).toMatchObject({ listItem: 1, tombstones: 0 });
+  });
+
+  it('stores every tombstone with the next sync', async () => {
+    const { partner } = await joinHousehold();
+
+    await partner.session.syncOnce();
+
+    expect(countTombstones(partner)).toBe(TOMBSTONE_COUNT);
+  });
 });

@@ -7,10 +7,15 @@ import { CommitsService } from '../commits/commits.service';
 import { ApiError } from '../errors/api-error';
 import type { Household } from '../roster/household.entity';
 import { rosterOf } from '../roster/roster';
+import { formatCursor, getNextPassCursor, isInTombstonePass, parseCursor, type PullCursor } from './pull-cursor';
 import { SealedRecord } from './sealed-record.entity';
 import { isVisibleTo } from './visibility';
 
 const RECORDS_THAT_ALWAYS_FIT = Math.floor(LIMITS.pageBytes / LIMITS.sealedRecordBytes);
+
+// A phone can derive a version 5 id and must know whether it is deleted. It cannot arrive at a version 4 id by itself.
+const IS_DEFERRED =
+  "(record.deleted AND substr(CAST(record.id AS text), 15, 1) = '4' AND record.position <= :boundary)";
 
 @Injectable()
 export class PullService {
@@ -25,16 +30,20 @@ export class PullService {
    */
   async pull({ id: memberId, household }: Member, { since, head }: PullQuery): Promise<PullReply> {
     await this.commits.assertKnown(household, head);
-    const start = Number(since ?? 0);
-    if (start > household.position) throw new ApiError('restored');
+    const cursor = since ? parseCursor(since) : await this.createFirstCursor(household);
+    const { position, boundary = 0, resumePosition = 0 } = cursor;
+    if (Math.max(position, boundary, resumePosition) > household.position) throw new ApiError('restored');
 
-    const end = await this.endOfPage(household, start);
-    const records = await this.between(household.id, start, end);
+    const passEnd = isInTombstonePass(cursor) ? cursor.boundary : household.position;
+    const end = await this.endOfPage(household.id, cursor, passEnd);
+    const records = await this.readEnvelopes(household.id, cursor, end);
+    const nextCursor = end < passEnd ? { ...cursor, position: end } : getNextPassCursor(cursor, end);
     const now = new Date();
     return {
       records: records.filter((record) => isVisibleTo(memberId, record)),
-      cursor: String(end),
-      more: end < household.position,
+      cursor: formatCursor(nextCursor),
+      more: nextCursor.boundary !== undefined || nextCursor.position < household.position,
+      ...(isInTombstonePass(nextCursor) && !isInTombstonePass(cursor) && { onlyTombstonesRemain: true }),
       head: household.head,
       household: rosterOf(household, now),
       serverTime: now.toISOString(),
@@ -42,18 +51,33 @@ export class PullService {
   }
 
   /** Everyone's records after `start`, up to and including `end`. */
-  async between(householdId: string, start: number, end: number): Promise<Envelope[]> {
-    if (start === end) return [];
-    const rows = await this.range(householdId, start, end)
+  between(householdId: string, start: number, end: number): Promise<Envelope[]> {
+    return this.readEnvelopes(householdId, { position: start }, end);
+  }
+
+  /** Defers tombstones only if they fill more than a page. */
+  private async createFirstCursor({ id, position: boundary }: Household): Promise<PullCursor> {
+    if (boundary <= LIMITS.recordsPerPage) return { position: 0 };
+    const excessTombstone = await this.range(id, { position: 0, boundary, resumePosition: boundary }, boundary)
+      .select('position')
+      .offset(LIMITS.recordsPerPage)
+      .limit(1)
+      .getRawOne<object>();
+    return excessTombstone ? { position: 0, boundary } : { position: 0 };
+  }
+
+  private async readEnvelopes(householdId: string, cursor: PullCursor, end: number): Promise<Envelope[]> {
+    if (cursor.position === end) return [];
+    const rows = await this.range(householdId, cursor, end)
       .select(['id', 'updated_at AS "updatedAt"', 'rev', 'deleted', 'private_to AS "privateTo"', 'sealed'])
       .getRawMany<Pick<SealedRecord, keyof Envelope>>();
     return rows.map((row) => ({ ...row, sealed: row.sealed.toString('base64') }));
   }
 
   // Measures before it reads, so that no more than one page is ever in memory.
-  private async endOfPage({ id, position: latest }: Household, start: number): Promise<number> {
-    if (latest - start <= RECORDS_THAT_ALWAYS_FIT) return latest;
-    const sizes = await this.range(id, start, latest)
+  private async endOfPage(householdId: string, cursor: PullCursor, passEnd: number): Promise<number> {
+    if (passEnd - cursor.position <= RECORDS_THAT_ALWAYS_FIT) return passEnd;
+    const sizes = await this.range(householdId, cursor, passEnd)
       .select(['position', 'length(sealed) AS bytes'])
       .limit(LIMITS.recordsPerPage + 1)
       .getRawMany<{ position: string; bytes: number }>();
@@ -62,14 +86,17 @@ export class PullService {
     const firstLeftOut = sizes.find(
       ({ bytes }, index) => (total += bytes) > LIMITS.pageBytes || index === LIMITS.recordsPerPage,
     );
-    return firstLeftOut ? Number(firstLeftOut.position) - 1 : latest;
+    return firstLeftOut ? Number(firstLeftOut.position) - 1 : passEnd;
   }
 
-  private range(householdId: string, start: number, end: number): SelectQueryBuilder<SealedRecord> {
-    return this.records
+  private range(householdId: string, cursor: PullCursor, end: number): SelectQueryBuilder<SealedRecord> {
+    const { position: start, boundary } = cursor;
+    const query = this.records
       .createQueryBuilder('record')
       .where('record.householdId = :householdId', { householdId })
       .andWhere('record.position > :start AND record.position <= :end', { start, end })
       .orderBy('record.position');
+    if (boundary === undefined) return query;
+    return query.andWhere(isInTombstonePass(cursor) ? IS_DEFERRED : `NOT ${IS_DEFERRED}`, { boundary });
   }
 }

@@ -52,7 +52,10 @@ const syncPage = z.object({
   }),
 }) satisfies z.ZodType<SyncPage>;
 
-export const pullReply = syncPage.extend({ serverTime: z.iso.datetime() }) satisfies z.ZodType<PullReply>;
+export const pullReply = syncPage.extend({
+  serverTime: z.iso.datetime(),
+  onlyTombstonesRemain: z.boolean().optional(),
+}) satisfies z.ZodType<PullReply>;
 export const syncFrame = syncPage.extend({ after: z.string().nullable() }) satisfies z.ZodType<SyncFrame>;
 
 export const pushReply = z.object({

@@ -12,7 +12,7 @@ export interface Position {
   cursorCommit: string | null;
   /** Null until the server has first answered. */
   roster: Roster | null;
-  /** When a pull last reached the end; null until the first one has. */
+  /** When a pull last completed; null until the first one has. */
   syncedAt: number | null;
   /** The server's clock at `syncedAt`. */
   serverTime: number | null;

@@ -68,6 +68,8 @@ export class Exchange {
   async takeFrame(frame: SyncFrame): Promise<void> {
     const { head, cursorCommit } = this.parts.bookmark.current;
     if (frame.head === cursorCommit) return;
+    // The greeting after a first sync is no news, and its remaining tombstones can wait for the next poll.
+    if (frame.after === null && frame.head === head && cursorCommit === null) return;
     // Once a push has told of some third commit, only the server knows whether this frame leads up to it.
     const followsOn =
       frame.after !== null && frame.after === cursorCommit && (head === frame.after || head === frame.head);
@@ -97,7 +99,9 @@ export class Exchange {
   /** Requests the following page first, so that it is downloaded while this one is decrypted. */
   private async openReply(pendingReply: Promise<PullReply>): Promise<PulledPage> {
     const reply = await pendingReply;
-    const nextReply = reply.more ? this.downloadPageAfter(reply) : null;
+    // A first sync ends as soon as the household can be shown. The next pull brings the rest.
+    const endsFirstSync = reply.onlyTombstonesRemain && this.parts.bookmark.current.syncedAt === null;
+    const nextReply = reply.more && !endsFirstSync ? this.downloadPageAfter(reply) : null;
     nextReply?.catch(() => undefined);
     return { ...(await this.openPage(reply)), nextReply };
   }

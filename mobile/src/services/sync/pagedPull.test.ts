@@ -1,6 +1,6 @@
 import { pairedPhones } from '@twofold/dev/testing/pairedPhones';
 import { LIMITS } from '@twofold/protocol';
-import { beforeEach, expect, it, onTestFinished, vi } from 'vitest';
+import { beforeEach, describe, expect, it, onTestFinished, vi } from 'vitest';
 import { z } from 'zod';
 import { Unreachable } from '../ports/backend';
 import { defineKind } from '../store/kind';
@@ -82,4 +82,40 @@ it('reports the storage failure if the request for the next page also fails', as
   failPageWrites();
 
   expect(await home.syncer.sync()).toBe('cannotSave');
+});
+
+describe('if the first page says that only tombstones remain', () => {
+  const getReceivedCount = () => home.syncer.status.getState().received;
+
+  beforeEach(() => {
+    const pull = phone.backend.pull.bind(phone.backend);
+    phone.backend.pull = async (query) => ({ ...(await pull(query)), onlyTombstonesRemain: !query.since });
+  });
+
+  it('ends the first sync there', async () => {
+    await home.syncer.sync();
+
+    expect(home.syncer.status.getState()).toMatchObject({
+      received: LIMITS.recordsPerPage,
+      syncedAt: expect.any(Number),
+    });
+  });
+
+  it('pulls the rest with the next sync, also after a relaunch', async () => {
+    await home.syncer.sync();
+    home = await phone.launch();
+
+    await home.syncer.sync();
+
+    expect(getReceivedCount()).toBe(1);
+  });
+
+  it("does not pull the rest for the socket's greeting", async () => {
+    await home.syncer.sync();
+    const greeting = await new Promise((resolve) => phone.backend.listen({ onFrame: resolve, onClose: vi.fn() }));
+
+    await home.syncer.takeFrame(greeting);
+
+    expect(getReceivedCount()).toBe(LIMITS.recordsPerPage);
+  });
 });

@@ -21,7 +21,7 @@ export interface SyncStatus {
   /** This phone cannot write to its own storage. */
   isSaveFailing: boolean;
   roster: Roster | null;
-  /** Null until everything has been pulled once. */
+  /** Null until every live record has been pulled once. */
   syncedAt: number | null;
   /** The server's clock at `syncedAt`. */
   serverTime: number | null;
