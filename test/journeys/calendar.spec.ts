@@ -118,6 +118,19 @@ test('three quick taps on Next month offer only the days of the third month', as
   await expect(calendar.getGrid().getByRole('radio')).toHaveCount(35);
 });
 
+test("Go to today shows the partner's edit that arrived in a distant month", async ({ newCouple }) => {
+  const { owner, partner } = await newCouple({ now });
+  const [calendar, partnerCalendar] = await Promise.all([CalendarPage.open(owner), CalendarPage.open(partner)]);
+  await calendar.goToDate('2027-09-01');
+  await partnerCalendar.openNewEvent('Dentist');
+  await partnerCalendar.getButton('Save').click();
+  await expect(calendar.getGrid().getByLabel(/10 March, today, 1 entry/)).toBeAttached();
+  await calendar.getButton('Go to today').click();
+
+  await expect(calendar.getRows('Dentist')).toBeVisible();
+  await expect(calendar.getGrid().getByRole('radio')).toHaveCount(35);
+});
+
 test('the keyboard reaches only the days of the visible month', async ({ newCouple }) => {
   const calendar = await CalendarPage.open((await newCouple({ now })).owner);
   await calendar.getButton('Previous month').click();

@@ -27,13 +27,13 @@ interface MonthPagerProps {
 const OFFSCREEN_X = -10_000;
 
 /**
- * Shows the page of the selected month, and keeps those of the adjacent months rendered, so that changing month only
- * swaps two pages. The hidden pages follow deferred values: their renders wait for, and yield to, every tap.
+ * Shows the page of the selected month, and keeps those of the adjacent months and of the current month rendered, so
+ * that changing month only swaps two pages. The hidden pages' renders wait for, and yield to, every tap.
  */
 export function MonthPager({ Page, getEntries, hiddenAs }: MonthPagerProps): ReactElement {
   const { today, selectedDate, selectDate } = useDateSelection();
   const month = getMonth(selectedDate);
-  const pageMonths = usePageMonths(month);
+  const pageMonths = usePageMonths(month, getMonth(today));
   const deferredMonth = useDeferredValue(month);
   const getDeferredEntries = useDeferredValue(getEntries);
 

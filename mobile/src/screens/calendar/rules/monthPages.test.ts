@@ -1,33 +1,40 @@
 import { describe, expect, it } from 'vitest';
-import { assignPage, EMPTY_PAGES, findMonthToPreload, getDefaultDate } from './monthPages';
+import { getDefaultDate, listReachableMonths, updatePageMonths } from './monthPages';
 
-const JANUARY_PAGES = ['2026-12', '2027-01', '2027-02'];
+const JANUARY_PAGES = ['2027-01', '2027-02', '2026-12'];
 
-describe('assignPage', () => {
-  it('gives three consecutive months three pages across a new year', () => {
-    expect(JANUARY_PAGES.reduce(assignPage, EMPTY_PAGES)).toEqual(JANUARY_PAGES);
+function updateInJanuary(pageMonths, visibleMonth) {
+  return updatePageMonths(pageMonths, listReachableMonths(visibleMonth, '2027-01'));
+}
+
+describe('updatePageMonths', () => {
+  it('adds one page at a time, the following month first', () => {
+    expect(updateInJanuary(['2027-01'], '2027-01')).toEqual(['2027-01', '2027-02']);
   });
 
-  it('changes no page for a month that has one', () => {
-    expect(assignPage(JANUARY_PAGES, '2026-12')).toEqual(JANUARY_PAGES);
+  it('returns the same array once every reachable month has a page', () => {
+    expect(updateInJanuary(JANUARY_PAGES, '2027-01')).toBe(JANUARY_PAGES);
   });
 
-  it('changes one page for a distant month', () => {
-    expect(assignPage(JANUARY_PAGES, '2027-08')).toEqual(['2026-12', '2027-01', '2027-08']);
-  });
-});
-
-describe('findMonthToPreload', () => {
-  it('returns the following month first', () => {
-    expect(findMonthToPreload([null, '2027-01', null], '2027-01')).toBe('2027-02');
+  it('reuses the page of the former neighbour for the new one', () => {
+    expect(updateInJanuary(JANUARY_PAGES, '2027-02')).toEqual(['2027-01', '2027-02', '2027-03']);
   });
 
-  it('returns the new neighbour after a month change', () => {
-    expect(findMonthToPreload(JANUARY_PAGES, '2026-12')).toBe('2026-11');
+  it("gives a distant month a page other than the current month's", () => {
+    expect(updateInJanuary(JANUARY_PAGES, '2027-08')).toEqual(['2027-01', '2027-08', '2026-12']);
   });
 
-  it('returns undefined when both neighbours have a page', () => {
-    expect(findMonthToPreload(JANUARY_PAGES, '2027-01')).toBeUndefined();
+  it('adds a fourth page when the current month is not adjacent', () => {
+    const pageMonths = ['2027-01', '2027-02', '2027-03'];
+    expect(updateInJanuary(pageMonths, '2027-03')).toEqual([...pageMonths, '2027-04']);
+  });
+
+  it('unmounts the spare page after a return to the current month', () => {
+    expect(updateInJanuary([...JANUARY_PAGES, '2027-04'], '2027-01')).toEqual([...JANUARY_PAGES, null]);
+  });
+
+  it('fills an unmounted page before it adds one', () => {
+    expect(updateInJanuary([null, '2027-01'], '2027-01')).toEqual(['2027-02', '2027-01']);
   });
 });
 

@@ -3,25 +3,28 @@ import { addMonths, getMonth, type PlainDate, type PlainMonth } from '../../../u
 /** The month of each of the pager's pages, or null for a page that is not mounted. */
 export type PageMonths = readonly (PlainMonth | null)[];
 
-export const EMPTY_PAGES: PageMonths = [null, null, null];
-
 /** The date that changing to `month` selects. */
 export function getDefaultDate(month: PlainMonth, today: PlainDate): PlainDate {
   return month === getMonth(today) ? today : `${month}-01`;
 }
 
-/** Three consecutive months get three different indexes, also across a new year. */
-function getPageIndex(month: PlainMonth): number {
-  return Number(month.slice(5)) % EMPTY_PAGES.length;
+/** `visibleMonth` and the months that one tap can show, in the order in which they get a page. */
+export function listReachableMonths(visibleMonth: PlainMonth, currentMonth: PlainMonth): PlainMonth[] {
+  return [visibleMonth, addMonths(visibleMonth, 1), addMonths(visibleMonth, -1), currentMonth];
 }
 
-/** A month always has the same page, so that it stays mounted until a month that is not adjacent to it replaces it. */
-export function assignPage(pageMonths: PageMonths, month: PlainMonth): PageMonths {
-  const pageIndex = getPageIndex(month);
-  return pageMonths.map((pageMonth, index) => (index === pageIndex ? month : pageMonth));
-}
+/**
+ * Gives the first of `requiredMonths` that has no page a spare one, or else a new one. Once all have a page, it unmounts
+ * the spare pages. No month changes its index. Returns `pageMonths` itself if there is nothing to do.
+ */
+export function updatePageMonths(pageMonths: PageMonths, requiredMonths: readonly PlainMonth[]): PageMonths {
+  const isSpare = (month: PlainMonth | null): boolean => month !== null && !requiredMonths.includes(month);
+  const missingMonth = requiredMonths.find((month) => !pageMonths.includes(month));
+  const spareIndex = pageMonths.findIndex(isSpare);
+  if (!missingMonth) return spareIndex < 0 ? pageMonths : pageMonths.map((month) => (isSpare(month) ? null : month));
 
-/** A month adjacent to `visibleMonth` that has no page yet, the following one first. */
-export function findMonthToPreload(pageMonths: PageMonths, visibleMonth: PlainMonth): PlainMonth | undefined {
-  return [addMonths(visibleMonth, 1), addMonths(visibleMonth, -1)].find((month) => !pageMonths.includes(month));
+  // Updating a mounted page costs less than mounting one.
+  const pageIndex = spareIndex >= 0 ? spareIndex : pageMonths.indexOf(null);
+  if (pageIndex < 0) return [...pageMonths, missingMonth];
+  return pageMonths.map((month, index) => (index === pageIndex ? missingMonth : month));
 }
