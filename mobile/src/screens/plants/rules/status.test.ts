@@ -43,3 +43,17 @@ test.each([
 ])('after %i of %i days, isWaterLow is %s', (daysSinceWatering, intervalDays, expected) => {
   expect(isWaterLow(calculateWaterLevel(daysSinceWatering, intervalDays))).toBe(expected);
 });
+
+test('returns the same status for the same logs and date', () => {
+  const log = { memberId: 'ada', dates: ['2027-03-09'] };
+
+  expect(getPlantStatus(plant, [log], TODAY)).toBe(getPlantStatus(plant, [log], TODAY));
+});
+
+test('computes the status again on the next date', () => {
+  const logs = [{ memberId: 'ada', dates: ['2027-03-07'] }];
+
+  const statuses = [TODAY, '2027-03-11'].map((today) => getPlantStatus(plant, logs, today));
+
+  expect(statuses.map(({ isDue }) => isDue)).toEqual([false, true]);
+});

@@ -1,3 +1,4 @@
+import { shallow } from 'zustand/vanilla/shallow';
 import { groupByKey } from '../../../utils/collections';
 import { addDays, daysBetween, type PlainDate } from '../../../utils/dates';
 import type { Plant, WateringLog } from '../kinds';
@@ -35,8 +36,19 @@ export function getMaxWateringDate(today: PlainDate): PlainDate {
   return addDays(today, 1);
 }
 
-/** `logs` must be those of `plant`. */
+const statusCache = new WeakMap<Plant, { inputs: unknown[]; status: PlantStatus }>();
+
+/** `logs` must be those of `plant`. Cached, so that watering one plant does not sort every other plant's dates. */
 export function getPlantStatus(plant: Plant, logs: readonly WateringLog[], today: PlainDate): PlantStatus {
+  const inputs = [today, ...logs];
+  const cached = statusCache.get(plant);
+  if (cached && shallow(cached.inputs, inputs)) return cached.status;
+  const status = calculatePlantStatus(plant, logs, today);
+  statusCache.set(plant, { inputs, status });
+  return status;
+}
+
+function calculatePlantStatus(plant: Plant, logs: readonly WateringLog[], today: PlainDate): PlantStatus {
   const maxDate = getMaxWateringDate(today);
   const waterings = logs
     .flatMap(({ memberId, dates }) => dates.map((date) => ({ date, memberId })))
