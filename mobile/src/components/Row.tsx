@@ -16,6 +16,8 @@ interface RowProps {
   icon?: IconName;
   /** One element. */
   leading?: ReactNode;
+  /** A `Checkbox` instead of `leading`, for a row with `onPress` in a long list. */
+  checkbox?: ReactElement;
   trailing?: ReactNode;
   onPress?: () => void;
   tone?: Tone;
@@ -31,6 +33,7 @@ interface RowProps {
 /** A card of its own, or a line inside a `Card`. */
 export function Row({
   leading,
+  checkbox,
   trailing,
   onPress,
   highlighted,
@@ -42,17 +45,38 @@ export function Row({
   const [isPressed, setIsPressed] = useState(false);
 
   const rowStyle = [styles.row, styles[setting]];
+  const pressProps = { onPress, onPressChange: setIsPressed };
+  const tint = (highlighted || isPressed) && (
+    <View
+      testID={highlighted ? 'highlight' : undefined}
+      style={[styles.tint, setting === 'alone' ? styles.rounded : styles.bled]}
+    />
+  );
+
+  // The parts fill the row, so it needs no `Touchable` around them. Without `trailing` that is one fewer to render.
+  if (checkbox) {
+    return (
+      <View style={rowStyle}>
+        {tint}
+        {checkbox}
+        <Touchable aria-label={label} {...pressProps} style={[styles.main, !trailing && styles.last]}>
+          <RowWords {...words} />
+        </Touchable>
+        {trailing ? (
+          <Touchable accessible={false} {...pressProps} style={[styles.trailing, styles.adjoining, styles.last]}>
+            {trailing}
+          </Touchable>
+        ) : null}
+      </View>
+    );
+  }
+
   const content = (
     <>
-      {(highlighted || isPressed) && (
-        <View
-          testID={highlighted ? 'highlight' : undefined}
-          style={[styles.tint, setting === 'alone' ? styles.rounded : styles.bled]}
-        />
-      )}
+      {tint}
       {leading}
       {onPress ? (
-        <Touchable aria-label={label} onPress={onPress} onPressChange={setIsPressed} style={styles.main}>
+        <Touchable aria-label={label} {...pressProps} style={styles.main}>
           <RowWords {...words} />
         </Touchable>
       ) : (
@@ -67,7 +91,7 @@ export function Row({
   if (!onPress) return <View style={rowStyle}>{content}</View>;
   return (
     // Takes the taps around the text. It is not an accessibility element, so no control is nested in a button.
-    <Touchable accessible={false} onPress={onPress} onPressChange={setIsPressed} style={rowStyle}>
+    <Touchable accessible={false} {...pressProps} style={rowStyle}>
       {content}
     </Touchable>
   );
@@ -146,6 +170,8 @@ const useStyles = themedStyles(({ colors, spacing, radii, sizes }) => ({
     gap: spacing.md,
     paddingVertical: spacing.sm,
   },
+  adjoining: { marginLeft: -spacing.md, paddingLeft: spacing.md },
+  last: { marginRight: -spacing.lg, paddingRight: spacing.lg },
   titles: { flex: 1 },
   struck: { textDecorationLine: 'line-through' },
   value: { maxWidth: '45%', textAlign: 'right' },

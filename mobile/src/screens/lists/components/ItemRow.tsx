@@ -49,7 +49,7 @@ function ItemRowContent({ listedItem, highlighted }: ItemRowProps): ReactElement
       struck={item.checked}
       highlighted={highlighted}
       aria-label={item.quantity ? `Edit ${item.text}, ${item.quantity}` : `Edit ${item.text}`}
-      leading={<Checkbox label={item.text} checked={item.checked} onChange={tick} />}
+      checkbox={<Checkbox label={item.text} checked={item.checked} onChange={tick} />}
       trailing={tickedBy && <Avatar member={tickedBy} />}
       onPress={() => open({ name: 'ListItemForm', params: { itemId } })}
     />
