@@ -4,7 +4,8 @@ import { openAction } from './actions';
 const AREAS = [{ id: 'lists', home: 'Lists', pages: { Lists: null, List: null } }];
 
 function getOpenHomeParams(tab) {
-  return openAction(AREAS, { name: 'Lists' }, { routes: [{ name: 'lists', ...tab }] }).payload.params;
+  return openAction(AREAS, { name: 'Lists' }, { index: 0, routes: [{ name: 'today' }, { name: 'lists', ...tab }] })
+    .payload.params;
 }
 
 test.each([
@@ -20,4 +21,13 @@ test.each([
   ['is about to open another page', { params: { screen: 'List' } }],
 ])('opening a home navigates in its stack if that %s', (_, tab) => {
   expect(getOpenHomeParams(tab)).toMatchObject({ screen: 'Lists', pop: true });
+});
+
+test('opening a page of the current tab addresses its stack directly', () => {
+  const destination = { name: 'List', params: { listId: 'a' } };
+
+  expect(openAction(AREAS, destination, { index: 0, routes: [{ name: 'lists' }] }).payload).toEqual({
+    ...destination,
+    pop: true,
+  });
 });

@@ -24,7 +24,8 @@ export function openAction(
   tabsState?: NavigationState,
 ): NavigationAction {
   const area = areas.find(({ pages }) => name in pages);
-  if (!area) return { type: 'NAVIGATE', payload: { name, params, pop: true } };
+  const isInCurrentStack = area?.id === tabsState?.routes[tabsState.index]?.name;
+  if (!area || isInCurrentStack) return { type: 'NAVIGATE', payload: { name, params, pop: true } };
   const page = { screen: name, params, pop: true, initial: false };
   if (!tabsState)
     return { type: 'NAVIGATE', payload: { name: TABS, params: { screen: area.id, params: page }, pop: true } };
