@@ -14,17 +14,12 @@ export interface SwipeTarget {
 /** A row calls this function when it is touched, which makes it the target of a swipe. */
 export const SwipeTargetContext = createContext<((target: SwipeTarget) => void) | null>(null);
 
-interface SwipeAreaProps {
-  fillsParent?: boolean;
-  children: ReactNode;
-}
-
 export const DELETE_DISTANCE = 110;
 const SLOP = 12;
 const RETURN_ANIMATION = { duration: 160 };
 
 /** One pan gesture for every `SwipeToDelete` inside, so that a row mounts no gesture and no shared value. */
-export function SwipeArea({ fillsParent = true, children }: SwipeAreaProps): ReactElement {
+export function SwipeArea({ children }: { children: ReactNode }): ReactElement {
   const offset = useSharedValue(0);
   const isSwiping = useRef(false);
   const touchedTarget = useRef<SwipeTarget | null>(null);
@@ -90,7 +85,7 @@ export function SwipeArea({ fillsParent = true, children }: SwipeAreaProps): Rea
     <SwipeTargetContext value={setTouchedTarget}>
       <SwipeGuard value={isSwiping}>
         <GestureDetector gesture={pan} touchAction="pan-y">
-          <View style={fillsParent && styles.fill} onStartShouldSetResponderCapture={clearTouchedTarget}>
+          <View style={styles.fill} onStartShouldSetResponderCapture={clearTouchedTarget}>
             {children}
           </View>
         </GestureDetector>

@@ -3,7 +3,7 @@ import { StyleSheet, View } from 'react-native';
 import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
 import { themedStyles } from '../theme';
 import { Icon } from './Icon';
-import { DELETE_DISTANCE, SwipeArea, SwipeTargetContext } from './SwipeArea';
+import { DELETE_DISTANCE, SwipeTargetContext } from './SwipeArea';
 
 declare module 'react-native' {
   interface ViewStyle {
@@ -20,20 +20,13 @@ interface SwipeToDeleteProps {
 
 /**
  * Deletes when its row is released far enough to the left. It never rests open, so a list can recycle it.
- * Put a list of them in a `SwipeArea`: otherwise each row mounts its own.
+ * Its list must be inside a `SwipeArea`.
  */
 export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
   const styles = useStyles();
   const setTouchedTarget = use(SwipeTargetContext);
   const [offset, setOffset] = useState<SharedValue<number> | null>(null);
-
-  if (!setTouchedTarget) {
-    return (
-      <SwipeArea fillsParent={false}>
-        <SwipeToDelete onDelete={onDelete}>{children}</SwipeToDelete>
-      </SwipeArea>
-    );
-  }
+  if (!setTouchedTarget) throw new Error('SwipeToDelete must be inside a SwipeArea');
 
   // A partner's edit can recycle this view for another item during the swipe, so `onDelete` is fixed by the touch.
   const handleTouchStart = (): boolean => {
