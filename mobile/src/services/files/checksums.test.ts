@@ -86,6 +86,14 @@ it('a file that was stored without a checksum gets one when it is first read', a
   expect(await phone.files.read(fileId)).toEqual(LEASE);
 });
 
+it('a file is still read if its stored checksum does not parse', async () => {
+  const [checksumKey] = listChecksumKeys(phones.uploader);
+  phones.uploader.ports.storage.values.set(checksumKey, '{"');
+  const phone = await relaunchWithBytes(phones.uploader, LEASE);
+
+  expect(await phone.files.read(fileId)).toEqual(LEASE);
+});
+
 it('a read that ends after closing writes no checksum', async () => {
   await phones.uploader.ports.storage.remove(listChecksumKeys(phones.uploader));
   const phone = await relaunchWithBytes(phones.uploader, LEASE);

@@ -56,7 +56,7 @@ export class Ledger<Entry extends object = Note> {
     if (this.parts) return this.parts;
     const keys = this.listKeys();
     const texts = await this.storage.readMany(keys);
-    return (this.parts = new Map(keys.map((key, index) => [key, JSON.parse(texts[index] ?? '{}') as Entries<Entry>])));
+    return (this.parts = new Map(keys.map((key, index) => [key, parseEntries<Entry>(texts[index])])));
   }
 
   private getKey(fileId: string): string {
@@ -65,5 +65,14 @@ export class Ledger<Entry extends object = Note> {
 
   private listKeys(): string[] {
     return [...'0123456789abcdef'].map((digit) => this.getKey(digit));
+  }
+}
+
+/** Corrupt `text` counts as empty, because an error here would make every file unreadable. */
+function parseEntries<Entry>(text: string | null | undefined): Entries<Entry> {
+  try {
+    return JSON.parse(text ?? '{}') as Entries<Entry>;
+  } catch {
+    return {};
   }
 }
