@@ -69,7 +69,7 @@ export const mealsKinds = [recipeKind, deletedRecipeKind, mealSlotKind, addedIng
 
 export const recipesBySourceUrl = defineIndex(recipeKind, ({ sourceUrl }) => (sourceUrl ? [sourceUrl] : []));
 /** Filled slots, keyed by the Monday of their week. */
-export const mealsByWeek = defineCachedIndex('mealsByWeek.1', mealSlotKind, ({ date, text }) =>
+export const mealsByWeek = defineCachedIndex('mealsByWeek', mealSlotKind, ({ date, text }) =>
   text ? [getWeekStart(date)] : [],
 );
 export const mealsByRecipe = defineIndex(mealSlotKind, ({ recipeId }) => (recipeId ? [recipeId] : []));

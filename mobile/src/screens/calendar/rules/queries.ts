@@ -65,11 +65,11 @@ export function getSeriesId(event: CalendarEvent): string {
   return event.seriesId ?? event.id;
 }
 
-export const eventsByMonth = defineCachedIndex('eventsByMonth.1', eventKind, getEventMonthKeys);
+export const eventsByMonth = defineCachedIndex('eventsByMonth', eventKind, getEventMonthKeys);
 export const eventsWithReminderByMonth = defineIndex(eventKind, (event) =>
   event.reminderMinutes === null ? [] : getEventMonthKeys(event),
 );
-const laterSegmentsBySeries = defineCachedIndex('laterSegmentsBySeries.1', eventKind, ({ seriesId }) =>
+const laterSegmentsBySeries = defineCachedIndex('laterSegmentsBySeries', eventKind, ({ seriesId }) =>
   seriesId ? [seriesId] : [],
 );
 export const exceptionsBySeries = defineIndex(eventExceptionKind, ({ seriesId }) => [seriesId]);

@@ -12,7 +12,7 @@ import { getSeriesId } from './series';
 
 export const OPEN_KEY = 'open';
 
-export const openTasksIndex = defineCachedIndex('openTasks.1', taskKind, ({ doneAt }) => (doneAt ? [] : [OPEN_KEY]));
+export const openTasksIndex = defineCachedIndex('openTasks', taskKind, ({ doneAt }) => (doneAt ? [] : [OPEN_KEY]));
 
 /** Keyed by `<UTC date of completion>/<assignee>`, so that a page of history reads only its own days. */
 const doneTasksIndex = defineIndex(taskKind, ({ doneAt, assignee }) =>

@@ -39,7 +39,7 @@ describe('on a phone with format 1 pages and no keys', () => {
 
   it('does not write the page key cache after a wipe', async () => {
     const { records } = await openExportSource(phone.session, phone.ports);
-    const membersByRole = defineCachedIndex('membersByRole.1', memberKind, ({ role }) => [role]);
+    const membersByRole = defineCachedIndex('membersByRole', memberKind, ({ role }) => [role]);
     const endBusyPeriod = phone.ports.scheduler.startBusyPeriod();
     records.where(membersByRole, 'owner');
 
