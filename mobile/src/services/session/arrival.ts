@@ -22,7 +22,7 @@ export function hasArrived(home: Home): boolean {
 export function isVoid(home: Home): boolean {
   const { syncedAt, roster, unreadable, unsent } = home.syncer.status.getState();
   const isBare = !isHouseholdHere(home) && home.records.all(memberKind).length + unreadable + unsent === 0;
-  const isIntact = home.replica.listCorruptPageKeys().length === 0;
+  const isIntact = home.replica.listCorruptPages().length === 0;
   return syncedAt !== null && roster?.members.length === 1 && isBare && isIntact;
 }
 

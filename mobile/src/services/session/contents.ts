@@ -14,7 +14,9 @@ export async function readStateWithoutKeys(storage: KeyValueStorage, farewell: F
 /** Nothing would be missed: the household holds only its names, a personal layout and what the app made by itself. */
 export function holdsOnlyDefaults({ records, replica, syncer }: Home): boolean {
   const content = replica.kinds.filter((kind) => !SESSION_KINDS.includes(kind) && !kind.isPrivate);
-  return syncer.status.getState().unreadable === 0 && content.every((kind) => records.all(kind).every(isSeeded));
+  // Comes first, because a corrupt page is found only when its kind is parsed.
+  const isAllSeeded = content.every((kind) => records.all(kind).every(isSeeded));
+  return isAllSeeded && syncer.status.getState().unreadable === 0 && !syncer.hasUnrestoredPages();
 }
 
 export function hasPartner({ syncer }: Home): boolean {

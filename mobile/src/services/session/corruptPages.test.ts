@@ -1,12 +1,14 @@
 import { MemoryServer } from '@twofold/dev/stand-ins/memoryBackend';
-import { SessionPhone } from '@twofold/dev/testing/sessionPhone';
-import { beforeEach, expect, it } from 'vitest';
+import { noteKind, SessionPhone } from '@twofold/dev/testing/sessionPhone';
+import { beforeEach, expect, it, vi } from 'vitest';
+import { holdsOnlyDefaults } from './contents';
 
 const NOTE_PAGE_KEY = 'records/v2/note/0';
 const FIRST_RECORD_PAGE_KEYS = ['records/v2/household/0', 'records/v2/member/0'];
 
 let phone: SessionPhone;
 
+const getUnreadableCount = () => phone.home.syncer.status.getState().unreadable;
 const truncateText = (text) => text.slice(0, -10);
 
 async function relaunchWithCorruptPages(keys, corruptText = truncateText) {
@@ -40,6 +42,46 @@ it('opens and saves edits while offline', async () => {
   await phone.note('Bread');
 
   expect((await phone.launch()).notes).toEqual(['Bread', 'Default']);
+});
+
+it('counts the page as unreadable until it is restored', async () => {
+  await relaunchWithCorruptPages([NOTE_PAGE_KEY]);
+  expect(getUnreadableCount()).toBe(1);
+
+  await phone.session.syncOnce();
+
+  expect(getUnreadableCount()).toBe(0);
+});
+
+it('still counts a page that held an unsent edit after the restore', async () => {
+  phone.ports.network.setConnected(false);
+  await phone.note('Bread');
+  await relaunchWithCorruptPages([NOTE_PAGE_KEY]);
+
+  phone.ports.network.setConnected(true);
+  await phone.session.syncOnce();
+
+  expect(getUnreadableCount()).toBe(1);
+});
+
+it('does not take the household for empty', async () => {
+  phone.modules = [{ kinds: [noteKind] }];
+
+  await relaunchWithCorruptPages([NOTE_PAGE_KEY]);
+
+  expect(holdsOnlyDefaults(phone.home)).toBe(false);
+});
+
+it('runs onSynced only once the records are restored', async () => {
+  const onSynced = vi.fn((records) => records.all(noteKind).length);
+  phone.modules = [{ kinds: [noteKind], onSynced }];
+  await relaunchWithCorruptPages([NOTE_PAGE_KEY]);
+
+  await phone.session.syncOnce();
+  phone.ports.clock.advance(5000);
+  await phone.session.syncOnce();
+
+  expect(onSynced).toHaveNthReturnedWith(1, 2);
 });
 
 it('never overwrites the corrupt page', async () => {

@@ -114,6 +114,7 @@ export class SessionStateMachine {
     requestRepairs(home.records, home.syncer.listUnopenedVersions());
     resendRequestedVersions(home.records, home.replica);
     await home.replica.preloadKinds(this.modules.flatMap(({ kinds, onSynced }) => (onSynced ? kinds : [])));
+    if (home.syncer.hasUnrestoredPages()) return;
     for (const module of this.modules)
       module.onSynced?.(home.records, syncedAt, this.ports.clock.timeZone(), serverTime);
     await residence.stay();

@@ -159,7 +159,7 @@ describe('with a corrupt page', () => {
     const { replica, storage } = await openWithCorruptPage();
     await replica.preloadKinds([noteKind]);
 
-    expect(await storage.readMany(replica.listCorruptPageKeys())).toEqual([CORRUPT_TEXT]);
+    expect(await storage.readMany(replica.listCorruptPages().map(({ key }) => key))).toEqual([CORRUPT_TEXT]);
   });
 });
 

@@ -5,6 +5,7 @@ import type { Unsubscribe } from '../ports/subscription';
 import type { Edit, Entry } from './entry';
 import { migrateStorage } from './format';
 import type { Kind } from './kind';
+import { isSettled } from './pageCodec';
 import { PageKeyCache, type StorePorts } from './pageKeyCache';
 import { getPageKey, PageWriter, readPages } from './pageWriter';
 import { decodeEntry } from './row';
@@ -21,6 +22,12 @@ export interface ReplicaStatus {
   held: number;
   /** The last write failed. The edits are still in memory, and the next save tries them again. */
   isSaveFailing: boolean;
+}
+
+export interface CorruptPage {
+  key: string;
+  /** False if it may hold an edit that the server does not have. */
+  isSettled: boolean;
 }
 
 export interface Change {
@@ -66,10 +73,10 @@ export class Replica {
     for (const { name } of kinds) await this.preloadTable(name);
   }
 
-  /** The storage keys of the pages that have failed to parse in this launch. Their entries are missing. */
-  listCorruptPageKeys(): string[] {
+  /** The pages that have failed to parse in this launch. Their entries are missing. */
+  listCorruptPages(): CorruptPage[] {
     return [...this.tables].flatMap(([name, table]) =>
-      table.corruptPageNumbers.map((number) => getPageKey(name, number)),
+      table.corruptPages.map(({ number, text }) => ({ key: getPageKey(name, number), isSettled: isSettled(text) })),
     );
   }
 

@@ -36,7 +36,7 @@ export class Shelf {
   /** Whether two of the loaded pages held the same entry. */
   hasLoadedDuplicate = false;
   /** The loaded pages that did not parse. They count as empty and are never overwritten. */
-  readonly corruptPageNumbers: number[] = [];
+  readonly corruptPages: PageText[] = [];
   /** In ascending order of `number`. */
   private readonly pages: Page[] = [];
   private readonly pagesById = new Map<string, Page>();
@@ -116,7 +116,7 @@ export class Shelf {
       const rows = decodePage(text);
       return { number, rows, textLength: text.length, version: createVersion(text, rows) };
     } catch {
-      this.corruptPageNumbers.push(number);
+      this.corruptPages.push({ number, text });
       return { number, rows: [], textLength: Infinity };
     }
   }

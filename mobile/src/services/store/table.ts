@@ -53,8 +53,8 @@ export class Table {
   }
 
   /** Among the pages parsed so far. */
-  get corruptPageNumbers(): readonly number[] {
-    return this.partialShelf.corruptPageNumbers;
+  get corruptPages(): readonly PageText[] {
+    return this.partialShelf.corruptPages;
   }
 
   get(id: string): Stored<object> | undefined {

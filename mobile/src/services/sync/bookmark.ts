@@ -50,6 +50,11 @@ export class Bookmark {
     return this.position.getState();
   }
 
+  /** Whether a pull from the start has completed since the corrupt page `pageKey` was found. */
+  isPageRestored(pageKey: string): boolean {
+    return this.current.corruptPageKeys.includes(pageKey) && this.current.cursorCommit !== null;
+  }
+
   /** Takes effect only once it is stored. Writes nothing if nothing differs. */
   async move(changes: Partial<Position>): Promise<void> {
     const differing = Object.entries(changes).filter(

@@ -86,7 +86,8 @@ export class Exchange {
   private async resetCursorForCorruptPages(): Promise<boolean> {
     const { bookmark, replica } = this.parts;
     const knownKeys = bookmark.current.corruptPageKeys;
-    const newKeys = replica.listCorruptPageKeys().filter((key) => !knownKeys.includes(key));
+    const corruptKeys = replica.listCorruptPages().map(({ key }) => key);
+    const newKeys = corruptKeys.filter((key) => !knownKeys.includes(key));
     if (newKeys.length === 0) return false;
     await bookmark.move({ cursor: null, cursorCommit: null, corruptPageKeys: [...knownKeys, ...newKeys] });
     return true;

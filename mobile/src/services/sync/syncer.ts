@@ -28,7 +28,7 @@ export interface SyncStatus {
   /** Edits waiting for the server, refused ones included. */
   unsent: number;
   refused: number;
-  /** Records that are kept but not shown: damaged, or from a newer app. */
+  /** Records that are kept but not shown: damaged, or from a newer app. A corrupt page counts as one. */
   unreadable: number;
   /** Records pulled since launch. */
   received: number;
@@ -102,6 +102,11 @@ export class Syncer {
     return this.intake.listUnopenedVersions();
   }
 
+  /** Whether records are missing that the next pull will restore. Considers only the pages parsed so far. */
+  hasUnrestoredPages(): boolean {
+    return this.parts.replica.listCorruptPages().some(({ key }) => !this.bookmark.isPageRestored(key));
+  }
+
   /** Stores when it last synced, which idle polls keep only in memory. */
   rest(): Promise<void> {
     return this.enqueue(() => (this.isClosed ? Promise.resolve() : this.bookmark.store().catch(() => undefined)));
@@ -163,6 +168,11 @@ export class Syncer {
     if (!shallow(status, this.status.getState())) this.status.setState(status);
   }
 
+  private countUnreadablePages(): number {
+    const corruptPages = this.parts.replica.listCorruptPages();
+    return corruptPages.filter(({ key, isSettled }) => !isSettled || !this.bookmark.isPageRestored(key)).length;
+  }
+
   private summary(): SyncStatus {
     const { unsent, held, isSaveFailing } = this.parts.replica.status.getState();
     const { isStorageFull, refused, received } = this.exchange.status.getState();
@@ -176,7 +186,7 @@ export class Syncer {
       serverTime,
       unsent,
       refused: refused.size,
-      unreadable: held + this.intake.status.getState().unopened,
+      unreadable: held + this.intake.status.getState().unopened + this.countUnreadablePages(),
       received,
     };
   }
