@@ -21,6 +21,7 @@ const RETURN_ANIMATION = { duration: 160 };
 /** One pan gesture for every `SwipeToDelete` inside, so that a row mounts no gesture and no shared value. */
 export function SwipeArea({ children }: { children: ReactNode }): ReactElement {
   const offset = useSharedValue(0);
+  const latestGestureId = useSharedValue(0);
   const isSwiping = useRef(false);
   const touchedTarget = useRef<SwipeTarget | null>(null);
   const swipedTarget = useRef<SwipeTarget | null>(null);
@@ -34,12 +35,17 @@ export function SwipeArea({ children }: { children: ReactNode }): ReactElement {
     swipedTarget.current = null;
   }, []);
 
-  const startSwipe = useCallback(() => {
-    releaseTarget();
-    isSwiping.current = true;
-    swipedTarget.current = touchedTarget.current;
-    swipedTarget.current?.onOffsetChange(offset);
-  }, [offset, releaseTarget]);
+  const startSwipe = useCallback(
+    (gestureId: number) => {
+      releaseTarget();
+      isSwiping.current = true;
+      // A busy JavaScript thread receives touch events in a batch, so `touchedTarget` can belong to a later gesture.
+      if (gestureId !== latestGestureId.get()) return;
+      swipedTarget.current = touchedTarget.current;
+      swipedTarget.current?.onOffsetChange(offset);
+    },
+    [latestGestureId, offset, releaseTarget],
+  );
 
   const finishSwipe = useCallback(
     (isFarEnough: boolean) => {
@@ -64,15 +70,18 @@ export function SwipeArea({ children }: { children: ReactNode }): ReactElement {
         .activeOffsetX(-SLOP)
         .failOffsetX(SLOP)
         .failOffsetY([-SLOP, SLOP])
+        .onBegin(() => latestGestureId.set(latestGestureId.get() + 1))
         .onStart(() => {
           offset.set(0);
-          scheduleOnRN(startSwipe);
+          scheduleOnRN(startSwipe, latestGestureId.get());
         })
         .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
         .onEnd(({ translationX }, isReleased) =>
           scheduleOnRN(finishSwipe, isReleased && translationX < -DELETE_DISTANCE),
-        ),
-    [finishSwipe, offset, startSwipe],
+        )
+        // While another finger rests outside the area, a touch starts the gesture without reaching a capture handler.
+        .onFinalize(() => scheduleOnRN(setTouchedTarget, null)),
+    [finishSwipe, latestGestureId, offset, setTouchedTarget, startSwipe],
   );
 
   // Capturing reaches this view before a row, so a touch outside every row leaves no target.

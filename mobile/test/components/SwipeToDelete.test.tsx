@@ -32,16 +32,23 @@ function touchText(text) {
   handlers.forEach((handler) => handler?.());
 }
 
-async function swipeLeft(distance, finalState = State.END) {
+const getGesture = () => screen.UNSAFE_getByType(GestureDetector).props.gesture;
+
+/** Runs the gesture's worklets. What they schedule on the JavaScript thread waits for `runScheduledCalls`. */
+function fireSwipe(distance, finalState = State.END) {
   const translationX = -distance;
-  await act(async () => {
-    fireGestureHandler(screen.UNSAFE_getByType(GestureDetector).props.gesture, [
-      { state: State.BEGAN },
-      { state: State.ACTIVE, translationX },
-      { state: finalState, translationX },
-    ]);
-    await jest.advanceTimersByTimeAsync(500);
-  });
+  fireGestureHandler(getGesture(), [
+    { state: State.BEGAN },
+    { state: State.ACTIVE, translationX },
+    { state: finalState, translationX },
+  ]);
+}
+
+const runScheduledCalls = () => act(() => jest.advanceTimersByTimeAsync(500));
+
+async function swipeLeft(distance, finalState) {
+  fireSwipe(distance, finalState);
+  await runScheduledCalls();
 }
 
 it('deletes the touched row after a long swipe', async () => {
@@ -74,6 +81,27 @@ it('does not delete an earlier touched row when the swipe starts outside every r
   await swipeLeft(200);
 
   expect(onDelete).not.toHaveBeenCalled();
+});
+
+it('does not delete an earlier touched row when the swipe has no touch event in the area', async () => {
+  render(createList(['Milk']));
+  touchText('Milk');
+  await swipeLeft(20);
+
+  await swipeLeft(200);
+
+  expect(onDelete).not.toHaveBeenCalled();
+});
+
+it('does not delete a row that was touched while an earlier swipe waited for the JavaScript thread', async () => {
+  render(createList(['Milk', 'Tea']));
+  touchText('Milk');
+  fireSwipe(200);
+
+  touchText('Tea');
+  await swipeLeft(20);
+
+  expect(onDelete).not.toHaveBeenCalledWith('Tea');
 });
 
 it('deletes the touched item after its view was recycled for another', async () => {
