@@ -26,7 +26,7 @@ export const ItemRow = memo(function ItemRow(props: ItemRowProps): ReactElement 
   );
 });
 
-/** Subscribes to its own record, so that a tick renders neither other rows nor the swipe gesture. */
+/** Subscribes to its own record, so that a tick renders neither other rows nor `SwipeToDelete`. */
 function ItemRowContent({ listedItem, highlighted }: ItemRowProps): ReactElement {
   const itemId = listedItem.id;
   const records = useRecords();
