@@ -67,11 +67,17 @@ it('reads no entries until the app is idle', async () => {
   expect(listSearchEntries).toHaveBeenCalledOnce();
 });
 
-it('stops building the index when the signal aborts', async () => {
+it('returns no index when the signal aborts before the first slice', async () => {
+  expect(await buildSearchIndex([{ listSearchEntries: () => [] }], context, AbortSignal.abort())).toBeNull();
+});
+
+it('stops building the index when the signal aborts during a slice', async () => {
+  const controller = new AbortController();
   function* listSearchEntries() {
+    controller.abort();
     for (;;) yield { title: 'Milk' };
   }
-  expect(await buildSearchIndex([{ listSearchEntries }], context, AbortSignal.abort())).toBeNull();
+  expect(await buildSearchIndex([{ listSearchEntries }], context, controller.signal)).toBeNull();
 });
 
 describe('summarizeMatch', () => {

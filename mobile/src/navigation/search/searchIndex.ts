@@ -59,6 +59,7 @@ export async function buildSearchIndex(
   const index = new Map<SearchableArea, IndexedEntry[]>();
   const { scheduler } = context.ports;
   await scheduler.waitUntilIdle();
+  if (signal.aborted) return null;
   let deadline = performance.now() + SLICE_DURATION_MS;
 
   for (const area of areas) {
