@@ -221,6 +221,16 @@ describe('deletion', () => {
     expect(tickOnDueDate()).toBe('2027-09-20');
   });
 
+  it('does not restore a first instance under an id whose tombstone has yet to arrive', () => {
+    const seriesId = crypto.randomUUID();
+    const replacementId = createTask({ seriesId });
+
+    restoreTasks(owner, deleteTask(owner, replacementId));
+    owner.remove(taskKind, seriesId);
+
+    expect(countTasks(owner)).toEqual({ done: 0, open: 1 });
+  });
+
   it('does not duplicate the series when a restored done instance is completed again', () => {
     const id = createTask();
     tickTask(owner, id);

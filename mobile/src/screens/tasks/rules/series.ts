@@ -17,7 +17,8 @@ export function getSeriesId(task: Task): string {
  */
 export function getInstanceId(records: Records, task: Task, seriesIndex: number): string {
   const seriesId = getSeriesId(task);
-  let id = seriesIndex === 0 ? seriesId : derivedId(records, 'task', seriesId, String(seriesIndex));
+  // Not `seriesId`, whose tombstone a phone that has just joined may lack. Only a first instance asks for index 0.
+  let id = seriesIndex === 0 ? task.id : derivedId(records, 'task', seriesId, String(seriesIndex));
   while (records.isDeleted(taskKind, id)) id = derivedId(records, 'taskReplacement', id);
   return id;
 }
