@@ -19,9 +19,13 @@ interface ExportResultProps {
 
 /** The name of a missing document is protected like the Documents screen. */
 export function ExportResult({ result, task, onClose }: ExportResultProps): ReactElement {
-  const { file, size, missingFiles } = result;
+  const { file, size, missingFiles, hasMissingRecords } = result;
   const { region, screenProtection } = usePorts();
-  const isComplete = missingFiles.length === 0;
+  const isComplete = missingFiles.length === 0 && !hasMissingRecords;
+  const missingContent = [
+    hasMissingRecords && 'some damaged entries',
+    missingFiles.length > 0 && counted(missingFiles.length, 'file'),
+  ];
   const hasMissingDocument = missingFiles.some(({ path }) => isDocumentPath(path));
 
   useEffect(() => {
@@ -44,7 +48,9 @@ export function ExportResult({ result, task, onClose }: ExportResultProps): Reac
     >
       <SummaryCard
         icon={isComplete ? 'check-circle' : 'alert-triangle'}
-        title={isComplete ? 'Your export is ready' : `Ready, but without ${counted(missingFiles.length, 'file')}`}
+        title={
+          isComplete ? 'Your export is ready' : `Ready, but without ${missingContent.filter(Boolean).join(' and ')}`
+        }
         detail={`${formatFileSize(size, region.locale)} · ${file.name}`}
       />
       <Notice message="Save it somewhere outside Twofold now. It is not kept once you close this page." />

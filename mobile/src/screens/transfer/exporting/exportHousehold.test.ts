@@ -47,6 +47,27 @@ function exportToWriter(writer, options) {
   return exportHousehold(ada.home, { ...ada.ports, fileStreams }, options);
 }
 
+describe('with a corrupt page', () => {
+  beforeEach(async () => {
+    addExpense({});
+    await ada.session.syncOnce();
+    await ada.home.close();
+    const { values } = ada.ports.storage;
+    values.set('records/v2/expense/0', values.get('records/v2/expense/0').slice(0, -10));
+    await ada.launch();
+  });
+
+  it('restores its records from the server first', async () => {
+    expect(await exportCsv()).toContain('2027-03-05');
+  });
+
+  it('reports missing records while offline', async () => {
+    ada.ports.network.setConnected(false);
+
+    expect(await exportToWriter({})).toMatchObject({ hasMissingRecords: true });
+  });
+});
+
 describe('file paths', () => {
   it.each([
     ['../x', 'Documents/_x.txt'],

@@ -19,6 +19,8 @@ export interface HouseholdExport {
   /** In bytes. */
   size: number;
   missingFiles: ArchivedFile[];
+  /** A stored page is corrupt, and the server could not restore its records. */
+  hasMissingRecords: boolean;
   /** Deletes the temporary zip. */
   dispose: () => void;
 }
@@ -35,6 +37,7 @@ export async function exportHousehold(
   ports: ExportPorts,
   options: ProgressOptions = {},
 ): Promise<HouseholdExport> {
+  const hasMissingRecords = !(await restoreCorruptPages(source));
   const { date } = wallClockAt(ports.clock.now(), ports.clock.timeZone());
   const name = `Twofold ${date} ${householdOf(source.records).name}.zip`;
   const output = ports.fileStreams.createTemporaryFile();
@@ -51,11 +54,19 @@ export async function exportHousehold(
   try {
     const { missingFiles } = await writeArchive(zip, source, ports, options);
     const file = { uri: output.close(), name, mime: 'application/zip' };
-    return { file, size, missingFiles, dispose: () => output.delete() };
+    return { file, size, missingFiles, hasMissingRecords, dispose: () => output.delete() };
   } catch (error) {
     output.delete();
     throw error;
   }
+}
+
+/** Returns whether no corrupt page is left to restore. */
+async function restoreCorruptPages({ replica, syncer }: ExportSource): Promise<boolean> {
+  await replica.preloadKinds(replica.kinds);
+  if (!syncer) return replica.listCorruptPages().length === 0;
+  if (syncer.hasUnrestoredPages()) await syncer.sync();
+  return !syncer.hasUnrestoredPages();
 }
 
 async function writeArchive(

@@ -6,6 +6,8 @@ import { Records } from '../../../services/store/records';
 export interface ExportSource extends Pick<Home, 'records' | 'replica'> {
   /** Absent on a phone without keys, which cannot download files. */
   files?: Home['files'];
+  /** Absent like `files`. */
+  syncer?: Home['syncer'];
 }
 
 /** The open household, or else the stored one: records and files are not sealed on the phone, so they need no keys. */
