@@ -1,16 +1,11 @@
-import { use, useState, type ReactElement, type ReactNode } from 'react';
+import { useCallback, useLayoutEffect, useMemo, useRef, useState, type ReactElement, type ReactNode } from 'react';
 import { StyleSheet, View } from 'react-native';
-import Animated, { useAnimatedStyle, type SharedValue } from 'react-native-reanimated';
+import { Gesture, GestureDetector } from 'react-native-gesture-handler';
+import Animated, { useAnimatedStyle, useSharedValue, withTiming, type SharedValue } from 'react-native-reanimated';
+import { scheduleOnRN } from 'react-native-worklets';
 import { themedStyles } from '../theme';
 import { Icon } from './Icon';
-import { DELETE_DISTANCE, SwipeTargetContext } from './SwipeArea';
-
-declare module 'react-native' {
-  interface ViewStyle {
-    /** Only a browser reads it. */
-    touchAction?: string;
-  }
-}
+import { SwipeGuard } from './swipeGuard';
 
 interface SwipeToDeleteProps {
   /** It should offer Undo, and a button elsewhere should do the same. */
@@ -18,51 +13,75 @@ interface SwipeToDeleteProps {
   children: ReactNode;
 }
 
-/**
- * Deletes when its row is released far enough to the left. It never rests open, so a list can recycle it.
- * Its list must be inside a `SwipeArea`.
- */
-export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
-  const styles = useStyles();
-  const setTouchedTarget = use(SwipeTargetContext);
-  const [offset, setOffset] = useState<SharedValue<number> | null>(null);
-  if (!setTouchedTarget) throw new Error('SwipeToDelete must be inside a SwipeArea');
+const SLOP = 12;
+const DELETE_DISTANCE = 110;
 
-  // A partner's edit can recycle this view for another item during the swipe, so `onDelete` is fixed by the touch.
-  const handleTouchStart = (): boolean => {
-    setTouchedTarget({ onDelete, onOffsetChange: setOffset });
-    return false;
-  };
+/** Deletes when its row is let go far enough to the left. It never rests open, so a list can recycle it. */
+export function SwipeToDelete({ onDelete, children }: SwipeToDeleteProps): ReactElement {
+  const offset = useSharedValue(0);
+  const isSwiping = useRef(false);
+  const [hasBackdrop, setHasBackdrop] = useState(false);
+
+  // A partner's edit can hand this view to another item in mid-swipe, so the target is fixed as the swipe starts.
+  const handlers = useRef({ latest: onDelete, aimedAt: onDelete });
+  useLayoutEffect(() => {
+    handlers.current.latest = onDelete;
+  });
+
+  const start = useCallback(() => {
+    isSwiping.current = true;
+    setHasBackdrop(true);
+    handlers.current.aimedAt = handlers.current.latest;
+  }, []);
+
+  const finish = useCallback(
+    (isFarEnough: boolean) => {
+      setTimeout(() => (isSwiping.current = false));
+      offset.set(isFarEnough ? 0 : withTiming(0, { duration: 160 }));
+      if (isFarEnough) handlers.current.aimedAt();
+    },
+    [offset],
+  );
+
+  const swipe = useMemo(
+    () =>
+      Gesture.Pan()
+        .activeOffsetX(-SLOP)
+        .failOffsetX(SLOP)
+        .failOffsetY([-SLOP, SLOP])
+        .onStart(() => scheduleOnRN(start))
+        .onUpdate(({ translationX }) => offset.set(Math.min(translationX, 0)))
+        .onEnd(({ translationX }, isReleased) => scheduleOnRN(finish, isReleased && translationX < -DELETE_DISTANCE)),
+    [finish, offset, start],
+  );
+
+  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
 
   return (
-    <View style={styles.row} onStartShouldSetResponderCapture={handleTouchStart}>
-      {children}
-      {offset && <SlidingCopy offset={offset}>{children}</SlidingCopy>}
+    <View>
+      {hasBackdrop && <Backdrop offset={offset} />}
+      <GestureDetector gesture={swipe} touchAction="pan-y">
+        <Animated.View style={slide}>
+          <SwipeGuard value={isSwiping}>{children}</SwipeGuard>
+        </Animated.View>
+      </GestureDetector>
     </View>
   );
 }
 
-/** Covers the row during a swipe. So a row at rest needs no animated view, and the touched view stays mounted. */
-function SlidingCopy({ offset, children }: { offset: SharedValue<number>; children: ReactNode }): ReactElement {
+/** Mounted by the first swipe, because most rows are never swiped. */
+function Backdrop({ offset }: { offset: SharedValue<number> }): ReactElement {
   const styles = useStyles();
   const reveal = useAnimatedStyle(() => ({ opacity: Math.min(-offset.get() / DELETE_DISTANCE, 1) }));
-  const slide = useAnimatedStyle(() => ({ transform: [{ translateX: offset.get() }] }));
-
   return (
-    <View aria-hidden style={[StyleSheet.absoluteFill, styles.cover]}>
-      <Animated.View style={[StyleSheet.absoluteFill, styles.backdrop, reveal]}>
-        <Icon name="trash-2" tone="onAccent" />
-      </Animated.View>
-      <Animated.View style={slide}>{children}</Animated.View>
-    </View>
+    <Animated.View style={[StyleSheet.absoluteFill, styles.behind, reveal]}>
+      <Icon name="trash-2" tone="onAccent" />
+    </Animated.View>
   );
 }
 
 const useStyles = themedStyles(({ colors, radii, spacing }) => ({
-  // A scroll view does not pass on the `touchAction` of the area around it.
-  row: { touchAction: 'pan-y' },
-  cover: { backgroundColor: colors.page, pointerEvents: 'none' },
-  backdrop: {
+  behind: {
     alignItems: 'flex-end',
     justifyContent: 'center',
     paddingRight: spacing.xl,

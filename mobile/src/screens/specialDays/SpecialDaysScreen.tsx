@@ -3,7 +3,6 @@ import { Button, type Action } from '../../components/Button';
 import { EmptyState } from '../../components/EmptyState';
 import { ItemList } from '../../components/ItemList';
 import { Screen } from '../../components/Screen';
-import { SwipeArea } from '../../components/SwipeArea';
 import { SwipeToDelete } from '../../components/SwipeToDelete';
 import { Touchable } from '../../components/Touchable';
 import { useFormats } from '../../hooks/useFormats';
@@ -37,26 +36,24 @@ export function SpecialDaysScreen({ route: { params } }: ScreenProps<'SpecialDay
 
   return (
     <Screen title="Special days" scroll={false} footer={<Button {...addAction} />}>
-      <SwipeArea>
-        <ItemList
-          sections={sections}
-          counted={false}
-          keyOf={getKey}
-          highlightKey={params?.highlightId}
-          header={
-            pinned && (
-              <Touchable onPress={() => open({ name: 'SpecialDay', params: { specialDayId: pinned.specialDay.id } })}>
-                <CountdownCard countdown={pinned} maxTitleLines={2} />
-              </Touchable>
-            )
-          }
-          renderItem={(countdown, highlighted) => (
-            <SwipeToDelete onDelete={() => deleteSpecialDay(countdown.specialDay.id)}>
-              <CountdownRow countdown={countdown} highlighted={highlighted} />
-            </SwipeToDelete>
-          )}
-        />
-      </SwipeArea>
+      <ItemList
+        sections={sections}
+        counted={false}
+        keyOf={getKey}
+        highlightKey={params?.highlightId}
+        header={
+          pinned && (
+            <Touchable onPress={() => open({ name: 'SpecialDay', params: { specialDayId: pinned.specialDay.id } })}>
+              <CountdownCard countdown={pinned} maxTitleLines={2} />
+            </Touchable>
+          )
+        }
+        renderItem={(countdown, highlighted) => (
+          <SwipeToDelete onDelete={() => deleteSpecialDay(countdown.specialDay.id)}>
+            <CountdownRow countdown={countdown} highlighted={highlighted} />
+          </SwipeToDelete>
+        )}
+      />
     </Screen>
   );
 }

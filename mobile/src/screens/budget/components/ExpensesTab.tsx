@@ -3,7 +3,6 @@ import { View } from 'react-native';
 import { EmptyState } from '../../../components/EmptyState';
 import { ItemList } from '../../../components/ItemList';
 import { SearchField } from '../../../components/SearchField';
-import { SwipeArea } from '../../../components/SwipeArea';
 import { SwipeToDelete } from '../../../components/SwipeToDelete';
 import { Text } from '../../../components/Text';
 import { useFilterQuery } from '../../../hooks/useFilterQuery';
@@ -71,17 +70,15 @@ export function ExpensesTab({ month, highlightId }: { month: PlainMonth; highlig
           <Amount amountMinor={sumAmounts(matches)} />
         </View>
       </View>
-      <SwipeArea>
-        <ItemList
-          key={month}
-          sections={sections}
-          counted={false}
-          keyOf={({ id }) => id}
-          renderItem={renderExpense}
-          highlightKey={highlightId}
-          empty={<EmptyState icon="search" message="Nothing matches. Try a shop, a category or an amount." />}
-        />
-      </SwipeArea>
+      <ItemList
+        key={month}
+        sections={sections}
+        counted={false}
+        keyOf={({ id }) => id}
+        renderItem={renderExpense}
+        highlightKey={highlightId}
+        empty={<EmptyState icon="search" message="Nothing matches. Try a shop, a category or an amount." />}
+      />
     </>
   );
 }

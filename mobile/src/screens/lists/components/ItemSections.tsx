@@ -1,6 +1,5 @@
 import { memo, useMemo, type ReactElement } from 'react';
 import { ItemList } from '../../../components/ItemList';
-import { SwipeArea } from '../../../components/SwipeArea';
 import { useAisleFinder } from '../hooks/useAisleFinder';
 import { useItemRemoval } from '../hooks/useItemRemoval';
 import type { List, ListItem } from '../kinds';
@@ -28,9 +27,5 @@ export const ItemSections = memo(function ItemSections({ list, items, highlightI
     return sectionsOf(items, aisleOf).map((each) => (each.key === TICKED_SECTION ? { ...each, action } : each));
   }, [items, aisleOf, clearTickedOn, list.id]);
 
-  return (
-    <SwipeArea>
-      <ItemList sections={sections} keyOf={getItemId} renderItem={renderItem} highlightKey={highlightId} />
-    </SwipeArea>
-  );
+  return <ItemList sections={sections} keyOf={getItemId} renderItem={renderItem} highlightKey={highlightId} />;
 });

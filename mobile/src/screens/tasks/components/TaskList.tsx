@@ -2,7 +2,6 @@ import { memo, useCallback, useMemo, type ReactElement, type Ref } from 'react';
 import { useShallow } from 'zustand/react/shallow';
 import { Button } from '../../../components/Button';
 import { ItemList, type Section } from '../../../components/ItemList';
-import { SwipeArea } from '../../../components/SwipeArea';
 import { useHighlightRequest, type HighlightRequest, type RowHighlighter } from '../../../hooks/useHighlightRequest';
 import { useTimeZone, useToday } from '../../../hooks/useToday';
 import { useFrozenValue } from '../hooks/useFrozenValue';
@@ -72,15 +71,13 @@ const TaskSections = memo(function TaskSections({
   );
 
   return (
-    <SwipeArea>
-      <ItemList
-        sections={sections}
-        counted={false}
-        keyOf={getTaskId}
-        highlightKey={highlightId}
-        renderItem={renderTask}
-        footer={footer}
-      />
-    </SwipeArea>
+    <ItemList
+      sections={sections}
+      counted={false}
+      keyOf={getTaskId}
+      highlightKey={highlightId}
+      renderItem={renderTask}
+      footer={footer}
+    />
   );
 });
